@@ -1,0 +1,14 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+// expo-sqlite's browser build is a WebAssembly file.
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, {
+  input: './src/theme/global.css',
+  configPath: './tailwind.config.ts',
+  // NativeWind's rem is 14 on a phone and 16 in a browser unless told.
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

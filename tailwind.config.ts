@@ -1,0 +1,17 @@
+import type { Config } from 'tailwindcss';
+// @ts-expect-error NativeWind ships an empty declaration file for its preset.
+import nativewind from 'nativewind/preset';
+import { fonts, palettes } from './src/theme/tokens';
+
+export default {
+  content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}'],
+  presets: [nativewind],
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(Object.keys(palettes.light).map((role) => [role, `var(--${role})`])),
+    },
+    fontFamily: Object.fromEntries(Object.entries(fonts).map(([role, name]) => [role, [name]])),
+    extend: { borderRadius: { button: '10px', card: '12px' } },
+  },
+} satisfies Config;
