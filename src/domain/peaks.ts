@@ -37,7 +37,7 @@ export const peakOfSummit = (summit: SavedSummit): Peak => ({
   elevationM: summit.elevationM,
   lat: summit.lat,
   lon: summit.lon,
-  isFavourite: summit.isFavourite,
+  isFavourite: summit.isFavourite === 1,
   ascentCount: summit.ascentCount,
 });
 

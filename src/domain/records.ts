@@ -14,7 +14,9 @@ export interface Summit extends LatLon {
   updatedAt: number;
 }
 
-export interface SavedSummit extends Summit {
+/** A summit as lists read it, with its derived count. */
+export interface SavedSummit extends Omit<Summit, 'isFavourite' | 'source' | 'createdAt' | 'updatedAt'> {
+  isFavourite: 0 | 1;
   ascentCount: number;
 }
 

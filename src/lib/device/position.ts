@@ -1,0 +1,39 @@
+import * as Location from 'expo-location';
+import type { LatLon } from '@/domain/geo';
+
+export interface Fix extends LatLon {
+  at: number;
+}
+
+export type LocationAccess = 'granted' | 'denied' | 'unasked';
+
+const accessOf = ({ status }: Location.LocationPermissionResponse): LocationAccess =>
+  status === 'granted' ? 'granted' : status === 'denied' ? 'denied' : 'unasked';
+
+export const locationAccess = async (): Promise<LocationAccess> =>
+  accessOf(await Location.getForegroundPermissionsAsync());
+
+export const askForLocation = async (): Promise<LocationAccess> =>
+  accessOf(await Location.requestForegroundPermissionsAsync());
+
+export const isLocationSwitchedOn = Location.hasServicesEnabledAsync;
+
+/** Reports the last known fix and then each new one. Resolves to a function that stops it. */
+export async function watchFixes(report: (fix: Fix) => void): Promise<() => void> {
+  const take = (found: Location.LocationObject | null): void => {
+    if (!found) return;
+    report({ lat: found.coords.latitude, lon: found.coords.longitude, at: found.timestamp });
+  };
+  take(await Location.getLastKnownPositionAsync().catch(() => null));
+  const watch = await Location.watchPositionAsync(
+    // Lower accuracies lean on mobile masts, and a mountain has none.
+    {
+      accuracy: Location.Accuracy.High,
+      timeInterval: 5000,
+      distanceInterval: 0,
+      mayShowUserSettingsDialog: false,
+    },
+    take,
+  );
+  return () => watch.remove();
+}

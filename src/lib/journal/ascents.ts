@@ -1,0 +1,69 @@
+import type { AscentValues } from '@/domain/ascent-form';
+import type { Day } from '@/domain/day';
+import type { Peak } from '@/domain/peaks';
+import type { Ascent, WholeAscent } from '@/domain/records';
+import type { Sql } from '../sqlite/database';
+import { journal } from './database';
+import { listPhotos, replacePhotos } from './photos';
+import { copyIntoJournal, dropIfUnused } from './summits';
+import { getSnapshot, replaceSnapshot } from './workouts';
+
+const selectAscents = (sql: Sql, column: 'id' | 'summit_id', value: string): Promise<Ascent[]> =>
+  sql.all(
+    `SELECT id, summit_id AS summitId, date, duration_min AS durationMin, distance_m AS distanceM,
+            gain_m AS gainM, notes, created_at AS createdAt, updated_at AS updatedAt,
+            (SELECT workout_id FROM workouts WHERE ascent_id = ascents.id) AS workoutId
+     FROM ascents WHERE ${column} = ? ORDER BY date DESC, created_at DESC`,
+    [value],
+  );
+
+/** Newest first. */
+export const listAscents = (summitId: string): Promise<Ascent[]> =>
+  journal.read((sql) => selectAscents(sql, 'summit_id', summitId));
+
+export const getAscent = (id: string): Promise<WholeAscent | null> =>
+  journal.read(async (sql) => {
+    const [ascent] = await selectAscents(sql, 'id', id);
+    if (!ascent) return null;
+    return { ...ascent, photos: await listPhotos(sql, id), workout: await getSnapshot(sql, id) };
+  });
+
+export async function hasOtherAscentOn(date: Day, ascentId: string): Promise<boolean> {
+  const rows = await journal.read((sql) =>
+    sql.all('SELECT 1 FROM ascents WHERE date = ? AND id != ? LIMIT 1', [date, ascentId]),
+  );
+  return rows.length > 0;
+}
+
+export interface AscentToSave extends AscentValues, Pick<WholeAscent, 'id' | 'photos' | 'workout'> {
+  summit: Peak;
+}
+
+/** Saves the ascent with its summit, photo records and snapshot. Gives the photo files to delete. */
+export const upsertAscent = (ascent: AscentToSave): Promise<string[]> =>
+  journal.write(async (sql) => {
+    const { id, date, durationMin, distanceM, gainM, notes } = ascent;
+    const [before] = await selectAscents(sql, 'id', id);
+    const summitId = await copyIntoJournal(sql, ascent.summit);
+    const now = Date.now();
+    await sql.run(
+      `INSERT INTO ascents (id, summit_id, date, duration_min, distance_m, gain_m, notes, created_at, updated_at)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
+       ON CONFLICT (id) DO UPDATE SET summit_id = excluded.summit_id, date = excluded.date,
+         duration_min = excluded.duration_min, distance_m = excluded.distance_m,
+         gain_m = excluded.gain_m, notes = excluded.notes, updated_at = excluded.updated_at`,
+      [id, summitId, date, durationMin, distanceM, gainM, notes, now, now],
+    );
+    await replaceSnapshot(sql, id, ascent.workout);
+    if (before) await dropIfUnused(sql, before.summitId);
+    return replacePhotos(sql, id, ascent.photos);
+  });
+
+/** Gives the photo files to delete. */
+export const deleteAscent = ({ id, summitId }: Ascent): Promise<string[]> =>
+  journal.write(async (sql) => {
+    const files = await replacePhotos(sql, id, []);
+    await sql.run('DELETE FROM ascents WHERE id = ?', [id]);
+    await dropIfUnused(sql, summitId);
+    return files;
+  });

@@ -1,0 +1,69 @@
+import type { PulsePoint, RoutePoint, WorkoutSnapshot } from '@/domain/records';
+import { messageOf, Problem } from '../problems';
+import type { Sql } from '../sqlite/database';
+import { journal } from './database';
+
+type SnapshotRow = Omit<WorkoutSnapshot, 'route' | 'heartRate'> & {
+  route: string;
+  heartRate: string;
+};
+
+export async function getSnapshot(sql: Sql, ascentId: string): Promise<WorkoutSnapshot | null> {
+  const [row] = await sql.all<SnapshotRow>(
+    `SELECT workout_id AS workoutId, started_at AS start, ended_at AS "end",
+            duration_min AS durationMin, distance_m AS distanceM, active_kcal AS activeKcal,
+            hr_avg AS hrAvg, hr_max AS hrMax, route, heart_rate AS heartRate
+     FROM workouts WHERE ascent_id = ?`,
+    [ascentId],
+  );
+  if (!row) return null;
+  return {
+    ...row,
+    route: JSON.parse(row.route) as RoutePoint[],
+    heartRate: JSON.parse(row.heartRate) as PulsePoint[],
+  };
+}
+
+export async function replaceSnapshot(
+  sql: Sql,
+  ascentId: string,
+  workout: WorkoutSnapshot | null,
+): Promise<void> {
+  await sql.run('DELETE FROM workouts WHERE ascent_id = ?', [ascentId]);
+  if (!workout) return;
+  try {
+    await sql.run(
+      `INSERT INTO workouts (workout_id, ascent_id, started_at, ended_at, duration_min, distance_m,
+                             active_kcal, hr_avg, hr_max, route, heart_rate)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+      [
+        workout.workoutId,
+        ascentId,
+        workout.start,
+        workout.end,
+        workout.durationMin,
+        workout.distanceM,
+        workout.activeKcal,
+        workout.hrAvg,
+        workout.hrMax,
+        JSON.stringify(workout.route),
+        JSON.stringify(workout.heartRate),
+      ],
+    );
+  } catch (error) {
+    if (!messageOf(error).includes('UNIQUE')) throw error;
+    throw new Problem('That workout is linked to another ascent. Unlink it there first.');
+  }
+}
+
+export const unlinkWorkout = (ascentId: string): Promise<void> =>
+  journal.write((sql) => replaceSnapshot(sql, ascentId, null));
+
+export async function workoutsLinkedElsewhere(ascentId: string): Promise<Set<string>> {
+  const rows = await journal.read((sql) =>
+    sql.all<{ id: string }>('SELECT workout_id AS id FROM workouts WHERE ascent_id != ?', [
+      ascentId,
+    ]),
+  );
+  return new Set(rows.map(({ id }) => id));
+}
