@@ -4,6 +4,8 @@ const { withNativeWind } = require('nativewind/metro');
 const config = getDefaultConfig(__dirname);
 // expo-sqlite's browser build is a WebAssembly file.
 config.resolver.assetExts.push('wasm');
+// Build settings are written into the code, and Metro's cache would not notice a change.
+config.cacheVersion = `${process.env.EXPO_PUBLIC_MAPBOX_TOKEN ?? ''} ${process.env.EXPO_PUBLIC_OVERPASS_URL ?? ''}`;
 
 module.exports = withNativeWind(config, {
   input: './src/theme/global.css',

@@ -67,11 +67,16 @@ export function groundInView(view: MapView): Box {
   return boundsOf([...corners, { lat: view.lat, lon: wrapLon(view.lon) }]);
 }
 
+/** The longer side of the ground that the view would cover untilted. */
+const flatSpanM = ({ lat, zoom, width, height }: MapView): number =>
+  (Math.max(width, height) * EQUATOR_M * Math.cos(lat * RADIANS)) / worldPx(zoom);
+
 /** Judged on an untilted view, so that tilting alone never blocks a search. */
-export function isTooWideToSearch({ lat, zoom, width, height }: MapView): boolean {
-  const metresPerPx = (EQUATOR_M * Math.cos(lat * RADIANS)) / worldPx(zoom);
-  return Math.max(width, height) * metresPerPx > MAX_SEARCH_M;
-}
+export const isTooWideToSearch = (view: MapView): boolean => flatSpanM(view) > MAX_SEARCH_M;
+
+/** The widest zoom at which an untilted view fits the search square. */
+export const zoomToSearch = (view: MapView): number =>
+  view.zoom + Math.log2(flatSpanM(view) / SEARCH_SQUARE_M);
 
 /** The ground that "Search this area" asks for and the sheet lists. */
 export function searchBox(view: MapView): CellRange {

@@ -28,5 +28,4 @@ export function readElevationTag(tag: string): number | null {
 export const byHeight = (
   a: { elevationM: number | null },
   b: { elevationM: number | null },
-): number =>
-  (b.elevationM ?? ELEVATION_RANGE.min - 1) - (a.elevationM ?? ELEVATION_RANGE.min - 1);
+): number => (b.elevationM ?? ELEVATION_RANGE.min - 1) - (a.elevationM ?? ELEVATION_RANGE.min - 1);

@@ -14,9 +14,13 @@ export function checkForm<T extends object>(fields: {
   [Name in keyof T]: Checked<T[Name]>;
 }): CheckedForm<T> {
   const entries = Object.entries<Checked<unknown>>(fields);
-  const errors = entries.flatMap(([name, field]) => ('error' in field ? [[name, field.error]] : []));
+  const errors = entries.flatMap(([name, field]) =>
+    'error' in field ? [[name, field.error]] : [],
+  );
   if (errors.length > 0) return { errors: Object.fromEntries(errors) as FieldErrors<T> };
-  const values = entries.flatMap(([name, field]) => ('value' in field ? [[name, field.value]] : []));
+  const values = entries.flatMap(([name, field]) =>
+    'value' in field ? [[name, field.value]] : [],
+  );
   return { values: Object.fromEntries(values) as T };
 }
 
@@ -38,7 +42,11 @@ export const lengthAsTyped = (metres: number | null, unit: LengthUnit): string =
   metres === null ? '' : String(Number((metres * unit.perMetre).toFixed(decimalsOf(unit))));
 
 /** Metres from text in the user's unit, or in another unit that the text names. Empty is unknown. */
-export function readLength(text: string, rule: LengthRule, own: LengthUnit): Checked<number | null> {
+export function readLength(
+  text: string,
+  rule: LengthRule,
+  own: LengthUnit,
+): Checked<number | null> {
   const unreadable = { error: `${rule.label} must be a number, such as ${rule.example}.` };
   if (text.length > MAX_TYPED) return unreadable;
   const tidy = tidyTyping(text);
@@ -112,7 +120,8 @@ const AXES = {
   lat: { label: 'Latitude', limit: 90, sides: 'ns', example: '46.5586' },
   lon: { label: 'Longitude', limit: 180, sides: 'ew', example: '7.8352' },
 };
-const DEGREES_AND_MINUTES = /^(-?)(\d+) ?[°o] ?(\d+(?:[.,]\d+)?) ?'(?: ?(\d+(?:[.,]\d+)?) ?(?:"|''))?$/;
+const DEGREES_AND_MINUTES =
+  /^(-?)(\d+) ?[°o] ?(\d+(?:[.,]\d+)?) ?'(?: ?(\d+(?:[.,]\d+)?) ?(?:"|''))?$/;
 
 function readDegrees(text: string): number | null {
   const read = (part = '0'): number | null => {

@@ -19,6 +19,13 @@ const feature = (geometry: Geometry, properties: Feature['properties']): Feature
   properties,
 });
 
+export type MapSources = Partial<
+  Record<
+    'veil' | 'trails' | 'chosenTrail' | 'route' | 'peaks' | 'chosenPeak' | 'position',
+    FeatureCollection
+  >
+>;
+
 export const NO_FEATURES = collect([]);
 
 export function peakFeatures(peaks: Peak[], units: Units): FeatureCollection {

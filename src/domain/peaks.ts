@@ -102,11 +102,7 @@ export function showCached(cached: CachedPeak[], saved: Peak[]): Peak[] {
 }
 
 /** Everything to draw in a box, given its cached peaks: each saved summit once, and the rest. */
-export function peaksInBox(
-  box: Box,
-  cached: CachedPeak[],
-  saved: Peak[],
-): Peak[] {
+export function peaksInBox(box: Box, cached: CachedPeak[], saved: Peak[]): Peak[] {
   const inBox = saved.filter((summit) => boxHolds(box, summit));
   const ids = new Set(saved.length > inBox.length ? cached.map((peak) => peak.osmId) : []);
   // A peak that moved in OpenStreetMap may lie in the box while its saved copy does not.

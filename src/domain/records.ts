@@ -15,7 +15,10 @@ export interface Summit extends LatLon {
 }
 
 /** A summit as lists read it, with its derived count. */
-export interface SavedSummit extends Omit<Summit, 'isFavourite' | 'source' | 'createdAt' | 'updatedAt'> {
+export interface SavedSummit extends Omit<
+  Summit,
+  'isFavourite' | 'source' | 'createdAt' | 'updatedAt'
+> {
   isFavourite: 0 | 1;
   ascentCount: number;
 }

@@ -17,7 +17,10 @@ const inYear = (months: MonthSums[], year: YearChoice): MonthSums[] =>
 export const yearsOf = (months: MonthSums[]): number[] =>
   [...new Set(months.map(({ year }) => year))].sort((a, b) => b - a);
 
-export function totalsOf(months: MonthSums[], year: YearChoice): AscentFigures & { ascents: number } {
+export function totalsOf(
+  months: MonthSums[],
+  year: YearChoice,
+): AscentFigures & { ascents: number } {
   const chosen = inYear(months, year);
   const sum = (figure: keyof AscentFigures | 'ascents'): number | null => {
     const known = chosen.flatMap((month) => month[figure] ?? []);
@@ -32,7 +35,11 @@ export function totalsOf(months: MonthSums[], year: YearChoice): AscentFigures &
 }
 
 /** Twelve values, January first. For all years, each month is summed over them. */
-export function byMonth(months: MonthSums[], year: YearChoice, figure: 'ascents' | 'gainM'): number[] {
+export function byMonth(
+  months: MonthSums[],
+  year: YearChoice,
+  figure: 'ascents' | 'gainM',
+): number[] {
   const values = new Array<number>(12).fill(0);
   for (const month of inYear(months, year)) values[month.month - 1]! += month[figure] ?? 0;
   return values;

@@ -7,6 +7,8 @@ export const FINGER_REACH = 22;
 /** What a renderer found drawn around a tap. */
 export interface MapTap {
   ground: LatLon;
+  /** Points from the top of the map. */
+  y: number;
   markers: { key: string; pointsAway: number }[];
   /** Peaks whose label lies under the finger. */
   labelKeys: string[];

@@ -43,14 +43,12 @@ function connectedGroups(ways: CachedWay[]): CachedWay[][] {
 
 export function joinWays(ways: CachedWay[]): Trail[] {
   const byId = [...ways].sort((a, b) => a.osmId - b.osmId);
-  return [...groupBy(byId, (way) => way.name).values()]
-    .flatMap(connectedGroups)
-    .map((group) => ({
-      id: group[0]!.osmId,
-      name: group[0]!.name,
-      ways: group,
-      lengthM: group.reduce((sum, way) => sum + way.lengthM, 0),
-    }));
+  return [...groupBy(byId, (way) => way.name).values()].flatMap(connectedGroups).map((group) => ({
+    id: group[0]!.osmId,
+    name: group[0]!.name,
+    ways: group,
+    lengthM: group.reduce((sum, way) => sum + way.lengthM, 0),
+  }));
 }
 
 export const cellsOfTrail = (trail: Trail): number[] => [

@@ -1,7 +1,9 @@
 import type { PulsePoint, RoutePoint, WorkoutSnapshot } from './records';
 
-export interface WorkoutSummary
-  extends Pick<WorkoutSnapshot, 'workoutId' | 'start' | 'end' | 'durationMin' | 'distanceM'> {
+export interface WorkoutSummary extends Pick<
+  WorkoutSnapshot,
+  'workoutId' | 'start' | 'end' | 'durationMin' | 'distanceM'
+> {
   hasRoute: boolean;
 }
 

@@ -53,6 +53,3 @@ export const fonts = {
   strong: 'Fraunces_600SemiBold',
   figures: 'IBMPlexMono_500Medium',
 } as const;
-
-/** The widest that the app gets in a browser. */
-export const COLUMN_WIDTH = 430;

@@ -6,8 +6,7 @@ import { BLOCK, HEIGHT } from './block-tops';
 import { areaCache } from './database';
 import { inRange, LIST, rangeParams } from './in-range';
 
-export const PEAK_COLUMNS =
-  'peaks.id AS osmId, name, elevation_m AS elevationM, lat, lon, letters';
+export const PEAK_COLUMNS = 'peaks.id AS osmId, name, elevation_m AS elevationM, lat, lon, letters';
 
 const selectPeaks = (from: string, params: SqlValue[]): Promise<CachedPeak[]> =>
   areaCache.read((sql) => sql.all(`SELECT ${PEAK_COLUMNS} FROM ${from}`, params));

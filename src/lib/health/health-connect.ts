@@ -24,7 +24,10 @@ interface Span {
 // Routes are asked for one at a time. Naming them here would crash the app.
 const READ = ['ExerciseSession', 'Distance', 'ActiveCaloriesBurned', 'HeartRate'] as const;
 
-const during = ({ startTime, endTime }: Span): { timeRangeFilter: { operator: 'between' } & Span } => ({
+const during = ({
+  startTime,
+  endTime,
+}: Span): { timeRangeFilter: { operator: 'between' } & Span } => ({
   timeRangeFilter: { operator: 'between', startTime, endTime },
 });
 

@@ -34,7 +34,11 @@ export const listPhotos = (sql: Sql, ascentId: string): Promise<Photo[]> =>
   );
 
 /** Gives the files that the ascent no longer names. */
-export async function replacePhotos(sql: Sql, ascentId: string, photos: Photo[]): Promise<string[]> {
+export async function replacePhotos(
+  sql: Sql,
+  ascentId: string,
+  photos: Photo[],
+): Promise<string[]> {
   const before = await photoFilesWhere(sql, 'ascent_id = ?', [ascentId]);
   await sql.run('DELETE FROM photos WHERE ascent_id = ?', [ascentId]);
   await insertRows(

@@ -6,8 +6,6 @@ import type { Sql, SqlValue } from '../sqlite/database';
 import { journal } from './database';
 import { photoFilesWhere } from './photos';
 
-
-
 async function selectSummits(where: string, params: SqlValue[]): Promise<Peak[]> {
   const rows = await journal.read((sql) =>
     sql.all<SavedSummit>(

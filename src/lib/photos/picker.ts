@@ -20,7 +20,9 @@ async function launch(origin: PhotoOrigin, room: number): Promise<Picked | 'deni
   }
   // There the picker demands access to all of storage, which this app does not ask for.
   if (Platform.OS === 'android' && Platform.Version < 29) {
-    throw new Problem('On Android 8 and 9, take the photo with the camera app, then choose it here.');
+    throw new Problem(
+      'On Android 8 and 9, take the photo with the camera app, then choose it here.',
+    );
   }
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'denied';
   return (await ImagePicker.launchCameraAsync(OPTIONS)).assets ?? [];

@@ -1,0 +1,95 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { paceOf } from '@/domain/comparison';
+import {
+  formatDay,
+  formatDistance,
+  formatDuration,
+  formatHeight,
+  formatPace,
+} from '@/domain/format';
+import {
+  useAscent,
+  useDeleteAscent,
+  useUnlinkWorkout,
+  type AscentOfSummit,
+} from '@/hooks/journal/use-ascents';
+import { useUnits } from '@/hooks/use-units';
+import { Button } from '../ui/Button';
+import { Loaded } from '../ui/Loaded';
+import { goBack, Page, Scroll } from '../ui/Page';
+import { Panel } from '../ui/Panel';
+import { Readings } from '../ui/Readings';
+import { Words } from '../ui/Words';
+import { WorkoutFacts, WorkoutRoute } from '../workouts/WorkoutParts';
+import { PhotoCarousel } from './PhotoCarousel';
+
+function AscentRecord({ ascent, summit }: AscentOfSummit): ReactNode {
+  const units = useUnits();
+  const remove = useDeleteAscent(ascent, goBack);
+  const unlink = useUnlinkWorkout(ascent);
+  const openWorkout = (): void => router.navigate(`/workout/${ascent.id}`);
+  return (
+    <Scroll>
+      {ascent.photos.length > 0 && <PhotoCarousel key={ascent.updatedAt} photos={ascent.photos} />}
+      <Panel seed={summit.key}>
+        <View>
+          <Words as="title">{summit.name}</Words>
+          <Words as="figure" tone="muted">
+            {formatDay(ascent.date)}
+          </Words>
+        </View>
+        <Readings
+          of={[
+            ['Duration', formatDuration(ascent.durationMin)],
+            ['Distance', formatDistance(ascent.distanceM, units)],
+            ['Elevation gain', formatHeight(ascent.gainM, units)],
+            ['Pace', formatPace(paceOf(ascent), units)],
+          ]}
+        />
+      </Panel>
+      {ascent.notes !== '' && (
+        <Panel>
+          <Words as="heading">Notes</Words>
+          <Words selectable>{ascent.notes}</Words>
+        </Panel>
+      )}
+      {ascent.workout && (
+        <Panel testID="workout">
+          <Words as="heading">Linked workout</Words>
+          <WorkoutRoute workout={ascent.workout} height={180} onTap={openWorkout} />
+          <WorkoutFacts workout={ascent.workout} />
+          <View className="flex-row flex-wrap gap-2">
+            <Button label="View workout" className="grow" onPress={openWorkout} />
+            <Button label="Unlink workout" className="grow" onPress={() => unlink.run()} />
+          </View>
+        </Panel>
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label="Edit ascent"
+          icon="edit-2"
+          className="grow"
+          onPress={() => router.navigate(`/log-ascent?ascent=${ascent.id}`)}
+        />
+        <Button
+          label="Delete ascent"
+          kind="danger"
+          icon="trash-2"
+          className="grow"
+          onPress={() => remove.run()}
+        />
+      </View>
+    </Scroll>
+  );
+}
+
+export function AscentPage(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Page kind="detail" title="Ascent">
+      <Loaded query={useAscent(id)}>{(found) => <AscentRecord {...found} />}</Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { MAX_PHOTOS, type Photo } from '@/domain/records';
+import type { DraftPhotos } from '@/hooks/journal/use-draft-photos';
+import { Button, IconButton } from '../ui/Button';
+import { FieldFrame } from '../ui/Field';
+import { Words } from '../ui/Words';
+import { StoredPhoto } from './StoredPhoto';
+
+interface PhotoTrayProps {
+  photos: Photo[];
+  adding: DraftPhotos;
+  onRemove: (photo: Photo) => void;
+}
+
+export function PhotoTray({ photos, adding, onRemove }: PhotoTrayProps): ReactNode {
+  return (
+    <FieldFrame
+      label="Photos"
+      hint={`${photos.length} of ${MAX_PHOTOS}`}
+      error={adding.problem ?? undefined}
+    >
+      <View className="flex-row flex-wrap gap-2">
+        {photos.map((photo, index) => (
+          <View
+            key={photo.id}
+            className="h-[108px] w-[108px] overflow-hidden rounded-button bg-quiet"
+          >
+            <StoredPhoto photo={photo} name={`Photo ${index + 1}`} fit="cover" />
+            <IconButton
+              name={`Remove photo ${index + 1}`}
+              icon="x"
+              className="absolute right-0.5 top-0.5 bg-card"
+              onPress={() => onRemove(photo)}
+            />
+          </View>
+        ))}
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label="Camera"
+          icon="camera"
+          className="grow"
+          disabled={adding.isBusy}
+          onPress={() => adding.add('camera')}
+        />
+        <Button
+          label="Library"
+          icon="image"
+          className="grow"
+          disabled={adding.isBusy}
+          onPress={() => adding.add('library')}
+        />
+      </View>
+      {adding.progress && (
+        <Words as="small" tone="muted" aria-live="polite">
+          {adding.progress}
+        </Words>
+      )}
+    </FieldFrame>
+  );
+}

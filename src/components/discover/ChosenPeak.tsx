@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { leavesSearchedGround } from '@/domain/coverage';
+import { formatHeading } from '@/domain/format';
+import { headingTo } from '@/domain/geo';
+import { cellAt } from '@/domain/grid';
+import type { Origin } from '@/domain/nearby';
+import type { Peak } from '@/domain/peaks';
+import { useSearchedAreas } from '@/hooks/discover/use-cache-window';
+import { useTrailsPassing } from '@/hooks/discover/use-selection';
+import { useUnits } from '@/hooks/use-units';
+import { PeakHeading } from '../summits/PeakHeading';
+import { Button } from '../ui/Button';
+import { Panel } from '../ui/Panel';
+import { Words } from '../ui/Words';
+import { TrailEntry, whereFrom } from './entries';
+import { Passing } from './Passing';
+
+interface ChosenPeakProps {
+  peak: Peak;
+  origin: Origin;
+  close: ReactNode;
+}
+
+export function ChosenPeak({ peak, origin, close }: ChosenPeakProps): ReactNode {
+  const isUnsearched = leavesSearchedGround([cellAt(peak.lat, peak.lon)], useSearchedAreas() ?? []);
+  return (
+    <>
+      <Panel seed={peak.key}>
+        <View className="gap-1">
+          <PeakHeading peak={peak} corner={close} />
+          <Words as="small" tone="muted">
+            <Words as="smallFigure" tone="muted">
+              {whereFrom(origin, peak, useUnits())} · {formatHeading(headingTo(origin, peak))}
+            </Words>
+            {origin.isUser ? ' from you' : ' from the map’s centre'}
+          </Words>
+        </View>
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            label="Log ascent"
+            kind="primary"
+            icon="flag"
+            className="grow"
+            onPress={() => router.navigate(`/log-ascent?summit=${peak.key}`)}
+          />
+          <Button
+            label="Details"
+            className="grow"
+            onPress={() => router.navigate(`/summit/${peak.key}`)}
+          />
+        </View>
+      </Panel>
+      <Passing
+        title="Trails nearby"
+        found={useTrailsPassing(peak)}
+        whenNone={
+          isUnsearched
+            ? 'This ground is not searched yet, so its trails are unknown'
+            : 'No named trail nearby; unnamed paths may exist'
+        }
+      >
+        {(trail, howNear) => (
+          <TrailEntry key={trail.id} trail={trail} whereabouts={`passes within ${howNear}`} />
+        )}
+      </Passing>
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState, type ReactNode } from 'react';
+import { formatSpan } from '@/domain/format';
+import type { Measured } from '@/domain/nearby';
+import { useUnits } from '@/hooks/use-units';
+import { Button } from '../ui/Button';
+import { Words } from '../ui/Words';
+
+// A path among rock towers passes hundreds.
+const PAGE = 20;
+
+interface PassingProps<T> {
+  title: string;
+  found: Measured<T>[] | undefined;
+  whenNone: string;
+  children: (item: T, howNear: string) => ReactNode;
+}
+
+/** The trails that pass a peak, or the peaks that a trail passes, nearest first. */
+export function Passing<T>({ title, found, whenNone, children }: PassingProps<T>): ReactNode {
+  const units = useUnits();
+  const [shown, setShown] = useState(PAGE);
+  if (!found) return null;
+  if (found.length === 0) {
+    return (
+      <Words as="small" tone="muted" className="p-1">
+        {whenNone}
+      </Words>
+    );
+  }
+  return (
+    <>
+      <Words as="label" tone="muted" className="px-1 pt-1">
+        {title}
+      </Words>
+      {found.slice(0, shown).map(({ item, metres }) => children(item, formatSpan(metres, units)))}
+      {found.length > shown && <Button label="Show more" onPress={() => setShown(shown + PAGE)} />}
+    </>
+  );
+}

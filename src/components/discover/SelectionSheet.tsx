@@ -1,0 +1,39 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Origin } from '@/domain/nearby';
+import type { Selection } from '@/domain/tap';
+import { select } from '@/store/viewport';
+import { IconButton } from '../ui/Button';
+import { ChosenPeak } from './ChosenPeak';
+import { ChosenTrail } from './ChosenTrail';
+import { Sheet, STOPS, type SheetHandle } from './Sheet';
+import type { SheetLayout } from './sheet-layout';
+
+const PEEK = 112;
+
+interface SelectionSheetProps {
+  selection: Selection;
+  origin: Origin;
+  layout: SheetLayout;
+}
+
+export function SelectionSheet({ selection, origin, layout }: SelectionSheetProps): ReactNode {
+  const sheet = useRef<SheetHandle>(null);
+  const subject = selection.kind === 'peak' ? selection.peak.key : selection.trail.id;
+  useEffect(() => sheet.current?.snapToIndex(STOPS.half), [subject]);
+  const close = <IconButton name="Close" icon="x" onPress={() => select(null)} />;
+  return (
+    <Sheet ref={sheet} name="card" layout={layout} peek={PEEK} opensAt={STOPS.half}>
+      <BottomSheetScrollView key={subject}>
+        <View testID="card" className="gap-2 px-4 pb-4">
+          {selection.kind === 'peak' ? (
+            <ChosenPeak peak={selection.peak} origin={origin} close={close} />
+          ) : (
+            <ChosenTrail trail={selection.trail} close={close} />
+          )}
+        </View>
+      </BottomSheetScrollView>
+    </Sheet>
+  );
+}

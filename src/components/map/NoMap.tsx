@@ -1,0 +1,28 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Words } from '../ui/Words';
+import { Credits } from './Credits';
+import { CORNER_CREDITS, type TerrainMapProps } from './types';
+
+/** Stands in the map's place. It still follows the camera, so searching and the lists work. */
+export function NoMap({
+  reason,
+  opening,
+  move,
+  credits = CORNER_CREDITS,
+  onCameraRest,
+}: TerrainMapProps & { reason: string }): ReactNode {
+  const camera = useRef(opening);
+  useEffect(() => {
+    if (move) onCameraRest?.((camera.current = { ...camera.current, ...move }));
+  }, [move, onCameraRest]);
+  return (
+    <View className="flex-1 items-center justify-center gap-1 bg-quiet px-8">
+      <Words as="strong">The map cannot be drawn</Words>
+      <Words as="small" className="text-center">
+        {reason}
+      </Words>
+      <Credits top={credits.safeTop + credits.offset} />
+    </View>
+  );
+}

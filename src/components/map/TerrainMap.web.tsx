@@ -1,0 +1,77 @@
+import type { GeoJSONSource, Map as MapLibre } from 'maplibre-gl';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { NO_FEATURES } from '@/domain/map-features';
+import { useScheme } from '@/hooks/use-palette';
+import { Credits } from './Credits';
+import { createMap, terrain, webOverlays } from './maplibre-map';
+import { NoMap } from './NoMap';
+import { CORNER_CREDITS, MOVE_MS, type TerrainMapProps } from './types';
+
+export function TerrainMap(props: TerrainMapProps): ReactNode {
+  const { sources, move, credits = CORNER_CREDITS } = props;
+  const scheme = useScheme();
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<MapLibre | 'failed' | null>(null);
+  const latest = useRef(props);
+  useEffect(() => {
+    latest.current = props;
+  });
+
+  // A change of theme makes a new map, where the last one stood.
+  const restingAt = useRef(props.opening);
+  useEffect(() => {
+    let isCurrent = true;
+    let made: MapLibre | undefined;
+    const make = async (): Promise<MapLibre> => {
+      const { map: created, ready } = createMap(container.current!, scheme, () => ({
+        ...latest.current,
+        opening: restingAt.current,
+        onCameraRest: (camera) => latest.current.onCameraRest?.((restingAt.current = camera)),
+      }));
+      made = created;
+      await ready;
+      // A canvas has no elements to inspect, so browser tests and the benchmark ask the map itself.
+      if (isCurrent) Object.assign(container.current!, { map: created });
+      return created;
+    };
+    make()
+      .catch(() => 'failed' as const)
+      .then((result) => isCurrent && setMap(result));
+    return () => {
+      isCurrent = false;
+      setMap(null);
+      made?.remove();
+    };
+  }, [scheme]);
+
+  const sent = useRef(new WeakMap<GeoJSONSource, unknown>());
+  useEffect(() => {
+    if (!map || map === 'failed') return;
+    for (const { id, data } of webOverlays(scheme)) {
+      const source = map.getSource<GeoJSONSource>(id);
+      const shape = sources[data] ?? NO_FEATURES;
+      if (!source || (sent.current.get(source) ?? NO_FEATURES) === shape) continue;
+      sent.current.set(source, shape);
+      source.setData(shape);
+    }
+  }, [map, scheme, sources]);
+
+  const sentMove = useRef<typeof move>(null);
+  useEffect(() => {
+    if (!map || map === 'failed' || !move || move === sentMove.current) return;
+    sentMove.current = move;
+    const { lat, lon, ...angles } = move;
+    const center = lat === undefined || lon === undefined ? map.getCenter() : { lat, lng: lon };
+    map.flyTo({ center, ...angles, duration: MOVE_MS });
+  }, [map, move]);
+
+  if (map === 'failed') return <NoMap {...props} reason="This browser has WebGL turned off." />;
+  return (
+    <View className="flex-1">
+      <div ref={container} data-testid="map" style={{ position: 'absolute', inset: 0 }} />
+      <Credits top={credits.safeTop + credits.offset} also={terrain?.credit} />
+    </View>
+  );
+}

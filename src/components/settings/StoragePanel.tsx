@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { formatBytes } from '@/domain/format';
+import { useClearCache, useStorageUsed } from '@/hooks/use-storage';
+import { Button } from '../ui/Button';
+import { Loaded } from '../ui/Loaded';
+import { Panel } from '../ui/Panel';
+import { Readings } from '../ui/Readings';
+import { Words } from '../ui/Words';
+
+export function StoragePanel(): ReactNode {
+  const clear = useClearCache();
+  return (
+    <Panel>
+      <Words as="heading">Storage used</Words>
+      <Loaded query={useStorageUsed()}>
+        {({ journal, photos, cache }) => (
+          <Readings
+            of={[
+              ['Total', formatBytes(journal + photos + cache)],
+              ['Journal', formatBytes(journal)],
+              ['Photos', formatBytes(photos)],
+              ['Searched areas', formatBytes(cache)],
+            ]}
+          />
+        )}
+      </Loaded>
+      <Button label="Clear searched areas" disabled={clear.isRunning} onPress={() => clear.run()} />
+    </Panel>
+  );
+}

@@ -1,0 +1,112 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { dayOf } from '@/domain/day';
+import { formatDistance, formatDuration, formatHeight, formatNumber } from '@/domain/format';
+import { byMonth, cumulativeGain, totalsOf, yearsOf, type YearChoice } from '@/domain/statistics';
+import { heightUnit } from '@/domain/units';
+import { useSums, type JournalSums } from '@/hooks/journal/use-statistics';
+import { useNow } from '@/hooks/use-clock';
+import { useUnits } from '@/hooks/use-units';
+import { Button } from '../ui/Button';
+import { Chips } from '../ui/Choices';
+import { Invitation } from '../ui/Invitation';
+import { Loaded } from '../ui/Loaded';
+import { Page, Scroll } from '../ui/Page';
+import { Panel } from '../ui/Panel';
+import { Readings } from '../ui/Readings';
+import { Words } from '../ui/Words';
+import { MonthBars, YearLines } from './charts';
+
+function YearInFigures({ sums, year }: { sums: JournalSums; year: YearChoice }): ReactNode {
+  const units = useUnits();
+  const today = dayOf(useNow());
+  const { months, summitsClimbed, highest } = sums;
+  const totals = totalsOf(months, year);
+  const { perMetre, symbol } = heightUnit[units];
+  const inUnits = (metres: number[]): number[] => metres.map((value) => value * perMetre);
+  const chosenFirst = yearsOf(months).sort((a, b) => Number(b === year) - Number(a === year));
+  return (
+    <>
+      <Panel seed={String(year)}>
+        <Readings
+          of={[
+            ['Summits climbed', formatNumber(summitsClimbed)],
+            ['Ascents', formatNumber(totals.ascents)],
+            ['Distance', formatDistance(totals.distanceM, units, 1)],
+            ['Elevation gain', formatHeight(totals.gainM, units)],
+            ['Time', formatDuration(totals.durationMin)],
+          ]}
+        />
+        <View>
+          <Readings of={[['Highest summit', formatHeight(highest?.elevationM ?? null, units)]]} />
+          {highest && <Words>{highest.name}</Words>}
+        </View>
+      </Panel>
+      <Panel>
+        <Words as="heading">{year === 'all' ? 'By month, all years' : `By month, ${year}`}</Words>
+        <MonthBars
+          title="Number of ascents"
+          values={byMonth(months, year, 'ascents')}
+          colour="action"
+        />
+        <MonthBars
+          title={`Gain (${symbol})`}
+          values={inUnits(byMonth(months, year, 'gainM'))}
+          colour="star"
+        />
+      </Panel>
+      <Panel>
+        <Words as="heading">Year over year</Words>
+        <YearLines
+          title={`Cumulative gain (${symbol})`}
+          years={chosenFirst.map((each) => ({
+            year: each,
+            values: inUnits(cumulativeGain(months, each, today)),
+          }))}
+        />
+      </Panel>
+    </>
+  );
+}
+
+export function StatisticsTab(): ReactNode {
+  const [year, setYear] = useState<YearChoice>('all');
+  const query = useSums(year);
+  const years = yearsOf(query.data?.months ?? []);
+  // The chosen year's last ascent was deleted.
+  if (query.data && year !== 'all' && !years.includes(year)) setYear('all');
+  return (
+    <Page kind="tab" title="Statistics">
+      <Scroll>
+        <Loaded query={query}>
+          {(sums) =>
+            years.length === 0 ? (
+              <Invitation title="Log your first ascent to see statistics.">
+                <Button
+                  label="Open the map"
+                  kind="primary"
+                  icon="map"
+                  onPress={() => router.navigate('/')}
+                />
+              </Invitation>
+            ) : (
+              <>
+                <Chips<YearChoice>
+                  name="Year"
+                  options={[
+                    ['all', 'All'],
+                    ...years.map((each): [number, string] => [each, String(each)]),
+                  ]}
+                  value={year}
+                  onChange={setYear}
+                />
+                <YearInFigures sums={sums} year={year} />
+              </>
+            )
+          }
+        </Loaded>
+      </Scroll>
+    </Page>
+  );
+}

@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { paceOf } from '@/domain/comparison';
+import {
+  formatDay,
+  formatDistance,
+  formatDuration,
+  formatHeight,
+  formatPace,
+} from '@/domain/format';
+import type { Ascent } from '@/domain/records';
+import { useUnits } from '@/hooks/use-units';
+import { Touchable } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Words } from '../ui/Words';
+
+// In rem, so that the columns wrap together when the text is large.
+const COLUMNS = [
+  ['Duration', 'min-w-16 grow basis-0'],
+  ['Distance', 'min-w-[4.5rem] grow basis-0'],
+  ['Gain', 'min-w-[4.75rem] grow basis-0'],
+  ['Pace', 'min-w-24 grow basis-0'],
+] as const;
+
+export function ComparisonHead(): ReactNode {
+  return (
+    <View aria-hidden className="flex-row flex-wrap gap-x-1 px-3">
+      {COLUMNS.map(([title, width]) => (
+        <Words key={title} as="small" tone="muted" className={width}>
+          {title}
+        </Words>
+      ))}
+    </View>
+  );
+}
+
+/** One line of the comparison table, which is also the summit's list of ascents. */
+export function ComparisonLine({
+  ascent,
+  isFastest,
+}: {
+  ascent: Ascent;
+  isFastest: boolean;
+}): ReactNode {
+  const units = useUnits();
+  const date = formatDay(ascent.date);
+  const figures = [
+    formatDuration(ascent.durationMin),
+    formatDistance(ascent.distanceM, units),
+    formatHeight(ascent.gainM, units),
+    formatPace(paceOf(ascent), units),
+  ];
+  const spoken = COLUMNS.map(([title], i) => `${title} ${figures[i]}`).join(', ');
+  return (
+    <Touchable
+      name={`${date}${isFastest ? ', Fastest' : ''}, ${spoken}`}
+      onPress={() => router.navigate(`/ascent/${ascent.id}`)}
+      className={`gap-1 rounded-card border-2 bg-card p-2.5 ${isFastest ? 'border-action' : 'border-card'}`}
+    >
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Words as="strong" className="grow">
+          {date}
+        </Words>
+        {isFastest && (
+          <Words as="label" tone="action">
+            Fastest
+          </Words>
+        )}
+        <Icon name="chevron-right" tone="muted" size={16} />
+      </View>
+      <View className="flex-row flex-wrap gap-x-1">
+        {COLUMNS.map(([title, width], i) => (
+          <Words key={title} as="smallFigure" className={width}>
+            {figures[i]}
+          </Words>
+        ))}
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,53 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { formatCount, formatElevation } from '@/domain/format';
+import { stateOf, type Peak } from '@/domain/peaks';
+import { useUnits } from '@/hooks/use-units';
+import { ListRow } from '../ui/ListRow';
+import { Words } from '../ui/Words';
+import { PeakMark } from './PeakMark';
+
+interface PeakEntryProps {
+  peak: Peak;
+  /** Where it lies. Without this the row gives the number of ascents in its place. */
+  whereabouts?: string;
+  onPress: (peak: Peak) => void;
+}
+
+export const PeakEntry = memo(function PeakEntry({ peak, whereabouts, onPress }: PeakEntryProps) {
+  const height = formatElevation(peak.elevationM, useUnits());
+  const ascents = formatCount(peak.ascentCount, 'ascent');
+  const isClimbed = peak.ascentCount > 0;
+  return (
+    <ListRow
+      title={peak.name}
+      spoken={[
+        height,
+        whereabouts ?? false,
+        isClimbed && 'climbed',
+        (isClimbed || !whereabouts) && ascents,
+        peak.isFavourite && 'favourite',
+      ]}
+      mark={
+        <View className="items-center">
+          <PeakMark state={stateOf(peak)} />
+          {isClimbed && whereabouts && (
+            <Words as="credit" tone="action">{`×${peak.ascentCount}`}</Words>
+          )}
+        </View>
+      }
+      onPress={() => onPress(peak)}
+    >
+      {peak.elevationM === null ? (
+        <Words as="small" tone="muted">
+          {height}
+        </Words>
+      ) : (
+        <Words as="smallFigure">{height}</Words>
+      )}
+      <Words as="smallFigure" tone={isClimbed && !whereabouts ? 'action' : 'muted'}>
+        {whereabouts ?? ascents}
+      </Words>
+    </ListRow>
+  );
+});

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { OPENING_PITCH } from '@/domain/camera';
+import { formatCoordinates } from '@/domain/format';
+import { peakFeatures } from '@/domain/map-features';
+import type { Peak } from '@/domain/peaks';
+import { useUnits } from '@/hooks/use-units';
+import { select } from '@/store/viewport';
+import { TerrainMap } from '../map/TerrainMap';
+import { Button } from '../ui/Button';
+import { Words } from '../ui/Words';
+
+/** Coordinates and a small map, which opens the Map tab at the summit. */
+export function SummitPlace({ peak }: { peak: Peak }): ReactNode {
+  const units = useUnits();
+  const sources = useMemo(() => ({ chosenPeak: peakFeatures([peak], units) }), [peak, units]);
+  const showOnMap = (): void => {
+    select({ kind: 'peak', peak }, true);
+    router.dismissTo('/');
+  };
+  return (
+    <View className="overflow-hidden rounded-card bg-card">
+      <View className="h-44">
+        <TerrainMap
+          key={`${peak.lat},${peak.lon}`}
+          isStill
+          opening={{ lat: peak.lat, lon: peak.lon, zoom: 11.5, bearing: 0, pitch: OPENING_PITCH }}
+          sources={sources}
+          onTap={showOnMap}
+        />
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between pl-4 pr-2">
+        <Words as="smallFigure" selectable className="py-2">
+          {formatCoordinates(peak)}
+        </Words>
+        <Button label="Show on map" kind="plain" onPress={showOnMap} />
+      </View>
+    </View>
+  );
+}

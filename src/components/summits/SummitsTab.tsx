@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+import type { Peak } from '@/domain/peaks';
+import { listSummits, type SummitFilter } from '@/domain/summit-list';
+import { useSavedSummits } from '@/hooks/journal/use-summits';
+import { changeSettings, useSettings } from '@/store/settings';
+import { Button, IconButton } from '../ui/Button';
+import { Chips } from '../ui/Choices';
+import { NameFilter } from '../ui/Field';
+import { Invitation } from '../ui/Invitation';
+import { Loaded } from '../ui/Loaded';
+import { Page, Scroll, SCROLLING } from '../ui/Page';
+import { Words } from '../ui/Words';
+import { PeakEntry } from './PeakEntry';
+
+const openSummit = (peak: Peak): void => router.navigate(`/summit/${peak.key}`);
+
+const addManually = (
+  <Button label="Add summit manually" icon="plus" onPress={() => router.navigate('/edit-summit')} />
+);
+
+function SavedList({ summits }: { summits: Peak[] }): ReactNode {
+  const listSort = useSettings((settings) => settings.listSort);
+  const sortDir = useSettings((settings) => settings.sortDir);
+  const [filter, setFilter] = useState<SummitFilter>('all');
+  const [search, setSearch] = useState('');
+  const listed = useMemo(
+    () => listSummits(summits, { filter, search, listSort, sortDir }),
+    [summits, filter, search, listSort, sortDir],
+  );
+  const controls = (
+    <View className="gap-1 pb-2">
+      <NameFilter name="Search summits" value={search} onChange={setSearch} />
+      <Chips
+        name="Show"
+        options={[
+          ['all', 'All'],
+          ['favourites', 'Favourites'],
+          ['climbed', 'Climbed'],
+        ]}
+        value={filter}
+        onChange={setFilter}
+      />
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Words as="small" tone="muted">
+          Sort
+        </Words>
+        <Chips
+          name="Sort by"
+          options={[
+            ['height', 'Height'],
+            ['name', 'Name'],
+            ['count', 'Ascent count'],
+          ]}
+          value={listSort}
+          onChange={(next) => changeSettings({ listSort: next })}
+        />
+        <IconButton
+          name={sortDir === 'asc' ? 'Ascending' : 'Descending'}
+          accessibilityHint="Reverses the order"
+          icon={sortDir === 'asc' ? 'arrow-up' : 'arrow-down'}
+          onPress={() => changeSettings({ sortDir: sortDir === 'asc' ? 'desc' : 'asc' })}
+        />
+      </View>
+    </View>
+  );
+  return (
+    <>
+      <FlatList
+        {...SCROLLING}
+        testID="saved-summits"
+        data={listed}
+        renderItem={({ item }) => <PeakEntry peak={item} onPress={openSummit} />}
+        contentContainerStyle={{ paddingHorizontal: 16, gap: 8 }}
+        ListHeaderComponent={controls}
+        ListEmptyComponent={
+          <Invitation title="No summits match" detail="Try another filter or name." />
+        }
+      />
+      <View className="px-4 py-2">{addManually}</View>
+    </>
+  );
+}
+
+export function SummitsTab(): ReactNode {
+  return (
+    <Page kind="tab" title="Summits">
+      <Loaded query={useSavedSummits()}>
+        {(summits) =>
+          summits.length > 0 ? (
+            <SavedList summits={summits} />
+          ) : (
+            <Scroll>
+              <Invitation title="No summits yet – find one on the map">
+                <Button
+                  label="Open the map"
+                  kind="primary"
+                  icon="map"
+                  onPress={() => router.navigate('/')}
+                />
+                {addManually}
+              </Invitation>
+            </Scroll>
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+}

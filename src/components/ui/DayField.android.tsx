@@ -1,0 +1,28 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import type { ReactNode } from 'react';
+import { dayOf, startOfDay } from '@/domain/day';
+import { formatDay } from '@/domain/format';
+import { Touchable } from './Button';
+import type { DayFieldProps } from './day-field-props';
+import { FieldFrame, INPUT_BOX } from './Field';
+import { Words } from './Words';
+
+export function DayField({ label, value, error, onChange }: DayFieldProps): ReactNode {
+  const open = (): void =>
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: startOfDay(value),
+      onValueChange: (_, picked) => onChange(dayOf(picked)),
+    });
+  return (
+    <FieldFrame label={label} error={error}>
+      <Touchable
+        name={`${label}, ${formatDay(value)}`}
+        onPress={open}
+        className={`${INPUT_BOX} justify-center ${error ? 'border-danger' : 'border-edge'}`}
+      >
+        <Words as="figure">{formatDay(value)}</Words>
+      </Touchable>
+    </FieldFrame>
+  );
+}

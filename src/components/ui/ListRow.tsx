@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Touchable } from './Button';
+import { Words } from './Words';
+
+interface ListRowProps {
+  title: string;
+  /** Read aloud after the title. */
+  spoken: (string | false)[];
+  mark?: ReactNode;
+  disabled?: boolean;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+export function ListRow({ title, spoken, mark, children, ...press }: ListRowProps): ReactNode {
+  return (
+    <Touchable
+      name={[title, ...spoken].filter(Boolean).join(', ')}
+      className="flex-row items-center gap-3 rounded-card bg-card px-3 py-2.5"
+      {...press}
+    >
+      {mark}
+      <View className="flex-1">
+        <Words as="strong">{title}</Words>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          {children}
+        </View>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,8 @@
+import type { Day } from '@/domain/day';
+
+export interface DayFieldProps {
+  label: string;
+  value: Day;
+  error?: string;
+  onChange: (day: Day) => void;
+}

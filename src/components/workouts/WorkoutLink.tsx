@@ -1,0 +1,91 @@
+import { useState, type ReactNode } from 'react';
+import { isDay } from '@/domain/day';
+import { formatDistance, formatDuration, formatMoment } from '@/domain/format';
+import type { Units } from '@/domain/units';
+import type { WorkoutSummary } from '@/domain/workout';
+import type { AscentEditing } from '@/hooks/journal/use-ascent-editor';
+import { useIsHealthOn, useLinkWorkout, useWorkoutsAround } from '@/hooks/use-health';
+import { Button } from '../ui/Button';
+import { FieldFrame } from '../ui/Field';
+import { ListRow } from '../ui/ListRow';
+import { Loaded } from '../ui/Loaded';
+import { Panel } from '../ui/Panel';
+import { Words } from '../ui/Words';
+
+type WorkoutLinkProps = Pick<AscentEditing, 'draft' | 'change'>;
+
+const figuresOf = (workout: Omit<WorkoutSummary, 'hasRoute'>, units: Units): string =>
+  `${formatDuration(workout.durationMin)} · ${formatDistance(workout.distanceM, units)}`;
+
+function WorkoutPicker({ draft, change }: WorkoutLinkProps): ReactNode {
+  const link = useLinkWorkout(change);
+  return (
+    <Loaded query={useWorkoutsAround(draft.text.date, draft.ascentId)}>
+      {(workouts) => (
+        <>
+          {workouts.map((workout) => {
+            const figures = figuresOf(workout, draft.units);
+            const route = workout.hasRoute ? 'Route available' : 'No route';
+            return (
+              <ListRow
+                key={workout.workoutId}
+                title={formatMoment(workout.start)}
+                spoken={[figures, route, workout.isTaken && 'Linked to another ascent']}
+                disabled={workout.isTaken || link.isRunning}
+                onPress={() => link.run(workout.workoutId)}
+              >
+                <Words as="smallFigure">{figures}</Words>
+                <Words as="small" tone="muted">
+                  {route}
+                </Words>
+                {workout.isTaken && (
+                  <Words as="label" className="w-full">
+                    Linked to another ascent
+                  </Words>
+                )}
+              </ListRow>
+            );
+          })}
+          {workouts.length === 0 && (
+            <Words as="small" tone="muted">
+              No hiking or walking workout within a day of this date. If you expected one, check
+              that this app may still read your health store.
+            </Words>
+          )}
+        </>
+      )}
+    </Loaded>
+  );
+}
+
+/** The editor's part for linking a workout. */
+export function WorkoutLink({ draft, change }: WorkoutLinkProps): ReactNode {
+  const [isPicking, setIsPicking] = useState(false);
+  const isHealthOn = useIsHealthOn();
+  const { workout } = draft;
+  if (!workout && !isHealthOn) return null;
+  return (
+    <FieldFrame label="Workout">
+      {workout ? (
+        <Panel>
+          <Words as="strong">{formatMoment(workout.start)}</Words>
+          <Words as="smallFigure">{figuresOf(workout, draft.units)}</Words>
+          <Button
+            label="Unlink workout"
+            onPress={() => change((last) => ({ ...last, workout: null }))}
+          />
+        </Panel>
+      ) : (
+        <>
+          <Button
+            label="Link workout"
+            icon="activity"
+            aria-expanded={isPicking}
+            onPress={() => setIsPicking(!isPicking)}
+          />
+          {isPicking && isDay(draft.text.date) && <WorkoutPicker draft={draft} change={change} />}
+        </>
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,51 @@
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { CacheWindow } from '@/domain/cache-window';
+import type { SearchedArea } from '@/domain/coverage';
+import { boxOf } from '@/domain/grid';
+import { peaksInBox, type Peak } from '@/domain/peaks';
+import type { Trail } from '@/domain/trails';
+import { readPeaks } from '@/lib/area-cache/read-peaks';
+import { readTrails } from '@/lib/area-cache/read-ways';
+import { readSearchedAreas } from '@/lib/area-cache/searched-areas';
+import { useSavedSummits } from '../journal/use-summits';
+
+export const NOTHING: never[] = [];
+
+// The last window stays on screen while the next is read. Comparing the two would cost more than it saves.
+export const KEEP_SHOWING = {
+  placeholderData: keepPreviousData,
+  structuralSharing: false,
+} as const;
+
+export function usePeaksIn(window: CacheWindow | null | undefined): Peak[] {
+  const { data: cached = NOTHING } = useQuery({
+    queryKey: ['cache', 'peaks', window],
+    queryFn: window ? () => readPeaks(window) : skipToken,
+    ...KEEP_SHOWING,
+  });
+  const { data: saved = NOTHING } = useSavedSummits();
+  return useMemo(
+    () => (window ? peaksInBox(boxOf(window), cached, saved) : NOTHING),
+    [window, cached, saved],
+  );
+}
+
+export function useTrailsIn(window: CacheWindow | null | undefined): Trail[] {
+  const { data } = useQuery({
+    queryKey: ['cache', 'trails', window],
+    queryFn: window ? () => readTrails(window) : skipToken,
+    ...KEEP_SHOWING,
+  });
+  return (window && data) || NOTHING;
+}
+
+const searchedAreas = { queryKey: ['cache', 'areas'], queryFn: readSearchedAreas };
+
+export const useSearchedAreas = (): SearchedArea[] | undefined => useQuery(searchedAreas).data;
+
+/** Why the journal or the cache cannot be read, if so. */
+export function useStorageError(): Error | null {
+  const cacheError = useQuery(searchedAreas).error;
+  return useSavedSummits().error ?? cacheError;
+}

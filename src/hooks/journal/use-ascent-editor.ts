@@ -1,0 +1,96 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useRef, useState } from 'react';
+import { checkDraft, draftsDiffer, startDraft, type AscentDraft } from '@/domain/ascent-form';
+import { dayOf } from '@/domain/day';
+import { upsertAscent } from '@/lib/journal/ascents';
+import { forgetDraft, loadDraft, storeDraft } from '@/lib/journal/draft';
+import { deletePhotoFiles } from '@/lib/photos/store';
+import { useSettings } from '@/store/settings';
+import { reread } from '../query-client';
+import { useAction, type Action } from '../use-action';
+import { findAscent } from './use-ascents';
+import { useDraftPhotos, type DraftPhotos } from './use-draft-photos';
+import { useLeaveGuard } from './use-leave-guard';
+import { findPeak } from './use-summits';
+
+export type EditorParams = { summit?: string; ascent?: string };
+
+export interface OpenedDraft {
+  draft: AscentDraft;
+  /** It was left unsaved when the app last ended. */
+  isRestored: boolean;
+}
+
+async function openDraft(params: EditorParams, newId: string): Promise<OpenedDraft | null> {
+  const restored = await loadDraft();
+  if (restored) return { draft: restored, isRestored: true };
+  const { units } = useSettings.getState();
+  if (params.ascent) {
+    const found = await findAscent(params.ascent);
+    return found && { draft: startDraft(found.ascent, found.summit, units), isRestored: false };
+  }
+  const summit = params.summit ? await findPeak(params.summit) : null;
+  const today = { id: newId, date: dayOf(Date.now()) };
+  return { draft: startDraft(today, summit, units), isRestored: false };
+}
+
+export function useOpenedDraft(params: EditorParams): UseQueryResult<OpenedDraft | null> {
+  const [newId] = useState(randomUUID);
+  return useQuery({
+    queryKey: ['draft', newId],
+    queryFn: () => openDraft(params, newId),
+    gcTime: 0,
+  });
+}
+
+type Checked = ReturnType<typeof checkDraft>;
+
+export interface AscentEditing {
+  draft: AscentDraft;
+  change: (update: (draft: AscentDraft) => AscentDraft) => void;
+  errors: Extract<Checked, { errors: unknown }>['errors'];
+  photos: DraftPhotos;
+  save: Action<void>;
+}
+
+export function useAscentEditor(opened: OpenedDraft, onInvalid: () => void): AscentEditing {
+  const [draft, change] = useState(opened.draft);
+  const [refused, setRefused] = useState<Checked | null>(null);
+  const photos = useDraftPhotos(draft, (photo) =>
+    change((last) => ({ ...last, photos: [...last.photos, photo] })),
+  );
+  const isChanged = opened.isRestored || photos.isBusy || draftsDiffer(draft, opened.draft);
+
+  const isClosed = useRef(false);
+  useEffect(() => {
+    // This copy is only a safety net; a full disk is reported when the ascent is saved.
+    if (!isClosed.current) (isChanged ? storeDraft(draft) : forgetDraft()).catch(() => undefined);
+  }, [draft, isChanged]);
+
+  async function close(): Promise<void> {
+    isClosed.current = true;
+    await forgetDraft().catch(() => undefined);
+    await photos.tidyUp();
+  }
+  const leaveFor = useLeaveGuard(isChanged, close);
+
+  const save = useAction('The ascent was not saved', async () => {
+    const checked = checkDraft(draft, dayOf(Date.now()));
+    setRefused(checked);
+    if ('errors' in checked) return onInvalid();
+    const { ascentId: id, workout } = draft;
+    const dropped = await upsertAscent({ ...checked.values, id, photos: draft.photos, workout });
+    await Promise.all([deletePhotoFiles(dropped), close()]);
+    void reread('journal');
+    leaveFor(checked.values.summit.key);
+  });
+
+  return {
+    draft,
+    change,
+    errors: refused && 'errors' in refused ? refused.errors : {},
+    photos,
+    save,
+  };
+}

@@ -1,0 +1,82 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { AscentDraft } from '@/domain/ascent-form';
+import { formatCount } from '@/domain/format';
+import { MAX_PHOTOS, type Photo } from '@/domain/records';
+import { explainDenied } from '@/lib/device/denied';
+import { storeDraft } from '@/lib/journal/draft';
+import { pickPhotos, recoverPicked, type PhotoOrigin, type Picked } from '@/lib/photos/picker';
+import { deleteIfUnrecorded, discardPicked, importPhoto } from '@/lib/photos/store';
+import { isOutOfSpace, OUT_OF_SPACE } from '@/lib/problems';
+import { useAction } from '../use-action';
+
+const FULL = `An ascent holds up to ${MAX_PHOTOS} photos.`;
+const DENIED: Record<PhotoOrigin, [title: string, message: string]> = {
+  camera: ['Camera access is off', 'To take a photo for this ascent, allow camera access.'],
+  library: ['Photo access is off', 'To add photos to this ascent, allow access to your photos.'],
+};
+
+export interface DraftPhotos {
+  add: (origin: PhotoOrigin) => void;
+  isBusy: boolean;
+  progress: string | null;
+  problem: string | null;
+}
+
+/** Adds photos to a draft. When the editor closes, files that were not saved are deleted. */
+export function useDraftPhotos(
+  draft: AscentDraft,
+  onAdded: (photo: Photo) => void,
+): DraftPhotos & { tidyUp: () => Promise<void> } {
+  const [progress, setProgress] = useState<string | null>(null);
+  const [problem, setProblem] = useState<string | null>(null);
+  const files = useRef(draft.photos.map(({ fileUri }) => fileUri));
+  const isClosed = useRef(false);
+  const room = MAX_PHOTOS - draft.photos.length;
+
+  async function tidyUp(): Promise<void> {
+    isClosed.current = true;
+    // What stays is swept at the next start.
+    await deleteIfUnrecorded(files.current).catch(() => undefined);
+  }
+
+  async function importAll(picked: Picked): Promise<void> {
+    const failures: unknown[] = [];
+    let added = 0;
+    for (const [index, asset] of picked.entries()) {
+      if (added === room || isClosed.current) break;
+      setProgress(`Adding photo ${index + 1} of ${picked.length}…`);
+      try {
+        const photo = await importPhoto(asset);
+        files.current.push(photo.fileUri);
+        added++;
+        onAdded(photo);
+      } catch (error) {
+        failures.push(error);
+      }
+    }
+    await discardPicked(picked);
+    if (isClosed.current) return tidyUp();
+    const over = picked.length - added - failures.length;
+    const unreadable = `${formatCount(failures.length, 'photo')} could not be read.`;
+    const problems = [
+      failures.length > 0 && (failures.some(isOutOfSpace) ? OUT_OF_SPACE : unreadable),
+      over > 0 && `${FULL} ${formatCount(over, 'photo')} did not fit.`,
+    ];
+    setProblem(problems.filter(Boolean).join(' ') || null);
+    setProgress(null);
+  }
+
+  const adding = useAction('No photo was added', async (from: PhotoOrigin | Picked) => {
+    if (Array.isArray(from)) return importAll(from);
+    if (room <= 0) return setProblem(`${FULL} Remove one to add another.`);
+    // Android may end the app while the camera is open.
+    await storeDraft(draft);
+    const picked = await pickPhotos(from, room);
+    return picked === 'denied' ? explainDenied(...DENIED[from]) : importAll(picked);
+  });
+
+  const takeRecovered = useEffectEvent((picked: Picked) => picked.length > 0 && adding.run(picked));
+  useEffect(() => void recoverPicked().then(takeRecovered), []);
+
+  return { add: adding.run, isBusy: adding.isRunning, progress, problem, tidyUp };
+}

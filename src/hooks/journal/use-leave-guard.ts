@@ -1,0 +1,35 @@
+import { router, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
+import { ask } from '@/lib/device/ask';
+
+/**
+ * Makes every way out of a changed form ask first.
+ * Returns the function that leaves for a summit's screen once the form is saved.
+ */
+export function useLeaveGuard(
+  isChanged: boolean,
+  onDiscard?: () => Promise<void>,
+): (summitKey: string) => void {
+  const navigation = useNavigation();
+  const [savedKey, setSavedKey] = useState<string | null>(null);
+
+  usePreventRemove(isChanged && savedKey === null, async ({ data }) => {
+    const isSure = await ask({
+      title: 'Discard your changes?',
+      message: 'What you entered here has not been saved.',
+      confirm: 'Discard',
+      cancel: 'Keep editing',
+      destructive: true,
+    });
+    if (!isSure) return;
+    await onDiscard?.();
+    navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (savedKey !== null) router.dismissTo(`/summit/${savedKey}`);
+  }, [savedKey]);
+
+  return setSavedKey;
+}

@@ -1,0 +1,10 @@
+import { BackHandler } from 'react-native';
+
+/** Takes over Android's back button. Returns a function that gives it back. */
+export function catchBackButton(onBack: () => void): () => void {
+  const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+    onBack();
+    return true;
+  });
+  return () => listener.remove();
+}

@@ -1,0 +1,51 @@
+// Draws the icon, the splash emblem and the map's markers into assets/.
+import { chromium } from '@playwright/test';
+import { markerShapes } from '@/theme/marker-shapes';
+import { palettes, type Palette } from '@/theme/tokens';
+import { launchOptions } from '../browser';
+
+const svg = (viewBox: string, body: string): string =>
+  `<svg viewBox="${viewBox}" style="position:fixed;inset:0" stroke-linejoin="round" stroke-linecap="round">${body}</svg>`;
+
+function emblem({ action, ink, star, ground }: Palette): string {
+  const contours = [40, 49, 58].map(
+    (y) => `<path d="M10 ${y + 14}Q34 ${y + 2} 52 ${y + 9}T92 ${y + 4}"/>`,
+  );
+  const ridge = 'M25 66L37 46L42 52L52 34L75 66Z';
+  return `<clipPath id="ridge"><path d="${ridge}"/></clipPath>
+    <path d="${ridge}" fill="${action}" stroke="${action}" stroke-width="2"/>
+    <g clip-path="url(#ridge)" fill="none" stroke="${ground}" stroke-width="1.1">${contours.join('')}</g>
+    <path d="M52 33V22" stroke="${ink}" stroke-width="1.5"/>
+    <path d="M52.7 21.5L62 25L52.7 28.5Z" fill="${star}"/>`;
+}
+
+function pictures(): [path: string, size: number, html: string][] {
+  const { light } = palettes;
+  const paper = `<rect width="100" height="100" fill="${light.ground}"/>`;
+  const all: [string, number, string][] = [
+    ['icon', 1024, svg('15 11 70 70', paper + emblem(light))],
+  ];
+  for (const [scheme, colours] of Object.entries(palettes)) {
+    // Android masks all but the middle two thirds.
+    all.push([`emblem-${scheme}`, 1024, svg('-5 -7 110 110', emblem(colours))]);
+    for (const [state, { outline, fill, tick = '' }] of Object.entries(markerShapes)) {
+      const body = `<path d="${outline}" fill="${colours[fill]}" stroke="${colours.card}" stroke-width="3" paint-order="stroke"/>
+        <path d="${tick}" fill="none" stroke="${colours.onAction}" stroke-width="2"/>`;
+      all.push([`markers/${scheme}-${state}`, 72, svg('0 0 24 24', body)]);
+    }
+  }
+  return all;
+}
+
+async function main(): Promise<void> {
+  const browser = await chromium.launch(launchOptions);
+  const page = await browser.newPage();
+  for (const [path, size, html] of pictures()) {
+    await page.setViewportSize({ width: size, height: size });
+    await page.setContent(html);
+    await page.screenshot({ path: `assets/${path}.png`, omitBackground: path !== 'icon' });
+  }
+  await browser.close();
+}
+
+void main();
