@@ -11,6 +11,10 @@ export default {
       transparent: 'transparent',
       ...Object.fromEntries(Object.keys(palettes.light).map((role) => [role, `var(--${role})`])),
     },
+    // In points, so that large text in a browser grows the words alone, as on a phone.
+    spacing: Object.fromEntries(
+      Array.from({ length: 97 }, (_, half) => [half / 2, `${half * 2}px`]),
+    ),
     fontFamily: Object.fromEntries(Object.entries(fonts).map(([role, name]) => [role, [name]])),
     extend: { borderRadius: { button: '10px', card: '12px' } },
   },

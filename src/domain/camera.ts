@@ -17,6 +17,8 @@ export interface MapPlace extends LatLon {
 export interface Camera extends MapPlace {
   bearing: number;
   pitch: number;
+  /** How many points above the view's middle the camera's centre is drawn. */
+  lift?: number;
 }
 
 export interface Size {
@@ -62,7 +64,9 @@ const shifted = (from: LatLon, east: number, north: number): LatLon => ({
 /** Bounds of the flat ground under the view's corners. Longitudes may pass ±180°. */
 export function groundInView(view: MapView): Box {
   const corners = [-0.5, 0.5].flatMap((x) =>
-    [-0.5, 0.5].map((y) => shifted(view, ...groundOffset(view, x * view.width, y * view.height))),
+    [-0.5, 0.5].map((y) =>
+      shifted(view, ...groundOffset(view, x * view.width, y * view.height - (view.lift ?? 0))),
+    ),
   );
   return boundsOf([...corners, { lat: view.lat, lon: wrapLon(view.lon) }]);
 }
@@ -99,12 +103,20 @@ export interface FreeBand {
   bottom: number;
 }
 
-/** Where to centre the camera so that a place shows in the middle of the free band. */
-export function centreToShow(place: LatLon, view: MapView, band: FreeBand): MapPlace {
-  const [east, north] = groundOffset(view, 0, (view.height - band.top - band.bottom) / 2);
-  const centre = shifted(place, -east, -north);
-  return { lat: centre.lat, lon: wrapLon(centre.lon), zoom: view.zoom };
-}
+/**
+ * Puts a place in the middle of the free band. Lifting the centre is exact on terrain, where
+ * aiming beside the place would be off by the difference in height.
+ */
+export const showInBand = (
+  { lat, lon, zoom }: MapPlace,
+  { height }: Size,
+  band: FreeBand,
+): Partial<Camera> => ({
+  lat,
+  lon,
+  zoom,
+  lift: Math.max(0, (height - band.top - band.bottom) / 2),
+});
 
 /** The centre of a box, and the zoom at which it fits a size whatever the bearing. */
 export function placeToFit(box: Box, size: Size, closest: number): MapPlace {

@@ -25,13 +25,16 @@ const GRADE_BY_TAG = new Map<string, number>(
 );
 const FAINT = new Set(['bad', 'very_bad', 'horrible', 'no', 'none']);
 const CLOSED = new Set(['no', 'private']);
-const WALKING_ALLOWED = new Set(['yes', 'designated', 'permissive']);
+const WALKING_ALLOWED = new Set(['yes', 'designated', 'permissive', 'destination', 'official']);
+const ONE_WAY = new Set(['yes', '1', '-1', 'true']);
+const DESIGNATED = new Set(['designated']);
+const CLEAN = /^[a-z_]+$/;
 const NONE: string[] = [];
 
 /** A tag may hold several values, in any case. */
 function valuesOf(tag: unknown): string[] {
   if (typeof tag !== 'string') return NONE;
-  if (GRADE_BY_TAG.has(tag)) return [tag];
+  if (CLEAN.test(tag)) return [tag];
   return tag
     .toLowerCase()
     .split(/[;,/+-]/)
@@ -48,15 +51,16 @@ function hardestGrade(tag: unknown): number | null {
 }
 
 export function readWayTraits(tags: Record<string, unknown>): WayTraits {
+  const mayWalk = says(tags.foot, WALKING_ALLOWED);
   return {
     grade: hardestGrade(tags.sac_scale),
     ferrata: tags.via_ferrata_scale !== undefined && tags.via_ferrata_scale !== 'no',
     faint: says(tags.trail_visibility, FAINT),
-    closed: says(tags.foot ?? tags.access, CLOSED),
+    closed: says(tags.foot, CLOSED) || (says(tags.access, CLOSED) && !mayWalk),
     bikeRun:
-      (tags.oneway === 'yes' || tags.oneway === '-1') &&
-      (tags.bicycle === 'designated' || tags['mtb:scale'] !== undefined) &&
-      !says(tags.foot, WALKING_ALLOWED),
+      says(tags.oneway, ONE_WAY) &&
+      (says(tags.bicycle, DESIGNATED) || tags['mtb:scale'] !== undefined) &&
+      !mayWalk,
   };
 }
 

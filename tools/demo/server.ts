@@ -45,8 +45,13 @@ export async function startDemo(region: Region, port = 0): Promise<Demo> {
       const tile = region.tile(Number(z), Number(x), Number(y));
       return void response.writeHead(200, { 'Content-Type': 'image/png' }).end(tile);
     }
-    files(request, response, () =>
-      response.writeHead(200, { 'Content-Type': 'text/html; charset=utf-8' }).end(pageFor(region)),
+    files(
+      request,
+      response,
+      () =>
+        void response
+          .writeHead(200, { 'Content-Type': 'text/html; charset=utf-8' })
+          .end(pageFor(region)),
     );
   });
   await once(server.listen(port, '127.0.0.1'), 'listening');

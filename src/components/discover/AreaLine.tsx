@@ -1,5 +1,11 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, Easing, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 import { isDue } from '@/domain/coverage';
 import { formatAge } from '@/domain/format';
 import type { AreaStatus } from '@/hooks/discover/use-area-status';
@@ -9,14 +15,13 @@ import { Words } from '../ui/Words';
 
 /** Overpass does not say how far along it is, so the bar only sweeps. */
 function Sweep({ width }: { width: number }): ReactNode {
-  const [along] = useState(() => new Animated.Value(0));
+  const along = useSharedValue(0);
   useEffect(() => {
-    const pass = { toValue: 1, duration: 1100, easing: Easing.linear, useNativeDriver: true };
-    const loop = Animated.loop(Animated.timing(along, pass));
-    loop.start();
-    return () => loop.stop();
+    along.set(withRepeat(withTiming(1, { duration: 900 }), -1, true));
   }, [along]);
-  const translateX = along.interpolate({ inputRange: [0, 1], outputRange: [-width / 3, width] });
+  const sweeping = useAnimatedStyle(() => ({
+    transform: [{ translateX: (along.get() * 2 * width) / 3 - 16 }],
+  }));
   return (
     <View
       role="progressbar"
@@ -24,12 +29,7 @@ function Sweep({ width }: { width: number }): ReactNode {
       className="absolute inset-x-0 bottom-0 overflow-hidden"
     >
       <Animated.View
-        style={{
-          height: 3,
-          width: width / 3,
-          backgroundColor: usePalette().action,
-          transform: [{ translateX }],
-        }}
+        style={[{ height: 3, width: width / 3, backgroundColor: usePalette().action }, sweeping]}
       />
     </View>
   );

@@ -24,7 +24,7 @@ function Notice({ icon, title, detail, isBad, onDismiss }: NoticeProps): ReactNo
   return (
     <View
       role="alert"
-      className={`max-w-full flex-row items-center gap-2 rounded-card bg-card pl-3 shadow-md ${onDismiss ? '' : 'pr-3'}`}
+      className={`max-w-full flex-row items-center gap-2 rounded-card border border-edge bg-card pl-3 shadow-md ${onDismiss ? '' : 'pr-3'}`}
     >
       <Icon name={icon} size={16} tone={isBad ? 'danger' : 'accent'} />
       <View className="shrink py-2">

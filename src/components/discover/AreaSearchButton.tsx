@@ -52,7 +52,7 @@ export function AreaSearchButton({
         tick();
         act?.();
       }}
-      className={`max-w-full flex-row items-center gap-2 rounded-full px-4 shadow-md ${isUrged ? 'bg-action' : 'bg-card'}`}
+      className={`max-w-full flex-row items-center gap-2 rounded-[22px] border px-4 shadow-md ${isUrged ? 'border-action bg-action' : 'border-edge bg-card'}`}
     >
       <Icon name={icon} tone={tone} size={16} />
       <Words as="label" tone={tone} className="shrink">

@@ -65,7 +65,7 @@ export function ChosenTrail({ trail, close }: { trail: Trail; close: ReactNode }
           <PeakEntry
             key={peak.key}
             peak={peak}
-            whereabouts={`${howNear} off the trail`}
+            whereabouts={`within ${howNear}`}
             onPress={choosePeak}
           />
         )}

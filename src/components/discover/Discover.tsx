@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { centreToShow, type Size } from '@/domain/camera';
+import { showInBand, type Size } from '@/domain/camera';
 import type { MapTap } from '@/domain/tap';
 import { useMapCamera } from '@/hooks/discover/use-map-camera';
 import { useMapSources } from '@/hooks/discover/use-map-sources';
@@ -43,9 +43,8 @@ function MapVisit(): ReactNode {
     if (!picked) return;
     tick();
     if (view && tap.y > layout.band.bottom - 24) {
-      moveCamera(
-        centreToShow(picked.kind === 'peak' ? picked.peak : tap.ground, view, layout.band),
-      );
+      const place = picked.kind === 'peak' ? picked.peak : tap.ground;
+      moveCamera(showInBand({ ...place, zoom: view.zoom }, view, layout.band));
     }
   };
 

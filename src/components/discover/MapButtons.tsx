@@ -7,7 +7,7 @@ import { moveCamera, takeMap } from '@/store/viewport';
 import { Touchable } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 
-const ROUND = 'items-center justify-center rounded-full bg-card shadow-md';
+const ROUND = 'items-center justify-center rounded-full border border-edge bg-card shadow-md';
 
 export function MapButtons({
   bearing,

@@ -10,7 +10,6 @@ import { Words } from '../ui/Words';
 import { choosePeak, TrailEntry, whereFrom } from './entries';
 
 const keyOf = (item: Peak | Trail): string => ('key' in item ? item.key : String(item.id));
-const CONTENT = { paddingHorizontal: 16, paddingBottom: 16 };
 
 interface NearbyRowsProps {
   listed: Listed;
@@ -19,6 +18,7 @@ interface NearbyRowsProps {
   subject: string;
   header: ReactElement | null;
   whenEmpty: string;
+  outOfSight: number;
 }
 
 export function NearbyRows({
@@ -27,6 +27,7 @@ export function NearbyRows({
   subject,
   header,
   whenEmpty,
+  outOfSight,
 }: NearbyRowsProps): ReactNode {
   const units = useUnits();
   const list = useRef<BottomSheetFlatListMethods>(null);
@@ -63,7 +64,7 @@ export function NearbyRows({
       ListHeaderComponent={header}
       ListEmptyComponent={note(whenEmpty)}
       ListFooterComponent={hasMore ? note('There are more. Type on to narrow them down.') : null}
-      contentContainerStyle={CONTENT}
+      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 + outOfSight }}
       keyboardShouldPersistTaps="handled"
 
       automaticallyAdjustKeyboardInsets

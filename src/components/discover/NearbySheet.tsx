@@ -10,7 +10,7 @@ import { Chip, Chips, Segments } from '../ui/Choices';
 import { Words } from '../ui/Words';
 import { AreaLine } from './AreaLine';
 import { NearbyRows } from './NearbyRows';
-import { HANDLE_HEIGHT, Sheet, STOPS, type SheetHandle } from './Sheet';
+import { Sheet, STOPS, type SheetHandle } from './Sheet';
 import type { SheetLayout } from './sheet-layout';
 
 type Tab = 'peaks' | 'trails';
@@ -54,7 +54,6 @@ export function NearbySheet({
 }: NearbySheetProps): ReactNode {
   const [choice, setChoice] = useState<{ tab: Tab; text: string }>({ tab: 'peaks', text });
   const [listing, setListing] = useState<PeakListing>({ order: 'nearest', unclimbedOnly: false });
-  const [headHeight, setHeadHeight] = useState(88);
   const listed = useListed(frame, user, text, listing);
   const other = choice.tab === 'peaks' ? 'trails' : 'peaks';
   // A newly typed name shows the tab that has its matches.
@@ -68,10 +67,41 @@ export function NearbySheet({
     `${title} (${items.length}${hasMore ? '+' : ''})`;
   const hasRows = listed[tab].items.length > 0;
 
+  const head = (
+    <View className="px-4">
+      {' '}
+      <Segments
+        name="What to list"
+        options={[
+          ['peaks', counted('Peaks', listed.peaks)],
+          ['trails', counted('Trails', listed.trails)],
+        ]}
+        value={tab}
+        onChange={(next) => {
+          setChoice({ tab: next, text });
+          ref.current?.openUp();
+        }}
+      />
+      <AreaLine
+        status={status}
+        isBare={!listed.hasPeaks && listed.trails.items.length === 0}
+        width={frame.view.width}
+        instead={
+          listed.isByName
+            ? 'Names in all searched areas and your journal'
+            : frame.trails
+              ? null
+              : 'The highest peaks in view, and your own'
+        }
+      />
+    </View>
+  );
+
   const header = (
-    <View className="gap-1 pb-2">
+    <View className="pb-1.5">
       {!listed.isByName && status.coverage && status.coverage.extent !== 'none' && (
-        <Words as="small" tone="muted" className="px-1">
+        <Words as="caption" tone="muted" className="px-1">
+          {' '}
           Peaks and trails saved; the background map may need signal
         </Words>
       )}
@@ -94,7 +124,8 @@ export function NearbySheet({
         </View>
       )}
       {hasRows && (tab === 'peaks' || listed.isByName) && (
-        <Words as="small" tone="muted" className="px-1">
+        <Words as="caption" tone="muted" className="px-1">
+          {' '}
           Distances from {listed.origin.isUser ? 'you' : 'the map’s centre'}
         </Words>
       )}
@@ -107,51 +138,17 @@ export function NearbySheet({
       pointerEvents={isHidden ? 'none' : 'box-none'}
       className={`absolute inset-0 ${isHidden ? 'opacity-0 web:invisible' : 'opacity-100'}`}
     >
-      <Sheet
-        ref={ref}
-        name="list"
-        layout={layout}
-        peek={HANDLE_HEIGHT + headHeight}
-        opensAt={STOPS.peek}
-      >
-        <View
-          className="px-4"
-          onLayout={({ nativeEvent }) =>
-            nativeEvent.layout.height > 0 && setHeadHeight(nativeEvent.layout.height)
-          }
-        >
-          <Segments
-            name="What to list"
-            options={[
-              ['peaks', counted('Peaks', listed.peaks)],
-              ['trails', counted('Trails', listed.trails)],
-            ]}
-            value={tab}
-            onChange={(next) => {
-              setChoice({ tab: next, text });
-              ref.current?.openUp();
-            }}
+      <Sheet ref={ref} name="list" layout={layout} opensAt={STOPS.peek} head={head}>
+        {(outOfSight) => (
+          <NearbyRows
+            listed={listed}
+            tab={tab}
+            subject={JSON.stringify([tab, text, listing, frame.view.lat, frame.view.lon])}
+            header={header}
+            outOfSight={outOfSight}
+            whenEmpty={whyEmpty(listed, tab, status, frame)}
           />
-          <AreaLine
-            status={status}
-            isBare={!listed.hasPeaks && listed.trails.items.length === 0}
-            width={frame.view.width}
-            instead={
-              listed.isByName
-                ? 'Names in all searched areas and your journal'
-                : frame.trails
-                  ? null
-                  : 'The highest peaks in view, and your own'
-            }
-          />
-        </View>
-        <NearbyRows
-          listed={listed}
-          tab={tab}
-          subject={JSON.stringify([tab, text, listing, frame.view.lat, frame.view.lon])}
-          header={header}
-          whenEmpty={whyEmpty(listed, tab, status, frame)}
-        />
+        )}
       </Sheet>
     </View>
   );

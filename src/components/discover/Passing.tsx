@@ -32,7 +32,9 @@ export function Passing<T>({ title, found, whenNone, children }: PassingProps<T>
       <Words as="label" tone="muted" className="px-1 pt-1">
         {title}
       </Words>
-      {found.slice(0, shown).map(({ item, metres }) => children(item, formatSpan(metres, units)))}
+      {found
+        .slice(0, shown)
+        .map(({ item, metres }) => children(item, formatSpan(Math.max(1, metres), units)))}
       {found.length > shown && <Button label="Show more" onPress={() => setShown(shown + PAGE)} />}
     </>
   );

@@ -10,8 +10,6 @@ import { ChosenTrail } from './ChosenTrail';
 import { Sheet, STOPS, type SheetHandle } from './Sheet';
 import type { SheetLayout } from './sheet-layout';
 
-const PEEK = 112;
-
 interface SelectionSheetProps {
   selection: Selection;
   origin: Origin;
@@ -24,16 +22,18 @@ export function SelectionSheet({ selection, origin, layout }: SelectionSheetProp
   useEffect(() => sheet.current?.snapToIndex(STOPS.half), [subject]);
   const close = <IconButton name="Close" icon="x" onPress={() => select(null)} />;
   return (
-    <Sheet ref={sheet} name="card" layout={layout} peek={PEEK} opensAt={STOPS.half}>
-      <BottomSheetScrollView key={subject}>
-        <View testID="card" className="gap-2 px-4 pb-4">
-          {selection.kind === 'peak' ? (
-            <ChosenPeak peak={selection.peak} origin={origin} close={close} />
-          ) : (
-            <ChosenTrail trail={selection.trail} close={close} />
-          )}
-        </View>
-      </BottomSheetScrollView>
+    <Sheet ref={sheet} name="card" layout={layout} opensAt={STOPS.half}>
+      {() => (
+        <BottomSheetScrollView key={subject}>
+          <View testID="card" className="gap-2 px-4 pb-4">
+            {selection.kind === 'peak' ? (
+              <ChosenPeak peak={selection.peak} origin={origin} close={close} />
+            ) : (
+              <ChosenTrail trail={selection.trail} close={close} />
+            )}
+          </View>
+        </BottomSheetScrollView>
+      )}
     </Sheet>
   );
 }

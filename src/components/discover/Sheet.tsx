@@ -12,9 +12,12 @@ import {
 import { Pressable, View } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 import type { SheetLayout } from './sheet-layout';
+import { SheetFrame } from './SheetFrame';
 
 export const STOPS = { peek: 0, half: 1, full: 2 };
-export const HANDLE_HEIGHT = 24;
+const GRIP_HEIGHT = 24;
+const USUAL_PEEK = 112;
+const DRAG_STARTS_AT: [number, number] = [-6, 6];
 
 export interface SheetHandle {
   snapToIndex: (stop: number) => void;
@@ -22,79 +25,88 @@ export interface SheetHandle {
   openUp: () => void;
 }
 
-const NextStop = createContext({ name: '', go: (): void => undefined });
-
-/** Also a button, since a screen reader cannot drag. */
-function Grip(): ReactNode {
-  const { name, go } = useContext(NextStop);
-  return (
-    <Pressable
-      role="button"
-      aria-label={name}
-      hitSlop={{ top: 20 }}
-      onPress={go}
-      style={{ height: HANDLE_HEIGHT }}
-      className="items-center justify-center active:opacity-60"
-    >
-      <View className="h-1 w-10 rounded-full bg-edge" />
-    </Pressable>
-  );
-}
+// The library remounts its handle whenever the component changes, so the content comes by context.
+const HandleContent = createContext<ReactNode>(null);
+const Handle = (): ReactNode => useContext(HandleContent);
 
 interface SheetProps {
   name: string;
   layout: SheetLayout;
-  peek: number;
   opensAt: number;
+  /** What the sheet peeks with and is dragged by. The content below it then scrolls at any height. */
+  head?: ReactNode;
   ref?: Ref<SheetHandle>;
-  children: ReactNode;
+  /** Given how much of the sheet is below the screen's edge. */
+  children: (outOfSight: number) => ReactNode;
 }
 
 /** A sheet with three stops. */
-export function Sheet({ name, layout, peek, opensAt, ref, children }: SheetProps): ReactNode {
+export function Sheet({ name, layout, opensAt, head, ref, children }: SheetProps): ReactNode {
   const { ground } = usePalette();
   const sheet = useRef<BottomSheet>(null);
   const [stop, setStop] = useState(opensAt);
+  const [peek, setPeek] = useState(USUAL_PEEK);
+  const snapTo = (next: number): void => sheet.current?.snapToIndex(next);
   useImperativeHandle(ref, () => ({
-    snapToIndex: (index) => sheet.current?.snapToIndex(index),
-    openUp: () => sheet.current?.snapToIndex(Math.max(stop, STOPS.half)),
+    snapToIndex: snapTo,
+    openUp: () => snapTo(Math.max(stop, STOPS.half)),
   }));
   const snapPoints = useMemo(
     () => [Math.min(peek, layout.half - 1), layout.half, layout.full],
     [peek, layout],
   );
-  const next = useMemo(
-    () => ({
-      name: `${stop === STOPS.full ? 'Collapse' : 'Expand'} ${name}`,
-      go: () => sheet.current?.snapToIndex((stop + 1) % snapPoints.length),
-    }),
-    [name, stop, snapPoints],
-  );
-  return (
-    <NextStop value={next}>
-      <BottomSheet
-        ref={sheet}
-        index={opensAt}
-        snapPoints={snapPoints}
-        onChange={setStop}
-        enableDynamicSizing={false}
-        enableOverDrag={false}
-        animateOnMount={opensAt !== STOPS.peek}
-        // By default the sheet is one accessible element, which hides its rows from VoiceOver.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        handleComponent={Grip}
-        backgroundComponent={null}
-        style={{
-          backgroundColor: ground,
-          borderTopLeftRadius: 20,
-          borderTopRightRadius: 20,
-          boxShadow: '0 -2px 10px rgba(0, 0, 0, 0.2)',
-        }}
+
+  const handle = (
+    <View
+      onLayout={({ nativeEvent: { layout: size } }) =>
+        head && size.height > 0 && setPeek(size.height)
+      }
+    >
+      {/* A button too, since a screen reader cannot drag. */}
+      <Pressable
+        role="button"
+        aria-label={`${stop === STOPS.full ? 'Collapse' : 'Expand'} ${name}`}
+        hitSlop={{ top: 20 }}
+        onPress={() => snapTo((stop + 1) % snapPoints.length)}
+        style={{ height: GRIP_HEIGHT }}
+        className="items-center justify-center active:opacity-60"
       >
-        {children}
-      </BottomSheet>
-    </NextStop>
+        <View className="h-1 w-10 rounded-full bg-edge" />
+      </Pressable>
+      {head}
+    </View>
+  );
+
+  return (
+    <HandleContent value={handle}>
+      <SheetFrame onReachBelow={() => snapTo(Math.min(stop + 1, STOPS.full))}>
+        <BottomSheet
+          ref={sheet}
+          index={opensAt}
+          snapPoints={snapPoints}
+          onChange={setStop}
+          enableDynamicSizing={false}
+          enableOverDrag={false}
+          enableContentPanningGesture={!head}
+          // Lets a tap on the head's buttons through.
+          activeOffsetY={DRAG_STARTS_AT}
+          animateOnMount={opensAt !== STOPS.peek}
+          // By default the sheet is one accessible element, which hides its rows from VoiceOver.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={Handle}
+          backgroundComponent={null}
+          style={{
+            backgroundColor: ground,
+            borderTopLeftRadius: 20,
+            borderTopRightRadius: 20,
+            boxShadow: '0 -2px 10px rgba(0, 0, 0, 0.2)',
+          }}
+        >
+          {children(layout.full - (snapPoints[stop] ?? 0))}
+        </BottomSheet>
+      </SheetFrame>
+    </HandleContent>
   );
 }

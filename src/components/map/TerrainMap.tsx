@@ -19,10 +19,14 @@ import { useMapboxEvents } from './use-mapbox-events';
 
 const STYLE_JSON = JSON.stringify(BARE_STYLE);
 
-const toStop = ({ lat, lon, zoom, bearing, pitch }: Partial<Camera>): Mapbox.CameraStop => ({
+const toStop = ({ lat, lon, zoom, bearing, pitch, lift }: Partial<Camera>): Mapbox.CameraStop => ({
   centerCoordinate: lat === undefined || lon === undefined ? undefined : [lon, lat],
   zoomLevel: zoom,
   heading: bearing,
+  padding:
+    lift === undefined
+      ? undefined
+      : { paddingTop: 0, paddingLeft: 0, paddingRight: 0, paddingBottom: 2 * lift },
   pitch,
 });
 

@@ -62,9 +62,12 @@ export function TerrainMap(props: TerrainMapProps): ReactNode {
   useEffect(() => {
     if (!map || map === 'failed' || !move || move === sentMove.current) return;
     sentMove.current = move;
-    const { lat, lon, ...angles } = move;
+    const { lat, lon, lift, ...angles } = move;
     const center = lat === undefined || lon === undefined ? map.getCenter() : { lat, lng: lon };
-    map.flyTo({ center, ...angles, duration: MOVE_MS });
+    const padding = lift === undefined ? map.getPadding() : { bottom: 2 * lift };
+    map.flyTo({ center, padding, ...angles, duration: MOVE_MS });
+    // maplibre 5 leaves the camera at the height where a flight began, so a high peak would miss the screen.
+    map._elevationFreeze = false;
   }, [map, move]);
 
   if (map === 'failed') return <NoMap {...props} reason="This browser has WebGL turned off." />;

@@ -84,6 +84,7 @@ export function createMap(
     interactive: !isStill,
     attributionControl: false,
   });
+  map.setPadding({ bottom: 2 * (opening.lift ?? 0) });
   map.on('movestart', ({ originalEvent }) => originalEvent && props().onGesture?.());
   map.on('moveend', () => {
     const { lat, lng: lon } = map.getCenter();
@@ -93,6 +94,7 @@ export function createMap(
       zoom: map.getZoom(),
       bearing: map.getBearing(),
       pitch: map.getPitch(),
+      lift: (map.getPadding().bottom ?? 0) / 2,
     });
   });
   map.on('click', async ({ point: { x, y }, lngLat }) => {

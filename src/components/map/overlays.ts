@@ -41,7 +41,7 @@ export function groundLayers(scheme: Scheme): { background: Layer; hillshade: La
     background: {
       id: 'ground',
       type: 'background',
-      paint: { 'background-color': scheme === 'dark' ? colours.quiet : colours.ground },
+      paint: { 'background-color': colours.land },
     },
     hillshade: {
       id: 'hillshade',
@@ -84,7 +84,7 @@ export function overlays(scheme: Scheme, labelFont: string[]): Overlay[] {
       'text-padding': 7,
       ...layout,
     },
-    paint: { 'text-color': colours.ink, 'text-halo-color': colours.card, 'text-halo-width': 1.5 },
+    paint: { 'text-color': colours.ink, 'text-halo-color': colours.card, 'text-halo-width': 2 },
   });
   const lines = (prefix: string, width: ExpressionSpecification): Layer[] =>
     Object.entries(trailLines).map(([line, { colour, dashes }]) => ({
@@ -165,7 +165,7 @@ export function overlays(scheme: Scheme, labelFont: string[]): Overlay[] {
       data: 'peaks',
       layers: [
         // Every peak has a dot. Where there is room, its marker covers it.
-        disc('peak-dots', 2.2, colours.peak, [colours.card, 0.8]),
+        disc('peak-dots', 2, scheme === 'dark' ? colours.edge : colours.peak, [colours.card, 0.8]),
         { id: 'peak-markers', type: 'symbol', filter: ['!', isSaved], layout: marker },
         { id: 'saved-markers', type: 'symbol', filter: isSaved, layout: { ...marker, ...always } },
       ],

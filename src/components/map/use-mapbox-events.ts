@@ -14,6 +14,7 @@ interface MapboxEvents {
 
 /** Turns the library's raw events into the renderers' common ones. */
 export function useMapboxEvents({
+  move,
   onGesture,
   onCameraRest,
   onTile,
@@ -22,6 +23,11 @@ export function useMapboxEvents({
   const isInHand = useRef(false);
   const lastError = useRef({ at: 0, hasMovedSince: true });
   useEffect(() => () => clearTimeout(rest.current), []);
+  // Camera events leave out the padding, which only a move changes.
+  const lift = useRef(0);
+  useEffect(() => {
+    lift.current = move?.lift ?? lift.current;
+  }, [move]);
 
   return {
     // Not onMapIdle, which may wait for tiles that never come.
@@ -32,7 +38,14 @@ export function useMapboxEvents({
       clearTimeout(rest.current);
       rest.current = setTimeout(() => {
         isInHand.current = false;
-        onCameraRest?.({ lon: center[0]!, lat: center[1]!, zoom, bearing: heading, pitch });
+        onCameraRest?.({
+          lon: center[0]!,
+          lat: center[1]!,
+          zoom,
+          bearing: heading,
+          pitch,
+          lift: lift.current,
+        });
       }, REST_MS);
     },
     onMapLoadingError() {

@@ -5,6 +5,7 @@ import { usePalette } from '@/hooks/use-palette';
 import { useIsHealthOn, useSwitchHealth } from '@/hooks/use-health';
 import { useUnits } from '@/hooks/use-units';
 import { changeSettings } from '@/store/settings';
+import { palettes } from '@/theme/tokens';
 import { OSM_COPYRIGHT } from '../map/Credits';
 import { Button } from '../ui/Button';
 import { Chips } from '../ui/Choices';
@@ -15,7 +16,8 @@ import { DeleteAllPanel } from './DeleteAllPanel';
 import { StoragePanel } from './StoragePanel';
 
 function HealthPanel(): ReactNode {
-  const { muted, action, card } = usePalette();
+  const { edge, action } = usePalette();
+  const { card } = palettes.light;
   const switching = useSwitchHealth();
   const isOn = useIsHealthOn();
   return (
@@ -29,9 +31,11 @@ function HealthPanel(): ReactNode {
           hitSlop={12}
           value={switching.isRunning ? !isOn : isOn}
           onValueChange={switching.run}
-          trackColor={{ false: muted, true: action }}
-          ios_backgroundColor={muted}
+          trackColor={{ false: edge, true: action }}
+          ios_backgroundColor={edge}
           thumbColor={card}
+          // A browser's switch has a thumb colour of its own when on.
+          {...{ activeThumbColor: card }}
         />
       </View>
       <Words as="small" tone="muted">
@@ -60,7 +64,7 @@ export function PreferencesTab(): ReactNode {
         </Panel>
         <HealthPanel />
         <StoragePanel />
-        <Panel seed="privacy">
+        <Panel>
           <Words as="heading">Privacy</Words>
           <Words>
             Everything you record stays on this device. There is no account, advertising or

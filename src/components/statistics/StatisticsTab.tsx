@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+
 import { dayOf } from '@/domain/day';
 import { formatDistance, formatDuration, formatHeight, formatNumber } from '@/domain/format';
 import { byMonth, cumulativeGain, totalsOf, yearsOf, type YearChoice } from '@/domain/statistics';
@@ -36,12 +36,9 @@ function YearInFigures({ sums, year }: { sums: JournalSums; year: YearChoice }):
             ['Distance', formatDistance(totals.distanceM, units, 1)],
             ['Elevation gain', formatHeight(totals.gainM, units)],
             ['Time', formatDuration(totals.durationMin)],
+            ['Highest summit', formatHeight(highest?.elevationM ?? null, units), highest?.name],
           ]}
         />
-        <View>
-          <Readings of={[['Highest summit', formatHeight(highest?.elevationM ?? null, units)]]} />
-          {highest && <Words>{highest.name}</Words>}
-        </View>
       </Panel>
       <Panel>
         <Words as="heading">{year === 'all' ? 'By month, all years' : `By month, ${year}`}</Words>

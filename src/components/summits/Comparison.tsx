@@ -15,17 +15,17 @@ import { Touchable } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Words } from '../ui/Words';
 
-// In rem, so that the columns wrap together when the text is large.
+// Wide enough for usual figures, so the columns line up; large text wraps.
 const COLUMNS = [
-  ['Duration', 'min-w-16 grow basis-0'],
-  ['Distance', 'min-w-[4.5rem] grow basis-0'],
-  ['Gain', 'min-w-[4.75rem] grow basis-0'],
-  ['Pace', 'min-w-24 grow basis-0'],
+  ['Duration', 'min-w-15'],
+  ['Distance', 'min-w-17'],
+  ['Gain', 'min-w-17'],
+  ['Pace', 'min-w-24'],
 ] as const;
 
 export function ComparisonHead(): ReactNode {
   return (
-    <View aria-hidden className="flex-row flex-wrap gap-x-1 px-3">
+    <View aria-hidden className="flex-row flex-wrap justify-between gap-x-2 px-3">
       {COLUMNS.map(([title, width]) => (
         <Words key={title} as="small" tone="muted" className={width}>
           {title}
@@ -69,7 +69,7 @@ export function ComparisonLine({
         )}
         <Icon name="chevron-right" tone="muted" size={16} />
       </View>
-      <View className="flex-row flex-wrap gap-x-1">
+      <View className="flex-row flex-wrap justify-between gap-x-2">
         {COLUMNS.map(([title, width], i) => (
           <Words key={title} as="smallFigure" className={width}>
             {figures[i]}

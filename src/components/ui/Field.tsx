@@ -22,7 +22,7 @@ export function FieldFrame({
   children,
 }: Labelled & { children: ReactNode }): ReactNode {
   return (
-    <View className="gap-1">
+    <View className="gap-1.5">
       <Words as="label">
         {label}
         {hint && <Words as="small" tone="muted">{` (${hint})`}</Words>}

@@ -17,7 +17,7 @@ export function ListRow({ title, spoken, mark, children, ...press }: ListRowProp
   return (
     <Touchable
       name={[title, ...spoken].filter(Boolean).join(', ')}
-      className="flex-row items-center gap-3 rounded-card bg-card px-3 py-2.5"
+      className="flex-row items-center gap-3 rounded-card bg-card px-3 py-2"
       {...press}
     >
       {mark}

@@ -27,7 +27,7 @@ export function Page({ title, kind, action, children }: PageProps): ReactNode {
       <AboveKeyboard>
         <SafeAreaView style={{ flex: 1 }} edges={kind === 'tab' ? ['top'] : ['top', 'bottom']}>
           <View
-            className={`min-h-16 flex-row flex-wrap items-center justify-between gap-x-2 py-2 pr-4 ${kind === 'tab' ? 'pl-4' : 'pl-2'}`}
+            className={`min-h-16 flex-row flex-wrap content-center items-center justify-between gap-x-2 py-2 pr-4 ${kind === 'tab' ? 'pl-4' : 'pl-2'}`}
           >
             {kind === 'detail' && <IconButton name="Back" icon="arrow-left" onPress={goBack} />}
             {kind === 'form' && <Button label="Cancel" kind="plain" onPress={goBack} />}

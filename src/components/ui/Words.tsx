@@ -8,6 +8,7 @@ const STYLES = {
   label: 'font-strong text-sm',
   body: 'font-words text-base',
   small: 'font-words text-sm',
+  caption: 'font-words text-xs',
   credit: 'font-words text-[11px]',
   bigFigure: 'font-figures text-xl',
   figure: 'font-figures text-base',

@@ -46,7 +46,7 @@ export function useMapCamera(size: Size | null): {
     if ('error' in link) return void ask({ title: 'That link has no place', message: link.error });
     select(null);
     takeMap();
-    if (link !== openingLink.current) moveCamera(link.place);
+    if (link !== openingLink.current) moveCamera({ ...link.place, lift: 0 });
   }, [link, spentLink]);
 
   useEffect(() => {

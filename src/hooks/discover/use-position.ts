@@ -27,7 +27,7 @@ const isNews = (fix: Fix, last: Fix | null): boolean =>
 
 function centreOn({ lat, lon }: Fix): void {
   const zoom = Math.max(OPENING_ZOOM, useViewport.getState().view?.zoom ?? 0);
-  moveCamera({ lat, lon, zoom });
+  moveCamera({ lat, lon, zoom, lift: 0 });
 }
 
 export interface Position {

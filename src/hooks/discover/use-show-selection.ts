@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { TRAIL_ZOOM } from '@/domain/cache-window';
-import { centreToShow, placeToFit, type FreeBand } from '@/domain/camera';
+import { placeToFit, showInBand, type FreeBand } from '@/domain/camera';
 import { boundsOf, placesOf } from '@/domain/geo';
 import { markShown, moveCamera, useViewport } from '@/store/viewport';
 
@@ -21,6 +21,6 @@ export function useShowSelection(band: FreeBand): void {
             CLOSEST_TRAIL_ZOOM,
           );
     markShown();
-    moveCamera(centreToShow(place, { ...view, zoom: place.zoom }, band));
+    moveCamera(showInBand(place, view, band));
   }, [selection, needsShowing, view, band]);
 }

@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { checkDraft, draftsDiffer, startDraft, type AscentDraft } from '@/domain/ascent-form';
-import { dayOf } from '@/domain/day';
+import { dayOf, type Day } from '@/domain/day';
 import { upsertAscent } from '@/lib/journal/ascents';
 import { forgetDraft, loadDraft, storeDraft } from '@/lib/journal/draft';
 import { deletePhotoFiles } from '@/lib/photos/store';
@@ -56,7 +56,9 @@ export interface AscentEditing {
 
 export function useAscentEditor(opened: OpenedDraft, onInvalid: () => void): AscentEditing {
   const [draft, change] = useState(opened.draft);
-  const [refused, setRefused] = useState<Checked | null>(null);
+  // Messages wait for the first Save, and then follow the typing.
+  const [savingDay, setSavingDay] = useState<Day | null>(null);
+  const shown = savingDay === null ? null : checkDraft(draft, savingDay);
   const photos = useDraftPhotos(draft, (photo) =>
     change((last) => ({ ...last, photos: [...last.photos, photo] })),
   );
@@ -76,8 +78,9 @@ export function useAscentEditor(opened: OpenedDraft, onInvalid: () => void): Asc
   const leaveFor = useLeaveGuard(isChanged, close);
 
   const save = useAction('The ascent was not saved', async () => {
-    const checked = checkDraft(draft, dayOf(Date.now()));
-    setRefused(checked);
+    const today = dayOf(Date.now());
+    const checked = checkDraft(draft, today);
+    setSavingDay(today);
     if ('errors' in checked) return onInvalid();
     const { ascentId: id, workout } = draft;
     const dropped = await upsertAscent({ ...checked.values, id, photos: draft.photos, workout });
@@ -89,7 +92,7 @@ export function useAscentEditor(opened: OpenedDraft, onInvalid: () => void): Asc
   return {
     draft,
     change,
-    errors: refused && 'errors' in refused ? refused.errors : {},
+    errors: shown && 'errors' in shown ? shown.errors : {},
     photos,
     save,
   };

@@ -20,7 +20,7 @@ export const ask = ({ title, message, confirm, cancel, destructive }: Question):
     const dialog = element(
       'dialog',
       `margin:auto;width:min(340px,88vw);padding:20px;border-radius:12px;font:16px/1.4 ${fonts.words};
-       overflow-wrap:anywhere;background:${colours.card};color:${colours.ink}`,
+       box-shadow:0 0 0 100vmax #0006;overflow-wrap:anywhere;background:${colours.card};color:${colours.ink}`,
       element('h2', `font:20px ${fonts.strong}`, title),
       element('p', 'margin:8px 0 16px', message),
       buttons,

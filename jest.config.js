@@ -1,0 +1,52 @@
+const shared = {
+  roots: ['<rootDir>/src', '<rootDir>/tools', '<rootDir>/test'],
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/phone/nothing.js',
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+    '^@tools/(.*)$': '<rootDir>/tools/$1',
+    '^expo-(sqlite|crypto)$': '<rootDir>/tools/node-twins/expo-$1.ts',
+  },
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testEnvironment: '<rootDir>/test/phone/environment.js',
+  testMatch: ['**/*.phone.test.ts?(x)', `**/*.${platform}.test.ts?(x)`],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@rnmapbox/maps/setup-jest'],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
+  moduleNameMapper: {
+    ...shared.moduleNameMapper,
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
+    '^react-native-reanimated/mock$': 'react-native-reanimated',
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(.*react-native|@?expo|@rnmapbox|@gorhom|nativewind|standard-navigation))',
+    '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+  ],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testMatch: ['**/*.test.ts', '!**/*.(phone|ios|android).test.ts'],
+      transform: {
+        '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
+      },
+      transformIgnorePatterns: ['/node_modules/'],
+      moduleNameMapper: {
+        ...shared.moduleNameMapper,
+        '^expo/virtual/env$': '<rootDir>/test/env.js',
+      },
+      setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

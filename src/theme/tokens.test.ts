@@ -1,0 +1,29 @@
+import { palettes } from './tokens';
+
+function luminance(hex) {
+  const [red, green, blue] = [1, 3, 5]
+    .map((at) => parseInt(hex.slice(at, at + 2), 16) / 255)
+    .map((part) => (part <= 0.04045 ? part / 12.92 : ((part + 0.055) / 1.055) ** 2.4));
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue + 0.05;
+}
+
+describe.each(Object.entries(palettes))('%s', (_, colours) => {
+  const tooFaint = (fronts, backs, least) =>
+    fronts.flatMap((front) =>
+      backs.flatMap((back) => {
+        const ratio = luminance(colours[front]) / luminance(colours[back]);
+        return Math.max(ratio, 1 / ratio) < least ? `${front} on ${back}` : [];
+      }),
+    );
+
+  test('text reaches 4.5:1', () => {
+    expect(
+      tooFaint(['ink', 'muted', 'action', 'accent', 'danger'], ['ground', 'card', 'quiet'], 4.5),
+    ).toEqual([]);
+    expect(tooFaint(['onAction'], ['action', 'danger'], 4.5)).toEqual([]);
+  });
+
+  test('marks reach 3:1', () => {
+    expect(tooFaint(['star', 'peak', 'position', 'edge'], ['ground', 'card'], 3)).toEqual([]);
+  });
+});

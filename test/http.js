@@ -1,0 +1,26 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { Readable } from 'node:stream';
+import { text } from 'node:stream/consumers';
+import { boxInRequest, interpret } from '@tools/demo/interpreter';
+import { createStandIn } from '@tools/demo/stand-in';
+
+/** A real HTTP server around the stand-in. Set `respond` to answer in any other way. */
+export async function startOverpass(elements = []) {
+  const overpass = { standIn: createStandIn(elements), requests: [], respond: null };
+  const server = createServer(async (request, response) => {
+    const body = await text(request);
+    overpass.requests.push({
+      method: request.method,
+      headers: request.headers,
+      body,
+      box: boxInRequest(body),
+    });
+    if (overpass.respond) overpass.respond(response);
+    else await interpret(overpass.standIn, Readable.from([body]), response);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  overpass.url = `http://127.0.0.1:${server.address().port}/api/interpreter`;
+  overpass.close = () => server.close().closeAllConnections();
+  return overpass;
+}

@@ -1,0 +1,1 @@
+// Stands for style sheets, which Metro compiles and Jest does not.
