@@ -15,13 +15,14 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testEnvironment: '<rootDir>/test/phone/environment.js',
   testMatch: ['**/*.phone.test.ts?(x)', `**/*.${platform}.test.ts?(x)`],
+  // renderRouter fakes the clock. It must still run by itself, for real files and sockets.
+  fakeTimers: { advanceTimers: true, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] },
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@rnmapbox/maps/setup-jest'],
   setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
   moduleNameMapper: {
     ...shared.moduleNameMapper,
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
-    '^react-native-reanimated/mock$': 'react-native-reanimated',
   },
   transformIgnorePatterns: [
     '/node_modules/(?!(.*react-native|@?expo|@rnmapbox|@gorhom|nativewind|standard-navigation))',

@@ -12,7 +12,8 @@ export const isDay = (text: string): boolean =>
   /^\d{4}-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
 
 /** From the start of the day before to the end of the day after, in local time. */
-export const dayEitherSide = (day: Day): [Date, Date] => [
-  addDays(startOfDay(day), -1),
-  addDays(startOfDay(day), 2),
-];
+export function dayEitherSide(day: Day): [Date, Date] {
+  // Where a clock change skips midnight a day starts at 01:00, which must not carry over.
+  const startIn = (days: number): Date => startOfDay(dayOf(addDays(startOfDay(day), days)));
+  return [startIn(-1), startIn(2)];
+}

@@ -1,0 +1,53 @@
+// Stands in for the native side of each library. The app's own code, and the libraries' JavaScript where it can, run for real.
+import '../setup';
+import { device } from './device';
+
+Object.assign(global, global.nodeNetworking);
+
+jest.mock('@/lib/build-settings', () => require('./device').buildSettings);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/netinfo', () => require('./device').netInfo);
+// expo-router's test library swaps in Reanimated's mock, which the real sheet cannot run on.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+jest.mock('expo-location', () => require('./device').location);
+jest.mock('expo-file-system', () => require('./file-system'));
+jest.mock('expo-image-picker', () => require('./photos').picker);
+jest.mock('expo-image-manipulator', () => require('./photos').manipulator);
+jest.mock('@kingstinct/react-native-healthkit', () => require('./health').healthKitModule);
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  const { backupExclusion } = require('./device');
+  return {
+    ...expo,
+    requireNativeModule: (name) =>
+      name === 'BackupExclusion' ? backupExclusion : expo.requireNativeModule(name),
+  };
+});
+require('react-native').NativeModules.HealthConnect = require('./health').healthConnectModule;
+
+for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  require('react-native').NativeModules[`RNC${name}`] = { open: jest.fn() };
+}
+
+// Both native sides have these; the library's own Jest setup leaves them out.
+Object.assign(require('react-native').NativeModules.RNMBXModule.EventTypes, {
+  CameraChanged: 'CameraChanged',
+  MapLoadingError: 'MapLoadingError',
+});
+// The sheet looks for native views, and the test renderer has none.
+const { warn } = console;
+console.warn = (...parts) => /scrollable node handle/.test(parts[0]) || warn(...parts);
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  device.reset();
+  require('./health').health.reset();
+  require('./photos').camera.reset();
+  await require('@react-native-async-storage/async-storage').clear();
+});

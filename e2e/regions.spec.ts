@@ -1,0 +1,99 @@
+import { REGIONS, sharedJson } from '../test/shared-data';
+import { expect, test } from './app';
+
+const PILL = 'Search peaks and trails';
+
+async function searchAround(app, { lat, lon }, zoom = 10.2) {
+  await app.search(`/?lat=${lat}&lon=${lon}&zoom=${zoom}`);
+}
+
+for (const region of REGIONS) {
+  test.describe(region, () => {
+    test.use({ region });
+
+    test('every peak has a marker and a row, and the highest has its label', async ({
+      page,
+      app,
+      demo,
+    }) => {
+      const [highest] = sharedJson(`${region}/expected.json`).highestFive;
+      const asked = page.waitForRequest('**/api/interpreter');
+      await searchAround(app, highest);
+      const [south, west, north, east] = /bbox:([^\]]*)/
+        .exec((await asked).postDataJSON().data)[1]
+        .split(',')
+        .map(Number);
+      const count = demo.standIn.elements.filter(
+        ({ lat, lon }) => lat >= south && lat <= north && lon >= west && lon <= east,
+      ).length;
+      await expect(app.named('tab', `Peaks (${count})`)).toBeVisible();
+      await expect.poll(async () => (await app.held('peaks')).length).toBe(count);
+      await expect
+        .poll(async () => (await app.shown('peak-labels')).map(({ name }) => name))
+        .toContain(highest.name);
+      const labelled = (await app.shown('peak-labels')).map(({ name }) => name);
+      expect(labelled).not.toContain('Pic Verdaguer');
+      expect(labelled.length).toBeLessThan(70);
+
+      await app.tab(/^Peaks/);
+      await app.choose('Highest');
+      await expect(app.rows.first()).toContainText(
+        `${highest.name}${Math.round(highest.metres).toLocaleString('en')} m`,
+      );
+      expect(await app.rows.count()).toBeLessThan(60);
+    });
+  });
+}
+
+const findsByName = (region, place, searches) =>
+  test.describe(region, () => {
+    test.use({ region });
+    test('names are found as a plain keyboard spells them', async ({ app }) => {
+      await searchAround(app, place);
+      for (const [typed, row] of searches) {
+        await app.fill(PILL, typed);
+        await expect(app.rows.first()).toHaveAccessibleName(row);
+      }
+    });
+  });
+
+findsByName('andorra', { lat: 42.58, lon: 1.48 }, [
+  ['gabarro', /^Punta de Gabarró, 3,115 m/],
+  ['d’estats', /^Pica d'Estats, 3,143 m/],
+  ['кома', /^Alt de Comapedrosa/],
+  ['commencal inf', /^Commençal Inferior, 3.99 km, Difficulty not mapped, One-way bike run/],
+]);
+findsByName('adirondacks', { lat: 44.12, lon: -73.92 }, [
+  ['tabletop', /^Table Top Mountain/],
+  ['mt marcy', /^Mount Marcy, 1,617 m/],
+  ['calamity brook t', /^Calamity Brook Trail, 8.22 km/],
+]);
+findsByName('saxon-switzerland', { lat: 50.9, lon: 14.25 }, [
+  ['grosse zinne', /^Große Zinne, Height unknown/],
+]);
+findsByName('basque', { lat: 43.07, lon: -1.78 }, [['gaztelu', /^Gaztelu, [\d,]+ m, [\d.]+ km/]]);
+
+test.describe('andorra', () => {
+  test.use({ region: 'andorra' });
+
+  test('Alt de Comapedrosa stands on real terrain, shows 2,945 m, and stays a star after a reload', async ({
+    page,
+    app,
+  }) => {
+    await searchAround(app, { lat: 42.59, lon: 1.44 }, 12);
+    await expect
+      .poll(() => app.onMap((map) => map.queryTerrainElevation([1.4436614, 42.591799])))
+      .toBeGreaterThan(2800);
+    await expect.poll(() => app.shown('trail-casing')).not.toEqual([]);
+    await app.tapMap(42.591799, 1.4436614);
+    await expect(app.card).toContainText('Alt de Comapedrosa');
+    await expect(app.card).toContainText('2,945 m');
+    await expect(app.card).toContainText('No named trail nearby; unnamed paths may exist');
+    await app.named('switch', 'Favourite').click();
+    await expect(app.named('switch', 'Favourite')).toBeChecked();
+    await page.reload();
+    await expect
+      .poll(() => app.shown('saved-markers'))
+      .toMatchObject([{ name: 'Alt de Comapedrosa', state: 'favourite' }]);
+  });
+});

@@ -1,0 +1,158 @@
+// Drives the whole app, through its routes, as a user of a phone would.
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { cleanupAsync, configure } from '@testing-library/react-native';
+import { Alert, NativeModules } from 'react-native';
+import { dropSearch, useAreaSearch } from '@/hooks/discover/area-search';
+import { queryClient } from '@/hooks/query-client';
+import { areaCache } from '@/lib/area-cache/database';
+import { journal } from '@/lib/journal/database';
+import { eraseSettings } from '@/store/settings';
+import { useSignal } from '@/store/signal';
+import { useViewport } from '@/store/viewport';
+import { startOverpass } from '../http';
+import { valley } from '../osm';
+import { device } from './device';
+
+export { act, fireEvent, screen, waitFor };
+export const AT_VALLEY = '/?lat=46.5&lon=8&zoom=12';
+export const world = { overpass: null };
+
+configure({ asyncUtilTimeout: 8000 });
+const alert = jest.spyOn(Alert, 'alert');
+
+/** Ends the app as the system would: what is in memory goes, what is stored stays. */
+export async function endApp() {
+  await act(async () => {
+    dropSearch();
+    await journal.close();
+    await areaCache.close();
+  });
+  await cleanupAsync();
+  queryClient.clear();
+  for (const store of [useViewport, useSignal, useAreaSearch])
+    store.setState(store.getInitialState(), true);
+}
+
+beforeEach(async () => {
+  alert.mockImplementation(() => {});
+  world.overpass = await startOverpass(valley());
+  device.overpassUrl = world.overpass.url;
+});
+
+afterEach(async () => {
+  await endApp();
+  jest.useRealTimers();
+  await eraseSettings();
+  world.overpass.close();
+});
+
+const layOut = (element, width, height) =>
+  fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
+const hosts = (type) => screen.UNSAFE_root.findAll((node) => node.type === type);
+
+/** A native map mounts its children only once it has a size. */
+export async function layOutMaps() {
+  await screen.findAllByTestId('map');
+  for (const map of screen.getAllByTestId('map')) layOut(map, 390, 784);
+}
+
+export async function launch(initialUrl = '/') {
+  renderRouter('./app', { initialUrl });
+
+  if (!/^\/(\?|$)/.test(initialUrl)) return;
+  layOut(await screen.findByTestId('discover', { includeHiddenElements: true }), 390, 784);
+  if (device.token && screen.queryByTestId('discover')) await layOutMaps();
+}
+
+export const find = (role, name) => screen.findByRole(role, { name });
+export async function press(name, role = 'button') {
+  const control = await find(role, name);
+  await act(async () => fireEvent.press(control));
+}
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+export const openTab = async (name) => fireEvent.press(await screen.findByLabelText(name));
+export const pass = (ms) => act(async () => jest.advanceTimersByTime(ms));
+
+/** Waits for the system dialog with this title, presses a button, and gives its message. */
+export async function answer(title, button) {
+  await waitFor(() => expect(alert.mock.lastCall?.[0]).toBe(title));
+  const [, message, buttons] = alert.mock.lastCall;
+  alert.mockClear();
+  await act(async () => buttons.find(({ text }) => text === button).onPress());
+  return message;
+}
+
+/** The text that each native map's source of this id was last given. */
+export const shapesOf = (id) =>
+  hosts('RNMBXShapeSource')
+    .filter(({ props }) => props.id === id)
+    .map(({ props }) => props.shape);
+export const drawn = (id) => shapesOf(id).flatMap((shape) => JSON.parse(shape).features);
+export const markerStates = () =>
+  Object.fromEntries(drawn('peaks').map(({ properties }) => [properties.name, properties.state]));
+
+export const mapView = () => hosts('RNMBXMapView')[0];
+export const openingCamera = () => hosts('RNMBXCamera')[0].props.defaultStop;
+export const cameraMoves = () =>
+  NativeModules.RNMBXCameraModule.updateCameraStop.mock.calls.map(([, stop]) => ({
+    ...stop,
+    centre: stop.centerCoordinate && JSON.parse(stop.centerCoordinate).geometry.coordinates,
+  }));
+
+export async function drag(lat, lon, zoom = 12) {
+  const payload = {
+    properties: { center: [lon, lat], zoom, heading: 0, pitch: 45 },
+    gestures: { isGestureActive: true },
+  };
+  act(() => mapView().props.onCameraChanged({ nativeEvent: { payload: JSON.stringify(payload) } }));
+  await pass(200);
+}
+
+export function mapEvent(name) {
+  act(() =>
+    mapView().props.onMapChange({
+      nativeEvent: { type: NativeModules.RNMBXModule.EventTypes[name], payload: {} },
+    }),
+  );
+}
+
+const toScreen = ([lon, lat]) => [195 + (lon - 8) * 5800, 392 - (lat - 46.5) * 8400];
+
+/** Taps the valley, with a flat map's answers to what is drawn there. */
+export async function tapMap(lat, lon) {
+  const native = NativeModules.RNMBXMapViewModule;
+  native.getPointInView.mockImplementation(async (_, position) => ({
+    pointInView: toScreen(position),
+  }));
+  native.queryRenderedFeaturesInRect.mockImplementation(
+    async (_, [top, left, bottom, right], __, layers) => {
+      const isInside = ([x, y]) => x >= left && x <= right && y >= top && y <= bottom;
+      const features = [
+        ...(layers.includes('peak-dots')
+          ? drawn('peaks').filter(({ geometry }) => isInside(toScreen(geometry.coordinates)))
+          : []),
+        ...(layers.includes('trail-casing')
+          ? drawn('trails').filter(({ geometry }) =>
+              geometry.coordinates.map(toScreen).some(isInside),
+            )
+          : []),
+      ];
+      return {
+        data: process.env.EXPO_OS === 'android' ? JSON.stringify({ features }) : { features },
+      };
+    },
+  );
+  const [screenPointX, screenPointY] = toScreen([lon, lat]);
+  const payload = {
+    geometry: { coordinates: [lon, lat] },
+    properties: { screenPointX, screenPointY },
+  };
+  await act(async () => mapView().props.onPress({ nativeEvent: { payload } }));
+}
+
+export async function searchValley() {
+  await launch(AT_VALLEY);
+  await press('Search this area');
+  await find('tab', 'Peaks (4)');
+}

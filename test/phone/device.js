@@ -1,0 +1,57 @@
+/** The state of the pretend phone, which tests set. */
+export const device = {
+  reset() {
+    Object.assign(device, {
+      token: 'pk.test',
+      overpassUrl: '',
+      connected: true,
+      access: 'denied',
+      lastFix: null,
+      watchers: new Set(),
+    });
+  },
+  netListeners: new Set(),
+  setConnected(connected) {
+    device.connected = connected;
+    device.netListeners.forEach((listener) => listener({ isConnected: connected }));
+  },
+  sendFix: (lat, lon, timestamp = Date.now()) =>
+    device.watchers.forEach((watcher) =>
+      watcher({ coords: { latitude: lat, longitude: lon }, timestamp }),
+    ),
+};
+
+export const buildSettings = {
+  get MAPBOX_TOKEN() {
+    return device.token;
+  },
+  get OVERPASS_URL() {
+    return device.overpassUrl;
+  },
+};
+
+export const netInfo = {
+  configure: jest.fn(),
+  addEventListener: jest.fn((listener) => {
+    device.netListeners.add(listener);
+    listener({ isConnected: device.connected });
+    return () => device.netListeners.delete(listener);
+  }),
+};
+
+export const location = {
+  Accuracy: { High: 4 },
+  getForegroundPermissionsAsync: async () => ({ status: device.access }),
+  requestForegroundPermissionsAsync: jest.fn(async () => {
+    if (device.access === 'undetermined') device.access = 'granted';
+    return { status: device.access };
+  }),
+  hasServicesEnabledAsync: async () => true,
+  getLastKnownPositionAsync: async () => device.lastFix,
+  async watchPositionAsync(_, watcher) {
+    device.watchers.add(watcher);
+    return { remove: () => device.watchers.delete(watcher) };
+  },
+};
+
+export const backupExclusion = { exclude: jest.fn(async () => {}) };
