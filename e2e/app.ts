@@ -67,7 +67,15 @@ function driver(page) {
       ),
     onScreen: (lat, lon) => onMap((map, at) => ({ ...map.project(at) }), [lon, lat]),
     async tapMap(lat, lon) {
-      await onMap((map) => new Promise((done) => map.once('idle', () => done(0)).triggerRepaint()));
+      await onMap(
+        (map) =>
+          new Promise((done) =>
+            map
+              .once('idle', () => done(0))
+              .once('error', () => done(0))
+              .triggerRepaint(),
+          ),
+      );
       await canvas.click({ position: await app.onScreen(lat, lon) });
     },
     async search(url = '/') {

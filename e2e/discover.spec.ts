@@ -17,14 +17,11 @@ test.describe('on the made-up range', () => {
     await app.press('Expand list');
     await app.choose('Highest');
     const list = page.getByTestId('nearby-rows');
-    await list.evaluate((element) => element.scroll({ y: 420, animated: false }));
+    await list.hover({ position: { x: 100, y: 120 } });
+    await page.mouse.wheel(0, 420);
+    await expect.poll(() => list.evaluate((it) => it.scrollTop)).toBe(420);
     const row = app.rows.nth(6);
-    await row.scrollIntoViewIfNeeded();
-    const [name, before] = [
-      (await row.getAttribute('aria-label')).split(',')[0],
-      await list.evaluate((it) => it.scrollTop),
-    ];
-    expect(before).toBeGreaterThan(0);
+    const [name] = (await row.getAttribute('aria-label')).split(',');
     await row.click();
 
     const { lat, lon } = demo.standIn.elements.find(({ tags }) => tags.name === name);
@@ -33,7 +30,7 @@ test.describe('on the made-up range', () => {
     await expect(app.card).toContainText(/[NESW] · \d+° from the map’s centre/);
     await app.press('Close');
     await expect(row).toHaveAccessibleName(new RegExp(`^${name},`));
-    expect(await list.evaluate((it) => it.scrollTop)).toBe(before);
+    expect(await list.evaluate((it) => it.scrollTop)).toBe(420);
   });
 
   test('zoomed out, the highest peaks and every saved summit stay', async ({ page, app }) => {

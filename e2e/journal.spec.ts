@@ -29,7 +29,7 @@ test('Cancel and Back both ask before a change is lost, and a reload keeps it', 
   await app.fill('Notes', 'half written');
   await app.press('Cancel');
   await app.answer('Keep editing');
-  await page.goBack();
+  await page.evaluate(() => history.back());
   await app.answer('Keep editing');
   await page.reload();
   await expect(app.named('textbox', 'Notes')).toHaveValue('half written');

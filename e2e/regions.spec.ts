@@ -68,7 +68,7 @@ findsByName('adirondacks', { lat: 44.12, lon: -73.92 }, [
   ['mt marcy', /^Mount Marcy, 1,617 m/],
   ['calamity brook t', /^Calamity Brook Trail, 8.22 km/],
 ]);
-findsByName('saxon-switzerland', { lat: 50.9, lon: 14.25 }, [
+findsByName('saxon-switzerland', { lat: 50.83, lon: 14.05 }, [
   ['grosse zinne', /^Große Zinne, Height unknown/],
 ]);
 findsByName('basque', { lat: 43.07, lon: -1.78 }, [['gaztelu', /^Gaztelu, [\d,]+ m, [\d.]+ km/]]);

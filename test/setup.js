@@ -1,5 +1,5 @@
 import { rmSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { areaCache } from '@/lib/area-cache/database';
 import { journal } from '@/lib/journal/database';
 import { sqliteTwin } from '@tools/node-twins/expo-sqlite';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { windowsForList, windowsForMap } from './cache-window';
 import { groundInView, isTooWideToSearch, searchBox, zoomToSearch } from './camera';
 import { boxHolds, degreeSize, distanceM, headingTo } from './geo';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ascent, peak, snapshot } from '@test/records';
 import { checkDraft, startDraft, withWorkoutFigures } from './ascent-form';
 import { readCoordinate, readDuration } from './fields';

@@ -10,6 +10,8 @@ import {
   type Ref,
 } from 'react';
 import { Pressable, View } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { usePalette } from '@/hooks/use-palette';
 import type { SheetLayout } from './sheet-layout';
 import { SheetFrame } from './SheetFrame';
@@ -45,6 +47,14 @@ export function Sheet({ name, layout, opensAt, head, ref, children }: SheetProps
   const { ground } = usePalette();
   const sheet = useRef<BottomSheet>(null);
   const [stop, setStop] = useState(opensAt);
+  // Not the library's onChange, which stays silent when a drag ends exactly on a stop.
+  const index = useSharedValue(opensAt);
+  useAnimatedReaction(
+    () => Math.round(index.get()),
+    (nearest, last) => {
+      if (nearest !== last && nearest >= 0) scheduleOnRN(setStop, nearest);
+    },
+  );
   const [peek, setPeek] = useState(USUAL_PEEK);
   const snapTo = (next: number): void => sheet.current?.snapToIndex(next);
   useImperativeHandle(ref, () => ({
@@ -84,7 +94,7 @@ export function Sheet({ name, layout, opensAt, head, ref, children }: SheetProps
           ref={sheet}
           index={opensAt}
           snapPoints={snapPoints}
-          onChange={setStop}
+          animatedIndex={index}
           enableDynamicSizing={false}
           enableOverDrag={false}
           enableContentPanningGesture={!head}

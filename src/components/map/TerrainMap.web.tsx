@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { NO_FEATURES } from '@/domain/map-features';
 import { useScheme } from '@/hooks/use-palette';
 import { Credits } from './Credits';
-import { createMap, terrain, webOverlays } from './maplibre-map';
+import { createMap, fly, terrain, webOverlays } from './maplibre-map';
 import { NoMap } from './NoMap';
-import { CORNER_CREDITS, MOVE_MS, type TerrainMapProps } from './types';
+import { CORNER_CREDITS, type TerrainMapProps } from './types';
 
 export function TerrainMap(props: TerrainMapProps): ReactNode {
   const { sources, move, credits = CORNER_CREDITS } = props;
@@ -36,7 +36,7 @@ export function TerrainMap(props: TerrainMapProps): ReactNode {
       if (isCurrent) Object.assign(container.current!, { map: created });
       return created;
     };
-    make()
+    void make()
       .catch(() => 'failed' as const)
       .then((result) => isCurrent && setMap(result));
     return () => {
@@ -62,12 +62,7 @@ export function TerrainMap(props: TerrainMapProps): ReactNode {
   useEffect(() => {
     if (!map || map === 'failed' || !move || move === sentMove.current) return;
     sentMove.current = move;
-    const { lat, lon, lift, ...angles } = move;
-    const center = lat === undefined || lon === undefined ? map.getCenter() : { lat, lng: lon };
-    const padding = lift === undefined ? map.getPadding() : { bottom: 2 * lift };
-    map.flyTo({ center, padding, ...angles, duration: MOVE_MS });
-    // maplibre 5 leaves the camera at the height where a flight began, so a high peak would miss the screen.
-    map._elevationFreeze = false;
+    fly(map, move);
   }, [map, move]);
 
   if (map === 'failed') return <NoMap {...props} reason="This browser has WebGL turned off." />;

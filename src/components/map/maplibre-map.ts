@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import { Map as MapLibre, type LayerSpecification, type StyleSpecification } from 'maplibre-gl';
-import { MAX_PITCH, MAX_ZOOM } from '@/domain/camera';
+import { MAX_PITCH, MAX_ZOOM, type Camera } from '@/domain/camera';
 import { NO_FEATURES } from '@/domain/map-features';
 import { MAPBOX_TOKEN } from '@/lib/build-settings';
 import { demo } from '@/lib/demo/demo';
@@ -8,7 +8,7 @@ import { fonts, type Scheme } from '@/theme/tokens';
 import { lookAround, type Drawn } from './look-around';
 import { MARKER_SCALE, markerImages } from './marker-images';
 import { groundLayers, overlays, type Overlay } from './overlays';
-import type { TerrainMapProps } from './types';
+import { MOVE_MS, type TerrainMapProps } from './types';
 
 const MAPBOX_TERRAIN = {
   tiles: `https://api.mapbox.com/v4/mapbox.terrain-rgb/{z}/{x}/{y}.pngraw?access_token=${MAPBOX_TOKEN}`,
@@ -54,7 +54,7 @@ function reportTiles(map: MapLibre, report: (loaded: boolean) => void): void {
     hasFailed = true;
     report(false);
   });
-  map.on('sourcedata', ({ sourceId, tile }) => {
+  map.on('sourcedata', ({ sourceId, tile }: { sourceId: string; tile?: { state: string } }) => {
     if (tile?.state === 'loaded' && TERRAIN_SOURCES.includes(sourceId)) report(true);
   });
   // Unlike Mapbox on a phone, maplibre never asks for a failed tile again.
@@ -62,7 +62,15 @@ function reportTiles(map: MapLibre, report: (loaded: boolean) => void): void {
     if (hasFailed) TERRAIN_SOURCES.forEach((id) => map.refreshTiles(id));
     hasFailed = false;
   }, RETRY_TILES_MS);
-  map.once('remove', () => clearInterval(timer));
+  map.on('remove', () => clearInterval(timer));
+}
+
+export function fly(map: MapLibre, { lat, lon, lift, ...angles }: Partial<Camera>): void {
+  const center = lat === undefined || lon === undefined ? map.getCenter() : { lat, lng: lon };
+  const padding = lift === undefined ? map.getPadding() : { bottom: 2 * lift };
+  map.flyTo({ center, padding, ...angles, duration: MOVE_MS });
+  // maplibre 5 leaves the camera at the height where a flight began, so a high peak would miss the screen.
+  map._elevationFreeze = false;
 }
 
 /** Resolves once the map can take data. It does not wait for tiles, which may never come. */

@@ -17,10 +17,10 @@ import { Words } from '../ui/Words';
 
 // Wide enough for usual figures, so the columns line up; large text wraps.
 const COLUMNS = [
-  ['Duration', 'min-w-15'],
-  ['Distance', 'min-w-17'],
-  ['Gain', 'min-w-17'],
-  ['Pace', 'min-w-24'],
+  ['Duration', '!min-w-15'],
+  ['Distance', '!min-w-17'],
+  ['Gain', '!min-w-17'],
+  ['Pace', '!min-w-24'],
 ] as const;
 
 export function ComparisonHead(): ReactNode {

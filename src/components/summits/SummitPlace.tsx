@@ -20,7 +20,7 @@ export function SummitPlace({ peak }: { peak: Peak }): ReactNode {
     router.dismissTo('/');
   };
   return (
-    <View className="overflow-hidden rounded-card bg-card">
+    <View className="overflow-hidden rounded-card border-4 border-card bg-card">
       <View className="h-44">
         <TerrainMap
           key={`${peak.lat},${peak.lon}`}

@@ -39,5 +39,11 @@ export function Words({
   ...rest
 }: WordsProps): ReactNode {
   const role = as === 'title' || as === 'heading' ? 'heading' : undefined;
-  return <Text role={role} className={`${STYLES[as]} ${TONES[tone]} ${className}`} {...rest} />;
+  return (
+    <Text
+      role={role}
+      className={`web:min-w-0 web:max-w-full ${STYLES[as]} ${TONES[tone]} ${className}`}
+      {...rest}
+    />
+  );
 }

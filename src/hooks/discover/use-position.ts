@@ -59,7 +59,7 @@ export function usePosition(): Position {
     let isWanted = true;
     const watching = (async () => {
       let access = await locationAccess();
-      if (access === 'unasked' && mayAsk.current) {
+      if (access === 'undetermined' && mayAsk.current) {
         mayAsk.current = false;
         access = await askForLocation();
       }

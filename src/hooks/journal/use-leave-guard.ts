@@ -1,7 +1,8 @@
 import { router, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { ask } from '@/lib/device/ask';
+import { catchHistoryBack } from '@/lib/device/back-button';
 
 /**
  * Makes every way out of a changed form ask first.
@@ -14,7 +15,9 @@ export function useLeaveGuard(
   const navigation = useNavigation();
   const [savedKey, setSavedKey] = useState<string | null>(null);
 
-  usePreventRemove(isChanged && savedKey === null, async ({ data }) => {
+  const isGuarded = isChanged && savedKey === null;
+  useLayoutEffect(() => (isGuarded ? catchHistoryBack(router.back) : undefined), [isGuarded]);
+  usePreventRemove(isGuarded, async ({ data }) => {
     const isSure = await ask({
       title: 'Discard your changes?',
       message: 'What you entered here has not been saved.',

@@ -1,6 +1,6 @@
 import { cpSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { cachedIn, range, search, VALLEY } from '@test/cache';
 import { node, valley, way } from '@test/osm';
 import { peak } from '@test/records';

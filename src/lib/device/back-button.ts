@@ -8,3 +8,6 @@ export function catchBackButton(onBack: () => void): () => void {
   });
   return () => listener.remove();
 }
+
+/** On a phone every way back passes through the navigator, which a form can stop. */
+export const catchHistoryBack: (onBack: () => void) => () => void = () => () => undefined;

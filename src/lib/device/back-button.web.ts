@@ -6,3 +6,14 @@ export function catchBackButton(onBack: () => void): () => void {
   document.addEventListener('keydown', onKey, true);
   return () => document.removeEventListener('keydown', onKey, true);
 }
+
+/** The browser's own Back bypasses the navigator, so a changed form has to stop it here. */
+export function catchHistoryBack(onBack: () => void): () => void {
+  const onNavigate = (event: NavigateEvent): void => {
+    if (event.navigationType !== 'traverse' || !event.cancelable) return;
+    event.preventDefault();
+    onBack();
+  };
+  window.navigation?.addEventListener('navigate', onNavigate);
+  return () => window.navigation?.removeEventListener('navigate', onNavigate);
+}

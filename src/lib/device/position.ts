@@ -5,10 +5,9 @@ export interface Fix extends LatLon {
   at: number;
 }
 
-export type LocationAccess = 'granted' | 'denied' | 'unasked';
+export type LocationAccess = `${Location.PermissionStatus}`;
 
-const accessOf = ({ status }: Location.LocationPermissionResponse): LocationAccess =>
-  status === 'granted' ? 'granted' : status === 'denied' ? 'denied' : 'unasked';
+const accessOf = ({ status }: Location.LocationPermissionResponse): LocationAccess => status;
 
 export const locationAccess = async (): Promise<LocationAccess> =>
   accessOf(await Location.getForegroundPermissionsAsync());
