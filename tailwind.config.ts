@@ -4,7 +4,7 @@ import nativewind from 'nativewind/preset';
 import { fonts, palettes } from './src/theme/tokens';
 
 export default {
-  content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}'],
+  content: ['./app/**/*.tsx', './src/components/**/*.tsx', '!**/*.test.tsx'],
   presets: [nativewind],
   theme: {
     colors: {

@@ -8,7 +8,7 @@ import { expo } from './expo';
 
 const EXPORT = '.build/phones';
 const BROWSER_ONLY =
-  /node_modules\/(maplibre-gl|@maplibre)\/|lib\/health\/local|\/tools\/|\.web\.tsx?$/;
+  /node_modules\/(maplibre-gl|@maplibre)\/|lib\/health\/local|^\/tools\/|^\/src\/.*\.web\.tsx?$/;
 const HEALTH_LIBRARY = { ios: 'react-native-healthkit', android: 'react-native-health-connect' };
 
 function checkBundles(): void {

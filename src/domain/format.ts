@@ -3,7 +3,7 @@ import { startOfDay, type Day } from './day';
 import type { LatLon } from './geo';
 import { distanceUnit, heightUnit, type Units } from './units';
 
-export const UNKNOWN = '–';
+const UNKNOWN = '–';
 
 // Intl.NumberFormat crosses into native code on a phone, which thousands of map labels would feel.
 export function formatNumber(value: number, decimals = 0): string {
@@ -33,13 +33,16 @@ export const formatDistance = orUnknown((metres, units: Units, decimals: number 
 });
 
 /** A distance on the map: metres or feet when short, and coarser the longer it gets. */
-export function formatSpan(metres: number, units: Units, decimals = 1): string {
+export function formatSpan(metres: number, units: Units): string {
   if (metres < (units === 'metric' ? 999.5 : 304.6)) return formatHeight(metres, units);
-  return formatDistance(metres, units, metres < 100_000 ? decimals : 0);
+  return formatDistance(metres, units, metres < 100_000 ? 1 : 0);
 }
 
+/** Finer than a span: rounding costs a mile or a kilometre at most 0.5 %. */
 export const formatTrailLength = (metres: number, units: Units): string =>
-  formatSpan(metres, units, 2);
+  metres * distanceUnit[units].perMetre < 1
+    ? formatHeight(metres, units)
+    : formatDistance(metres, units);
 
 export const formatClock = (minutes: number): string =>
   `${formatNumber(Math.floor(minutes / 60))}:${String(minutes % 60).padStart(2, '0')}`;

@@ -16,6 +16,7 @@ test.each([
   [format.formatDistance(12_000, 'imperial'), '7.46 mi'],
   [format.formatNumber(1_234_567.891, 3), '1,234,567.891'],
   [format.formatSpan(999.6, 'metric'), '1 km'],
+  [format.formatTrailLength(500, 'imperial'), '1,640 ft'],
   [format.formatSpan(250, 'imperial'), '820 ft'],
   [format.formatPace(paceOf(figures(240, 10_000)), 'metric'), '24 min/km'],
   [format.formatPace(18, 'imperial'), '29 min/mi'],

@@ -1,6 +1,7 @@
 export const MAX_NAME_LENGTH = 120;
 
-const BLANKS = /[\s\u0000-\u001f\u007f]+/g;
+// A single plain space does not match, so a tidy name is not copied.
+const BLANKS = /[\s\u0000-\u001f\u007f]{2,}|[^\S ]|[\u0000-\u001f\u007f]/g;
 // Marks, joiners and emoji modifiers belong to the character before them.
 const TRAILING = /^[\p{M}\u200d\u{1f3fb}-\u{1f3ff}]/u;
 const FLAG_HALF = /^[\u{1f1e6}-\u{1f1ff}]/u;

@@ -5,7 +5,7 @@ import { groupBy } from './group-by';
 import { keysOf, sharesName } from './name-search';
 import type { SavedSummit, Summit } from './records';
 
-export const UNNAMED_PEAK = 'Unnamed peak';
+const UNNAMED_PEAK = 'Unnamed peak';
 const SAME_PEAK_M = 100;
 
 export interface CachedPeak extends LatLon {

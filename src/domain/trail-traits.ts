@@ -28,13 +28,10 @@ const CLOSED = new Set(['no', 'private']);
 const WALKING_ALLOWED = new Set(['yes', 'designated', 'permissive', 'destination', 'official']);
 const ONE_WAY = new Set(['yes', '1', '-1', 'true']);
 const DESIGNATED = new Set(['designated']);
-const CLEAN = /^[a-z_]+$/;
-const NONE: string[] = [];
+const UNTIDY = /[^a-z_]/;
 
 /** A tag may hold several values, in any case. */
-function valuesOf(tag: unknown): string[] {
-  if (typeof tag !== 'string') return NONE;
-  if (CLEAN.test(tag)) return [tag];
+function valuesOf(tag: string): string[] {
   return tag
     .toLowerCase()
     .split(/[;,/+-]/)
@@ -42,10 +39,13 @@ function valuesOf(tag: unknown): string[] {
 }
 
 const says = (tag: unknown, values: Set<string>): boolean =>
-  typeof tag === 'string' && (values.has(tag) || valuesOf(tag).some((value) => values.has(value)));
+  typeof tag === 'string' &&
+  (values.has(tag) || (UNTIDY.test(tag) && valuesOf(tag).some((value) => values.has(value))));
 
 function hardestGrade(tag: unknown): number | null {
-  let hardest = -1;
+  if (typeof tag !== 'string') return null;
+  let hardest = GRADE_BY_TAG.get(tag) ?? -1;
+  if (hardest >= 0) return hardest;
   for (const value of valuesOf(tag)) hardest = Math.max(hardest, GRADE_BY_TAG.get(value) ?? -1);
   return hardest < 0 ? null : hardest;
 }

@@ -36,14 +36,14 @@ function Sweep({ width }: { width: number }): ReactNode {
 }
 
 function describe(
-  { coverage, isSearching, failureCause, now }: AreaStatus,
+  { coverage, isSearching, hasFailedHere, now }: AreaStatus,
   isBare: boolean,
 ): string {
   if (isSearching) return 'Searching…';
   if (!coverage) return '';
   const { oldest, extent } = coverage;
   const age = oldest === null ? null : formatAge(oldest, now);
-  if (failureCause) return age ? `Search failed · saved ${age}` : 'Search failed';
+  if (hasFailedHere) return age ? `Search failed · saved ${age}` : 'Search failed';
   if (oldest === null) return 'Not searched yet';
   if (extent === 'part') return `Partly searched, ${age}`;
   if (isBare) return `Nothing mapped here · searched ${age}`;

@@ -1,6 +1,6 @@
 import { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import type { Peak } from '@/domain/peaks';
 import { placeOfTrail, type Trail } from '@/domain/trails';
 import type { Listed } from '@/hooks/discover/use-listed';
@@ -10,6 +10,8 @@ import { Words } from '../ui/Words';
 import { choosePeak, TrailEntry, whereFrom } from './entries';
 
 const keyOf = (item: Peak | Trail): string => ('key' in item ? item.key : String(item.id));
+
+const dismissKeyboard = (): void => Keyboard.dismiss();
 
 interface NearbyRowsProps {
   listed: Listed;
@@ -66,6 +68,7 @@ export function NearbyRows({
       ListFooterComponent={hasMore ? note('There are more. Type on to narrow them down.') : null}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 + outOfSight }}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={dismissKeyboard}
 
       automaticallyAdjustKeyboardInsets
       windowSize={5}

@@ -72,6 +72,8 @@ export function OverMap({
         />
       </View>
       <View
+        // Flattened away, Android would draw the shadowed buttons above the sheet.
+        collapsable={false}
         pointerEvents="box-none"
         className="absolute inset-x-4 flex-row items-start gap-2"
         style={{ top: layout.controlsTop }}

@@ -1,6 +1,6 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import type { Origin } from '@/domain/nearby';
 import type { Selection } from '@/domain/tap';
 import { select } from '@/store/viewport';
@@ -19,7 +19,11 @@ interface SelectionSheetProps {
 export function SelectionSheet({ selection, origin, layout }: SelectionSheetProps): ReactNode {
   const sheet = useRef<SheetHandle>(null);
   const subject = selection.kind === 'peak' ? selection.peak.key : selection.trail.id;
-  useEffect(() => sheet.current?.snapToIndex(STOPS.half), [subject]);
+  const { name } = selection.kind === 'peak' ? selection.peak : selection.trail;
+  useEffect(() => {
+    sheet.current?.snapToIndex(STOPS.half);
+    AccessibilityInfo.announceForAccessibility(name);
+  }, [subject, name]);
   const close = <IconButton name="Close" icon="x" onPress={() => select(null)} />;
   return (
     <Sheet ref={sheet} name="card" layout={layout} opensAt={STOPS.half}>

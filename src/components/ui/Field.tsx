@@ -60,7 +60,7 @@ export function Field({
         autoCorrect={takes === 'words'}
         autoComplete="off"
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`${INPUT_BOX} ${font} text-base text-ink ${error ? 'border-danger' : 'border-edge'} ${input.multiline ? 'h-32' : ''}`}
+        className={`${INPUT_BOX} ${font} text-[1rem] text-ink ${error ? 'border-danger' : 'border-edge'} ${input.multiline ? 'h-32' : ''}`}
         {...input}
       />
     </FieldFrame>
@@ -92,7 +92,7 @@ export function NameFilter({ name, value, onChange, className = '' }: NameFilter
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="search"
-        className="min-h-11 min-w-0 flex-1 px-3 font-words text-base text-ink web:outline-none"
+        className="min-h-11 min-w-0 flex-1 px-3 font-words text-[1rem] text-ink web:outline-none"
       />
       {value !== '' && <IconButton name="Clear search" icon="x" onPress={() => onChange('')} />}
     </View>

@@ -17,7 +17,9 @@ export interface AreaStatus {
   isSearching: boolean;
   /** Seconds until the server may be asked again. */
   restSeconds: number;
+  /** Why the last search failed, wherever it was. */
   failureCause: string | null;
+  hasFailedHere: boolean;
   /** Set when the last press found the ground already covered. */
   alreadySearchedAt: number | null;
   search: () => void;
@@ -38,7 +40,7 @@ export function useAreaStatus(view: MapView): AreaStatus {
     takeMap();
     void searchArea(box, { refresh });
   };
-  const isCovered = outcome && 'searchedAt' in outcome && !coverage?.toFetch;
+  const here = outcome && overlaps(outcome.box, box) ? outcome : null;
   return {
     now,
     coverage,
@@ -47,7 +49,8 @@ export function useAreaStatus(view: MapView): AreaStatus {
     isSearching: running !== null,
     restSeconds,
     failureCause: outcome && 'cause' in outcome ? outcome.cause : null,
-    alreadySearchedAt: isCovered && overlaps(outcome.box, box) ? outcome.searchedAt : null,
+    hasFailedHere: here !== null && 'cause' in here,
+    alreadySearchedAt: here && 'searchedAt' in here && !coverage?.toFetch ? here.searchedAt : null,
     search: () => start(false),
     refresh: () => start(true),
     cancel: cancelSearch,

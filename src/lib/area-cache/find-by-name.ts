@@ -1,5 +1,5 @@
 import { distanceM, RADIANS, type LatLon } from '@/domain/geo';
-import { keysOf, matchRank, type NameQuery } from '@/domain/name-search';
+import { keysOf, matchRank, type NameKeys, type NameQuery } from '@/domain/name-search';
 import { roughDistanceM } from '@/domain/nearby';
 import { showCached, type CachedPeak, type Peak } from '@/domain/peaks';
 import type { Trail } from '@/domain/trails';
@@ -23,7 +23,7 @@ interface Ranked {
 }
 
 /** The rows that match, by the query's tiers and then by nearness on a flat map. */
-function selectMatches<Row>(
+async function selectMatches<Row>(
   select: string,
   from: string,
   { letters, tiers }: NameQuery,
@@ -31,21 +31,26 @@ function selectMatches<Row>(
   limit: number,
 ): Promise<(Row & Ranked)[]> {
   const rank = tiers.map(([key], tier) => `WHEN instr(${key}, ?${tier + 5}) THEN ${tier}`);
-  const east = '(180 - abs(180 - abs(lon - ?3)))';
-  return areaCache.read((sql) =>
-    sql.all(
-      `SELECT ${select}, CASE ${rank.join(' ')} ELSE ${tiers.length} END AS rank
-       FROM ${from} WHERE instr(letters, ?1)
-       ORDER BY rank, (lat - ?2) * (lat - ?2) + ${east} * ${east} * ?4 LIMIT ${limit}`,
-      [
-        letters,
-        origin.lat,
-        origin.lon,
-        Math.cos(origin.lat * RADIANS) ** 2,
-        ...tiers.map(([, text]) => text),
-      ],
-    ),
-  );
+  // The short way round the earth.
+  const east = `(lon - ?3 ${origin.lon < 0 ? '- 360 * (lon > ?3 + 180)' : '+ 360 * (lon < ?3 - 180)'})`;
+  const holding = (key: keyof NameKeys, text: string): Promise<(Row & Ranked)[]> =>
+    areaCache.read((sql) =>
+      sql.all(
+        `SELECT ${select}, CASE ${rank.join(' ')} ELSE ${tiers.length} END AS rank
+         FROM ${from} WHERE instr(${key}, ?1)
+         ORDER BY rank, (lat - ?2) * (lat - ?2) + ${east} * ${east} * ?4 LIMIT ${limit}`,
+        [
+          text,
+          origin.lat,
+          origin.lon,
+          Math.cos(origin.lat * RADIANS) ** 2,
+          ...tiers.map((tier) => tier[1]),
+        ],
+      ),
+    );
+  // One letter is in nearly every name. If enough words start with it, the rest need no ranking.
+  const starting = letters.length === 1 ? await holding(...tiers[tiers.length - 1]!) : [];
+  return starting.length === limit ? starting : holding('letters', letters);
 }
 
 function bestFirst<T>(ranks: Map<T, number>, metresTo: (item: T) => number, limit: number): T[] {

@@ -105,4 +105,17 @@ test('a long list of matches says that there are more', async () => {
   );
   const { items, hasMore } = await findPeaks(nameQuery('tower'), HERE, []);
   expect([items.length, items[0].name, hasMore]).toEqual([100, 'Tower 149', true]);
+  for (const letter of ['t', 'w'])
+    expect((await findPeaks(nameQuery(letter), HERE, [])).items).toEqual(items);
+});
+
+test('nearness goes the short way round the earth', async () => {
+  const towers = Array.from({ length: 110 }, (_, i) =>
+    node(i + 2, 0.01, 170 + i / 1e4, { name: 'Tower' }),
+  );
+  await search(towers, range(0, 170, 0.02, 170.02));
+  await search([node(1, 0.01, -179.99, { name: 'Tower' })], range(0, -180, 0.02, -179.98));
+  expect((await findPeaks(nameQuery('tower'), { lat: 0, lon: 179.9 }, [])).items[0].osmId).toBe(
+    '1',
+  );
 });

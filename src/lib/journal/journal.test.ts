@@ -124,15 +124,20 @@ test('erasing takes the words out of the file too', async () => {
 test.each([
   ['newer version', (bytes) => bytes.writeUInt32BE(99, 60)],
   ['damaged', (bytes) => bytes.fill(7, 0, 100)],
-])('a journal that cannot be opened (%s) is left untouched', async (cause, spoil) => {
-  await upsertAscent(ascent());
-  await journal.close();
-  const bytes = readFileSync(file());
-  spoil(bytes);
-  writeFileSync(file(), bytes);
-  await expect(setFavourite(peak(), true)).rejects.toThrow(cause);
-  expect(readFileSync(file()).equals(bytes)).toBe(true);
-});
+])(
+  'a journal that cannot be opened (%s) is left untouched until the user erases it',
+  async (cause, spoil) => {
+    await upsertAscent(ascent());
+    await journal.close();
+    const bytes = readFileSync(file());
+    spoil(bytes);
+    writeFileSync(file(), bytes);
+    await expect(setFavourite(peak(), true)).rejects.toThrow(cause);
+    expect(readFileSync(file()).equals(bytes)).toBe(true);
+    await eraseJournal();
+    expect(await listSavedSummits()).toEqual([]);
+  },
+);
 
 test('migrations run in order from where the file is, and a failed one leaves it there', async () => {
   const rowsAfter = async (...migrations) => {

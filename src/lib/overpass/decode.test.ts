@@ -39,6 +39,10 @@ test('each malformed element is skipped and the rest load', async () => {
   expect(ways).toMatchObject([{ osmId: 2 ** 40, name: 'good' }]);
 });
 
+test('ground whose only element is malformed is empty, not a failure', async () => {
+  expect(await decode(way(1, 'one point', [[46, 8]]))).toEqual({ peaks: [], ways: [] });
+});
+
 test('names are cleaned once, and stay text', async () => {
   const odd = `<b>50% "{name}"</b>'); --`;
   const { peaks } = await decode(

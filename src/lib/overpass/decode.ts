@@ -6,6 +6,7 @@ export interface FoundArea {
   ways: FoundWay[];
 }
 
+const MAX_STRAY_MISTAKES = 3;
 const SLICE_MS = 12;
 const ELEMENTS_PER_CLOCK_READ = 32;
 
@@ -24,13 +25,14 @@ function parseElements(text: string): unknown[] {
   const remark = typeof reply.remark === 'string' ? reply.remark : '';
   if (/out of memory/i.test(remark)) throw new SearchFailure('tooMuch');
   if (/error|timed out/i.test(remark)) throw new SearchFailure('busy');
-  const elements: unknown[] = reply.elements;
-  const fromOpenStreetMap = (element: unknown): boolean =>
+  return reply.elements as unknown[];
+}
+
+/** Elements of which none is usable would pass for empty ground, and wipe what is cached there. */
+function isStrayMistakes(unusable: unknown[]): boolean {
+  const isOsm = (element: unknown): boolean =>
     isObject(element) && (element.type === 'node' || element.type === 'way');
-  if (elements.length > 0 && !elements.some(fromOpenStreetMap)) {
-    throw new SearchFailure('notOverpass');
-  }
-  return elements;
+  return unusable.length <= MAX_STRAY_MISTAKES && unusable.every(isOsm);
 }
 
 /** Cleans elements from `start` until the slice of time is up, and gives the next index. */
@@ -59,6 +61,9 @@ export async function decodeReply(text: string): Promise<FoundArea> {
   while (next < elements.length) {
     await letScreenDraw();
     next = cleanSlice(elements, next, area, performance.now() + SLICE_MS);
+  }
+  if (area.peaks.length + area.ways.length === 0 && !isStrayMistakes(elements)) {
+    throw new SearchFailure('notOverpass');
   }
   return area;
 }

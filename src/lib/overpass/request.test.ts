@@ -56,6 +56,11 @@ test.each([
     answer(200, '{"elements":[{"type":"button"}]}'),
     'notOverpass',
   ],
+  [
+    'elements of which none can be read',
+    answer(200, JSON.stringify({ elements: valley().map((it) => ({ ...it, id: `${it.id}` })) })),
+    'notOverpass',
+  ],
   ['no body', answer(204, ''), 'cutShort'],
   ['400', answer(400, ''), 'refused'],
   ['406', answer(406, ''), 'rateLimited'],

@@ -12,7 +12,7 @@ export interface Database {
   read<T>(task: (sql: Sql) => Promise<T>): Promise<T>;
   /** Runs the task in one transaction. */
   write<T>(task: (sql: Sql) => Promise<T>): Promise<T>;
-  /** Empties the tables, and the file too: deleted rows stay in it until VACUUM. */
+  /** Empties the tables and the file, where deleted rows stay until VACUUM. An unreadable file goes whole. */
   erase(tables: string[]): Promise<void>;
   bytes(): Promise<number>;
   close(): Promise<void>;
@@ -92,19 +92,22 @@ export function createDatabase(options: DatabaseOptions): Database {
     await closing?.closeAsync();
   }
 
-  function connected<T>(task: (open: SQLiteDatabase) => Promise<T>): Promise<T> {
+  function connected<T>(
+    task: (open: SQLiteDatabase) => Promise<T>,
+    mayStartAfresh = options.onRebuilt !== undefined,
+  ): Promise<T> {
     const attempt = async (): Promise<T> =>
       task((connection ??= await oneOpeningAtATime(() => openAndMigrate(options))));
     return queue(async () => {
       try {
         return await attempt();
       } catch (error) {
-        if (!options.onRebuilt || !(isDamaged(error) || error instanceof NewerFormatError)) {
+        if (!mayStartAfresh || !(isDamaged(error) || error instanceof NewerFormatError)) {
           throw connection && !isDamaged(error) ? error : options.explainOpenFailure(error);
         }
         await close();
         await deleteDatabaseAsync(options.name);
-        options.onRebuilt();
+        options.onRebuilt?.();
         return attempt();
       }
     });
@@ -118,7 +121,7 @@ export function createDatabase(options: DatabaseOptions): Database {
         const deletes = tables.map((table) => `DELETE FROM ${table}`).join(';');
         await inTransaction(open, () => open.execAsync(deletes));
         await open.execAsync('VACUUM');
-      }),
+      }, true),
     bytes: () =>
       connected(async (open) => {
         const [size] = await open.getAllAsync<{ bytes: number }>(
