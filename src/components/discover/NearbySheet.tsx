@@ -16,8 +16,8 @@ import type { SheetLayout } from './sheet-layout';
 type Tab = 'peaks' | 'trails';
 
 function whyEmpty(listed: Listed, tab: Tab, status: AreaStatus, frame: ListFrame): string {
+  if (!listed.isReady) return '';
   if (listed.isByName) {
-    if (!listed.isReady) return '';
     if (listed.peaks.items.length + listed.trails.items.length > 0)
       return `No ${tab} by that name.`;
     return 'No match. Only searched areas are known: move the map there and search.';
@@ -84,7 +84,7 @@ export function NearbySheet({
       />
       <AreaLine
         status={status}
-        isBare={!listed.hasPeaks && listed.trails.items.length === 0}
+        isBare={listed.isReady && !listed.hasPeaks && listed.trails.items.length === 0}
         width={frame.view.width}
         instead={
           listed.isByName

@@ -1,4 +1,4 @@
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useIsFetching, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { CacheWindow } from '@/domain/cache-window';
 import type { SearchedArea } from '@/domain/coverage';
@@ -39,6 +39,11 @@ export function useTrailsIn(window: CacheWindow | null | undefined): Trail[] {
   });
   return (window && data) || NOTHING;
 }
+
+export const useIsReadingWindows = (): boolean =>
+  useIsFetching({ queryKey: ['cache', 'peaks'] }) +
+    useIsFetching({ queryKey: ['cache', 'trails'] }) >
+  0;
 
 const searchedAreas = { queryKey: ['cache', 'areas'], queryFn: readSearchedAreas };
 

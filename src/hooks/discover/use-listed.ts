@@ -8,12 +8,19 @@ import type { Trail } from '@/domain/trails';
 import { findPeaks, findTrails, type Matches } from '@/lib/area-cache/find-by-name';
 import type { ListFrame } from '@/store/viewport';
 import { useSavedSummits } from '../journal/use-summits';
-import { KEEP_SHOWING, NOTHING, usePeaksIn, useTrailsIn } from './use-cache-window';
+import {
+  KEEP_SHOWING,
+  NOTHING,
+  useIsReadingWindows,
+  usePeaksIn,
+  useTrailsIn,
+} from './use-cache-window';
 
 export interface Listed {
   origin: Origin;
   /** The rows are matches for a name, from anywhere on earth. */
   isByName: boolean;
+  /** Until then, having no rows does not mean that there are none. */
   isReady: boolean;
   peaks: Matches<Peak>;
   trails: Matches<Trail>;
@@ -34,6 +41,7 @@ export function useListed(
   const origin = useMemo(() => originFor(frame.view, user), [frame.view, user]);
   const inWindow = usePeaksIn(frame.peaks);
   const joined = useTrailsIn(frame.trails);
+  const isReading = useIsReadingWindows();
   const peaks = useMemo(
     () => listPeaks(inWindow, frame.listed, origin, listing),
     [inWindow, frame.listed, origin, listing],
@@ -67,7 +75,7 @@ export function useListed(
   return {
     origin,
     isByName: false,
-    isReady: true,
+    isReady: !isReading,
     hasPeaks,
     peaks: { items: peaks, hasMore: false },
     trails: { items: trails, hasMore: false },
