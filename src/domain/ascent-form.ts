@@ -1,6 +1,7 @@
 import type { Day } from './day';
 import {
   checkForm,
+  keepUntouched,
   lengthAsTyped,
   readDuration,
   readLength,
@@ -82,11 +83,7 @@ export function checkDraft(
   { text, stored, units, summit }: AscentDraft,
   today: Day,
 ): CheckedForm<AscentValues & { summit: Peak }> {
-  const before = asText(stored, units);
-  const untouched = <Name extends keyof AscentValues>(
-    name: Name,
-  ): { value: AscentValues[Name] } | undefined =>
-    text[name].trim() === before[name] ? { value: stored[name] } : undefined;
+  const untouched = keepUntouched(stored, asText(stored, units), text);
   return checkForm({
     summit: summit ? { value: summit } : { error: 'Choose a summit.' },
     date: untouched('date') ?? readPastDay(text.date, today),

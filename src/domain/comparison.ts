@@ -1,4 +1,6 @@
+import { formatDistance, formatDuration, formatHeight, formatPace } from './format';
 import type { AscentFigures } from './records';
+import type { Units } from './units';
 
 /** Minutes per kilometre. */
 export const paceOf = ({ durationMin, distanceM }: AscentFigures): number | null =>
@@ -14,3 +16,13 @@ export function fastestOf<T extends AscentFigures>(ascents: T[]): Set<T> {
   const best = values.reduce((a, b) => Math.min(a, b));
   return new Set(ascents.filter((ascent) => measure(ascent) === best));
 }
+
+export const labelledFigures = (
+  ascent: AscentFigures,
+  units: Units,
+): [label: string, figure: string][] => [
+  ['Duration', formatDuration(ascent.durationMin)],
+  ['Distance', formatDistance(ascent.distanceM, units)],
+  ['Gain', formatHeight(ascent.gainM, units)],
+  ['Pace', formatPace(paceOf(ascent), units)],
+];

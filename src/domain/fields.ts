@@ -24,6 +24,12 @@ export function checkForm<T extends object>(fields: {
   return { values: Object.fromEntries(values) as T };
 }
 
+/** Gives a field's stored value while its text is as it was first shown, which may be rounded. */
+export const keepUntouched =
+  <T>(stored: T | null, shown: Record<keyof T, string>, text: Record<keyof T, string>) =>
+  <Name extends keyof T>(name: Name): { value: T[Name] } | undefined =>
+    stored && text[name].trim() === shown[name] ? { value: stored[name] } : undefined;
+
 /** The longest text that a number or name field reads. */
 const MAX_TYPED = 1000;
 const MAX_NOTES = 5000;

@@ -1,6 +1,7 @@
 import { ELEVATION_RANGE } from './elevation';
 import {
   checkForm,
+  keepUntouched,
   lengthAsTyped,
   readCoordinate,
   readLength,
@@ -29,11 +30,7 @@ export function checkSummit(
   stored: SummitValues | null,
   units: Units,
 ): CheckedForm<SummitValues> {
-  const before = summitAsText(stored, units);
-  const untouched = <Name extends keyof SummitValues>(
-    name: Name,
-  ): { value: SummitValues[Name] } | undefined =>
-    stored && text[name].trim() === before[name] ? { value: stored[name] } : undefined;
+  const untouched = keepUntouched(stored, summitAsText(stored, units), text);
   return checkForm({
     name: readName(text.name),
     elevationM:

@@ -8,7 +8,7 @@ const svg = (viewBox: string, body: string): string =>
   `<svg viewBox="${viewBox}" style="position:fixed;inset:0" stroke-linejoin="round" stroke-linecap="round">${body}</svg>`;
 
 function emblem({ action, ink, star, ground }: Palette): string {
-  const contours = [40, 49, 58].map(
+  const contours = [43.5, 50.5].map(
     (y) => `<path d="M10 ${y + 14}Q34 ${y + 2} 52 ${y + 9}T92 ${y + 4}"/>`,
   );
   const ridge = 'M25 66L37 46L42 52L52 34L75 66Z';

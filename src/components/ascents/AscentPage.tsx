@@ -1,14 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { paceOf } from '@/domain/comparison';
-import {
-  formatDay,
-  formatDistance,
-  formatDuration,
-  formatHeight,
-  formatPace,
-} from '@/domain/format';
+import { labelledFigures } from '@/domain/comparison';
+import { formatDay } from '@/domain/format';
 import {
   useAscent,
   useDeleteAscent,
@@ -40,14 +34,7 @@ function AscentRecord({ ascent, summit }: AscentOfSummit): ReactNode {
             {formatDay(ascent.date)}
           </Words>
         </View>
-        <Readings
-          of={[
-            ['Duration', formatDuration(ascent.durationMin)],
-            ['Distance', formatDistance(ascent.distanceM, units)],
-            ['Elevation gain', formatHeight(ascent.gainM, units)],
-            ['Pace', formatPace(paceOf(ascent), units)],
-          ]}
-        />
+        <Readings of={labelledFigures(ascent, units)} />
       </Panel>
       {ascent.notes !== '' && (
         <Panel>

@@ -1,17 +1,23 @@
 import type { GeoJSONSource, Map as MapLibre } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 import { NO_FEATURES } from '@/domain/map-features';
 import { useScheme } from '@/hooks/use-palette';
+import type { Scheme } from '@/theme/tokens';
 import { Credits } from './Credits';
 import { createMap, fly, terrain, webOverlays } from './maplibre-map';
 import { NoMap } from './NoMap';
 import { CORNER_CREDITS, type TerrainMapProps } from './types';
 
-export function TerrainMap(props: TerrainMapProps): ReactNode {
-  const { sources, move, credits = CORNER_CREDITS } = props;
-  const scheme = useScheme();
+interface MapLibreMapProps extends TerrainMapProps {
+  scheme: Scheme;
+  /** The last move that was made, by this map or the one before it. */
+  flownRef: RefObject<TerrainMapProps['move']>;
+}
+
+function MapLibreMap(props: MapLibreMapProps): ReactNode {
+  const { sources, move, scheme, flownRef, credits = CORNER_CREDITS } = props;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibre | 'failed' | null>(null);
   const latest = useRef(props);
@@ -19,17 +25,11 @@ export function TerrainMap(props: TerrainMapProps): ReactNode {
     latest.current = props;
   });
 
-  // A change of theme makes a new map, where the last one stood.
-  const restingAt = useRef(props.opening);
   useEffect(() => {
     let isCurrent = true;
     let made: MapLibre | undefined;
     const make = async (): Promise<MapLibre> => {
-      const { map: created, ready } = createMap(container.current!, scheme, () => ({
-        ...latest.current,
-        opening: restingAt.current,
-        onCameraRest: (camera) => latest.current.onCameraRest?.((restingAt.current = camera)),
-      }));
+      const { map: created, ready } = createMap(container.current!, scheme, () => latest.current);
       made = created;
       await ready;
       // A canvas has no elements to inspect, so browser tests and the benchmark ask the map itself.
@@ -41,7 +41,7 @@ export function TerrainMap(props: TerrainMapProps): ReactNode {
       .then((result) => isCurrent && setMap(result));
     return () => {
       isCurrent = false;
-      setMap(null);
+
       made?.remove();
     };
   }, [scheme]);
@@ -58,12 +58,11 @@ export function TerrainMap(props: TerrainMapProps): ReactNode {
     }
   }, [map, scheme, sources]);
 
-  const sentMove = useRef<typeof move>(null);
   useEffect(() => {
-    if (!map || map === 'failed' || !move || move === sentMove.current) return;
-    sentMove.current = move;
+    if (!map || map === 'failed' || !move || move === flownRef.current) return;
+    flownRef.current = move;
     fly(map, move);
-  }, [map, move]);
+  }, [map, move, flownRef]);
 
   if (map === 'failed') return <NoMap {...props} reason="This browser has WebGL turned off." />;
   return (
@@ -71,5 +70,25 @@ export function TerrainMap(props: TerrainMapProps): ReactNode {
       <div ref={container} data-testid="map" style={{ position: 'absolute', inset: 0 }} />
       <Credits top={credits.safeTop + credits.offset} also={terrain?.credit} />
     </View>
+  );
+}
+
+/** A change of theme makes a new map, where the last one came to rest. */
+export function TerrainMap(props: TerrainMapProps): ReactNode {
+  const scheme = useScheme();
+  const [camera, setCamera] = useState(props.opening);
+  const flownRef = useRef<TerrainMapProps['move']>(null);
+  return (
+    <MapLibreMap
+      {...props}
+      key={scheme}
+      scheme={scheme}
+      flownRef={flownRef}
+      opening={camera}
+      onCameraRest={(rest) => {
+        setCamera(rest);
+        props.onCameraRest?.(rest);
+      }}
+    />
   );
 }

@@ -1,14 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { paceOf } from '@/domain/comparison';
-import {
-  formatDay,
-  formatDistance,
-  formatDuration,
-  formatHeight,
-  formatPace,
-} from '@/domain/format';
+import { labelledFigures } from '@/domain/comparison';
+import { formatDay } from '@/domain/format';
 import type { Ascent } from '@/domain/records';
 import { useUnits } from '@/hooks/use-units';
 import { Touchable } from '../ui/Button';
@@ -45,13 +39,8 @@ export function ComparisonLine({
 }): ReactNode {
   const units = useUnits();
   const date = formatDay(ascent.date);
-  const figures = [
-    formatDuration(ascent.durationMin),
-    formatDistance(ascent.distanceM, units),
-    formatHeight(ascent.gainM, units),
-    formatPace(paceOf(ascent), units),
-  ];
-  const spoken = COLUMNS.map(([title], i) => `${title} ${figures[i]}`).join(', ');
+  const figures = labelledFigures(ascent, units);
+  const spoken = figures.map((labelled) => labelled.join(' ')).join(', ');
   return (
     <Touchable
       name={`${date}${isFastest ? ', Fastest' : ''}, ${spoken}`}
@@ -72,7 +61,7 @@ export function ComparisonLine({
       <View className="flex-row flex-wrap justify-between gap-x-2">
         {COLUMNS.map(([title, width], i) => (
           <Words key={title} as="smallFigure" className={width}>
-            {figures[i]}
+            {figures[i]?.[1]}
           </Words>
         ))}
       </View>

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import type { FieldErrors } from '@/domain/fields';
 import type { Peak } from '@/domain/peaks';
 import { checkSummit, summitAsText, type SummitText } from '@/domain/summit-form';
 import { heightUnit } from '@/domain/units';
@@ -17,14 +16,15 @@ function SummitForm({ stored }: { stored: Peak | null }): ReactNode {
   const units = useUnits();
   const [before] = useState(() => summitAsText(stored, units));
   const [text, setText] = useState(before);
-  const [errors, setErrors] = useState<FieldErrors<SummitText>>({});
+  const [hasTried, setHasTried] = useState(false);
+  const checked = checkSummit(text, stored, units);
+  const errors = hasTried && 'errors' in checked ? checked.errors : {};
   const save = useSaveManualSummit(
     stored,
     useLeaveGuard(JSON.stringify(text) !== JSON.stringify(before)),
   );
   const submit = (): void => {
-    const checked = checkSummit(text, stored, units);
-    setErrors('errors' in checked ? checked.errors : {});
+    setHasTried(true);
     if ('values' in checked) save.run(checked.values);
   };
   const bound = (name: keyof SummitText): Partial<ComponentProps<typeof Field>> => ({
