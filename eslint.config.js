@@ -48,6 +48,8 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
+      // A browser lets a stray space stand in a View; a phone does not.
+      'no-restricted-syntax': ['error', "JSXExpressionContainer > Literal[value=' ']"],
       'no-console': ['error', { allow: ['error'] }],
       // Node and Chromium have these, so only this rule notices that Hermes does not.
       'no-restricted-properties': [

@@ -6,6 +6,8 @@ import { fonts, palettes } from './src/theme/tokens';
 export default {
   content: ['./app/**/*.tsx', './src/components/**/*.tsx', '!**/*.test.tsx'],
   presets: [nativewind],
+  // No class depends on it, but with "media" NativeWind throws in the development server's page.
+  darkMode: 'class',
   theme: {
     colors: {
       transparent: 'transparent',

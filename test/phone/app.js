@@ -64,7 +64,7 @@ export async function layOutMaps() {
 }
 
 export async function launch(initialUrl = '/') {
-  renderRouter('./app', { initialUrl });
+  renderRouter('./app', { initialUrl, unstable_validateStringsRenderedWithinText: true });
 
   if (!/^\/(\?|$)/.test(initialUrl)) return;
   layOut(await screen.findByTestId('discover', { includeHiddenElements: true }), 390, 784);

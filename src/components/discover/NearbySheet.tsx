@@ -69,7 +69,6 @@ export function NearbySheet({
 
   const head = (
     <View className="px-4">
-      {' '}
       <Segments
         name="What to list"
         options={[
@@ -101,7 +100,6 @@ export function NearbySheet({
     <View className="pb-1.5">
       {!listed.isByName && status.coverage && status.coverage.extent !== 'none' && (
         <Words as="caption" tone="muted" className="px-1">
-          {' '}
           Peaks and trails saved; the background map may need signal
         </Words>
       )}
@@ -125,7 +123,6 @@ export function NearbySheet({
       )}
       {hasRows && (tab === 'peaks' || listed.isByName) && (
         <Words as="caption" tone="muted" className="px-1">
-          {' '}
           Distances from {listed.origin.isUser ? 'you' : 'the map’s centre'}
         </Words>
       )}
