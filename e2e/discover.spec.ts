@@ -182,7 +182,9 @@ test('a change of theme redraws the map where it stood', async ({ page, app }) =
   await app.press(/^Große Zinne/);
   await expect.poll(() => app.onMap((map) => map.getCenter().lat)).toBeCloseTo(46.515, 3);
   await app.onMap((map) => void map.jumpTo({ center: [8, 46.5] }));
+  const lightMap = await page.getByTestId('map').elementHandle();
   await page.emulateMedia({ colorScheme: 'dark' });
+  await lightMap.waitForElementState('hidden');
   await expect
     .poll(() => app.onMap((map) => map.getPaintProperty('ground', 'background-color')))
     .toBe(palettes.dark.land);
