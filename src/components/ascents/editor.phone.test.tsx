@@ -219,6 +219,14 @@ test('settings and a draft stored in format 1 open whole', async () => {
   await find('button', /Gain 3,609 ft/);
 });
 
+test('the picker’s leftovers, which still have their GPS tags, are swept at start', async () => {
+  camera.picture(10, 10);
+  await launch('/summits');
+  await find('heading', 'Summits');
+  await pass(3000);
+  await waitFor(() => expect(leftInCache()).toEqual([]));
+});
+
 test('nothing is swept while the journal cannot be opened, and the screen says why', async () => {
   storeFiles('precious.jpg');
   writeFileSync(`${sqliteTwin.folder}/journal.db`, 'garbage '.repeat(100));

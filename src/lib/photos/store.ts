@@ -65,10 +65,13 @@ export async function discardPicked(assets: ImagePickerAsset[]): Promise<void> {
 export const deleteIfUnrecorded = async (names: string[]): Promise<void> =>
   deletePhotoFiles(await unrecordedFiles(names));
 
-/** Rejects, and so deletes nothing, when the journal or the draft cannot be read. */
+/** Rejects, and so deletes no stored photo, when the journal or the draft cannot be read. */
 export async function sweepStrayPhotos(): Promise<void> {
   const files = await listPhotoFiles();
-  const drafted = new Set((await loadDraft())?.photos.map(({ fileUri }) => fileUri));
+  const draft = await loadDraft();
+  // A draft is stored before any picker opens, so without one no temporary copy is in use.
+  if (!draft) await deleteTemporaryFiles();
+  const drafted = new Set(draft?.photos.map(({ fileUri }) => fileUri));
   await deleteIfUnrecorded(
     files.filter((name) => !drafted.has(name) && !writtenSinceStart.has(name)),
   );
