@@ -25,5 +25,8 @@ describe.each(Object.entries(palettes))('%s', (_, colours) => {
 
   test('marks reach 3:1', () => {
     expect(tooFaint(['star', 'peak', 'position', 'edge'], ['ground', 'card'], 3)).toEqual([]);
+    expect(
+      tooFaint(['star', 'peak', 'position', 'action', 'accent', 'danger'], ['land'], 3),
+    ).toEqual([]);
   });
 });

@@ -91,6 +91,8 @@ export function createMap(
     maxZoom: MAX_ZOOM,
     interactive: !isStill,
     attributionControl: false,
+    // With a fade, labels are placed a few each frame, which takes seconds in a crowd.
+    fadeDuration: 0,
   });
   map.setPadding({ bottom: 2 * (opening.lift ?? 0) });
   map.on('movestart', ({ originalEvent }) => originalEvent && props().onGesture?.());

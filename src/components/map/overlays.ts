@@ -165,7 +165,7 @@ export function overlays(scheme: Scheme, labelFont: string[]): Overlay[] {
       data: 'peaks',
       layers: [
         // Every peak has a dot. Where there is room, its marker covers it.
-        disc('peak-dots', 2, scheme === 'dark' ? colours.edge : colours.peak, [colours.card, 0.8]),
+        disc('peak-dots', 2, colours.peak, [colours.card, 0.8]),
         { id: 'peak-markers', type: 'symbol', filter: ['!', isSaved], layout: marker },
         { id: 'saved-markers', type: 'symbol', filter: isSaved, layout: { ...marker, ...always } },
       ],
