@@ -6,6 +6,8 @@ const EVERY_PEAK_ZOOM = 10;
 // Farther out the search box is a speck, and the list shows the peaks that are drawn.
 const LIST_ZOOM = 8;
 const MARGIN = 0.15;
+// A pan onto lower ground lowers the zoom a little, which must not take away what is drawn.
+const ZOOM_DRIFT = 0.08;
 
 /** A part of the cache held in memory. With `step` over 1, only the highest peak of each step × step cells. */
 export interface CacheWindow extends CellRange {
@@ -42,13 +44,17 @@ function windowFor(
   };
 }
 
+// Doubling with each zoom level keeps a step 29 to 58 points wide.
+const stepAt = (zoom: number): number => 2 ** Math.max(0, EVERY_PEAK_ZOOM - Math.floor(zoom));
+
 export function windowsForMap(view: MapView, held?: ViewWindows): ViewWindows {
   const ground = rangeAround(groundInView(view));
-  // Doubling with each zoom level keeps a step 29 to 58 points wide.
-  const step = 2 ** Math.max(0, EVERY_PEAK_ZOOM - Math.floor(view.zoom));
+  const step =
+    held?.peaks.step === stepAt(view.zoom + ZOOM_DRIFT) ? held.peaks.step : stepAt(view.zoom);
+  const hasTrails = view.zoom + (held?.trails ? ZOOM_DRIFT : 0) >= TRAIL_ZOOM;
   return {
     peaks: windowFor(ground, step, [held?.peaks]),
-    trails: view.zoom >= TRAIL_ZOOM ? windowFor(ground, 1, [held?.trails]) : null,
+    trails: hasTrails ? windowFor(ground, 1, [held?.trails]) : null,
   };
 }
 

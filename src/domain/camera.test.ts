@@ -83,6 +83,19 @@ describe('windows on the cache', () => {
     expect(after.trails).toBe(before.trails);
   });
 
+  test('keep their trails and peaks when a pan over terrain drifts just under a zoom level', () => {
+    const after = (from, zoom) =>
+      windowsForMap({ ...view, zoom }, windowsForMap({ ...view, zoom: from }));
+    expect(
+      [after(11, 10.95), after(11, 10.9), after(10, 10.95)].map(({ trails }) => trails !== null),
+    ).toEqual([true, false, false]);
+    expect(
+      [after(10, 9.95), after(10, 9.9), after(9, 9.95), after(9, 10)].map(
+        ({ peaks }) => peaks.step,
+      ),
+    ).toEqual([1, 2, 2, 1]);
+  });
+
   test('have trails from zoom 11 and every peak from zoom 10', () => {
     expect(windowsForMap({ ...view, zoom: 10.99 }).trails).toBeNull();
     expect(windowsForMap(view).trails).not.toBeNull();
