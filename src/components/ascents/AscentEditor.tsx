@@ -79,13 +79,7 @@ function AscentForm({ opened }: { opened: OpenedDraft }): ReactNode {
           {...bound('gainM')}
         />
         <Field label="Notes" multiline {...bound('notes')} />
-        <PhotoTray
-          photos={draft.photos}
-          adding={photos}
-          onRemove={({ id }) =>
-            change((last) => ({ ...last, photos: last.photos.filter((photo) => photo.id !== id) }))
-          }
-        />
+        <PhotoTray photos={draft.photos} editing={photos} />
         <WorkoutLink draft={draft} change={change} />
       </Scroll>
     </Page>

@@ -9,16 +9,15 @@ import { StoredPhoto } from './StoredPhoto';
 
 interface PhotoTrayProps {
   photos: Photo[];
-  adding: DraftPhotos;
-  onRemove: (photo: Photo) => void;
+  editing: DraftPhotos;
 }
 
-export function PhotoTray({ photos, adding, onRemove }: PhotoTrayProps): ReactNode {
+export function PhotoTray({ photos, editing }: PhotoTrayProps): ReactNode {
   return (
     <FieldFrame
       label="Photos"
       hint={`${photos.length} of ${MAX_PHOTOS}`}
-      error={adding.problem ?? undefined}
+      error={editing.problem ?? undefined}
     >
       <View className="flex-row flex-wrap gap-2">
         {photos.map((photo, index) => (
@@ -31,7 +30,7 @@ export function PhotoTray({ photos, adding, onRemove }: PhotoTrayProps): ReactNo
               name={`Remove photo ${index + 1}`}
               icon="x"
               className="absolute right-0.5 top-0.5 bg-card"
-              onPress={() => onRemove(photo)}
+              onPress={() => editing.remove(photo)}
             />
           </View>
         ))}
@@ -41,20 +40,20 @@ export function PhotoTray({ photos, adding, onRemove }: PhotoTrayProps): ReactNo
           label="Camera"
           icon="camera"
           className="grow"
-          disabled={adding.isBusy}
-          onPress={() => adding.add('camera')}
+          disabled={editing.isBusy}
+          onPress={() => editing.add('camera')}
         />
         <Button
           label="Library"
           icon="image"
           className="grow"
-          disabled={adding.isBusy}
-          onPress={() => adding.add('library')}
+          disabled={editing.isBusy}
+          onPress={() => editing.add('library')}
         />
       </View>
-      {adding.progress && (
+      {editing.progress && (
         <Words as="small" tone="muted" aria-live="polite">
-          {adding.progress}
+          {editing.progress}
         </Words>
       )}
     </FieldFrame>

@@ -155,6 +155,16 @@ test('going back from a changed editor asks, and discarding restores the photos'
   expect(await AsyncStorage.getItem('ascent-draft')).toBeNull();
 });
 
+test('a photo that is added and removed again leaves no file', async () => {
+  await openEditor();
+  await add('Library', camera.picture(10, 10));
+  expect(stored()).toHaveLength(1);
+  await press('Remove photo 1');
+  await press('Cancel');
+  await waitFor(() => expect(screen).toHavePathname('/'));
+  expect(stored()).toEqual([]);
+});
+
 test('a failed save keeps the form and every file', async () => {
   storeFiles('old.jpg');
   await upsertAscent(ascent({ photos: [photo('old')] }));

@@ -59,8 +59,8 @@ export function useAscentEditor(opened: OpenedDraft, onInvalid: () => void): Asc
   // Messages wait for the first Save, and then follow the typing.
   const [savingDay, setSavingDay] = useState<Day | null>(null);
   const shown = savingDay === null ? null : checkDraft(draft, savingDay);
-  const photos = useDraftPhotos(draft, (photo) =>
-    change((last) => ({ ...last, photos: [...last.photos, photo] })),
+  const photos = useDraftPhotos(draft, (update) =>
+    change((last) => ({ ...last, photos: update(last.photos) })),
   );
   const isChanged = opened.isRestored || photos.isBusy || draftsDiffer(draft, opened.draft);
 

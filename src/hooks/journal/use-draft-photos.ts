@@ -15,8 +15,13 @@ const DENIED: Record<PhotoOrigin, [title: string, message: string]> = {
   library: ['Photo access is off', 'To add photos to this ascent, allow access to your photos.'],
 };
 
+// What stays is swept at the next start.
+const discard = (files: string[]): Promise<void> =>
+  deleteIfUnrecorded(files).catch(() => undefined);
+
 export interface DraftPhotos {
   add: (origin: PhotoOrigin) => void;
+  remove: (photo: Photo) => void;
   isBusy: boolean;
   progress: string | null;
   problem: string | null;
@@ -25,7 +30,7 @@ export interface DraftPhotos {
 /** Adds photos to a draft. When the editor closes, files that were not saved are deleted. */
 export function useDraftPhotos(
   draft: AscentDraft,
-  onAdded: (photo: Photo) => void,
+  changePhotos: (update: (photos: Photo[]) => Photo[]) => void,
 ): DraftPhotos & { tidyUp: () => Promise<void> } {
   const [progress, setProgress] = useState<string | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
@@ -35,8 +40,13 @@ export function useDraftPhotos(
 
   async function tidyUp(): Promise<void> {
     isClosed.current = true;
-    // What stays is swept at the next start.
-    await deleteIfUnrecorded(files.current).catch(() => undefined);
+    await discard(files.current);
+  }
+
+  // Its file goes at once if it was never saved: the form may be unchanged again, and close unasked.
+  function remove({ id, fileUri }: Photo): void {
+    changePhotos((photos) => photos.filter((photo) => photo.id !== id));
+    void discard([fileUri]);
   }
 
   async function importAll(picked: Picked): Promise<void> {
@@ -49,7 +59,7 @@ export function useDraftPhotos(
         const photo = await importPhoto(asset);
         files.current.push(photo.fileUri);
         added++;
-        onAdded(photo);
+        changePhotos((photos) => [...photos, photo]);
       } catch (error) {
         failures.push(error);
       }
@@ -78,5 +88,5 @@ export function useDraftPhotos(
   const takeRecovered = useEffectEvent((picked: Picked) => picked.length > 0 && adding.run(picked));
   useEffect(() => void recoverPicked().then(takeRecovered), []);
 
-  return { add: adding.run, isBusy: adding.isRunning, progress, problem, tidyUp };
+  return { add: adding.run, remove, isBusy: adding.isRunning, progress, problem, tidyUp };
 }
