@@ -57,14 +57,8 @@ export function listTrails(trails: Trail[], range: CellRange, origin: LatLon): T
     .sort((a, b) => Number(a.lengthM < SCRAP_M) - Number(b.lengthM < SCRAP_M));
 }
 
-/** To the nearest way's start, or to the trail's middle: enough to order a list. */
-export function roughDistanceM(origin: LatLon, trail: Trail): number {
-  let least = distanceM(origin, placeOfTrail(trail));
-  for (const { points } of trail.ways) {
-    least = Math.min(least, distanceM(origin, { lon: points[0]!, lat: points[1]! }));
-  }
-  return least;
-}
+export const roughDistanceM = (origin: LatLon, trail: Trail): number =>
+  distanceM(origin, placeOfTrail(trail, origin));
 
 const passing = ({ metres }: Measured<unknown>): boolean => metres <= PASSES_WITHIN_M;
 

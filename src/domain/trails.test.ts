@@ -1,7 +1,7 @@
 import { rangeAround, cellsAlong } from './grid';
 import { listTrails, peaksPassed, trailsPassing } from './nearby';
 import { describeWays, lineOf, readWayTraits } from './trail-traits';
-import { joinWays } from './trails';
+import { joinWays, placeOfTrail } from './trails';
 
 const way = (osmId, name, lonLats, lengthM = 1000) => {
   const points = Float64Array.from(lonLats);
@@ -61,6 +61,14 @@ test('a trail is as hard as its hardest way, and an ungraded part is never passe
     cautions: ['Closed to walkers in part'],
   });
   expect(describe({ sac_scale: 'hiking' }, {}).difficulty).toBe('Easy hike (T1) where mapped');
+});
+
+test('a long trail is said to be where it comes nearest, not where its first way is', () => {
+  const [trail] = joinWays([
+    way(1, 'A', [8, 46, 8, 46.2]),
+    way(2, 'A', [8, 46.2, 8, 46.3, 8, 46.5]),
+  ]);
+  expect(placeOfTrail(trail, { lat: 46.51, lon: 8 })).toEqual({ lat: 46.5, lon: 8 });
 });
 
 test('scraps come last in the list, however near', () => {

@@ -1,4 +1,4 @@
-import { distanceToLineM, type LatLon, type Points } from './geo';
+import { distanceM, distanceToLineM, type LatLon, type Points } from './geo';
 import { groupBy } from './group-by';
 import type { WayTraits } from './trail-traits';
 
@@ -58,9 +58,18 @@ export const cellsOfTrail = (trail: Trail): number[] => [
 export const distanceToTrailM = (place: LatLon, trail: Trail): number =>
   trail.ways.reduce((least, way) => Math.min(least, distanceToLineM(place, way.points)), Infinity);
 
-/** A point on the trail, for saying roughly where it is. */
-export function placeOfTrail({ ways }: Trail): LatLon {
-  const { points } = ways[0]!;
-  const middle = 2 * Math.floor(points.length / 4);
-  return { lon: points[middle]!, lat: points[middle + 1]! };
+/** The nearest of its ways' starts, middles and ends: enough to order a list and say where it is. */
+export function placeOfTrail({ ways }: Trail, origin: LatLon): LatLon {
+  let nearest = origin;
+  let nearestM = Infinity;
+  for (const { points } of ways) {
+    for (const at of [0, 2 * Math.floor(points.length / 4), points.length - 2]) {
+      const place = { lon: points[at]!, lat: points[at + 1]! };
+      const metres = distanceM(origin, place);
+      if (metres >= nearestM) continue;
+      nearest = place;
+      nearestM = metres;
+    }
+  }
+  return nearest;
 }

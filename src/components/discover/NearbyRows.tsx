@@ -58,7 +58,9 @@ export function NearbyRows({
           ) : (
             <TrailEntry
               trail={item}
-              whereabouts={isByName ? whereFrom(origin, placeOfTrail(item), units) : undefined}
+              whereabouts={
+                isByName ? whereFrom(origin, placeOfTrail(item, origin), units) : undefined
+              }
             />
           )}
         </View>
