@@ -73,6 +73,20 @@ findsByName('saxon-switzerland', { lat: 50.83, lon: 14.05 }, [
 ]);
 findsByName('basque', { lat: 43.07, lon: -1.78 }, [['gaztelu', /^Gaztelu, [\d,]+ m, [\d.]+ km/]]);
 
+test.describe('adirondacks', () => {
+  test.use({ region: 'adirondacks' });
+
+  test('Mount Marcy and a whole trail up it lead to each other', async ({ app }) => {
+    await searchAround(app, { lat: 44.12, lon: -73.92 }, 11);
+    await app.fill(PILL, 'mount marcy');
+    await app.press(/^Mount Marcy, 1,617 m/);
+    await app.press(/^Van Hoevenberg Trail, .*passes within/);
+    await expect(app.named('heading', 'Van Hoevenberg Trail')).toBeVisible();
+    await expect.poll(async () => (await app.held('chosen-trail')).length).toBe(10);
+    await expect(app.button(/^Mount Marcy, 1,617 m, within/)).toBeVisible();
+  });
+});
+
 test.describe('andorra', () => {
   test.use({ region: 'andorra' });
 

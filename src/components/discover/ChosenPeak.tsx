@@ -10,6 +10,7 @@ import type { Peak } from '@/domain/peaks';
 import { useSearchedAreas } from '@/hooks/discover/use-cache-window';
 import { useTrailsPassing } from '@/hooks/discover/use-selection';
 import { useUnits } from '@/hooks/use-units';
+import { LogAscentButton } from '../summits/LogAscentButton';
 import { PeakHeading } from '../summits/PeakHeading';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Panel';
@@ -38,13 +39,7 @@ export function ChosenPeak({ peak, origin, close }: ChosenPeakProps): ReactNode 
           </Words>
         </View>
         <View className="flex-row flex-wrap gap-2">
-          <Button
-            label="Log ascent"
-            kind="primary"
-            icon="flag"
-            className="grow"
-            onPress={() => router.navigate(`/log-ascent?summit=${peak.key}`)}
-          />
+          <LogAscentButton peak={peak} />
           <Button
             label="Details"
             className="grow"

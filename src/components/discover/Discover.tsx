@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { Keyboard, View, type LayoutChangeEvent } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showInBand, type Size } from '@/domain/camera';
 import type { MapTap } from '@/domain/tap';
@@ -11,6 +11,7 @@ import { useShowSelection } from '@/hooks/discover/use-show-selection';
 import { tick } from '@/lib/device/haptics';
 import { reportTile } from '@/store/signal';
 import { moveCamera, select, takeMap, useViewport } from '@/store/viewport';
+import { whenMeasured } from '../ui/when-measured';
 import { TerrainMap } from '../map/TerrainMap';
 import { OverMap } from './OverMap';
 import { sheetLayout } from './sheet-layout';
@@ -30,11 +31,9 @@ function MapVisit(): ReactNode {
   const { sources, pick } = useMapSources(selection, position);
   useShowSelection(layout.band);
 
-  const onLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
-    const { width, height } = nativeEvent.layout;
-    // In a browser a covered screen measures 0.
-    if (height > 0 && (width !== size?.width || height !== size.height)) setSize({ width, height });
-  };
+  const onLayout = whenMeasured((next) => {
+    if (next.width !== size?.width || next.height !== size.height) setSize(next);
+  });
 
   const onTap = (tap: MapTap): void => {
     Keyboard.dismiss();

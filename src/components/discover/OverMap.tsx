@@ -8,6 +8,7 @@ import { useAreaStatus } from '@/hooks/discover/use-area-status';
 import type { Position } from '@/hooks/discover/use-position';
 import { catchBackButton } from '@/lib/device/back-button';
 import { select, takeMap, type ListFrame } from '@/store/viewport';
+import { whenMeasured } from '../ui/when-measured';
 import { NameFilter } from '../ui/Field';
 import { AreaNotices } from './AreaNotices';
 import { AreaSearchButton } from './AreaSearchButton';
@@ -60,9 +61,7 @@ export function OverMap({
       <View
         className="absolute inset-x-4"
         style={{ top: layout.credits.safeTop + PILL_MARGIN }}
-        onLayout={({ nativeEvent }) =>
-          nativeEvent.layout.height > 0 && onPillHeight(nativeEvent.layout.height)
-        }
+        onLayout={whenMeasured(({ height }) => onPillHeight(height))}
       >
         <NameFilter
           name="Search peaks and trails"

@@ -13,6 +13,7 @@ import { Pressable, View } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { usePalette } from '@/hooks/use-palette';
+import { whenMeasured } from '../ui/when-measured';
 import type { SheetLayout } from './sheet-layout';
 import { SheetFrame } from './SheetFrame';
 
@@ -67,11 +68,7 @@ export function Sheet({ name, layout, opensAt, head, ref, children }: SheetProps
   );
 
   const handle = (
-    <View
-      onLayout={({ nativeEvent: { layout: size } }) =>
-        head && size.height > 0 && setPeek(size.height)
-      }
-    >
+    <View onLayout={head ? whenMeasured(({ height }) => setPeek(height)) : undefined}>
       {/* A button too, since a screen reader cannot drag. */}
       <Pressable
         role="button"

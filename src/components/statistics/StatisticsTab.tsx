@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { dayOf } from '@/domain/day';
@@ -8,7 +7,7 @@ import { heightUnit } from '@/domain/units';
 import { useSums, type JournalSums } from '@/hooks/journal/use-statistics';
 import { useNow } from '@/hooks/use-clock';
 import { useUnits } from '@/hooks/use-units';
-import { Button } from '../ui/Button';
+import { OpenMapButton } from '../shell/OpenMapButton';
 import { Chips } from '../ui/Choices';
 import { Invitation } from '../ui/Invitation';
 import { Loaded } from '../ui/Loaded';
@@ -80,12 +79,7 @@ export function StatisticsTab(): ReactNode {
           {(sums) =>
             years.length === 0 ? (
               <Invitation title="Log your first ascent to see statistics.">
-                <Button
-                  label="Open the map"
-                  kind="primary"
-                  icon="map"
-                  onPress={() => router.navigate('/')}
-                />
+                <OpenMapButton />
               </Invitation>
             ) : (
               <>

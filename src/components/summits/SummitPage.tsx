@@ -5,6 +5,7 @@ import { fastestOf } from '@/domain/comparison';
 import type { Peak } from '@/domain/peaks';
 import { useAscentsOf } from '@/hooks/journal/use-ascents';
 import { useDeleteSummit, usePeak } from '@/hooks/journal/use-summits';
+import { LogAscentButton } from './LogAscentButton';
 import { Button } from '../ui/Button';
 import { Loaded } from '../ui/Loaded';
 import { goBack, Page } from '../ui/Page';
@@ -27,12 +28,7 @@ function SummitAndAscents({ peak }: { peak: Peak }): ReactNode {
         <View className="gap-4">
           <Panel seed={peak.key}>
             <PeakHeading peak={peak} />
-            <Button
-              label="Log ascent"
-              kind="primary"
-              icon="flag"
-              onPress={() => router.navigate(`/log-ascent?summit=${peak.key}`)}
-            />
+            <LogAscentButton peak={peak} />
           </Panel>
           <SummitPlace peak={peak} />
           <View className="gap-1">

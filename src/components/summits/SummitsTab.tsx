@@ -5,6 +5,7 @@ import type { Peak } from '@/domain/peaks';
 import { listSummits, type SummitFilter } from '@/domain/summit-list';
 import { useSavedSummits } from '@/hooks/journal/use-summits';
 import { changeSettings, useSettings } from '@/store/settings';
+import { OpenMapButton } from '../shell/OpenMapButton';
 import { Button, IconButton } from '../ui/Button';
 import { Chips } from '../ui/Choices';
 import { NameFilter } from '../ui/Field';
@@ -93,12 +94,7 @@ export function SummitsTab(): ReactNode {
           ) : (
             <Scroll>
               <Invitation title="No summits yet – find one on the map">
-                <Button
-                  label="Open the map"
-                  kind="primary"
-                  icon="map"
-                  onPress={() => router.navigate('/')}
-                />
+                <OpenMapButton />
                 {addManually}
               </Invitation>
             </Scroll>

@@ -83,11 +83,11 @@ async function replaceWays(sql: Sql, area: SearchedArea, ways: FoundWay[]): Prom
 export const storeArea = (
   area: SearchedArea,
   found: FoundArea,
-  signal?: AbortSignal,
+  signal: AbortSignal,
 ): Promise<void> =>
   areaCache.write(async (sql) => {
     await replacePeaks(sql, area, found.peaks);
     await replaceWays(sql, area, found.ways);
     await markSearched(sql, area);
-    if (signal?.aborted) throw new Error('The search was cancelled');
+    if (signal.aborted) throw new Error('The search was cancelled');
   });
