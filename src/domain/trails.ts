@@ -1,4 +1,4 @@
-import { distanceM, distanceToLineM, type LatLon, type Points } from './geo';
+import { distanceToLineM, RADIANS, wrapLon, type LatLon, type Points } from './geo';
 import { groupBy } from './group-by';
 import type { WayTraits } from './trail-traits';
 
@@ -60,15 +60,18 @@ export const distanceToTrailM = (place: LatLon, trail: Trail): number =>
 
 /** The nearest of its ways' starts, middles and ends: enough to order a list and say where it is. */
 export function placeOfTrail({ ways }: Trail, origin: LatLon): LatLon {
+  // A flat map is enough to tell which point is nearest, at a fraction of a great circle's cost.
+  const squeeze = Math.cos(origin.lat * RADIANS);
   let nearest = origin;
-  let nearestM = Infinity;
+  let least = Infinity;
   for (const { points } of ways) {
     for (const at of [0, 2 * Math.floor(points.length / 4), points.length - 2]) {
-      const place = { lon: points[at]!, lat: points[at + 1]! };
-      const metres = distanceM(origin, place);
-      if (metres >= nearestM) continue;
-      nearest = place;
-      nearestM = metres;
+      const east = wrapLon(points[at]! - origin.lon) * squeeze;
+      const north = points[at + 1]! - origin.lat;
+      const squared = east * east + north * north;
+      if (squared >= least) continue;
+      nearest = { lon: points[at]!, lat: points[at + 1]! };
+      least = squared;
     }
   }
   return nearest;
