@@ -1,1 +1,1 @@
-export { UnknownLink as default } from '@/components/shell/DeadEnds';
+export { UnknownLink as default } from '@/components/shell/RouteFallbacks';

@@ -1,2 +1,2 @@
 export { SummitEditor as default } from '@/components/summits/SummitEditor';
-export { ScreenFault as ErrorBoundary } from '@/components/shell/DeadEnds';
+export { ScreenFault as ErrorBoundary } from '@/components/shell/RouteFallbacks';

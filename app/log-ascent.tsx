@@ -1,2 +1,2 @@
 export { AscentEditor as default } from '@/components/ascents/AscentEditor';
-export { ScreenFault as ErrorBoundary } from '@/components/shell/DeadEnds';
+export { ScreenFault as ErrorBoundary } from '@/components/shell/RouteFallbacks';

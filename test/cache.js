@@ -1,4 +1,4 @@
-import { rangeAround } from '@/domain/grid';
+import { rangeAround } from '@/domain/geo/grid';
 import { fetchArea } from '@/lib/area-cache/fetch-area';
 import { readPeaks } from '@/lib/area-cache/read-peaks';
 import { readTrails } from '@/lib/area-cache/read-ways';

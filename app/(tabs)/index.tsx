@@ -1,2 +1,2 @@
 export { Discover as default } from '@/components/discover/Discover';
-export { ScreenFault as ErrorBoundary } from '@/components/shell/DeadEnds';
+export { ScreenFault as ErrorBoundary } from '@/components/shell/RouteFallbacks';

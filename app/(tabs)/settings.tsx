@@ -1,2 +1,2 @@
-export { PreferencesTab as default } from '@/components/settings/PreferencesTab';
-export { ScreenFault as ErrorBoundary } from '@/components/shell/DeadEnds';
+export { SettingsTab as default } from '@/components/settings/SettingsTab';
+export { ScreenFault as ErrorBoundary } from '@/components/shell/RouteFallbacks';

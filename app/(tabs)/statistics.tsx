@@ -1,2 +1,2 @@
 export { StatisticsTab as default } from '@/components/statistics/StatisticsTab';
-export { ScreenFault as ErrorBoundary } from '@/components/shell/DeadEnds';
+export { ScreenFault as ErrorBoundary } from '@/components/shell/RouteFallbacks';

@@ -1,2 +1,2 @@
 export { SummitsTab as default } from '@/components/summits/SummitsTab';
-export { ScreenFault as ErrorBoundary } from '@/components/shell/DeadEnds';
+export { ScreenFault as ErrorBoundary } from '@/components/shell/RouteFallbacks';

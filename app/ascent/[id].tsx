@@ -1,2 +1,2 @@
 export { AscentPage as default } from '@/components/ascents/AscentPage';
-export { ScreenFault as ErrorBoundary } from '@/components/shell/DeadEnds';
+export { ScreenFault as ErrorBoundary } from '@/components/shell/RouteFallbacks';

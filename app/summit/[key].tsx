@@ -1,2 +1,2 @@
 export { SummitPage as default } from '@/components/summits/SummitPage';
-export { ScreenFault as ErrorBoundary } from '@/components/shell/DeadEnds';
+export { ScreenFault as ErrorBoundary } from '@/components/shell/RouteFallbacks';

@@ -1,2 +1,2 @@
 export { WorkoutPage as default } from '@/components/workouts/WorkoutPage';
-export { ScreenFault as ErrorBoundary } from '@/components/shell/DeadEnds';
+export { ScreenFault as ErrorBoundary } from '@/components/shell/RouteFallbacks';

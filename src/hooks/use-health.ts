@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { withWorkoutFigures, type AscentDraft } from '@/domain/ascent-form';
-import { dayEitherSide, type Day } from '@/domain/day';
-import { formatDistance, formatDuration } from '@/domain/format';
-import type { WorkoutSummary } from '@/domain/workout';
+import { withWorkoutFigures, type AscentDraft } from '@/domain/journal/ascent-form';
+import { dayEitherSide, type Day } from '@/domain/journal/day';
+import { formatDistance, formatHoursAndMinutes } from '@/domain/quantities/format';
+import type { WorkoutSummary } from '@/domain/journal/workout';
 import { ask } from '@/lib/device/ask';
 import { healthStore } from '@/lib/health/store';
 import type { HealthSource } from '@/lib/health/types';
@@ -60,7 +60,7 @@ export const useLinkWorkout = (
     const workout = await fromHealthStore((source) => source.getWorkoutDetail(workoutId));
     change((draft) => ({ ...draft, workout }));
     const { units } = useSettings.getState();
-    const figures = [formatDuration(workout.durationMin)];
+    const figures = [formatHoursAndMinutes(workout.durationMin)];
     if (workout.distanceM !== null) figures.push(formatDistance(workout.distanceM, units));
     const wantsFigures = await ask({
       title: 'Copy duration and distance?',

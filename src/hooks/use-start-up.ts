@@ -12,7 +12,7 @@ import { loadDraft } from '@/lib/journal/draft';
 import { sweepStrayPhotos } from '@/lib/photos/store';
 import { explain } from '@/lib/problems';
 import { loadSettings } from '@/store/settings';
-import { reportDisconnected } from '@/store/signal';
+import { reportDisconnected } from '@/store/connectivity';
 
 const EDITOR = '/log-ascent';
 // The sweep reads the whole photo folder, so it lets the map draw first.

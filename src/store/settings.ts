@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import type { MapPlace } from '@/domain/camera';
-import type { ListSort, SortDir } from '@/domain/summit-list';
-import type { Units } from '@/domain/units';
+import type { MapPlace } from '@/domain/map/camera';
+import type { ListSort, SortDir } from '@/domain/journal/summit-list';
+import type { Units } from '@/domain/quantities/units';
 
 export interface Settings {
   units: Units;

@@ -4,9 +4,9 @@ import {
   windowsForMap,
   type ListWindows,
   type ViewWindows,
-} from '@/domain/cache-window';
-import type { Camera, MapView } from '@/domain/camera';
-import type { Selection } from '@/domain/tap';
+} from '@/domain/map/windows';
+import type { Camera, MapView } from '@/domain/map/camera';
+import type { Selection } from '@/domain/map/tap';
 
 export interface ListFrame extends ListWindows {
   view: MapView;

@@ -7,7 +7,7 @@ import { queryClient } from '@/hooks/query-client';
 import { areaCache } from '@/lib/area-cache/database';
 import { journal } from '@/lib/journal/database';
 import { eraseSettings } from '@/store/settings';
-import { useSignal } from '@/store/signal';
+import { useConnectivity } from '@/store/connectivity';
 import { useViewport } from '@/store/viewport';
 import { startOverpass } from '../http';
 import { valley } from '../osm';
@@ -29,7 +29,7 @@ export async function endApp() {
   });
   await cleanupAsync();
   queryClient.clear();
-  for (const store of [useViewport, useSignal, useAreaSearch])
+  for (const store of [useViewport, useConnectivity, useAreaSearch])
     store.setState(store.getInitialState(), true);
 }
 

@@ -1,6 +1,6 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
-import type { Box } from '@/domain/geo';
+import type { Box } from '@/domain/geo/geo';
 import type { StandIn } from './stand-in';
 
 export function boxInRequest(body: string): Box | null {

@@ -1,5 +1,5 @@
 import { createNoise2D } from 'simplex-noise';
-import { degreeSize, type LatLon } from '@/domain/geo';
+import { degreeSize, type LatLon } from '@/domain/geo/geo';
 import { seededRandom } from '../random';
 import type { OsmElement } from './stand-in';
 

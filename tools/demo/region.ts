@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { basename, join, resolve } from 'node:path';
-import { OPENING_ZOOM, type MapPlace } from '@/domain/camera';
+import { OPENING_ZOOM, type MapPlace } from '@/domain/map/camera';
 import { messageOf } from '@/lib/problems';
 import { heightAt, madeUpElements, RANGE_CENTRE } from './made-up-range';
 import type { OsmElement } from './stand-in';

@@ -1,4 +1,4 @@
-import { boxHolds, type Box, type LatLon } from '@/domain/geo';
+import { boxHolds, type Box, type LatLon } from '@/domain/geo/geo';
 import { SearchFailure, type FailureReason } from '@/lib/overpass/failure';
 import type { OverpassSource } from '@/lib/overpass/request';
 

@@ -1,5 +1,5 @@
 import { PNG } from 'pngjs';
-import { RADIANS, type LatLon } from '@/domain/geo';
+import { RADIANS, type LatLon } from '@/domain/geo/geo';
 
 const SIZE = 256;
 

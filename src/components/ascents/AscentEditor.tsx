@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, type ComponentProps, type ReactNode } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
-import type { AscentText } from '@/domain/ascent-form';
-import { distanceUnit, heightUnit } from '@/domain/units';
+import type { AscentText } from '@/domain/journal/ascent-form';
+import { distanceUnit, heightUnit } from '@/domain/quantities/units';
 import {
   useAscentEditor,
   useOpenedDraft,
@@ -15,7 +15,7 @@ import { DayField } from '../ui/DayField';
 import { Field } from '../ui/Field';
 import { Loaded } from '../ui/Loaded';
 import { Page, Scroll } from '../ui/Page';
-import { Words } from '../ui/Words';
+import { StyledText } from '../ui/StyledText';
 import { WorkoutLink } from '../workouts/WorkoutLink';
 import { PhotoTray } from './PhotoTray';
 import { SummitChooser } from './SummitChooser';
@@ -44,9 +44,9 @@ function AscentForm({ opened }: { opened: OpenedDraft }): ReactNode {
     >
       <Scroll ref={scroll}>
         {opened.isRestored && (
-          <Words as="small" tone="muted">
+          <StyledText as="small" tone="muted">
             This was still unsaved when the app closed.
-          </Words>
+          </StyledText>
         )}
         <SummitChooser
           summit={draft.summit}
@@ -60,10 +60,10 @@ function AscentForm({ opened }: { opened: OpenedDraft }): ReactNode {
           onChange={type('date')}
         />
         {sharesDay && (
-          <Words as="small" tone="accent">
+          <StyledText as="small" tone="accent">
             Another ascent has this date. Figures add up in your totals, so enter a shared distance
             once.
-          </Words>
+          </StyledText>
         )}
         <Field label="Duration" hint="h:mm" takes="signs" {...bound('durationMin')} />
         <Field

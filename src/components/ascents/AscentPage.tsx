@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { labelledFigures } from '@/domain/comparison';
-import { formatDay } from '@/domain/format';
+import { labelledFigures } from '@/domain/journal/comparison';
+import { formatDay } from '@/domain/quantities/format';
 import {
   useAscent,
   useDeleteAscent,
@@ -15,7 +15,7 @@ import { Loaded } from '../ui/Loaded';
 import { goBack, Page, Scroll } from '../ui/Page';
 import { Panel } from '../ui/Panel';
 import { Readings } from '../ui/Readings';
-import { Words } from '../ui/Words';
+import { StyledText } from '../ui/StyledText';
 import { WorkoutFacts, WorkoutRoute } from '../workouts/WorkoutParts';
 import { PhotoCarousel } from './PhotoCarousel';
 
@@ -29,22 +29,22 @@ function AscentRecord({ ascent, summit }: AscentOfSummit): ReactNode {
       {ascent.photos.length > 0 && <PhotoCarousel key={ascent.updatedAt} photos={ascent.photos} />}
       <Panel seed={summit.key}>
         <View>
-          <Words as="title">{summit.name}</Words>
-          <Words as="figure" tone="muted">
+          <StyledText as="title">{summit.name}</StyledText>
+          <StyledText as="figure" tone="muted">
             {formatDay(ascent.date)}
-          </Words>
+          </StyledText>
         </View>
         <Readings of={labelledFigures(ascent, units)} />
       </Panel>
       {ascent.notes !== '' && (
         <Panel>
-          <Words as="heading">Notes</Words>
-          <Words selectable>{ascent.notes}</Words>
+          <StyledText as="heading">Notes</StyledText>
+          <StyledText selectable>{ascent.notes}</StyledText>
         </Panel>
       )}
       {ascent.workout && (
         <Panel testID="workout">
-          <Words as="heading">Linked workout</Words>
+          <StyledText as="heading">Linked workout</StyledText>
           <WorkoutRoute workout={ascent.workout} height={180} onTap={openWorkout} />
           <WorkoutFacts workout={ascent.workout} />
           <View className="flex-row flex-wrap gap-2">

@@ -1,9 +1,9 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
-import type { Photo } from '@/domain/records';
+import type { Photo } from '@/domain/journal/records';
 import { IconButton } from '../ui/Button';
-import { Words } from '../ui/Words';
+import { StyledText } from '../ui/StyledText';
 import { StoredPhoto } from './StoredPhoto';
 
 export function PhotoCarousel({ photos }: { photos: Photo[] }): ReactNode {
@@ -33,7 +33,7 @@ export function PhotoCarousel({ photos }: { photos: Photo[] }): ReactNode {
             disabled={shown === 0}
             onPress={() => carousel.current?.prev()}
           />
-          <Words as="smallFigure">{`${shown + 1} / ${photos.length}`}</Words>
+          <StyledText as="smallFigure">{`${shown + 1} / ${photos.length}`}</StyledText>
           <IconButton
             name="Next photo"
             icon="chevron-right"

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { MAX_PHOTOS, type Photo } from '@/domain/records';
+import { MAX_PHOTOS, type Photo } from '@/domain/journal/records';
 import type { DraftPhotos } from '@/hooks/journal/use-draft-photos';
 import { Button, IconButton } from '../ui/Button';
 import { FieldFrame } from '../ui/Field';
-import { Words } from '../ui/Words';
+import { StyledText } from '../ui/StyledText';
 import { StoredPhoto } from './StoredPhoto';
 
 interface PhotoTrayProps {
@@ -52,9 +52,9 @@ export function PhotoTray({ photos, editing }: PhotoTrayProps): ReactNode {
         />
       </View>
       {editing.progress && (
-        <Words as="small" tone="muted" aria-live="polite">
+        <StyledText as="small" tone="muted" aria-live="polite">
           {editing.progress}
-        </Words>
+        </StyledText>
       )}
     </FieldFrame>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Image } from 'react-native';
-import type { Photo } from '@/domain/records';
+import type { Photo } from '@/domain/journal/records';
 import { usePhotoUri } from '@/hooks/journal/use-ascents';
 
 interface StoredPhotoProps {

@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 
-import type { Peak } from '@/domain/peaks';
-import { listSummits } from '@/domain/summit-list';
+import type { Peak } from '@/domain/peaks/peaks';
+import { listSummits } from '@/domain/journal/summit-list';
 import { useSavedSummits } from '@/hooks/journal/use-summits';
 import { PeakEntry } from '../summits/PeakEntry';
 import { Touchable } from '../ui/Button';
 import { FieldFrame, INPUT_BOX, NameFilter } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 import { Loaded } from '../ui/Loaded';
-import { Words } from '../ui/Words';
+import { StyledText } from '../ui/StyledText';
 
 const SHOWN = 8;
 
@@ -29,11 +29,11 @@ function SavedMatches({ onChoose }: { onChoose: (summit: Peak) => void }): React
             {found.slice(0, SHOWN).map((summit) => (
               <PeakEntry key={summit.key} peak={summit} onPress={onChoose} />
             ))}
-            <Words as="small" tone="muted">
+            <StyledText as="small" tone="muted">
               {found.length > SHOWN
                 ? `${found.length - SHOWN} more. Type a name to find them.`
                 : 'Only saved summits are listed. Find others on the map.'}
-            </Words>
+            </StyledText>
           </>
         );
       }}
@@ -58,7 +58,7 @@ export function SummitChooser({ summit, error, onChange }: SummitChooserProps): 
         onPress={() => setIsOpen(!isOpen)}
         className={`${INPUT_BOX} flex-row items-center gap-2 border-edge`}
       >
-        <Words className="flex-1">{shown}</Words>
+        <StyledText className="flex-1">{shown}</StyledText>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" />
       </Touchable>
       {isOpen && (

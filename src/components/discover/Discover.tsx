@@ -1,20 +1,20 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { showInBand, type Size } from '@/domain/camera';
-import type { MapTap } from '@/domain/tap';
+import { showInBand, type Size } from '@/domain/map/camera';
+import type { MapTap } from '@/domain/map/tap';
 import { useMapCamera } from '@/hooks/discover/use-map-camera';
 import { useMapSources } from '@/hooks/discover/use-map-sources';
 import { usePosition } from '@/hooks/discover/use-position';
 import { useSelection } from '@/hooks/discover/use-selection';
 import { useShowSelection } from '@/hooks/discover/use-show-selection';
 import { tick } from '@/lib/device/haptics';
-import { reportTile } from '@/store/signal';
+import { reportTile } from '@/store/connectivity';
 import { moveCamera, select, takeMap, useViewport } from '@/store/viewport';
 import { whenMeasured } from '../ui/when-measured';
 import { TerrainMap } from '../map/TerrainMap';
 import { OverMap } from './OverMap';
-import { sheetLayout } from './sheet-layout';
+import { sheetLayout } from './sheet/sheet-layout';
 
 function MapVisit(): ReactNode {
   const [size, setSize] = useState<Size | null>(null);

@@ -1,22 +1,22 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { MapView } from '@/domain/camera';
-import { originFor } from '@/domain/nearby';
-import type { Selection } from '@/domain/tap';
+import type { MapView } from '@/domain/map/camera';
+import { originFor } from '@/domain/map/nearby';
+import type { Selection } from '@/domain/map/tap';
 import { useAreaStatus } from '@/hooks/discover/use-area-status';
 import type { Position } from '@/hooks/discover/use-position';
 import { catchBackButton } from '@/lib/device/back-button';
 import { select, takeMap, type ListFrame } from '@/store/viewport';
 import { whenMeasured } from '../ui/when-measured';
 import { NameFilter } from '../ui/Field';
-import { AreaNotices } from './AreaNotices';
-import { AreaSearchButton } from './AreaSearchButton';
-import { MapButtons } from './MapButtons';
-import { NearbySheet } from './NearbySheet';
-import { SelectionSheet } from './SelectionSheet';
-import { STOPS, type SheetHandle } from './Sheet';
-import { PILL_MARGIN, type SheetLayout } from './sheet-layout';
+import { AreaNotices } from './controls/AreaNotices';
+import { AreaSearchButton } from './controls/AreaSearchButton';
+import { MapButtons } from './controls/MapButtons';
+import { NearbySheet } from './list/NearbySheet';
+import { SelectionSheet } from './cards/SelectionSheet';
+import { STOPS, type SheetHandle } from './sheet/Sheet';
+import { PILL_MARGIN, type SheetLayout } from './sheet/sheet-layout';
 
 interface OverMapProps {
   view: MapView;

@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { Words } from '../ui/Words';
+import { StyledText } from '../ui/StyledText';
 
 export const OSM_COPYRIGHT = 'https://www.openstreetmap.org/copyright';
 export const CREDITS_HEIGHT = 28;
@@ -15,9 +15,9 @@ export function Credits({ top, also }: { top: number; also?: string }): ReactNod
       style={{ top }}
       className="absolute right-4 rounded bg-card px-1.5 py-0.5 active:opacity-60"
     >
-      <Words as="credit" tone="muted" maxFontSizeMultiplier={1.1}>
+      <StyledText as="credit" tone="muted" maxFontSizeMultiplier={1.1}>
         © OpenStreetMap contributors{also ? ` · ${also}` : ''}
-      </Words>
+      </StyledText>
     </Pressable>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Words } from '../ui/Words';
+import { StyledText } from '../ui/StyledText';
 import { Credits } from './Credits';
 import { CORNER_CREDITS, type TerrainMapProps } from './types';
 
@@ -18,10 +18,10 @@ export function NoMap({
   }, [move, onCameraRest]);
   return (
     <View className="flex-1 items-center justify-center gap-1 bg-quiet px-8">
-      <Words as="strong">The map cannot be drawn</Words>
-      <Words as="small" className="text-center">
+      <StyledText as="strong">The map cannot be drawn</StyledText>
+      <StyledText as="small" className="text-center">
         {reason}
-      </Words>
+      </StyledText>
       <Credits top={credits.safeTop + credits.offset} />
     </View>
   );

@@ -2,11 +2,12 @@ import type { GeoJSONSource, Map as MapLibre } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
-import { NO_FEATURES } from '@/domain/map-features';
+import { NO_FEATURES } from '@/domain/map/features';
 import { useScheme } from '@/hooks/use-palette';
 import type { Scheme } from '@/theme/tokens';
 import { Credits } from './Credits';
-import { createMap, fly, terrain, webOverlays } from './maplibre-map';
+import { createMap, fly } from './maplibre-map';
+import { terrain, webOverlays } from './style/maplibre-style';
 import { NoMap } from './NoMap';
 import { CORNER_CREDITS, type TerrainMapProps } from './types';
 

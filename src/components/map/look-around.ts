@@ -1,7 +1,7 @@
 import type { Feature, Point, Position } from 'geojson';
-import type { LatLon } from '@/domain/geo';
-import { FINGER_REACH, type MapTap } from '@/domain/tap';
-import { TAPPABLE } from './overlays';
+import type { LatLon } from '@/domain/geo/geo';
+import { FINGER_REACH, type MapTap } from '@/domain/map/tap';
+import { TAPPABLE } from './style/overlays';
 
 /** The two things that a renderer must be able to tell, in points. */
 export interface Drawn {

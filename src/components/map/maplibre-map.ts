@@ -1,51 +1,13 @@
 import { Asset } from 'expo-asset';
-import { Map as MapLibre, type LayerSpecification, type StyleSpecification } from 'maplibre-gl';
-import { MAX_PITCH, MAX_ZOOM, type Camera } from '@/domain/camera';
-import { NO_FEATURES } from '@/domain/map-features';
-import { MAPBOX_TOKEN } from '@/lib/build-settings';
-import { demo } from '@/lib/demo/demo';
+import { Map as MapLibre } from 'maplibre-gl';
+import { MAX_PITCH, MAX_ZOOM, type Camera } from '@/domain/map/camera';
 import { fonts, type Scheme } from '@/theme/tokens';
 import { lookAround, type Drawn } from './look-around';
-import { MARKER_SCALE, markerImages } from './marker-images';
-import { groundLayers, overlays, type Overlay } from './overlays';
+import { MARKER_SCALE, markerImages } from './style/marker-images';
+import { styleFor, TILE_SOURCES } from './style/maplibre-style';
 import { MOVE_MS, type TerrainMapProps } from './types';
 
-const MAPBOX_TERRAIN = {
-  tiles: `https://api.mapbox.com/v4/mapbox.terrain-rgb/{z}/{x}/{y}.pngraw?access_token=${MAPBOX_TOKEN}`,
-  maxzoom: 14,
-  credit: '© Mapbox',
-};
-export const terrain = demo ? demo.terrain : MAPBOX_TOKEN ? MAPBOX_TERRAIN : null;
-
-// maplibre draws both better when the mesh and the shading each have a source.
-const TERRAIN_SOURCES = ['terrain', 'shading'];
 const RETRY_TILES_MS = 10_000;
-
-/** With no glyph server, maplibre draws labels in the page's own fonts. */
-export const webOverlays = (scheme: Scheme): Overlay[] => overlays(scheme, [fonts.words]);
-
-function styleFor(scheme: Scheme): StyleSpecification {
-  const { background, hillshade } = groundLayers(scheme);
-  const style: StyleSpecification = {
-    version: 8,
-    sources: {},
-    layers: [background as LayerSpecification],
-  };
-  if (terrain) {
-    const { tiles, maxzoom } = terrain;
-    const encoding = demo ? 'terrarium' : 'mapbox';
-    for (const id of TERRAIN_SOURCES) {
-      style.sources[id] = { type: 'raster-dem', tiles: [tiles], tileSize: 256, maxzoom, encoding };
-    }
-    style.terrain = { source: 'terrain' };
-    style.layers.push({ ...hillshade, source: 'shading' } as LayerSpecification);
-  }
-  for (const { id, layers } of webOverlays(scheme)) {
-    style.sources[id] = { type: 'geojson', data: NO_FEATURES };
-    style.layers.push(...layers.map((layer) => ({ ...layer, source: id }) as LayerSpecification));
-  }
-  return style;
-}
 
 function reportTiles(map: MapLibre, report: (loaded: boolean) => void): void {
   let hasFailed = false;
@@ -55,11 +17,11 @@ function reportTiles(map: MapLibre, report: (loaded: boolean) => void): void {
     report(false);
   });
   map.on('sourcedata', ({ sourceId, tile }: { sourceId: string; tile?: { state: string } }) => {
-    if (tile?.state === 'loaded' && TERRAIN_SOURCES.includes(sourceId)) report(true);
+    if (tile?.state === 'loaded' && TILE_SOURCES.includes(sourceId)) report(true);
   });
   // Unlike Mapbox on a phone, maplibre never asks for a failed tile again.
   const timer = setInterval(() => {
-    if (hasFailed) TERRAIN_SOURCES.forEach((id) => map.refreshTiles(id));
+    if (hasFailed) TILE_SOURCES.forEach((id) => map.refreshTiles(id));
     hasFailed = false;
   }, RETRY_TILES_MS);
   map.on('remove', () => clearInterval(timer));

@@ -1,6 +1,6 @@
-import type { Camera } from '@/domain/camera';
-import type { MapSources } from '@/domain/map-features';
-import type { MapTap } from '@/domain/tap';
+import type { Camera } from '@/domain/map/camera';
+import type { MapSources } from '@/domain/map/features';
+import type { MapTap } from '@/domain/map/tap';
 
 /** Both renderers take these props and hold no rules. */
 export interface TerrainMapProps {

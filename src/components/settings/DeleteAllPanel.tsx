@@ -3,7 +3,7 @@ import { useDeleteAllData } from '@/hooks/use-storage';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Panel } from '../ui/Panel';
-import { Words } from '../ui/Words';
+import { StyledText } from '../ui/StyledText';
 
 export function DeleteAllPanel(): ReactNode {
   const [step, setStep] = useState<'closed' | 'asking' | 'done'>('closed');
@@ -15,10 +15,10 @@ export function DeleteAllPanel(): ReactNode {
   };
   return (
     <Panel>
-      <Words as="heading">Start afresh</Words>
-      <Words as="small" tone="muted">
+      <StyledText as="heading">Start afresh</StyledText>
+      <StyledText as="small" tone="muted">
         Removes every summit, ascent, photo, searched area and setting. There is no copy to restore.
-      </Words>
+      </StyledText>
       {step === 'asking' ? (
         <>
           <Field
@@ -40,7 +40,7 @@ export function DeleteAllPanel(): ReactNode {
       ) : (
         <Button label="Delete all data" kind="danger" icon="trash-2" onPress={begin} />
       )}
-      {step === 'done' && <Words role="alert">All data was deleted.</Words>}
+      {step === 'done' && <StyledText role="alert">All data was deleted.</StyledText>}
     </Panel>
   );
 }

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
-import { formatBytes } from '@/domain/format';
+import { formatBytes } from '@/domain/quantities/format';
 import { useClearCache, useStorageUsed } from '@/hooks/use-storage';
 import { Button } from '../ui/Button';
 import { Loaded } from '../ui/Loaded';
 import { Panel } from '../ui/Panel';
 import { Readings } from '../ui/Readings';
-import { Words } from '../ui/Words';
+import { StyledText } from '../ui/StyledText';
 
 export function StoragePanel(): ReactNode {
   const clear = useClearCache();
   return (
     <Panel>
-      <Words as="heading">Storage used</Words>
+      <StyledText as="heading">Storage used</StyledText>
       <Loaded query={useStorageUsed()}>
         {({ journal, photos, cache }) => (
           <Readings

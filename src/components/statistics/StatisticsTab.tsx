@@ -1,20 +1,31 @@
 import { useState, type ReactNode } from 'react';
 
-import { dayOf } from '@/domain/day';
-import { formatDistance, formatDuration, formatHeight, formatNumber } from '@/domain/format';
-import { byMonth, cumulativeGain, totalsOf, yearsOf, type YearChoice } from '@/domain/statistics';
-import { heightUnit } from '@/domain/units';
+import { dayOf } from '@/domain/journal/day';
+import {
+  formatDistance,
+  formatHoursAndMinutes,
+  formatHeight,
+  formatNumber,
+} from '@/domain/quantities/format';
+import {
+  byMonth,
+  cumulativeGain,
+  totalsOf,
+  yearsOf,
+  type YearChoice,
+} from '@/domain/journal/statistics';
+import { heightUnit } from '@/domain/quantities/units';
 import { useSums, type JournalSums } from '@/hooks/journal/use-statistics';
 import { useNow } from '@/hooks/use-clock';
 import { useUnits } from '@/hooks/use-units';
 import { OpenMapButton } from '../shell/OpenMapButton';
 import { Chips } from '../ui/Choices';
-import { Invitation } from '../ui/Invitation';
+import { EmptyMessage } from '../ui/EmptyMessage';
 import { Loaded } from '../ui/Loaded';
 import { Page, Scroll } from '../ui/Page';
 import { Panel } from '../ui/Panel';
 import { Readings } from '../ui/Readings';
-import { Words } from '../ui/Words';
+import { StyledText } from '../ui/StyledText';
 import { MonthBars, YearLines } from './charts';
 
 function YearInFigures({ sums, year }: { sums: JournalSums; year: YearChoice }): ReactNode {
@@ -34,13 +45,15 @@ function YearInFigures({ sums, year }: { sums: JournalSums; year: YearChoice }):
             ['Ascents', formatNumber(totals.ascents)],
             ['Distance', formatDistance(totals.distanceM, units, 1)],
             ['Elevation gain', formatHeight(totals.gainM, units)],
-            ['Time', formatDuration(totals.durationMin)],
+            ['Time', formatHoursAndMinutes(totals.durationMin)],
             ['Highest summit', formatHeight(highest?.elevationM ?? null, units), highest?.name],
           ]}
         />
       </Panel>
       <Panel>
-        <Words as="heading">{year === 'all' ? 'By month, all years' : `By month, ${year}`}</Words>
+        <StyledText as="heading">
+          {year === 'all' ? 'By month, all years' : `By month, ${year}`}
+        </StyledText>
         <MonthBars
           title="Number of ascents"
           values={byMonth(months, year, 'ascents')}
@@ -53,7 +66,7 @@ function YearInFigures({ sums, year }: { sums: JournalSums; year: YearChoice }):
         />
       </Panel>
       <Panel>
-        <Words as="heading">Year over year</Words>
+        <StyledText as="heading">Year over year</StyledText>
         <YearLines
           title={`Cumulative gain (${symbol})`}
           years={chosenFirst.map((each) => ({
@@ -78,9 +91,9 @@ export function StatisticsTab(): ReactNode {
         <Loaded query={query}>
           {(sums) =>
             years.length === 0 ? (
-              <Invitation title="Log your first ascent to see statistics.">
+              <EmptyMessage title="Log your first ascent to see statistics.">
                 <OpenMapButton />
-              </Invitation>
+              </EmptyMessage>
             ) : (
               <>
                 <Chips<YearChoice>

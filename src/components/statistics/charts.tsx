@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Rect } from 'react-native-svg';
-import { formatNumber } from '@/domain/format';
+import { formatNumber } from '@/domain/quantities/format';
 import { usePalette } from '@/hooks/use-palette';
 import type { ColourRole } from '@/theme/tokens';
 import { Plot } from '../ui/Plot';
-import { Words } from '../ui/Words';
+import { StyledText } from '../ui/StyledText';
 
 const MONTHS =
   'January February March April May June July August September October November December'.split(
@@ -118,9 +118,9 @@ export function YearLines({
             <Svg width={24} height={4}>
               <Line x1={0} x2={24} y1={2} y2={2} {...strokeFor(i)} />
             </Svg>
-            <Words as="smallFigure">
+            <StyledText as="smallFigure">
               {i === last && years.length > LOOKS.length ? 'Others' : year}
-            </Words>
+            </StyledText>
           </View>
         ))}
       </View>

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { labelledFigures } from '@/domain/comparison';
-import { formatDay } from '@/domain/format';
-import type { Ascent } from '@/domain/records';
+import { labelledFigures } from '@/domain/journal/comparison';
+import { formatDay } from '@/domain/quantities/format';
+import type { Ascent } from '@/domain/journal/records';
 import { useUnits } from '@/hooks/use-units';
 import { Touchable } from '../ui/Button';
 import { Icon } from '../ui/Icon';
-import { Words } from '../ui/Words';
+import { StyledText } from '../ui/StyledText';
 
 // Wide enough for usual figures, so the columns line up; large text wraps.
 const COLUMNS = [
@@ -21,9 +21,9 @@ export function ComparisonHead(): ReactNode {
   return (
     <View aria-hidden className="flex-row flex-wrap justify-between gap-x-2 px-3">
       {COLUMNS.map(([title, width]) => (
-        <Words key={title} as="small" tone="muted" className={width}>
+        <StyledText key={title} as="small" tone="muted" className={width}>
           {title}
-        </Words>
+        </StyledText>
       ))}
     </View>
   );
@@ -48,21 +48,21 @@ export function ComparisonLine({
       className={`gap-1 rounded-card border-2 bg-card p-2.5 ${isFastest ? 'border-action' : 'border-card'}`}
     >
       <View className="flex-row flex-wrap items-center gap-x-2">
-        <Words as="strong" className="grow">
+        <StyledText as="strong" className="grow">
           {date}
-        </Words>
+        </StyledText>
         {isFastest && (
-          <Words as="label" tone="action">
+          <StyledText as="label" tone="action">
             Fastest
-          </Words>
+          </StyledText>
         )}
         <Icon name="chevron-right" tone="muted" size={16} />
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-2">
         {COLUMNS.map(([title, width], i) => (
-          <Words key={title} as="smallFigure" className={width}>
+          <StyledText key={title} as="smallFigure" className={width}>
             {figures[i]?.[1]}
-          </Words>
+          </StyledText>
         ))}
       </View>
     </Touchable>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import type { Peak } from '@/domain/peaks';
+import type { Peak } from '@/domain/peaks/peaks';
 import { Button } from '../ui/Button';
 
 export const LogAscentButton = ({ peak }: { peak: Peak }): ReactNode => (

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { formatCount, formatElevation } from '@/domain/format';
-import { stateOf, type Peak } from '@/domain/peaks';
+import { formatCount, formatElevation } from '@/domain/quantities/format';
+import { stateOf, type Peak } from '@/domain/peaks/peaks';
 import { useUnits } from '@/hooks/use-units';
 import { ListRow } from '../ui/ListRow';
-import { Words } from '../ui/Words';
+import { StyledText } from '../ui/StyledText';
 import { PeakMark } from './PeakMark';
 
 interface PeakEntryProps {
@@ -32,22 +32,22 @@ export const PeakEntry = memo(function PeakEntry({ peak, whereabouts, onPress }:
         <View className="items-center">
           <PeakMark state={stateOf(peak)} />
           {isClimbed && whereabouts && (
-            <Words as="credit" tone="action">{`×${peak.ascentCount}`}</Words>
+            <StyledText as="credit" tone="action">{`×${peak.ascentCount}`}</StyledText>
           )}
         </View>
       }
       onPress={() => onPress(peak)}
     >
       {peak.elevationM === null ? (
-        <Words as="small" tone="muted">
+        <StyledText as="small" tone="muted">
           {height}
-        </Words>
+        </StyledText>
       ) : (
-        <Words as="smallFigure">{height}</Words>
+        <StyledText as="smallFigure">{height}</StyledText>
       )}
-      <Words as="smallFigure" tone={isClimbed && !whereabouts ? 'action' : 'muted'}>
+      <StyledText as="smallFigure" tone={isClimbed && !whereabouts ? 'action' : 'muted'}>
         {whereabouts ?? ascents}
-      </Words>
+      </StyledText>
     </ListRow>
   );
 });

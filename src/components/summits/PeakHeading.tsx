@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatCount, formatElevation } from '@/domain/format';
-import type { Peak } from '@/domain/peaks';
+import { formatCount, formatElevation } from '@/domain/quantities/format';
+import type { Peak } from '@/domain/peaks/peaks';
 import { useToggleFavourite } from '@/hooks/journal/use-summits';
 import { useUnits } from '@/hooks/use-units';
 import { Touchable } from '../ui/Button';
-import { Words } from '../ui/Words';
+import { StyledText } from '../ui/StyledText';
 import { PeakMark } from './PeakMark';
 
 /** Name, height, ascent count and the favourite toggle. `corner` goes beside the toggle. */
@@ -14,9 +14,9 @@ export function PeakHeading({ peak, corner }: { peak: Peak; corner?: ReactNode }
   return (
     <View className="gap-1">
       <View className="flex-row items-start">
-        <Words as="title" className="flex-1">
+        <StyledText as="title" className="flex-1">
           {peak.name}
-        </Words>
+        </StyledText>
         <View className="-mr-2 -mt-1.5 flex-row">
           <Touchable
             name="Favourite"
@@ -31,15 +31,15 @@ export function PeakHeading({ peak, corner }: { peak: Peak; corner?: ReactNode }
         </View>
       </View>
       <View className="flex-row flex-wrap items-center gap-x-3">
-        <Words as={peak.elevationM === null ? 'body' : 'bigFigure'}>
+        <StyledText as={peak.elevationM === null ? 'body' : 'bigFigure'}>
           {formatElevation(peak.elevationM, useUnits())}
-        </Words>
+        </StyledText>
         <View
           className={`rounded-full px-2.5 py-0.5 ${peak.ascentCount > 0 ? 'bg-action' : 'bg-quiet'}`}
         >
-          <Words as="small" tone={peak.ascentCount > 0 ? 'onAction' : 'muted'}>
+          <StyledText as="small" tone={peak.ascentCount > 0 ? 'onAction' : 'muted'}>
             {formatCount(peak.ascentCount, 'ascent')}
-          </Words>
+          </StyledText>
         </View>
       </View>
     </View>

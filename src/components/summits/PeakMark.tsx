@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { PeakState } from '@/domain/peaks';
+import type { PeakState } from '@/domain/peaks/peaks';
 import { usePalette } from '@/hooks/use-palette';
 import { markerShapes } from '@/theme/marker-shapes';
 

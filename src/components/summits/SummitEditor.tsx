@@ -1,14 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import type { Peak } from '@/domain/peaks';
-import { checkSummit, summitAsText, type SummitText } from '@/domain/summit-form';
-import { heightUnit } from '@/domain/units';
+import type { Peak } from '@/domain/peaks/peaks';
+import { checkSummit, summitAsText, type SummitText } from '@/domain/journal/summit-form';
+import { heightUnit } from '@/domain/quantities/units';
 import { useLeaveGuard } from '@/hooks/journal/use-leave-guard';
 import { usePeak, useSaveManualSummit } from '@/hooks/journal/use-summits';
 import { useUnits } from '@/hooks/use-units';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
-import { Invitation } from '../ui/Invitation';
+import { EmptyMessage } from '../ui/EmptyMessage';
 import { Loaded } from '../ui/Loaded';
 import { Page, Scroll } from '../ui/Page';
 
@@ -59,7 +59,7 @@ function StoredSummitForm({ summitKey }: { summitKey: string }): ReactNode {
   return (
     <Page kind="detail" title="Edit summit">
       <Loaded query={query}>
-        {() => <Invitation title="Only summits added manually can be edited" />}
+        {() => <EmptyMessage title="Only summits added manually can be edited" />}
       </Loaded>
     </Page>
   );

@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
-import { fastestOf } from '@/domain/comparison';
-import type { Peak } from '@/domain/peaks';
+import { fastestOf } from '@/domain/journal/comparison';
+import type { Peak } from '@/domain/peaks/peaks';
 import { useAscentsOf } from '@/hooks/journal/use-ascents';
 import { useDeleteSummit, usePeak } from '@/hooks/journal/use-summits';
 import { LogAscentButton } from './LogAscentButton';
@@ -10,7 +10,7 @@ import { Button } from '../ui/Button';
 import { Loaded } from '../ui/Loaded';
 import { goBack, Page } from '../ui/Page';
 import { Panel } from '../ui/Panel';
-import { Words } from '../ui/Words';
+import { StyledText } from '../ui/StyledText';
 import { ComparisonHead, ComparisonLine } from './Comparison';
 import { PeakHeading } from './PeakHeading';
 import { SummitPlace } from './SummitPlace';
@@ -32,14 +32,14 @@ function SummitAndAscents({ peak }: { peak: Peak }): ReactNode {
           </Panel>
           <SummitPlace peak={peak} />
           <View className="gap-1">
-            <Words as="heading">Ascents</Words>
+            <StyledText as="heading">Ascents</StyledText>
             {peak.ascentCount > 0 && <ComparisonHead />}
           </View>
         </View>
       }
       ListEmptyComponent={
         <Loaded query={ascents}>
-          {() => <Words tone="muted">None yet. Log one when you have been up.</Words>}
+          {() => <StyledText tone="muted">None yet. Log one when you have been up.</StyledText>}
         </Loaded>
       }
       ListFooterComponent={

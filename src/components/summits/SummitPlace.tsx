@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { OPENING_PITCH } from '@/domain/camera';
-import { formatCoordinates } from '@/domain/format';
-import { peakFeatures } from '@/domain/map-features';
-import type { Peak } from '@/domain/peaks';
+import { OPENING_PITCH } from '@/domain/map/camera';
+import { formatCoordinates } from '@/domain/quantities/format';
+import { peakFeatures } from '@/domain/map/features';
+import type { Peak } from '@/domain/peaks/peaks';
 import { useUnits } from '@/hooks/use-units';
 import { select } from '@/store/viewport';
 import { TerrainMap } from '../map/TerrainMap';
 import { Button } from '../ui/Button';
-import { Words } from '../ui/Words';
+import { StyledText } from '../ui/StyledText';
 
 /** Coordinates and a small map, which opens the Map tab at the summit. */
 export function SummitPlace({ peak }: { peak: Peak }): ReactNode {
@@ -31,9 +31,9 @@ export function SummitPlace({ peak }: { peak: Peak }): ReactNode {
         />
       </View>
       <View className="flex-row flex-wrap items-center justify-between pl-4 pr-2">
-        <Words as="smallFigure" selectable className="py-2">
+        <StyledText as="smallFigure" selectable className="py-2">
           {formatCoordinates(peak)}
-        </Words>
+        </StyledText>
         <Button label="Show on map" kind="plain" onPress={showOnMap} />
       </View>
     </View>

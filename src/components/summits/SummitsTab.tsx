@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
-import type { Peak } from '@/domain/peaks';
-import { listSummits, type SummitFilter } from '@/domain/summit-list';
+import type { Peak } from '@/domain/peaks/peaks';
+import { listSummits, type SummitFilter } from '@/domain/journal/summit-list';
 import { useSavedSummits } from '@/hooks/journal/use-summits';
 import { changeSettings, useSettings } from '@/store/settings';
 import { OpenMapButton } from '../shell/OpenMapButton';
 import { Button, IconButton } from '../ui/Button';
 import { Chips } from '../ui/Choices';
 import { NameFilter } from '../ui/Field';
-import { Invitation } from '../ui/Invitation';
+import { EmptyMessage } from '../ui/EmptyMessage';
 import { Loaded } from '../ui/Loaded';
 import { Page, Scroll, SCROLLING } from '../ui/Page';
-import { Words } from '../ui/Words';
+import { StyledText } from '../ui/StyledText';
 import { PeakEntry } from './PeakEntry';
 
 const openSummit = (peak: Peak): void => router.navigate(`/summit/${peak.key}`);
@@ -44,9 +44,9 @@ function SavedList({ summits }: { summits: Peak[] }): ReactNode {
         onChange={setFilter}
       />
       <View className="flex-row flex-wrap items-center gap-x-2">
-        <Words as="small" tone="muted">
+        <StyledText as="small" tone="muted">
           Sort
-        </Words>
+        </StyledText>
         <Chips
           name="Sort by"
           options={[
@@ -76,7 +76,7 @@ function SavedList({ summits }: { summits: Peak[] }): ReactNode {
         contentContainerStyle={{ paddingHorizontal: 16, gap: 8 }}
         ListHeaderComponent={controls}
         ListEmptyComponent={
-          <Invitation title="No summits match" detail="Try another filter or name." />
+          <EmptyMessage title="No summits match" detail="Try another filter or name." />
         }
       />
       <View className="px-4 py-2">{addManually}</View>
@@ -93,10 +93,10 @@ export function SummitsTab(): ReactNode {
             <SavedList summits={summits} />
           ) : (
             <Scroll>
-              <Invitation title="No summits yet – find one on the map">
+              <EmptyMessage title="No summits yet – find one on the map">
                 <OpenMapButton />
                 {addManually}
-              </Invitation>
+              </EmptyMessage>
             </Scroll>
           )
         }

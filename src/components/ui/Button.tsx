@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 import { Icon, type IconName } from './Icon';
-import { Words } from './Words';
+import { StyledText } from './StyledText';
 
 type Press = Omit<PressableProps, 'children' | 'aria-label'> & { className?: string };
 
@@ -50,9 +50,13 @@ export function Button({
       {...rest}
     >
       {icon && <Icon name={icon} tone={tone} size={16} />}
-      <Words as={kind === 'plain' ? 'label' : 'strong'} tone={tone} className="shrink text-center">
+      <StyledText
+        as={kind === 'plain' ? 'label' : 'strong'}
+        tone={tone}
+        className="shrink text-center"
+      >
         {label}
-      </Words>
+      </StyledText>
     </Touchable>
   );
 }

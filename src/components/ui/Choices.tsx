@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { tick } from '@/lib/device/haptics';
 import { Touchable } from './Button';
-import { Words } from './Words';
+import { StyledText } from './StyledText';
 
 interface ChipProps {
   label: string;
@@ -24,9 +24,9 @@ export function Chip({ label, isOn, onPress, role = 'checkbox' }: ChipProps): Re
       }}
     >
       <View className={`rounded-full px-3 py-1.5 ${isOn ? 'bg-ink' : 'bg-quiet'}`}>
-        <Words as="label" tone={isOn ? 'ground' : 'ink'} className="text-center">
+        <StyledText as="label" tone={isOn ? 'ground' : 'ink'} className="text-center">
           {label}
-        </Words>
+        </StyledText>
       </View>
     </Touchable>
   );
@@ -73,9 +73,13 @@ export function Segments<T>({ name, options, value, onChange }: ChoicesProps<T>)
           <View
             className={`grow justify-center rounded-lg border ${option === value ? 'border-edge bg-card' : 'border-transparent bg-transparent'}`}
           >
-            <Words as="label" tone={option === value ? 'ink' : 'muted'} className="text-center">
+            <StyledText
+              as="label"
+              tone={option === value ? 'ink' : 'muted'}
+              className="text-center"
+            >
               {label}
-            </Words>
+            </StyledText>
           </View>
         </Touchable>
       ))}

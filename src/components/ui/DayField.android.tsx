@@ -1,11 +1,11 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
-import { dayOf, startOfDay } from '@/domain/day';
-import { formatDay } from '@/domain/format';
+import { dayOf, startOfDay } from '@/domain/journal/day';
+import { formatDay } from '@/domain/quantities/format';
 import { Touchable } from './Button';
 import type { DayFieldProps } from './day-field-props';
 import { FieldFrame, INPUT_BOX } from './Field';
-import { Words } from './Words';
+import { StyledText } from './StyledText';
 
 export function DayField({ label, value, error, onChange }: DayFieldProps): ReactNode {
   const open = (): void =>
@@ -21,7 +21,7 @@ export function DayField({ label, value, error, onChange }: DayFieldProps): Reac
         onPress={open}
         className={`${INPUT_BOX} justify-center ${error ? 'border-danger' : 'border-edge'}`}
       >
-        <Words as="figure">{formatDay(value)}</Words>
+        <StyledText as="figure">{formatDay(value)}</StyledText>
       </Touchable>
     </FieldFrame>
   );

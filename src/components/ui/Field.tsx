@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { MAX_NAME_LENGTH } from '@/domain/names';
+import { MAX_NAME_LENGTH } from '@/domain/names/names';
 import { usePalette } from '@/hooks/use-palette';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
-import { Words } from './Words';
+import { StyledText } from './StyledText';
 
 export const INPUT_BOX = 'min-h-12 rounded-button border bg-card px-3 py-2';
 
@@ -23,15 +23,15 @@ export function FieldFrame({
 }: Labelled & { children: ReactNode }): ReactNode {
   return (
     <View className="gap-1.5">
-      <Words as="label">
+      <StyledText as="label">
         {label}
-        {hint && <Words as="small" tone="muted">{` (${hint})`}</Words>}
-      </Words>
+        {hint && <StyledText as="small" tone="muted">{` (${hint})`}</StyledText>}
+      </StyledText>
       {children}
       {error && (
-        <Words as="small" tone="danger" role="alert">
+        <StyledText as="small" tone="danger" role="alert">
           {error}
-        </Words>
+        </StyledText>
       )}
     </View>
   );

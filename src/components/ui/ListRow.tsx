@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable } from './Button';
-import { Words } from './Words';
+import { StyledText } from './StyledText';
 
 interface ListRowProps {
   title: string;
@@ -22,7 +22,7 @@ export function ListRow({ title, spoken, mark, children, ...press }: ListRowProp
     >
       {mark}
       <View className="flex-1">
-        <Words as="strong">{title}</Words>
+        <StyledText as="strong">{title}</StyledText>
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           {children}
         </View>

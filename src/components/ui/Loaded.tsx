@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 import { explain } from '@/lib/problems';
 import { Button } from './Button';
-import { Invitation } from './Invitation';
+import { EmptyMessage } from './EmptyMessage';
 
 interface LoadedProps<T> {
   query: UseQueryResult<T | null>;
@@ -16,15 +16,15 @@ export function Loaded<T>({ query, children }: LoadedProps<T>): ReactNode {
   const { muted } = usePalette();
   if (query.isError) {
     return (
-      <Invitation title="This could not be loaded" detail={explain(query.error)}>
+      <EmptyMessage title="This could not be loaded" detail={explain(query.error)}>
         <Button label="Try again" onPress={() => query.refetch()} />
-      </Invitation>
+      </EmptyMessage>
     );
   }
   if (query.isPending)
     return <ActivityIndicator aria-label="Loading" color={muted} className="p-8" />;
   if (query.data === null) {
-    return <Invitation title="This is not in your journal" detail="It may have been deleted." />;
+    return <EmptyMessage title="This is not in your journal" detail="It may have been deleted." />;
   }
   return children(query.data);
 }

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Button, IconButton } from './Button';
-import { Words } from './Words';
+import { StyledText } from './StyledText';
 
 /** A link may have opened the screen with nothing behind it. */
 export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
@@ -31,12 +31,12 @@ export function Page({ title, kind, action, children }: PageProps): ReactNode {
           >
             {kind === 'detail' && <IconButton name="Back" icon="arrow-left" onPress={goBack} />}
             {kind === 'form' && <Button label="Cancel" kind="plain" onPress={goBack} />}
-            <Words
+            <StyledText
               as={kind === 'tab' ? 'title' : 'heading'}
               className={kind === 'form' ? '' : 'grow'}
             >
               {title}
-            </Words>
+            </StyledText>
             {action}
           </View>
           {children}

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Line, Text } from 'react-native-svg';
-import { axisTicks } from '@/domain/axis';
-import { formatNumber } from '@/domain/format';
+import { axisTicks } from '@/domain/quantities/axis';
+import { formatNumber } from '@/domain/quantities/format';
 import { usePalette } from '@/hooks/use-palette';
 import { fonts } from '@/theme/tokens';
-import { Words } from './Words';
+import { StyledText } from './StyledText';
 
 const [WIDTH, HEIGHT] = [320, 150];
 const [TOP, RIGHT, BOTTOM] = [8, 314, 128];
@@ -40,7 +40,7 @@ export function Plot({ title, spoken, range, across, children }: PlotProps): Rea
   const text = { fill: muted, fontFamily: fonts.figures, fontSize: FONT_SIZE };
   return (
     <View className="gap-1">
-      <Words as="label">{title}</Words>
+      <StyledText as="label">{title}</StyledText>
       <View
         accessible
         role="img"
@@ -70,9 +70,9 @@ export function Plot({ title, spoken, range, across, children }: PlotProps): Rea
           {children(scales)}
         </Svg>
       </View>
-      <Words as="small" tone="muted" className="text-center">
+      <StyledText as="small" tone="muted" className="text-center">
         {across.title}
-      </Words>
+      </StyledText>
     </View>
   );
 }

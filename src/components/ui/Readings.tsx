@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Words } from './Words';
+import { StyledText } from './StyledText';
 
 /** Labelled figures, two to a line where they fit. */
 export function Readings({
@@ -18,11 +18,11 @@ export function Readings({
           aria-label={`${label}: ${figure}${note ? `, ${note}` : ''}`}
           className="min-w-[50%] max-w-full pr-3"
         >
-          <Words as="small" tone="muted">
+          <StyledText as="small" tone="muted">
             {label}
-          </Words>
-          <Words as="bigFigure">{figure}</Words>
-          {note && <Words as="small">{note}</Words>}
+          </StyledText>
+          <StyledText as="bigFigure">{figure}</StyledText>
+          {note && <StyledText as="small">{note}</StyledText>}
         </View>
       ))}
     </View>

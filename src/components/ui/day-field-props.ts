@@ -1,4 +1,4 @@
-import type { Day } from '@/domain/day';
+import type { Day } from '@/domain/journal/day';
 
 export interface DayFieldProps {
   label: string;

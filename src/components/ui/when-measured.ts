@@ -1,5 +1,5 @@
 import type { LayoutChangeEvent } from 'react-native';
-import type { Size } from '@/domain/camera';
+import type { Size } from '@/domain/map/camera';
 
 /** An `onLayout` handler. In a browser a covered screen measures 0, which is left out. */
 export const whenMeasured =

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { isDay } from '@/domain/day';
-import { formatDistance, formatDuration, formatMoment } from '@/domain/format';
-import type { Units } from '@/domain/units';
-import type { WorkoutSummary } from '@/domain/workout';
+import { isDay } from '@/domain/journal/day';
+import { formatDistance, formatHoursAndMinutes, formatMoment } from '@/domain/quantities/format';
+import type { Units } from '@/domain/quantities/units';
+import type { WorkoutSummary } from '@/domain/journal/workout';
 import type { AscentEditing } from '@/hooks/journal/use-ascent-editor';
 import { useIsHealthOn, useLinkWorkout, useWorkoutsAround } from '@/hooks/use-health';
 import { Button } from '../ui/Button';
@@ -10,12 +10,12 @@ import { FieldFrame } from '../ui/Field';
 import { ListRow } from '../ui/ListRow';
 import { Loaded } from '../ui/Loaded';
 import { Panel } from '../ui/Panel';
-import { Words } from '../ui/Words';
+import { StyledText } from '../ui/StyledText';
 
 type WorkoutLinkProps = Pick<AscentEditing, 'draft' | 'change'>;
 
 const figuresOf = (workout: Omit<WorkoutSummary, 'hasRoute'>, units: Units): string =>
-  `${formatDuration(workout.durationMin)} · ${formatDistance(workout.distanceM, units)}`;
+  `${formatHoursAndMinutes(workout.durationMin)} · ${formatDistance(workout.distanceM, units)}`;
 
 function WorkoutPicker({ draft, change }: WorkoutLinkProps): ReactNode {
   const link = useLinkWorkout(change);
@@ -34,23 +34,23 @@ function WorkoutPicker({ draft, change }: WorkoutLinkProps): ReactNode {
                 disabled={workout.isTaken || link.isRunning}
                 onPress={() => link.run(workout.workoutId)}
               >
-                <Words as="smallFigure">{figures}</Words>
-                <Words as="small" tone="muted">
+                <StyledText as="smallFigure">{figures}</StyledText>
+                <StyledText as="small" tone="muted">
                   {route}
-                </Words>
+                </StyledText>
                 {workout.isTaken && (
-                  <Words as="label" className="w-full">
+                  <StyledText as="label" className="w-full">
                     Linked to another ascent
-                  </Words>
+                  </StyledText>
                 )}
               </ListRow>
             );
           })}
           {workouts.length === 0 && (
-            <Words as="small" tone="muted">
+            <StyledText as="small" tone="muted">
               No hiking or walking workout within a day of this date. If you expected one, check
               that this app may still read your health store.
-            </Words>
+            </StyledText>
           )}
         </>
       )}
@@ -68,8 +68,8 @@ export function WorkoutLink({ draft, change }: WorkoutLinkProps): ReactNode {
     <FieldFrame label="Workout">
       {workout ? (
         <Panel>
-          <Words as="strong">{formatMoment(workout.start)}</Words>
-          <Words as="smallFigure">{figuresOf(workout, draft.units)}</Words>
+          <StyledText as="strong">{formatMoment(workout.start)}</StyledText>
+          <StyledText as="smallFigure">{figuresOf(workout, draft.units)}</StyledText>
           <Button
             label="Unlink workout"
             onPress={() => change((last) => ({ ...last, workout: null }))}

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAscent } from '@/hooks/journal/use-ascents';
-import { Invitation } from '../ui/Invitation';
+import { EmptyMessage } from '../ui/EmptyMessage';
 import { Loaded } from '../ui/Loaded';
 import { Page, Scroll } from '../ui/Page';
 import { Panel } from '../ui/Panel';
@@ -27,7 +27,7 @@ export function WorkoutPage(): ReactNode {
               </Scroll>
             </>
           ) : (
-            <Invitation title="This ascent has no linked workout" />
+            <EmptyMessage title="This ascent has no linked workout" />
           )
         }
       </Loaded>

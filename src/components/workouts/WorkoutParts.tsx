@@ -1,25 +1,25 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Polyline } from 'react-native-svg';
-import { placeToFit } from '@/domain/camera';
+import { placeToFit } from '@/domain/map/camera';
 import {
   formatClock,
   formatDistance,
-  formatDuration,
+  formatHoursAndMinutes,
   formatEnergy,
   formatMoment,
   formatPulse,
-} from '@/domain/format';
-import { boundsOf } from '@/domain/geo';
-import { routeFeatures } from '@/domain/map-features';
-import type { WorkoutSnapshot } from '@/domain/records';
-import { wholeMinutes } from '@/domain/workout';
+} from '@/domain/quantities/format';
+import { boundsOf } from '@/domain/geo/geo';
+import { routeFeatures } from '@/domain/map/features';
+import type { WorkoutSnapshot } from '@/domain/journal/records';
+import { wholeMinutes } from '@/domain/journal/workout';
 import { usePalette } from '@/hooks/use-palette';
 import { useUnits } from '@/hooks/use-units';
 import { TerrainMap } from '../map/TerrainMap';
 import { Plot } from '../ui/Plot';
 import { Readings } from '../ui/Readings';
-import { Words } from '../ui/Words';
+import { StyledText } from '../ui/StyledText';
 
 interface OfWorkout {
   workout: WorkoutSnapshot;
@@ -34,7 +34,8 @@ export function WorkoutRoute({
   onTap,
 }: OfWorkout & { height: number; onTap?: () => void }): ReactNode {
   const sources = useMemo(() => ({ route: routeFeatures(route) }), [route]);
-  if (route.length === 0) return <Words tone="muted">No route was recorded or shared.</Words>;
+  if (route.length === 0)
+    return <StyledText tone="muted">No route was recorded or shared.</StyledText>;
   const bounds = boundsOf(route.map(([lat, lon]) => ({ lat, lon })));
   const place = placeToFit(bounds, { width: NARROWEST, height }, 15);
   return (
@@ -58,7 +59,7 @@ export function WorkoutRoute({
 function PulseChart({ workout: { heartRate, start, end, hrAvg, hrMax } }: OfWorkout): ReactNode {
   const { danger } = usePalette();
   if (heartRate.length === 0)
-    return <Words tone="muted">No heart rate was recorded or shared.</Words>;
+    return <StyledText tone="muted">No heart rate was recorded or shared.</StyledText>;
   const span = Math.max(1, end - start);
   const readings = heartRate.map(([, bpm]) => bpm);
   return (
@@ -91,12 +92,12 @@ function PulseChart({ workout: { heartRate, start, end, hrAvg, hrMax } }: OfWork
 export function WorkoutFacts({ workout }: OfWorkout): ReactNode {
   return (
     <>
-      <Words as="smallFigure" tone="muted">
+      <StyledText as="smallFigure" tone="muted">
         {formatMoment(workout.start)}
-      </Words>
+      </StyledText>
       <Readings
         of={[
-          ['Duration', formatDuration(workout.durationMin)],
+          ['Duration', formatHoursAndMinutes(workout.durationMin)],
           ['Distance', formatDistance(workout.distanceM, useUnits())],
           ['Average heart rate', formatPulse(workout.hrAvg)],
           ['Max heart rate', formatPulse(workout.hrMax)],

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import { coverageOf } from '@/domain/coverage';
-import type { CellRange } from '@/domain/grid';
+import { coverageOf } from '@/domain/geo/coverage';
+import type { CellRange } from '@/domain/geo/grid';
 import { fetchArea } from '@/lib/area-cache/fetch-area';
 import { readSearchedAreas } from '@/lib/area-cache/searched-areas';
 import { OVERPASS_URL } from '@/lib/build-settings';
@@ -8,7 +8,7 @@ import { demo } from '@/lib/demo/demo';
 import { SearchFailure } from '@/lib/overpass/failure';
 import { overpassAt } from '@/lib/overpass/request';
 import { explain } from '@/lib/problems';
-import { useSignal } from '@/store/signal';
+import { useConnectivity } from '@/store/connectivity';
 import { reread } from '../query-client';
 
 const REST_MS = 30_000;
@@ -44,7 +44,7 @@ async function search(
   const { toFetch, oldest } = coverageOf(box, await readSearchedAreas(), Date.now());
   const range = refresh ? box : toFetch;
   if (!range) return { box, searchedAt: oldest! };
-  if (useSignal.getState().disconnected) throw new SearchFailure('offline');
+  if (useConnectivity.getState().disconnected) throw new SearchFailure('offline');
   await fetchArea(overpassAt(demo?.overpassUrl ?? OVERPASS_URL), range, signal);
   await reread('cache');
   return null;

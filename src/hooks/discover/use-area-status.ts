@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { isTooWideToSearch, searchBox, type MapView } from '@/domain/camera';
-import { coverageOf, type Coverage } from '@/domain/coverage';
-import { overlaps } from '@/domain/grid';
-import { useSignal } from '@/store/signal';
+import { isTooWideToSearch, searchBox, type MapView } from '@/domain/map/camera';
+import { coverageOf, type Coverage } from '@/domain/geo/coverage';
+import { overlaps } from '@/domain/geo/grid';
+import { useConnectivity } from '@/store/connectivity';
 import { takeMap } from '@/store/viewport';
 import { useNow } from '../use-clock';
 import { cancelSearch, dropSearch, searchArea, useAreaSearch } from './area-search';
@@ -33,7 +33,7 @@ export function useAreaStatus(view: MapView): AreaStatus {
   const now = useNow();
   const areas = useSearchedAreas();
   const { running, outcome, restSeconds } = useAreaSearch();
-  const isOffline = useSignal(({ disconnected, tiles }) => disconnected || tiles.failing);
+  const isOffline = useConnectivity(({ disconnected, tiles }) => disconnected || tiles.failing);
   const box = useMemo(() => searchBox(view), [view]);
   const coverage = useMemo(() => (areas ? coverageOf(box, areas, now) : null), [box, areas, now]);
   const start = (refresh: boolean): void => {

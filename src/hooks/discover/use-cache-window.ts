@@ -1,10 +1,10 @@
 import { keepPreviousData, skipToken, useIsFetching, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { CacheWindow } from '@/domain/cache-window';
-import type { SearchedArea } from '@/domain/coverage';
-import { boxOf } from '@/domain/grid';
-import { peaksInBox, type Peak } from '@/domain/peaks';
-import type { Trail } from '@/domain/trails';
+import type { CacheWindow } from '@/domain/map/windows';
+import type { SearchedArea } from '@/domain/geo/coverage';
+import { boxOf } from '@/domain/geo/grid';
+import { peaksInBox, type Peak } from '@/domain/peaks/peaks';
+import type { Trail } from '@/domain/trails/trails';
 import { readPeaks } from '@/lib/area-cache/read-peaks';
 import { readTrails } from '@/lib/area-cache/read-ways';
 import { readSearchedAreas } from '@/lib/area-cache/searched-areas';

@@ -1,10 +1,16 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { LatLon } from '@/domain/geo';
-import { nameQuery } from '@/domain/name-search';
-import { listPeaks, listTrails, originFor, type Origin, type PeakListing } from '@/domain/nearby';
-import type { Peak } from '@/domain/peaks';
-import type { Trail } from '@/domain/trails';
+import type { LatLon } from '@/domain/geo/geo';
+import { nameQuery } from '@/domain/names/name-search';
+import {
+  listPeaks,
+  listTrails,
+  originFor,
+  type Origin,
+  type PeakListing,
+} from '@/domain/map/nearby';
+import type { Peak } from '@/domain/peaks/peaks';
+import type { Trail } from '@/domain/trails/trails';
 import { findPeaks, findTrails, type Matches } from '@/lib/area-cache/find-by-name';
 import type { ListFrame } from '@/store/viewport';
 import { useSavedSummits } from '../journal/use-summits';

@@ -6,9 +6,9 @@ import {
   type Camera,
   type MapPlace,
   type Size,
-} from '@/domain/camera';
-import { distanceM, wrapLon } from '@/domain/geo';
-import { readMapLink, type LinkParams } from '@/domain/map-link';
+} from '@/domain/map/camera';
+import { distanceM, wrapLon } from '@/domain/geo/geo';
+import { readMapLink, type LinkParams } from '@/domain/map/link';
 import { demo } from '@/lib/demo/demo';
 import { ask } from '@/lib/device/ask';
 import { changeSettings, useSettings } from '@/store/settings';

@@ -6,8 +6,8 @@ import {
   trailFeatures,
   veilFeatures,
   type MapSources,
-} from '@/domain/map-features';
-import { pickTapped, type MapTap, type Selection } from '@/domain/tap';
+} from '@/domain/map/features';
+import { pickTapped, type MapTap, type Selection } from '@/domain/map/tap';
 import { useViewport } from '@/store/viewport';
 import { useUnits } from '../use-units';
 import { usePeaksIn, useSearchedAreas, useTrailsIn } from './use-cache-window';

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { OPENING_ZOOM } from '@/domain/camera';
-import { distanceM } from '@/domain/geo';
+import { OPENING_ZOOM } from '@/domain/map/camera';
+import { distanceM } from '@/domain/geo/geo';
 import { demo } from '@/lib/demo/demo';
 import { ask } from '@/lib/device/ask';
 import { explainDenied } from '@/lib/device/denied';

@@ -1,11 +1,11 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { boxAround } from '@/domain/geo';
-import { rangeAround, withNeighbours } from '@/domain/grid';
-import { PASSES_WITHIN_M, peaksPassed, trailsPassing, type Measured } from '@/domain/nearby';
-import { showCached, unsaved, type Peak } from '@/domain/peaks';
-import type { Selection } from '@/domain/tap';
-import { cellsOfTrail, type Trail } from '@/domain/trails';
+import { boxAround } from '@/domain/geo/geo';
+import { rangeAround, withNeighbours } from '@/domain/geo/grid';
+import { PASSES_WITHIN_M, peaksPassed, trailsPassing, type Measured } from '@/domain/map/nearby';
+import { showCached, unsaved, type Peak } from '@/domain/peaks/peaks';
+import type { Selection } from '@/domain/map/tap';
+import { cellsOfTrail, type Trail } from '@/domain/trails/trails';
 import { readPeakById, readPeaksInCells } from '@/lib/area-cache/read-peaks';
 import { readTrails, readTrailsOfWays } from '@/lib/area-cache/read-ways';
 import { useViewport } from '@/store/viewport';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { TRAIL_ZOOM } from '@/domain/cache-window';
-import { placeToFit, showInBand, type FreeBand } from '@/domain/camera';
-import { boundsOf, placesOf } from '@/domain/geo';
+import { TRAIL_ZOOM } from '@/domain/map/windows';
+import { placeToFit, showInBand, type FreeBand } from '@/domain/map/camera';
+import { boundsOf, placesOf } from '@/domain/geo/geo';
 import { markShown, moveCamera, useViewport } from '@/store/viewport';
 
 const PEAK_ZOOM = 12;

@@ -1,8 +1,13 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
-import { checkDraft, draftsDiffer, startDraft, type AscentDraft } from '@/domain/ascent-form';
-import { dayOf, type Day } from '@/domain/day';
+import {
+  checkDraft,
+  draftsDiffer,
+  startDraft,
+  type AscentDraft,
+} from '@/domain/journal/ascent-form';
+import { dayOf, type Day } from '@/domain/journal/day';
 import { upsertAscent } from '@/lib/journal/ascents';
 import { forgetDraft, loadDraft, storeDraft } from '@/lib/journal/draft';
 import { deletePhotoFiles } from '@/lib/photos/store';

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Day } from '@/domain/day';
-import type { Peak } from '@/domain/peaks';
-import type { Ascent, Photo, WholeAscent } from '@/domain/records';
+import type { Day } from '@/domain/journal/day';
+import type { Peak } from '@/domain/peaks/peaks';
+import type { Ascent, Photo, WholeAscent } from '@/domain/journal/records';
 import { ask } from '@/lib/device/ask';
 import { deleteAscent, getAscent, hasOtherAscentOn, listAscents } from '@/lib/journal/ascents';
 import { getSummit } from '@/lib/journal/summits';

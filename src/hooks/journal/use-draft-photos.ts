@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { AscentDraft } from '@/domain/ascent-form';
-import { formatCount } from '@/domain/format';
-import { MAX_PHOTOS, type Photo } from '@/domain/records';
+import type { AscentDraft } from '@/domain/journal/ascent-form';
+import { formatCount } from '@/domain/quantities/format';
+import { MAX_PHOTOS, type Photo } from '@/domain/journal/records';
 import { explainDenied } from '@/lib/device/denied';
 import { storeDraft } from '@/lib/journal/draft';
 import { pickPhotos, recoverPicked, type PhotoOrigin, type Picked } from '@/lib/photos/picker';

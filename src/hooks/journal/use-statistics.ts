@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import type { YearChoice } from '@/domain/statistics';
+import type { YearChoice } from '@/domain/journal/statistics';
 import { readSums, type JournalSums } from '@/lib/journal/statistics';
 
 export type { JournalSums };

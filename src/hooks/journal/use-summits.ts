@@ -1,9 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { formatCount } from '@/domain/format';
-import { osmIdInKey, showCached, unsaved, type Peak } from '@/domain/peaks';
-import type { SummitValues } from '@/domain/summit-form';
+import { formatCount } from '@/domain/quantities/format';
+import { osmIdInKey, showCached, unsaved, type Peak } from '@/domain/peaks/peaks';
+import type { SummitValues } from '@/domain/journal/summit-form';
 import { readPeakById } from '@/lib/area-cache/read-peaks';
 import { ask } from '@/lib/device/ask';
 import { tick } from '@/lib/device/haptics';

@@ -1,5 +1,5 @@
-import { ELEVATION_RANGE } from '@/domain/elevation';
-import { COLUMNS } from '@/domain/grid';
+import { ELEVATION_RANGE } from '@/domain/peaks/elevation';
+import { COLUMNS } from '@/domain/geo/grid';
 import type { Sql } from '../sqlite/database';
 import { LIST } from './in-range';
 

@@ -1,4 +1,4 @@
-import { boxOf, type CellRange } from '@/domain/grid';
+import { boxOf, type CellRange } from '@/domain/geo/grid';
 import { decodeReply } from '../overpass/decode';
 import { SearchFailure } from '../overpass/failure';
 import type { OverpassSource } from '../overpass/request';

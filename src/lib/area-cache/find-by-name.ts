@@ -1,14 +1,14 @@
-import { distanceM, RADIANS, type LatLon } from '@/domain/geo';
-import { keysOf, matchRank, type NameKeys, type NameQuery } from '@/domain/name-search';
-import { roughDistanceM } from '@/domain/nearby';
-import { showCached, type CachedPeak, type Peak } from '@/domain/peaks';
-import type { Trail } from '@/domain/trails';
+import { distanceM, RADIANS, type LatLon } from '@/domain/geo/geo';
+import { keysOf, matchRank, type NameKeys, type NameQuery } from '@/domain/names/name-search';
+import { roughDistanceM } from '@/domain/map/nearby';
+import { showCached, type CachedPeak, type Peak } from '@/domain/peaks/peaks';
+import type { Trail } from '@/domain/trails/trails';
 import { areaCache } from './database';
 import { PEAK_COLUMNS } from './read-peaks';
 import { readTrailsOfWays } from './read-ways';
 
-const MAX_PEAKS = 100;
-const MAX_TRAILS = 30;
+const PEAK_MATCH_LIMIT = 100;
+const TRAIL_MATCH_LIMIT = 30;
 // Enough ways that one trail of very many does not crowd out the others.
 const MAX_WAYS = 5000;
 const WAYS_PER_READ = 40;
@@ -67,15 +67,21 @@ export async function findPeaks(
   origin: LatLon,
   saved: Peak[],
 ): Promise<Matches<Peak>> {
-  const rows = await selectMatches<CachedPeak>(PEAK_COLUMNS, 'peaks', query, origin, MAX_PEAKS + 1);
+  const rows = await selectMatches<CachedPeak>(
+    PEAK_COLUMNS,
+    'peaks',
+    query,
+    origin,
+    PEAK_MATCH_LIMIT + 1,
+  );
   const ranks = new Map(showCached(rows, saved).map((peak, i) => [peak, rows[i]!.rank]));
   for (const summit of saved) {
     const rank = matchRank(keysOf(summit), query);
     if (rank !== null) ranks.set(summit, Math.min(rank, ranks.get(summit) ?? rank));
   }
   return {
-    items: bestFirst(ranks, (peak) => distanceM(origin, peak), MAX_PEAKS),
-    hasMore: ranks.size > MAX_PEAKS,
+    items: bestFirst(ranks, (peak) => distanceM(origin, peak), PEAK_MATCH_LIMIT),
+    hasMore: ranks.size > PEAK_MATCH_LIMIT,
   };
 }
 
@@ -87,7 +93,7 @@ export async function findTrails(query: NameQuery, origin: LatLon): Promise<Matc
 
   async function takeTrails(ways: ({ id: number } & Ranked)[]): Promise<void> {
     let waiting = ways.filter(({ id }) => !seen.has(id));
-    while (waiting.length > 0 && ranks.size <= MAX_TRAILS) {
+    while (waiting.length > 0 && ranks.size <= TRAIL_MATCH_LIMIT) {
       const batch = waiting.slice(0, WAYS_PER_READ);
       for (const trail of await readTrailsOfWays(batch.map(({ id }) => id))) {
         const members = new Set(trail.ways.map((way) => way.osmId));
@@ -100,14 +106,14 @@ export async function findTrails(query: NameQuery, origin: LatLon): Promise<Matc
 
   // A short sorted list is much cheaper than a long one, and nearly always enough.
   let cutOff = true;
-  for (const limit of [10 * MAX_TRAILS, MAX_WAYS]) {
-    if (!cutOff || ranks.size > MAX_TRAILS) break;
+  for (const limit of [10 * TRAIL_MATCH_LIMIT, MAX_WAYS]) {
+    if (!cutOff || ranks.size > TRAIL_MATCH_LIMIT) break;
     const ways = await matchWays(limit);
     cutOff = ways.length === limit;
     await takeTrails(ways);
   }
   return {
-    items: bestFirst(ranks, (trail) => roughDistanceM(origin, trail), MAX_TRAILS),
-    hasMore: cutOff || ranks.size > MAX_TRAILS,
+    items: bestFirst(ranks, (trail) => roughDistanceM(origin, trail), TRAIL_MATCH_LIMIT),
+    hasMore: cutOff || ranks.size > TRAIL_MATCH_LIMIT,
   };
 }

@@ -1,4 +1,4 @@
-import { rowStarts, type CellRange } from '@/domain/grid';
+import { rowStarts, type CellRange } from '@/domain/geo/grid';
 import type { SqlValue } from '../sqlite/database';
 
 /**

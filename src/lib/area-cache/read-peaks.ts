@@ -1,6 +1,6 @@
-import type { CacheWindow } from '@/domain/cache-window';
-import { COLUMNS } from '@/domain/grid';
-import type { CachedPeak } from '@/domain/peaks';
+import type { CacheWindow } from '@/domain/map/windows';
+import { COLUMNS } from '@/domain/geo/grid';
+import type { CachedPeak } from '@/domain/peaks/peaks';
 import type { SqlValue } from '../sqlite/database';
 import { BLOCK, HEIGHT } from './block-tops';
 import { areaCache } from './database';

@@ -1,5 +1,5 @@
-import { COLUMNS, type CellRange } from '@/domain/grid';
-import { joinWays, type CachedWay, type Trail } from '@/domain/trails';
+import { COLUMNS, type CellRange } from '@/domain/geo/grid';
+import { joinWays, type CachedWay, type Trail } from '@/domain/trails/trails';
 import type { Sql, SqlValue } from '../sqlite/database';
 import { areaCache } from './database';
 import { inRange, LIST, rangeParams } from './in-range';

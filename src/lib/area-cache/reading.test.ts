@@ -1,4 +1,4 @@
-import { nameQuery } from '@/domain/name-search';
+import { nameQuery } from '@/domain/names/name-search';
 import { cachedIn, range, search } from '@test/cache';
 import { node, valley, way } from '@test/osm';
 import { peak } from '@test/records';

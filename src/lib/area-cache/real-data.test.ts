@@ -1,5 +1,5 @@
-import { rangeAround } from '@/domain/grid';
-import { peaksInBox, showCached } from '@/domain/peaks';
+import { rangeAround } from '@/domain/geo/grid';
+import { peaksInBox, showCached } from '@/domain/peaks/peaks';
 import { cachedIn } from '@test/cache';
 import { describeWithShared, REGIONS, sharedJson, sharedText } from '@test/shared-data';
 import { listSavedSummits, setFavourite } from '../journal/summits';

@@ -1,4 +1,4 @@
-import type { SearchedArea } from '@/domain/coverage';
+import type { SearchedArea } from '@/domain/geo/coverage';
 import type { Sql } from '../sqlite/database';
 import { areaCache } from './database';
 

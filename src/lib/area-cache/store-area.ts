@@ -1,7 +1,7 @@
-import type { SearchedArea } from '@/domain/coverage';
-import { boxHolds, placesOf } from '@/domain/geo';
-import { boxOf, cellAt, cellsAlong } from '@/domain/grid';
-import { nameKeys } from '@/domain/name-search';
+import type { SearchedArea } from '@/domain/geo/coverage';
+import { boxHolds, placesOf } from '@/domain/geo/geo';
+import { boxOf, cellAt, cellsAlong } from '@/domain/geo/grid';
+import { nameKeys } from '@/domain/names/name-search';
 import type { FoundArea } from '../overpass/decode';
 import type { FoundPeak, FoundWay } from '../overpass/elements';
 import type { Sql } from '../sqlite/database';

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import type { LatLon } from '@/domain/geo';
+import type { LatLon } from '@/domain/geo/geo';
 
 export interface Fix extends LatLon {
   at: number;

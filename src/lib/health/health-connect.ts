@@ -11,8 +11,13 @@ import {
   SdkAvailabilityStatus,
   type RecordResult,
 } from 'react-native-health-connect';
-import type { PulsePoint, RoutePoint } from '@/domain/records';
-import { knownAmount, takeSnapshot, wholeMinutes, type WorkoutSummary } from '@/domain/workout';
+import type { PulsePoint, RoutePoint } from '@/domain/journal/records';
+import {
+  knownAmount,
+  takeSnapshot,
+  wholeMinutes,
+  type WorkoutSummary,
+} from '@/domain/journal/workout';
 import type { HealthSource } from './types';
 
 type Session = RecordResult<'ExerciseSession'>;

@@ -7,8 +7,13 @@ import {
   type FilterForWorkouts,
   type WorkoutProxyTyped,
 } from '@kingstinct/react-native-healthkit';
-import type { RoutePoint } from '@/domain/records';
-import { knownAmount, takeSnapshot, wholeMinutes, type WorkoutSummary } from '@/domain/workout';
+import type { RoutePoint } from '@/domain/journal/records';
+import {
+  knownAmount,
+  takeSnapshot,
+  wholeMinutes,
+  type WorkoutSummary,
+} from '@/domain/journal/workout';
 import type { HealthSource } from './types';
 
 const HEART_RATE = 'HKQuantityTypeIdentifierHeartRate';

@@ -1,7 +1,7 @@
 import { addHours, startOfToday } from 'date-fns';
-import type { LatLon } from '@/domain/geo';
-import type { PulsePoint, RoutePoint, WorkoutSnapshot } from '@/domain/records';
-import { takeSnapshot, wholeMinutes } from '@/domain/workout';
+import type { LatLon } from '@/domain/geo/geo';
+import type { PulsePoint, RoutePoint, WorkoutSnapshot } from '@/domain/journal/records';
+import { takeSnapshot, wholeMinutes } from '@/domain/journal/workout';
 import type { HealthSource } from './types';
 
 export type RawWorkout = Omit<WorkoutSnapshot, 'hrAvg' | 'hrMax' | 'durationMin'>;

@@ -1,5 +1,5 @@
-import type { WorkoutSnapshot } from '@/domain/records';
-import type { WorkoutSummary } from '@/domain/workout';
+import type { WorkoutSnapshot } from '@/domain/journal/records';
+import type { WorkoutSummary } from '@/domain/journal/workout';
 
 export interface HealthSource {
   isAvailable(): Promise<boolean>;

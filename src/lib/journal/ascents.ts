@@ -1,7 +1,7 @@
-import type { AscentValues } from '@/domain/ascent-form';
-import type { Day } from '@/domain/day';
-import type { Peak } from '@/domain/peaks';
-import type { Ascent, WholeAscent } from '@/domain/records';
+import type { AscentValues } from '@/domain/journal/ascent-form';
+import type { Day } from '@/domain/journal/day';
+import type { Peak } from '@/domain/peaks/peaks';
+import type { Ascent, WholeAscent } from '@/domain/journal/records';
 import type { Sql } from '../sqlite/database';
 import { journal } from './database';
 import { listPhotos, replacePhotos } from './photos';

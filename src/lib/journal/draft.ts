@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { AscentDraft } from '@/domain/ascent-form';
+import type { AscentDraft } from '@/domain/journal/ascent-form';
 
 const KEY = 'ascent-draft';
 

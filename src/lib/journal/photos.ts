@@ -1,4 +1,4 @@
-import type { Photo } from '@/domain/records';
+import type { Photo } from '@/domain/journal/records';
 import type { Sql, SqlValue } from '../sqlite/database';
 import { insertRows } from '../sqlite/insert-rows';
 import { journal } from './database';

@@ -1,4 +1,4 @@
-import type { MonthSums, YearChoice } from '@/domain/statistics';
+import type { MonthSums, YearChoice } from '@/domain/journal/statistics';
 import { journal } from './database';
 
 export interface JournalSums {

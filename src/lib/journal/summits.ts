@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
-import { osmIdInKey, peakOfSummit, type Peak } from '@/domain/peaks';
-import type { SavedSummit } from '@/domain/records';
-import type { SummitValues } from '@/domain/summit-form';
+import { osmIdInKey, peakOfSummit, type Peak } from '@/domain/peaks/peaks';
+import type { SavedSummit } from '@/domain/journal/records';
+import type { SummitValues } from '@/domain/journal/summit-form';
 import type { Sql, SqlValue } from '../sqlite/database';
 import { journal } from './database';
 import { photoFilesWhere } from './photos';

@@ -1,4 +1,4 @@
-import type { PulsePoint, RoutePoint, WorkoutSnapshot } from '@/domain/records';
+import type { PulsePoint, RoutePoint, WorkoutSnapshot } from '@/domain/journal/records';
 import { messageOf, Problem } from '../problems';
 import type { Sql } from '../sqlite/database';
 import { journal } from './database';

@@ -1,6 +1,6 @@
-import { readElevationTag } from '@/domain/elevation';
-import { degreeSize, RADIANS, type LatLon, type Points } from '@/domain/geo';
-import { readWayTraits, type WayTraits } from '@/domain/trail-traits';
+import { readElevationTag } from '@/domain/peaks/elevation';
+import { degreeSize, RADIANS, type LatLon, type Points } from '@/domain/geo/geo';
+import { readWayTraits, type WayTraits } from '@/domain/trails/traits';
 import { otherNames, shownName, type Tags } from './tag-names';
 
 export interface FoundPeak extends LatLon {

@@ -1,4 +1,4 @@
-import type { Box } from '@/domain/geo';
+import type { Box } from '@/domain/geo/geo';
 import { SearchFailure, type FailureReason } from './failure';
 import { IDENTITY } from './identity';
 

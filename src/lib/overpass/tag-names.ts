@@ -1,4 +1,4 @@
-import { cutName, tidyName } from '@/domain/names';
+import { cutName, tidyName } from '@/domain/names/names';
 
 export type Tags = Record<string, unknown>;
 

@@ -2,7 +2,7 @@ import { isValid, parse } from 'date-fns';
 import { randomUUID } from 'expo-crypto';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import type { ImagePickerAsset } from 'expo-image-picker';
-import type { Photo } from '@/domain/records';
+import type { Photo } from '@/domain/journal/records';
 import { loadDraft } from '../journal/draft';
 import { unrecordedFiles } from '../journal/photos';
 import {

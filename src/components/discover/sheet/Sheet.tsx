@@ -1,0 +1,119 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  useContext,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Pressable, View } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { usePalette } from '@/hooks/use-palette';
+import { whenMeasured } from '../../ui/when-measured';
+import type { SheetLayout } from './sheet-layout';
+import { SheetFrame } from './SheetFrame';
+
+export const STOPS = { peek: 0, half: 1, full: 2 };
+const GRIP_HEIGHT = 24;
+const USUAL_PEEK = 112;
+const DRAG_STARTS_AT: [number, number] = [-6, 6];
+
+export interface SheetHandle {
+  snapToIndex: (stop: number) => void;
+  /** Goes to half height if it only peeks. */
+  openUp: () => void;
+}
+
+// The library remounts its handle whenever the component changes, so the content comes by context.
+const HandleContent = createContext<ReactNode>(null);
+const Handle = (): ReactNode => useContext(HandleContent);
+
+interface SheetProps {
+  name: string;
+  layout: SheetLayout;
+  opensAt: number;
+  /** What the sheet peeks with and is dragged by. The content below it then scrolls at any height. */
+  head?: ReactNode;
+  ref?: Ref<SheetHandle>;
+  /** Given how much of the sheet is below the screen's edge. */
+  children: (outOfSight: number) => ReactNode;
+}
+
+/** A sheet with three stops. */
+export function Sheet({ name, layout, opensAt, head, ref, children }: SheetProps): ReactNode {
+  const { ground } = usePalette();
+  const sheet = useRef<BottomSheet>(null);
+  const [stop, setStop] = useState(opensAt);
+  // Not the library's onChange, which stays silent when a drag ends exactly on a stop.
+  const index = useSharedValue(opensAt);
+  useAnimatedReaction(
+    () => Math.round(index.get()),
+    (nearest, last) => {
+      if (nearest !== last && nearest >= 0) scheduleOnRN(setStop, nearest);
+    },
+  );
+  const [peek, setPeek] = useState(USUAL_PEEK);
+  const snapTo = (next: number): void => sheet.current?.snapToIndex(next);
+  useImperativeHandle(ref, () => ({
+    snapToIndex: snapTo,
+    openUp: () => snapTo(Math.max(stop, STOPS.half)),
+  }));
+  const snapPoints = useMemo(
+    () => [Math.min(peek, layout.half - 1), layout.half, layout.full],
+    [peek, layout],
+  );
+
+  const handle = (
+    <View onLayout={head ? whenMeasured(({ height }) => setPeek(height)) : undefined}>
+      {/* A button too, since a screen reader cannot drag. */}
+      <Pressable
+        role="button"
+        aria-label={`${stop === STOPS.full ? 'Collapse' : 'Expand'} ${name}`}
+        hitSlop={{ top: 20 }}
+        onPress={() => snapTo((stop + 1) % snapPoints.length)}
+        style={{ height: GRIP_HEIGHT }}
+        className="items-center justify-center active:opacity-60"
+      >
+        <View className="h-1 w-10 rounded-full bg-edge" />
+      </Pressable>
+      {head}
+    </View>
+  );
+
+  return (
+    <HandleContent value={handle}>
+      <SheetFrame onReachBelow={() => snapTo(Math.min(stop + 1, STOPS.full))}>
+        <BottomSheet
+          ref={sheet}
+          index={opensAt}
+          snapPoints={snapPoints}
+          animatedIndex={index}
+          enableDynamicSizing={false}
+          enableOverDrag={false}
+          enableContentPanningGesture={!head}
+          // Lets a tap on the head's buttons through.
+          activeOffsetY={DRAG_STARTS_AT}
+          animateOnMount={opensAt !== STOPS.peek}
+          // By default the sheet is one accessible element, which hides its rows from VoiceOver.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={Handle}
+          backgroundComponent={null}
+          style={{
+            backgroundColor: ground,
+            borderTopLeftRadius: 20,
+            borderTopRightRadius: 20,
+            boxShadow: '0 -2px 10px rgba(0, 0, 0, 0.2)',
+          }}
+        >
+          {children(layout.full - (snapPoints[stop] ?? 0))}
+        </BottomSheet>
+      </SheetFrame>
+    </HandleContent>
+  );
+}

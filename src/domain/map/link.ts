@@ -1,0 +1,23 @@
+import { MAX_ZOOM, OPENING_ZOOM, type MapPlace } from './camera';
+import { readCoordinate } from '../quantities/fields';
+import { clamp } from '../geo/geo';
+import { readNumber, tidyTyping } from '../quantities/typed-number';
+
+export type LinkParams = Partial<Record<'lat' | 'lon' | 'zoom', string | string[]>>;
+
+/** The place in a link, the reason why it has none, or null for a link that names no place. */
+export function readMapLink(params: LinkParams): { place: MapPlace } | { error: string } | null {
+  if (params.lat === undefined && params.lon === undefined) return null;
+  const lat = readCoordinate(String(params.lat ?? ''), 'lat');
+  const lon = readCoordinate(String(params.lon ?? ''), 'lon');
+  if ('error' in lat) return lat;
+  if ('error' in lon) return lon;
+  const zoom = readNumber(tidyTyping(String(params.zoom ?? '')), 0);
+  return {
+    place: {
+      lat: lat.value,
+      lon: lon.value,
+      zoom: zoom.kind === 'number' ? clamp(zoom.value, 0, MAX_ZOOM) : OPENING_ZOOM,
+    },
+  };
+}
