@@ -1,3 +1,6 @@
+// Packages that ship only ES modules.
+const ESM_ONLY = 'flatqueue|geojson-vt|d3-|internmap|pbf|@mapbox|@maplibre';
+
 const shared = {
   roots: ['<rootDir>/src', '<rootDir>/tools', '<rootDir>/test'],
   moduleNameMapper: {
@@ -25,7 +28,7 @@ const phone = (platform) => ({
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(.*react-native|@?expo|@rnmapbox|@gorhom|nativewind|standard-navigation))',
+    `/node_modules/(?!(.*react-native|@?expo|@rnmapbox|@gorhom|nativewind|standard-navigation|${ESM_ONLY}))`,
     '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
   ],
 });
@@ -40,7 +43,7 @@ module.exports = {
       transform: {
         '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
       },
-      transformIgnorePatterns: ['/node_modules/'],
+      transformIgnorePatterns: [`/node_modules/(?!${ESM_ONLY})`],
       moduleNameMapper: {
         ...shared.moduleNameMapper,
         '^expo/virtual/env$': '<rootDir>/test/env.js',

@@ -1,7 +1,7 @@
 // Drives the whole app, through its routes, as a user of a phone would.
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { cleanupAsync, configure } from '@testing-library/react-native';
-import { Alert, NativeModules } from 'react-native';
+import { Alert } from 'react-native';
 import { dropSearch, useAreaSearch } from '@/hooks/discover/area-search';
 import { queryClient } from '@/hooks/query-client';
 import { areaCache } from '@/lib/area-cache/database';
@@ -13,6 +13,7 @@ import { startOverpass } from '../http';
 import { valley } from '../osm';
 import { device } from './device';
 
+export * from './map';
 export { act, fireEvent, screen, waitFor };
 export const AT_VALLEY = '/?lat=46.5&lon=8&zoom=12';
 export const world = { overpass: null };
@@ -55,7 +56,6 @@ afterEach(async () => {
 
 const layOut = (element, width, height) =>
   fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
-const hosts = (type) => screen.UNSAFE_root.findAll((node) => node.type === type);
 
 /** A native map mounts its children only once it has a size. */
 export async function layOutMaps() {
@@ -88,74 +88,6 @@ export async function answer(title, button) {
   alert.mockClear();
   await act(async () => buttons.find(({ text }) => text === button).onPress());
   return message;
-}
-
-/** The text that each native map's source of this id was last given. */
-export const shapesOf = (id) =>
-  hosts('RNMBXShapeSource')
-    .filter(({ props }) => props.id === id)
-    .map(({ props }) => props.shape);
-export const drawn = (id) => shapesOf(id).flatMap((shape) => JSON.parse(shape).features);
-export const markerStates = () =>
-  Object.fromEntries(drawn('peaks').map(({ properties }) => [properties.name, properties.state]));
-
-export const mapView = () => hosts('RNMBXMapView')[0];
-export const openingCamera = () => hosts('RNMBXCamera')[0].props.defaultStop;
-export const cameraMoves = () =>
-  NativeModules.RNMBXCameraModule.updateCameraStop.mock.calls.map(([, stop]) => ({
-    ...stop,
-    centre: stop.centerCoordinate && JSON.parse(stop.centerCoordinate).geometry.coordinates,
-  }));
-
-export async function drag(lat, lon, zoom = 12) {
-  const payload = {
-    properties: { center: [lon, lat], zoom, heading: 0, pitch: 45 },
-    gestures: { isGestureActive: true },
-  };
-  act(() => mapView().props.onCameraChanged({ nativeEvent: { payload: JSON.stringify(payload) } }));
-  await pass(200);
-}
-
-export function mapEvent(name) {
-  act(() =>
-    mapView().props.onMapChange({
-      nativeEvent: { type: NativeModules.RNMBXModule.EventTypes[name], payload: {} },
-    }),
-  );
-}
-
-const toScreen = ([lon, lat]) => [195 + (lon - 8) * 5800, 392 - (lat - 46.5) * 8400];
-
-/** Taps the valley, with a flat map's answers to what is drawn there. */
-export async function tapMap(lat, lon) {
-  const native = NativeModules.RNMBXMapViewModule;
-  native.getPointInView.mockImplementation(async (_, position) => ({
-    pointInView: toScreen(position),
-  }));
-  native.queryRenderedFeaturesInRect.mockImplementation(
-    async (_, [top, left, bottom, right], __, layers) => {
-      const isInside = ([x, y]) => x >= left && x <= right && y >= top && y <= bottom;
-      const features = [
-        ...(layers.includes('peak-dots')
-          ? drawn('peaks').filter(({ geometry }) => isInside(toScreen(geometry.coordinates)))
-          : []),
-        ...(layers.includes('trail-casing')
-          ? drawn('trails').filter(({ geometry }) =>
-              geometry.coordinates.map(toScreen).some(isInside),
-            )
-          : []),
-      ];
-      return {
-        data: process.env.EXPO_OS === 'android' ? JSON.stringify({ features }) : { features },
-      };
-    },
-  );
-  const [screenPointX, screenPointY] = toScreen([lon, lat]);
-  const payload = {
-    geometry: { coordinates: [lon, lat] },
-    properties: { screenPointX, screenPointY },
-  };
-  await act(async () => mapView().props.onPress({ nativeEvent: { payload } }));
 }
 
 export async function searchValley() {
