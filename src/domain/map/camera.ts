@@ -14,6 +14,9 @@ export interface MapPlace extends LatLon {
   zoom: number;
 }
 
+/** Without a zoom, the map picks the widest whose search brings every path. */
+export type Destination = LatLon & { zoom?: number };
+
 export interface Camera extends MapPlace {
   bearing: number;
   pitch: number;
@@ -30,7 +33,7 @@ export type MapView = Camera & Size;
 
 export const OPENING_ZOOM = 11;
 export const OPENING_PITCH = 45;
-export const MAX_PITCH = 60;
+export const MAX_PITCH = 75;
 export const MAX_ZOOM = 18;
 const MAX_SEARCH_M = 50_000;
 // Snapping to cells adds under 4.5 km, which keeps the box within the limit.
@@ -39,19 +42,41 @@ const MERCATOR_LIMIT = 85.051129;
 // Both renderers use 512 px tiles and stand the camera 1.5 view heights from the centre.
 const TILE_PX = 512;
 const CAMERA_DISTANCE = 1.5;
+// In view heights. A steep view reaches the horizon, and what is read for it must not.
+const FARTHEST_AHEAD = 3;
 
 const worldPx = (zoom: number): number => TILE_PX * 2 ** zoom;
 const mercatorY = (lat: number): number =>
   Math.asinh(Math.tan(clamp(lat, -MERCATOR_LIMIT, MERCATOR_LIMIT) * RADIANS)) / (2 * Math.PI);
 const latAt = (y: number): number => Math.atan(Math.sinh(2 * Math.PI * y)) / RADIANS;
 
+const centreMetresPerPoint = ({ lat, zoom }: MapPlace): number =>
+  (EQUATOR_M * Math.cos(lat * RADIANS)) / worldPx(zoom);
+
+/** How far ahead of the centre, in its points, the ground is at `up` points above it on screen. */
+function pointsAhead({ pitch, height }: MapView, up: number, farthest: number): number {
+  const distance = CAMERA_DISTANCE * height;
+  const drop = distance * Math.cos(pitch * RADIANS) - up * Math.sin(pitch * RADIANS);
+  return drop > 0 ? Math.min(farthest, (up * distance) / drop) : farthest;
+}
+
+/** How much wider a point is on the ground there than at the centre. */
+const widening = ({ pitch, height }: MapView, ahead: number): number =>
+  1 + (ahead * Math.sin(pitch * RADIANS)) / (CAMERA_DISTANCE * height);
+
+/** The width on flat ground of one point, `y` points from the view's top. */
+export function metresPerPoint(view: MapView, y: number): number {
+  const up = view.height / 2 - (view.lift ?? 0) - y;
+  const ahead = pointsAhead(view, up, FARTHEST_AHEAD * view.height);
+  return centreMetresPerPoint(view) * widening(view, ahead);
+}
+
 /** East and north, in widths of the world, from the centre to the ground under a screen offset. */
-function groundOffset(view: MapView, right: number, up: number): [number, number] {
-  const pitch = clamp(view.pitch, 0, MAX_PITCH) * RADIANS;
-  const distance = CAMERA_DISTANCE * view.height;
-  const scale = distance / (distance * Math.cos(pitch) - up * Math.sin(pitch)) / worldPx(view.zoom);
-  const across = right * Math.cos(pitch) * scale;
-  const ahead = up * scale;
+function groundOffset(view: MapView, right: number, up: number, reachM: number): [number, number] {
+  const farthest = Math.max(FARTHEST_AHEAD * view.height, reachM / centreMetresPerPoint(view));
+  const points = pointsAhead(view, up, farthest);
+  const across = (right * widening(view, points)) / worldPx(view.zoom);
+  const ahead = points / worldPx(view.zoom);
   const [sin, cos] = [Math.sin(view.bearing * RADIANS), Math.cos(view.bearing * RADIANS)];
   return [across * cos + ahead * sin, ahead * cos - across * sin];
 }
@@ -61,30 +86,30 @@ const shifted = (from: LatLon, east: number, north: number): LatLon => ({
   lon: wrapLon(from.lon) + east * 360,
 });
 
-/** Bounds of the flat ground under the view's corners. Longitudes may pass ±180°. */
-export function groundInView(view: MapView): Box {
+/**
+ * Bounds of the flat ground under the view's corners. Longitudes may pass ±180°. Toward the
+ * horizon it ends three view heights ahead, or at `reachM` if that is farther.
+ */
+export function groundInView(view: MapView, reachM = 0): Box {
   const corners = [-0.5, 0.5].flatMap((x) =>
     [-0.5, 0.5].map((y) =>
-      shifted(view, ...groundOffset(view, x * view.width, y * view.height - (view.lift ?? 0))),
+      shifted(view, ...groundOffset(view, x * view.width, y * view.height - (view.lift ?? 0), reachM)),
     ),
   );
   return boundsOf([...corners, { lat: view.lat, lon: wrapLon(view.lon) }]);
 }
 
 /** The longer side of the ground that the view would cover untilted. */
-const flatSpanM = ({ lat, zoom, width, height }: MapView): number =>
-  (Math.max(width, height) * EQUATOR_M * Math.cos(lat * RADIANS)) / worldPx(zoom);
+const flatSpanM = (view: MapView): number =>
+  Math.max(view.width, view.height) * centreMetresPerPoint(view);
 
 /** Judged on an untilted view, so that tilting alone never blocks a search. */
 export const isTooWideToSearch = (view: MapView): boolean => flatSpanM(view) > MAX_SEARCH_M;
 
-/** The widest zoom at which an untilted view fits the search square. */
-export const zoomToSearch = (view: MapView): number =>
-  view.zoom + Math.log2(flatSpanM(view) / SEARCH_SQUARE_M);
-
 /** The ground that "Search this area" asks for and the sheet lists. */
 export function searchBox(view: MapView): CellRange {
-  const ground = groundInView(view);
+  // Tilting up to see the skyline must not turn a close search into a wide one.
+  const ground = groundInView({ ...view, pitch: Math.min(view.pitch, OPENING_PITCH) });
   const halfLat = SEARCH_SQUARE_M / 2 / EQUATOR_DEGREE_M;
   // The box is widest along the edge nearest the equator.
   const halfLon = halfLat / Math.cos(Math.max(0, Math.abs(view.lat) - halfLat - 0.02) * RADIANS);
@@ -96,27 +121,6 @@ export function searchBox(view: MapView): CellRange {
     east: Math.min(ground.east, lon + halfLon),
   });
 }
-
-/** The top and bottom, in points from the view's top, of the map that nothing covers. */
-export interface FreeBand {
-  top: number;
-  bottom: number;
-}
-
-/**
- * Puts a place in the middle of the free band. Lifting the centre is exact on terrain, where
- * aiming beside the place would be off by the difference in height.
- */
-export const showInBand = (
-  { lat, lon, zoom }: MapPlace,
-  { height }: Size,
-  band: FreeBand,
-): Partial<Camera> => ({
-  lat,
-  lon,
-  zoom,
-  lift: Math.max(0, (height - band.top - band.bottom) / 2),
-});
 
 /** The centre of a box, and the zoom at which it fits a size whatever the bearing. */
 export function placeToFit(box: Box, size: Size, closest: number): MapPlace {

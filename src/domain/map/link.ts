@@ -1,4 +1,4 @@
-import { MAX_ZOOM, OPENING_ZOOM, type MapPlace } from './camera';
+import { MAX_ZOOM, type Destination } from './camera';
 import { readCoordinate } from '../quantities/fields';
 import { clamp } from '../geo/geo';
 import { readNumber, tidyTyping } from '../quantities/typed-number';
@@ -6,7 +6,7 @@ import { readNumber, tidyTyping } from '../quantities/typed-number';
 export type LinkParams = Partial<Record<'lat' | 'lon' | 'zoom', string | string[]>>;
 
 /** The place in a link, the reason why it has none, or null for a link that names no place. */
-export function readMapLink(params: LinkParams): { place: MapPlace } | { error: string } | null {
+export function readMapLink(params: LinkParams): { place: Destination } | { error: string } | null {
   if (params.lat === undefined && params.lon === undefined) return null;
   const lat = readCoordinate(String(params.lat ?? ''), 'lat');
   const lon = readCoordinate(String(params.lon ?? ''), 'lon');
@@ -17,7 +17,7 @@ export function readMapLink(params: LinkParams): { place: MapPlace } | { error: 
     place: {
       lat: lat.value,
       lon: lon.value,
-      zoom: zoom.kind === 'number' ? clamp(zoom.value, 0, MAX_ZOOM) : OPENING_ZOOM,
+      zoom: zoom.kind === 'number' ? clamp(zoom.value, 0, MAX_ZOOM) : undefined,
     },
   };
 }

@@ -1,0 +1,26 @@
+import { distanceM, type LatLon } from '../geo/geo';
+
+/** Where the phone says that it is. */
+export interface Fix extends LatLon {
+  at: number;
+  accuracyM: number | null;
+  altitudeM: number | null;
+}
+
+const OLD_AFTER_MS = 120_000;
+const ROUGH_OVER_M = 100;
+// Fixes come each second, and each one that is kept redraws the list.
+const WORTH_KEEPING = { metres: 10, ms: 30_000 };
+
+// A fix dated ahead was made before the clock was set back, and its true age is unknown.
+export const isOld = (fix: Fix, now: number): boolean => Math.abs(now - fix.at) > OLD_AFTER_MS;
+
+/** Both systems say "granted" for an approximate position, which can be kilometres off. */
+export const isRough = ({ accuracyM }: Fix): boolean => (accuracyM ?? 0) > ROUGH_OVER_M;
+
+/** Fixes count in the order that they arrive, whatever the clock did between them. */
+export const isNews = (fix: Fix, last: Fix | null): boolean =>
+  !last ||
+  Math.abs(fix.at - last.at) > WORTH_KEEPING.ms ||
+  isRough(fix) !== isRough(last) ||
+  distanceM(fix, last) > WORTH_KEEPING.metres;
