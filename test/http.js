@@ -2,12 +2,12 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
-import { boxInRequest, interpret } from '@tools/demo/interpreter';
+import { boxInRequest, interpret, kindOfRequest } from '@tools/demo/interpreter';
 import { createStandIn } from '@tools/demo/stand-in';
 
 /** A real HTTP server around the stand-in. Set `respond` to answer in any other way. */
-export async function startOverpass(elements = []) {
-  const overpass = { standIn: createStandIn(elements), requests: [], respond: null };
+export async function startOverpass(elements = [], closeElements = undefined) {
+  const overpass = { standIn: createStandIn(elements, closeElements), requests: [], respond: null };
   const server = createServer(async (request, response) => {
     const body = await text(request);
     overpass.requests.push({
@@ -15,6 +15,7 @@ export async function startOverpass(elements = []) {
       headers: request.headers,
       body,
       box: boxInRequest(body),
+      kind: kindOfRequest(body),
     });
     if (overpass.respond) overpass.respond(response);
     else await interpret(overpass.standIn, Readable.from([body]), response);

@@ -2,8 +2,20 @@ import { boxHolds, type Box, type LatLon } from '@/domain/geo/geo';
 import { SearchFailure, type FailureReason } from '@/lib/overpass/failure';
 import type { OverpassSource } from '@/lib/overpass/request';
 
-export type OsmElement = { id: number; tags: Record<string, string> } & (
-  ({ type: 'node' } & LatLon) | { type: 'way'; geometry: LatLon[] }
+type Tags = Record<string, string>;
+
+interface Member {
+  type: string;
+  ref: number;
+  role: string;
+}
+
+/** An element as Overpass prints it. A node without tags is where a way meets a road. */
+export type OsmElement = { id: number } & (
+  | ({ type: 'node'; tags?: Tags } & LatLon)
+  | { type: 'way'; tags: Tags; geometry: LatLon[] }
+  | { type: 'way'; tags: Tags; center: LatLon }
+  | { type: 'relation'; tags: Tags; members: Member[] }
 );
 
 function crosses(box: Box, from: LatLon, to: LatLon): boolean {
@@ -22,49 +34,100 @@ function crosses(box: Box, from: LatLon, to: LatLon): boolean {
 }
 
 /** As on the real engine, a way comes back whole, even with no point inside the box. */
-const touches = (box: Box, element: OsmElement): boolean =>
-  element.type === 'node'
-    ? boxHolds(box, element)
-    : element.geometry.some((point, i, all) => crosses(box, all[i - 1] ?? point, point));
+function touches(box: Box, element: OsmElement): boolean {
+  if (box.west > box.east) {
+    return touches({ ...box, east: 180 }, element) || touches({ ...box, west: -180 }, element);
+  }
+  if ('geometry' in element) {
+    return element.geometry.some((point, i, all) => crosses(box, all[i - 1] ?? point, point));
+  }
+  if ('members' in element) return false;
+  return boxHolds(box, 'center' in element ? element.center : element);
+}
+
+const isPeak = ({ type, tags }: OsmElement): boolean =>
+  type === 'node' && (tags?.natural === 'peak' || tags?.natural === 'volcano');
+
+function isWalkable({ tags = {} }: OsmElement): boolean {
+  const { highway = '' } = tags;
+  if (highway === 'footway' || highway === 'service') return !(highway in tags);
+  const cars = [tags.access, tags.vehicle, tags.motor_vehicle, tags.motorcar];
+  return highway === 'unclassified'
+    ? cars.some((access) => /^(no|private|permit|forestry|agricultural)/.test(access ?? ''))
+    : /^(path|track|steps|bridleway|via_ferrata)$/.test(highway);
+}
+
+const wideReply = (inBox: OsmElement[]): OsmElement[] => [
+  ...inBox.filter(isPeak),
+  ...inBox.filter((way) => 'geometry' in way && way.tags.highway === 'path' && way.tags.name),
+];
+
+/** In the order of the close query: peaks, ways, routes, road junctions, places. */
+function closeReply(inBox: OsmElement[], all: OsmElement[]): OsmElement[] {
+  const ways = inBox.filter((element) => 'geometry' in element);
+  const ids = new Set(ways.map(({ id }) => id));
+  const wayIdsOf = ({ members }: { members: Member[] }): number[] =>
+    members.filter(({ type }) => type === 'way').map(({ ref }) => ref);
+  const routes = all
+    .filter((element) => 'members' in element)
+    .filter((route) => wayIdsOf(route).some((id) => ids.has(id)));
+  const followed = new Set(routes.flatMap(wayIdsOf));
+  const points = inBox.filter((element) => !('geometry' in element || isPeak(element)));
+  return [
+    ...inBox.filter(isPeak),
+    ...ways.filter((way) => isWalkable(way) || followed.has(way.id)),
+    ...routes,
+    ...points.filter(({ tags }) => !tags),
+    ...points.filter(({ tags }) => tags),
+  ];
+}
 
 /** Laid out as the real engine does, so that sizes and parsing costs compare. */
-export function replyText(elements: OsmElement[]): string {
+export function replyText(elements: OsmElement[], dataAt = ''): string {
   const point = ({ lat, lon }: LatLon): string =>
     `    { "lat": ${lat.toFixed(7)}, "lon": ${lon.toFixed(7)} }`;
   const print = (element: OsmElement): string =>
-    element.type === 'node'
-      ? JSON.stringify(element, null, 2)
-      : JSON.stringify({ ...element, geometry: 0 }, null, 2).replace(
+    'geometry' in element
+      ? JSON.stringify({ ...element, geometry: 0 }, null, 2).replace(
           '"geometry": 0',
           `"geometry": [\n${element.geometry.map(point).join(',\n')}\n  ]`,
-        );
-  return `{\n  "version": 0.6,\n  "generator": "stand-in",\n  "elements": [\n\n${elements.map(print).join(',\n')}\n\n  ]\n}\n`;
+        )
+      : JSON.stringify(element, null, 2);
+  return `{
+  "version": 0.6,
+  "generator": "stand-in",
+  "osm3s": { "timestamp_osm_base": "${dataAt}" },
+  "elements": [\n\n${elements.map(print).join(',\n')}\n\n  ]\n}\n`;
 }
 
+/** Everything but `answer` can be changed between calls. */
 export interface StandIn {
   answer: OverpassSource;
-  /** Both can be changed between calls. */
   elements: OsmElement[];
+  /** What close searches choose from, where that is not `elements`. */
+  closeElements?: OsmElement[];
+  /** The reply's `timestamp_osm_base`, such as 2025-01-31T08:00:00Z. */
+  dataAt: string;
   failure: FailureReason | null;
+  /** Fails close searches only, as near a city. */
+  closeFailure: FailureReason | null;
 }
 
 /** Overpass as a local function, which fails on demand. */
-export function createStandIn(elements: OsmElement[]): StandIn {
+export function createStandIn(elements: OsmElement[], closeElements?: OsmElement[]): StandIn {
   const standIn: StandIn = {
     elements,
+    closeElements,
+    dataAt: '',
     failure: null,
-    async answer(box) {
-      if (standIn.failure) throw new SearchFailure(standIn.failure);
-      const parts =
-        box.west > box.east
-          ? [
-              { ...box, east: 180 },
-              { ...box, west: -180 },
-            ]
-          : [box];
-      return replyText(
-        standIn.elements.filter((element) => parts.some((part) => touches(part, element))),
-      );
+    closeFailure: null,
+    async answer(box, kind) {
+      const isClose = kind === 'close';
+      const failure = standIn.failure ?? (isClose && standIn.closeFailure);
+      if (failure) throw new SearchFailure(failure);
+      const all = (isClose && standIn.closeElements) || standIn.elements;
+      const inBox = all.filter((element) => touches(box, element));
+      return replyText(isClose ? closeReply(inBox, all) : wideReply(inBox), standIn.dataAt);
     },
   };
   return standIn;

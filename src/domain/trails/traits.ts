@@ -1,14 +1,47 @@
+export const WAY_WORDS = {
+  path: 'Path',
+  footway: 'Footway',
+  steps: 'Steps',
+  bridleway: 'Bridleway',
+  ferrata: 'Via ferrata',
+  cycleway: 'Cycleway',
+  track: 'Track',
+  service: 'Service road',
+  lane: 'Road closed to cars',
+  road: 'Road',
+} as const;
+
+export type WayKind = keyof typeof WAY_WORDS;
+
+/** The bits of `flags`. They are stored, so a bit never changes its meaning. */
+export const CAUTION = {
+  closed: 1,
+  ferrata: 2,
+  faint: 4,
+  bikeRun: 8,
+  closedAtTimes: 16,
+  permit: 32,
+  military: 64,
+  aided: 128,
+  climbing: 256,
+  hazard: 512,
+  abandoned: 1024,
+  ford: 2048,
+} as const;
+
+export type CautionName = keyof typeof CAUTION;
+
 /** What OpenStreetMap says about walking a way. */
 export interface WayTraits {
-  /** An index into the grades below. */
+  kind: WayKind;
+  /** An index into `GRADES`: 1 to 6 are T1 to T6. */
   grade: number | null;
-  ferrata: boolean;
-  faint: boolean;
-  closed: boolean;
-  bikeRun: boolean;
+  flags: number;
+  /** The mapped wording of cautions, one `name=wording` to a line. */
+  notes: string | null;
 }
 
-const GRADES = [
+export const GRADES = [
   ['strolling', 'Easy stroll'],
   ['hiking', 'Easy hike (T1)'],
   ['mountain_hiking', 'Mountain hike (T2)'],
@@ -20,87 +53,35 @@ const GRADES = [
 const DEMANDING = 3;
 const ALPINE = 4;
 
-const GRADE_BY_TAG = new Map<string, number>(
-  GRADES.flatMap(([tag], grade) => [[tag, grade] as const, [`t${grade}`, grade] as const]),
-);
-const FAINT = new Set(['bad', 'very_bad', 'horrible', 'no', 'none']);
-const CLOSED = new Set(['no', 'private']);
-const WALKING_ALLOWED = new Set(['yes', 'designated', 'permissive', 'destination', 'official']);
-const ONE_WAY = new Set(['yes', '1', '-1', 'true']);
-const DESIGNATED = new Set(['designated']);
-const UNTIDY = /[^a-z_]/;
+/** Most serious first, which is the order they are told in. */
+const CAUTION_WORDS: Record<CautionName, string> = {
+  closed: 'Closed to walkers',
+  military: 'Military ground',
+  closedAtTimes: 'Closed at times',
+  permit: 'Permit needed',
+  bikeRun: 'One-way bike run',
+  ferrata: 'Via ferrata',
+  climbing: 'Climbing',
+  aided: 'Ladders or ropes',
+  hazard: 'Hazard',
+  abandoned: 'Abandoned',
+  faint: 'Hard to follow',
+  ford: 'Ford',
+};
+const CAUTION_NAMES = Object.keys(CAUTION_WORDS) as CautionName[];
+const MAX_WORDINGS = 3;
 
-/** A tag may hold several values, in any case. */
-function valuesOf(tag: string): string[] {
-  return tag
-    .toLowerCase()
-    .split(/[;,/+-]/)
-    .map((value) => value.trim().replaceAll(' ', '_'));
+export type TrailLine =
+  'closed' | 'bikeRun' | 'alpine' | 'faint' | 'demanding' | 'ungraded' | 'walk';
+
+export function lineOf({ grade, flags }: Pick<WayTraits, 'grade' | 'flags'>): TrailLine {
+  if (flags & CAUTION.closed) return 'closed';
+  if (flags & CAUTION.bikeRun) return 'bikeRun';
+  if (flags & (CAUTION.ferrata | CAUTION.climbing) || (grade ?? 0) >= ALPINE) return 'alpine';
+  if (flags & (CAUTION.faint | CAUTION.abandoned)) return 'faint';
+  if (flags & CAUTION.aided || grade === DEMANDING) return 'demanding';
+  return grade === null ? 'ungraded' : 'walk';
 }
-
-const says = (tag: unknown, values: Set<string>): boolean =>
-  typeof tag === 'string' &&
-  (values.has(tag) || (UNTIDY.test(tag) && valuesOf(tag).some((value) => values.has(value))));
-
-function hardestGrade(tag: unknown): number | null {
-  if (typeof tag !== 'string') return null;
-  let hardest = GRADE_BY_TAG.get(tag) ?? -1;
-  if (hardest >= 0) return hardest;
-  for (const value of valuesOf(tag)) hardest = Math.max(hardest, GRADE_BY_TAG.get(value) ?? -1);
-  return hardest < 0 ? null : hardest;
-}
-
-export function readWayTraits(tags: Record<string, unknown>): WayTraits {
-  const mayWalk = says(tags.foot, WALKING_ALLOWED);
-  return {
-    grade: hardestGrade(tags.sac_scale),
-    ferrata: tags.via_ferrata_scale !== undefined && tags.via_ferrata_scale !== 'no',
-    faint: says(tags.trail_visibility, FAINT),
-    closed: says(tags.foot, CLOSED) || (says(tags.access, CLOSED) && !mayWalk),
-    bikeRun:
-      says(tags.oneway, ONE_WAY) &&
-      (says(tags.bicycle, DESIGNATED) || tags['mtb:scale'] !== undefined) &&
-      !mayWalk,
-  };
-}
-
-export type TrailLine = 'closed' | 'bikeRun' | 'alpine' | 'faint' | 'demanding' | 'walk';
-
-interface Caution {
-  applies: (way: WayTraits) => boolean;
-  line: TrailLine;
-  /** For a trail where it applies to every way, and to some. Grades have their own words. */
-  words?: [all: string, some: string];
-}
-
-/** From traits to line and words. The first row that applies sets a way's line. */
-const CAUTIONS: Caution[] = [
-  {
-    applies: (way) => way.closed,
-    line: 'closed',
-    words: ['Closed to walkers', 'Closed to walkers in part'],
-  },
-  {
-    applies: (way) => way.bikeRun,
-    line: 'bikeRun',
-    words: ['One-way bike run', 'One-way bike run in part'],
-  },
-  {
-    applies: (way) => way.ferrata,
-    line: 'alpine',
-    words: ['Via ferrata', 'Via ferrata in part'],
-  },
-  { applies: (way) => (way.grade ?? 0) >= ALPINE, line: 'alpine' },
-  {
-    applies: (way) => way.faint,
-    line: 'faint',
-    words: ['Hard to follow', 'Hard to follow in part'],
-  },
-  { applies: (way) => way.grade === DEMANDING, line: 'demanding' },
-];
-
-export const lineOf = (way: WayTraits): TrailLine =>
-  CAUTIONS.find(({ applies }) => applies(way))?.line ?? 'walk';
 
 export interface TrailDescription {
   difficulty: string;
@@ -109,14 +90,34 @@ export interface TrailDescription {
   line: TrailLine;
 }
 
-export function describeWays(ways: WayTraits[]): TrailDescription {
-  const hardest = ways.reduce((grade, way) => Math.max(grade, way.grade ?? -1), -1);
-  const found = CAUTIONS.filter(({ applies }) => ways.some(applies));
+function wordingOf(name: CautionName, notes: Set<string>): string {
+  const own = [...notes].filter((note) => note.startsWith(`${name}=`));
+  const shown = own.slice(0, MAX_WORDINGS).map((note) => note.slice(name.length + 1));
+  if (own.length > MAX_WORDINGS) shown.push('and more');
+  return shown.length > 0 ? `: ${shown.join('; ')}` : '';
+}
+
+export function describeWays(ways: Omit<WayTraits, 'kind'>[]): TrailDescription {
+  let hardest = -1;
+  let hasUngraded = false;
+  let onSome = 0;
+  let onAll = ~0;
+  const notes = new Set<string>();
+  for (const way of ways) {
+    if (way.grade === null) hasUngraded = true;
+    else if (way.grade > hardest) hardest = way.grade;
+    onSome |= way.flags;
+    onAll &= way.flags;
+    way.notes?.split('\n').forEach((note) => notes.add(note));
+  }
   const words = GRADES[hardest]?.[1];
-  const ungraded = hardest < DEMANDING && ways.some((way) => way.grade === null);
+  // Ungraded ground may be harder than the rest, so easy grades do not speak for it.
+  const isUnsure = !words || (hasUngraded && hardest < DEMANDING);
+  const tell = (name: CautionName): string =>
+    CAUTION_WORDS[name] + (onAll & CAUTION[name] ? '' : ' in part') + wordingOf(name, notes);
   return {
-    difficulty: words ? `${words}${ungraded ? ' where mapped' : ''}` : 'Difficulty not mapped',
-    cautions: found.flatMap((row) => row.words?.[ways.every(row.applies) ? 0 : 1] ?? []),
-    line: found[0]?.line ?? 'walk',
+    difficulty: words ? `${words}${isUnsure ? ' where mapped' : ''}` : 'Difficulty not mapped',
+    cautions: onSome ? CAUTION_NAMES.filter((name) => onSome & CAUTION[name]).map(tell) : [],
+    line: lineOf({ grade: isUnsure ? null : hardest, flags: onSome }),
   };
 }

@@ -1,18 +1,38 @@
-import { isObject, readPeak, readWay, type FoundPeak, type FoundWay } from './elements';
+import type { LatLon } from '@/domain/geo/geo';
+import {
+  isObject,
+  readPeak,
+  readPlace,
+  readPoint,
+  readRoute,
+  readWay,
+  type Element,
+  type FoundPeak,
+  type FoundPlace,
+  type FoundRoute,
+  type FoundWay,
+} from './elements';
 import { SearchFailure } from './failure';
 
 export interface FoundArea {
   peaks: FoundPeak[];
   ways: FoundWay[];
+  routes: FoundRoute[];
+  /** Where a walkable way meets a road open to cars. */
+  roadJunctions: LatLon[];
+  places: FoundPlace[];
+  /** When the server last took in OpenStreetMap's changes, if it says. */
+  dataAt: number | null;
 }
 
 const MAX_STRAY_MISTAKES = 3;
+const ISO_DAY = /^\d{4}-\d\d-\d\d/;
 const SLICE_MS = 12;
 const ELEMENTS_PER_CLOCK_READ = 32;
 
 const letScreenDraw = (): Promise<void> => new Promise((resume) => setTimeout(resume, 0));
 
-function parseElements(text: string): unknown[] {
+function parseReply(text: string): { elements: unknown[]; dataAt: number | null } {
   let reply: unknown;
   try {
     reply = JSON.parse(text);
@@ -24,8 +44,10 @@ function parseElements(text: string): unknown[] {
   // A query that fails part way still comes as HTTP 200, with what it had found so far.
   const remark = typeof reply.remark === 'string' ? reply.remark : '';
   if (/out of memory/i.test(remark)) throw new SearchFailure('tooMuch');
-  if (/error|timed out/i.test(remark)) throw new SearchFailure('busy');
-  return reply.elements as unknown[];
+  if (/timed out/i.test(remark)) throw new SearchFailure('timedOut');
+  if (/error/i.test(remark)) throw new SearchFailure('busy');
+  const stamp = isObject(reply.osm3s) ? String(reply.osm3s.timestamp_osm_base) : '';
+  return { elements: reply.elements, dataAt: (ISO_DAY.test(stamp) && Date.parse(stamp)) || null };
 }
 
 /** Elements of which none is usable would pass for empty ground, and wipe what is cached there. */
@@ -35,35 +57,54 @@ function isStrayMistakes(unusable: unknown[]): boolean {
   return unusable.length <= MAX_STRAY_MISTAKES && unusable.every(isOsm);
 }
 
+function keep<T>(list: T[], item: T | null): void {
+  if (item) list.push(item);
+}
+
+function clean(element: Element, area: FoundArea): void {
+  const { type, tags } = element;
+  if (!isObject(tags)) {
+    if (type === 'node') keep(area.roadJunctions, readPoint(element));
+  } else if (type === 'way') {
+    if (element.center) keep(area.places, readPlace(element, tags));
+    else keep(area.ways, readWay(element, tags));
+  } else if (type === 'node') {
+    const peak = readPeak(element, tags);
+    if (peak) area.peaks.push(peak);
+    else keep(area.places, readPlace(element, tags));
+  } else if (type === 'relation') {
+    keep(area.routes, readRoute(element, tags));
+  }
+}
+
 /** Cleans elements from `start` until the slice of time is up, and gives the next index. */
 function cleanSlice(elements: unknown[], start: number, area: FoundArea, until: number): number {
   for (let i = start; i < elements.length; i++) {
     if (i % ELEMENTS_PER_CLOCK_READ === 0 && performance.now() > until) return i;
     const element = elements[i];
-    if (!isObject(element) || !isObject(element.tags)) continue;
-    if (element.type === 'node') {
-      const peak = readPeak(element, element.tags);
-      if (peak) area.peaks.push(peak);
-    } else if (element.type === 'way') {
-      const way = readWay(element, element.tags);
-      if (way) area.ways.push(way);
-    }
+    if (isObject(element)) clean(element, area);
   }
   return elements.length;
 }
 
-/** Turns a reply into typed peaks and ways, skipping malformed elements. */
+/** Turns a reply to either search into typed values, skipping malformed elements. */
 export async function decodeReply(text: string): Promise<FoundArea> {
   const started = performance.now();
-  const elements = parseElements(text);
-  const area: FoundArea = { peaks: [], ways: [] };
+  const { elements, dataAt } = parseReply(text);
+  const area: FoundArea = {
+    peaks: [],
+    ways: [],
+    routes: [],
+    roadJunctions: [],
+    places: [],
+    dataAt,
+  };
   let next = cleanSlice(elements, 0, area, started + SLICE_MS);
   while (next < elements.length) {
     await letScreenDraw();
     next = cleanSlice(elements, next, area, performance.now() + SLICE_MS);
   }
-  if (area.peaks.length + area.ways.length === 0 && !isStrayMistakes(elements)) {
-    throw new SearchFailure('notOverpass');
-  }
+  const isEmpty = area.peaks.length + area.ways.length + area.places.length === 0;
+  if (isEmpty && !isStrayMistakes(elements)) throw new SearchFailure('notOverpass');
   return area;
 }

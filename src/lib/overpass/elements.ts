@@ -1,22 +1,42 @@
 import { readElevationTag } from '@/domain/peaks/elevation';
 import { degreeSize, RADIANS, type LatLon, type Points } from '@/domain/geo/geo';
-import { readWayTraits, type WayTraits } from '@/domain/trails/traits';
-import { otherNames, shownName, type Tags } from './tag-names';
+import type { Place, PlaceKind } from '@/domain/places/places';
+import type { WayTraits } from '@/domain/trails/traits';
+import { cleanName, otherNames, shownName, type Tags } from './tag-names';
+import { readWayTraits } from './tag-traits';
 
 export interface FoundPeak extends LatLon {
   osmId: number;
   name: string | null;
   otherNames: string[];
   elevationM: number | null;
+  prominenceM: number | null;
 }
 
 export interface FoundWay {
   osmId: number;
-  name: string;
+  name: string | null;
   otherNames: string[];
+  /** Whether the wide search brings it too. */
+  isNamedPath: boolean;
   points: Points;
   lengthM: number;
   traits: WayTraits;
+}
+
+/** A marked route. Those with neither name nor ref are left out. */
+export interface FoundRoute {
+  osmId: number;
+  /** Its ref, where it has no name. */
+  name: string;
+  ref: string | null;
+  otherNames: string[];
+  /** All its ways, each once, also those beyond the box. */
+  wayIds: number[];
+}
+
+export interface FoundPlace extends Place {
+  otherNames: string[];
 }
 
 export type Element = Record<string, unknown>;
@@ -28,20 +48,63 @@ const isId = (id: unknown): id is number => Number.isSafeInteger(id);
 const isWithin = (degrees: unknown, limit: number): degrees is number =>
   typeof degrees === 'number' && degrees >= -limit && degrees <= limit;
 
+const readMetres = (tag: unknown): number | null =>
+  typeof tag === 'string' || typeof tag === 'number' ? readElevationTag(String(tag)) : null;
+
+export const readPoint = ({ lat, lon }: Element): LatLon | null =>
+  isWithin(lat, 90) && isWithin(lon, 180) ? { lat, lon } : null;
+
 export function readPeak({ id, lat, lon }: Element, tags: Tags): FoundPeak | null {
   if (tags.natural !== 'peak' && tags.natural !== 'volcano') return null;
   if (!isId(id) || !isWithin(lat, 90) || !isWithin(lon, 180)) return null;
   const name = shownName(tags);
-  const { ele } = tags;
   return {
     osmId: id,
     lat,
     lon,
     name,
     otherNames: otherNames(tags, name),
-    elevationM:
-      typeof ele === 'string' || typeof ele === 'number' ? readElevationTag(String(ele)) : null,
+    elevationM: readMetres(tags.ele),
+    prominenceM: readMetres(tags.prominence),
   };
+}
+
+const SETTLEMENTS = new Set<unknown>(['city', 'town', 'village', 'hamlet']);
+
+function placeKindOf(tags: Tags): PlaceKind | null {
+  if (tags.tourism === 'alpine_hut' || tags.tourism === 'wilderness_hut') return 'hut';
+  if (tags.highway === 'trailhead') return 'trailhead';
+  if (tags.amenity === 'parking') return 'parking';
+  if (tags.mountain_pass === 'yes') return 'pass';
+  return SETTLEMENTS.has(tags.place) ? 'village' : null;
+}
+
+export function readPlace(element: Element, tags: Tags): FoundPlace | null {
+  const { id, type, center } = element;
+  const kind = placeKindOf(tags);
+  const point = kind && readPoint(isObject(center) ? center : element);
+  if (!point || !isId(id)) return null;
+  const name = shownName(tags);
+  return {
+    key: `place-${type === 'node' ? 'n' : 'w'}${id}`,
+    kind,
+    name,
+    otherNames: otherNames(tags, name),
+    lat: point.lat,
+    lon: point.lon,
+    elevationM: readMetres(tags.ele),
+  };
+}
+
+export function readRoute({ id, members }: Element, tags: Tags): FoundRoute | null {
+  const ref = cleanName(tags.ref) || null;
+  const name = shownName(tags) ?? ref;
+  if (!isId(id) || name === null || !Array.isArray(members)) return null;
+  const wayIds = new Set<number>();
+  for (const member of members as (Element | null)[]) {
+    if (member?.type === 'way' && isId(member.ref)) wayIds.add(member.ref);
+  }
+  return { osmId: id, name, ref, otherNames: otherNames(tags, name), wayIds: [...wayIds] };
 }
 
 const { sqrt } = Math;
@@ -80,15 +143,16 @@ function packPoints(geometry: unknown[], into: Points): number {
 }
 
 export function readWay({ id, geometry }: Element, tags: Tags): FoundWay | null {
-  const name = shownName(tags);
-  if (!isId(id) || name === null || !Array.isArray(geometry) || geometry.length < 2) return null;
+  if (!isId(id) || !Array.isArray(geometry) || geometry.length < 2) return null;
   const points = new Float64Array(geometry.length * 2);
   const lengthM = packPoints(geometry, points);
   if (Number.isNaN(lengthM)) return null;
+  const name = shownName(tags);
   return {
     osmId: id,
     name,
     otherNames: otherNames(tags, name),
+    isNamedPath: tags.highway === 'path' && tags.name !== undefined,
     points,
     lengthM,
     traits: readWayTraits(tags),

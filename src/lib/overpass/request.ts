@@ -1,17 +1,13 @@
+import type { SearchKind } from '@/domain/geo/coverage';
 import type { Box } from '@/domain/geo/geo';
 import { SearchFailure, type FailureReason } from './failure';
 import { IDENTITY } from './identity';
+import { queryFor, TIME_LIMIT_S } from './queries';
 
-const TIMEOUT_MS = 20_000;
 const MAX_REPLY_BYTES = 40_000_000;
 
 /** Answers a box with the text of an Overpass reply. */
-export type OverpassSource = (box: Box, signal: AbortSignal) => Promise<string>;
-
-const queryFor = ({ south, west, north, east }: Box): string =>
-  `[out:json][timeout:${TIMEOUT_MS / 1000}][bbox:${south},${west},${north},${east}];` +
-  '(node["natural"="peak"];node["natural"="volcano"];);out qt;' +
-  'way["highway"="path"]["name"];out tags geom qt;';
+export type OverpassSource = (box: Box, kind: SearchKind, signal: AbortSignal) => Promise<string>;
 
 function reasonForStatus(status: number): FailureReason {
   if (status === 429 || status === 406) return 'rateLimited';
@@ -37,8 +33,8 @@ async function readBody(response: Response): Promise<string> {
 
 /** One POST for each call, with no retry. The time limit covers the body. */
 export const overpassAt =
-  (url: string, timeoutMs = TIMEOUT_MS): OverpassSource =>
-  async (box, signal) => {
+  (url: string, timeoutMs = TIME_LIMIT_S * 1000): OverpassSource =>
+  async (box, kind, signal) => {
     const request = new AbortController();
     const stop = (): void => request.abort();
     const timer = setTimeout(stop, timeoutMs);
@@ -49,7 +45,7 @@ export const overpassAt =
       response = await fetch(url, {
         method: 'POST',
         headers: { 'Content-Type': 'application/x-www-form-urlencoded', ...IDENTITY },
-        body: `data=${encodeURIComponent(queryFor(box))}`,
+        body: `data=${encodeURIComponent(queryFor(box, kind))}`,
         credentials: 'omit',
         signal: request.signal,
       });

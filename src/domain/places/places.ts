@@ -1,0 +1,23 @@
+import type { LatLon } from '../geo/geo';
+
+export const PLACE_WORDS = {
+  hut: 'Hut',
+  pass: 'Pass',
+  parking: 'Car park',
+  trailhead: 'Trailhead',
+  village: 'Village or town',
+} as const;
+
+export type PlaceKind = keyof typeof PLACE_WORDS;
+
+/** Somewhere a walk starts, rests or crosses. */
+export interface Place extends LatLon {
+  /** `place-n12` for OpenStreetMap's node 12, and `place-w12` for its way 12. */
+  key: string;
+  kind: PlaceKind;
+  name: string | null;
+  elevationM: number | null;
+}
+
+/** Most car parks have no name. */
+export const titleOfPlace = ({ name, kind }: Place): string => name ?? PLACE_WORDS[kind];

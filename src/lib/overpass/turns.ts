@@ -1,0 +1,52 @@
+import { createStore } from 'zustand/vanilla';
+import { SearchFailure, type FailureReason } from './failure';
+import type { OverpassSource } from './request';
+import { untilAborted } from './until-aborted';
+
+const REST_MS = 30_000;
+// The server keeps the slot of a query that was given up, so a prompt retry would wait behind it.
+const REST_AFTER = new Set<FailureReason>(['rateLimited', 'busy', 'slow', 'timedOut']);
+
+/** How long the server is still to be left alone. */
+export const overpassRest = createStore<{ seconds: number }>(() => ({ seconds: 0 }));
+
+let nextTick: ReturnType<typeof setTimeout> | undefined;
+
+/** Counts down by the clock, since timers stop while the app is in the background. */
+function restUntil(end: number): void {
+  // A clock that is set back does not lengthen the rest.
+  const left = Math.min(REST_MS, end - Date.now());
+  clearTimeout(nextTick);
+  if (left > 0) nextTick = setTimeout(restUntil, Math.min(left, 1000), Date.now() + left);
+  overpassRest.setState({ seconds: Math.max(0, Math.ceil(left / 1000)) });
+}
+
+const rested = (): Promise<void> =>
+  new Promise((resume) => {
+    if (overpassRest.getState().seconds === 0) return resume();
+    const stop = overpassRest.subscribe(({ seconds }) => {
+      if (seconds > 0) return;
+      stop();
+      resume();
+    });
+  });
+
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/**
+ * The app's one gate to Overpass: calls go out one at a time, in order, and never during a rest.
+ * A call that is cancelled while it waits fails at once and sends nothing.
+ */
+export const inTurn =
+  (overpass: OverpassSource): OverpassSource =>
+  (box, kind, signal) => {
+    const turn = lastTurn
+      .then(() => untilAborted(rested(), signal))
+      .then(() => overpass(box, kind, signal));
+    lastTurn = turn.catch((error: unknown) => {
+      if (error instanceof SearchFailure && REST_AFTER.has(error.reason)) {
+        restUntil(Date.now() + REST_MS);
+      }
+    });
+    return untilAborted(turn, signal);
+  };
