@@ -2,16 +2,13 @@
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { Alert } from 'react-native';
-import { dropSearch, useAreaSearch } from '@/hooks/discover/area-search';
 import { queryClient } from '@/hooks/query-client';
 import { areaCache } from '@/lib/area-cache/database';
 import { journal } from '@/lib/journal/database';
-import { eraseSettings } from '@/store/settings';
-import { useConnectivity } from '@/store/connectivity';
-import { useViewport } from '@/store/viewport';
 import { startOverpass } from '../http';
 import { valley } from '../osm';
 import { device } from './device';
+import { abortAllWork, resetStores } from './memory';
 
 export * from './map';
 export { act, fireEvent, screen, waitFor };
@@ -24,14 +21,13 @@ const alert = jest.spyOn(Alert, 'alert');
 /** Ends the app as the system would: what is in memory goes, what is stored stays. */
 export async function endApp() {
   await act(async () => {
-    dropSearch();
+    abortAllWork();
     await journal.close();
     await areaCache.close();
   });
   await cleanupAsync();
   queryClient.clear();
-  for (const store of [useViewport, useConnectivity, useAreaSearch])
-    store.setState(store.getInitialState(), true);
+  resetStores();
 }
 
 // Node loads its HTTP client at first use, which must not eat into a test's pretend time.
@@ -50,7 +46,6 @@ beforeEach(async () => {
 afterEach(async () => {
   await endApp();
   jest.useRealTimers();
-  await eraseSettings();
   world.overpass.close();
 });
 

@@ -1,9 +1,11 @@
 // Stands in for the native side of each library. The app's own code, and the libraries' JavaScript where it can, run for real.
 import '../setup';
 import { device } from './device';
+import { EndingAbortController } from './memory';
 
-Object.assign(global, global.nodeNetworking);
+Object.assign(global, global.nodeNetworking, { AbortController: EndingAbortController });
 
+jest.mock('zustand/vanilla', () => require('./memory').zustand);
 jest.mock('@/lib/build-settings', () => require('./device').buildSettings);
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
