@@ -1,27 +1,42 @@
 // expo-sqlite's interface on better-sqlite3 and real files, for tests and the benchmark.
-import { mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { messageOf } from '@/lib/problems';
+import { disk } from './disk';
 
 export const sqliteTwin = {
-  folder: '',
+  get folder(): string {
+    return disk.folder;
+  },
+  set folder(folder: string) {
+    disk.folder = folder;
+  },
   /** Every call passes through this, so that it can be counted, timed or made to fail. */
   around: <T>(_source: string, call: () => T): T => call(),
   useNewFolder(): void {
-    if (this.folder) rmSync(this.folder, { recursive: true, force: true });
-    this.folder = mkdtempSync(join(tmpdir(), 'summit-journal-'));
+    if (disk.folder) rmSync(disk.folder, { recursive: true, force: true });
+    disk.folder = mkdtempSync(join(tmpdir(), 'summit-journal-'));
+    disk.leaveFree(Infinity);
+    disk.killAfter(Infinity);
   },
 };
 
-async function call<T>(source: string, run: () => T): Promise<T> {
-  try {
-    return sqliteTwin.around(source, run);
-  } catch (error) {
-    // better-sqlite3's own errors are no instances of Jest's Error.
-    throw new Error(messageOf(error));
-  }
+/** The file, its rollback journal and VACUUM's working copy all have to fit. */
+function withinFreeSpace<T>(database: Sqlite.Database, source: string, run: () => T): T {
+  const free = disk.free();
+  if (free === Infinity) return run();
+  const setting = (name: string): unknown => database.pragma(name, { simple: true });
+  const size = statSync(database.name).size;
+  const overflows = (): boolean =>
+    source === 'VACUUM'
+      ? free < size && (setting('temp_store') !== 2 || setting('journal_mode') !== 'memory')
+      : source === 'COMMIT' && Number(setting('page_count')) * 4096 - size > free;
+  const result = overflows() ? null : { value: run() };
+  if (result && disk.free() >= 0) return result.value;
+  if (database.inTransaction) database.exec('ROLLBACK');
+  throw new Error('database or disk is full');
 }
 
 // better-sqlite3 takes ?1, ?2 as names.
@@ -29,18 +44,47 @@ const bound = (source: string, params: unknown[]): unknown =>
   /\?\d/.test(source) ? Object.fromEntries(params.map((value, i) => [i + 1, value])) : params;
 
 export async function openDatabaseAsync(name: string): Promise<object> {
-  const database = new Sqlite(join(sqliteTwin.folder, name));
+  const database = new Sqlite(join(disk.folder, name), { timeout: 0 });
   // As on a phone.
   database.pragma('foreign_keys = OFF');
+
+  async function call<T>(source: string, run: () => T): Promise<T> {
+    try {
+      if (source === 'COMMIT' || source === 'VACUUM') disk.change();
+      return sqliteTwin.around(source, () => withinFreeSpace(database, source, run));
+    } catch (error) {
+      // better-sqlite3's own errors are no instances of Jest's Error.
+      throw new Error(messageOf(error));
+    }
+  }
+
+  function execute(source: string, params: unknown[]): unknown {
+    const statement = database.prepare(source);
+    return statement[statement.reader ? 'all' : 'run'](bound(source, params));
+  }
+
   return {
     execAsync: (source: string) => call(source, () => void database.exec(source)),
-    runAsync: (source: string, params: unknown[] = []) =>
-      call(source, () => database.prepare(source).run(bound(source, params))),
-    getAllAsync: (source: string, params: unknown[] = []) =>
-      call(source, () => database.prepare(source).all(bound(source, params))),
+    async prepareAsync(source: string) {
+      let hasFailed = true;
+      return {
+        async executeAsync(params: unknown[]) {
+          const rows = await call(source, () => execute(source, params));
+          hasFailed = false;
+          return { getAllAsync: async () => rows };
+        },
+        async finalizeAsync() {
+          if (hasFailed) throw new Error('Error finalizing statement');
+        },
+      };
+    },
     closeAsync: async () => void database.close(),
   };
 }
 
-export const deleteDatabaseAsync = async (name: string): Promise<void> =>
-  rmSync(join(sqliteTwin.folder, name));
+export async function deleteDatabaseAsync(name: string): Promise<void> {
+  disk.change();
+  const path = join(disk.folder, name);
+  if (!existsSync(path)) throw new Error(`Database '${path}' not found`);
+  rmSync(path);
+}

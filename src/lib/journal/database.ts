@@ -1,5 +1,6 @@
 import { messageOf, Problem } from '../problems';
-import { createDatabase, isDamaged, NewerFormatError } from '../sqlite/database';
+import { NewerFormatError } from '../sqlite/connection';
+import { createDatabase, isDamaged } from '../sqlite/database';
 
 // docs/data.md describes these tables.
 const MIGRATIONS = [
@@ -71,5 +72,4 @@ export const journal = createDatabase({
     new Problem(`Your journal could not be opened. ${whyClosed(error)} Nothing in it was changed.`),
 });
 
-export const eraseJournal = (): Promise<void> =>
-  journal.erase(['workouts', 'photos', 'ascents', 'summits']);
+export const eraseJournal = (): Promise<void> => journal.erase();

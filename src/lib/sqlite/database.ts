@@ -1,19 +1,28 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { messageOf } from '../problems';
+import { deleteDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { isOutOfSpace, messageOf } from '../problems';
+import {
+  connect,
+  createQueue,
+  inTransaction,
+  NewerFormatError,
+  openAndMigrate,
+  sqlOn,
+  type Migration,
+  type Sql,
+} from './connection';
 
-export type SqlValue = string | number | null | Uint8Array;
-
-export interface Sql {
-  all<Row>(source: string, params?: SqlValue[]): Promise<Row[]>;
-  run(source: string, params?: SqlValue[]): Promise<void>;
-}
+export type { Migration, Sql, SqlValue } from './connection';
 
 export interface Database {
   read<T>(task: (sql: Sql) => Promise<T>): Promise<T>;
   /** Runs the task in one transaction. */
   write<T>(task: (sql: Sql) => Promise<T>): Promise<T>;
-  /** Empties the tables and the file, where deleted rows stay until VACUUM. An unreadable file goes whole. */
-  erase(tables: string[]): Promise<void>;
+  /** Runs a task that deletes rows, and gives their space back. It works on a full disk. */
+  shrink(task: (sql: Sql) => Promise<void>): Promise<void>;
+  /** Deletes the file, which needs no free space and leaves nothing readable. */
+  erase(tables?: string[]): Promise<void>;
+  /** Reads the whole file, for damage that drops rows without an error. Reads go on meanwhile. */
+  check(): Promise<void>;
   bytes(): Promise<number>;
   close(): Promise<void>;
 }
@@ -21,69 +30,51 @@ export interface Database {
 interface DatabaseOptions {
   name: string;
   /** Migration N takes the file from version N − 1 to N. Released ones are never edited. */
-  migrations: string[];
+  migrations: Migration[];
   explainOpenFailure: (error: unknown) => Error;
   /** Given for data that can be fetched again: an unreadable file is then started afresh. */
   onRebuilt?: () => void;
 }
 
-export class NewerFormatError extends Error {}
-
+/** SQLite does not look inside a value, so damage there first shows as JSON that does not parse. */
 export const isDamaged = (error: unknown): boolean =>
-  /not a database|disk image is malformed|malformed database schema/i.test(messageOf(error));
+  error instanceof SyntaxError || /not a database|malformed/i.test(messageOf(error));
 
-function createQueue(): <T>(task: () => Promise<T>) => Promise<T> {
-  let last: Promise<unknown> = Promise.resolve();
-  return (task) => {
-    const result = last.then(task);
-    last = result.catch(() => undefined);
-    return result;
-  };
+async function deleteAndVacuum(
+  open: SQLiteDatabase,
+  task: (sql: Sql) => Promise<void>,
+): Promise<void> {
+  await inTransaction(open, task);
+  await open.execAsync('VACUUM');
 }
 
-// The browser's SQLite fails when two files are opened at once.
-const oneOpeningAtATime = createQueue();
-
-async function inTransaction<T>(connection: SQLiteDatabase, task: () => Promise<T>): Promise<T> {
-  await connection.execAsync('BEGIN');
+/** SQLite's working copies need room. In memory they are not safe from a crash, so that comes second. */
+async function shrink(open: SQLiteDatabase, task: (sql: Sql) => Promise<void>): Promise<void> {
   try {
-    const result = await task();
-    await connection.execAsync('COMMIT');
-    return result;
+    await deleteAndVacuum(open, task);
   } catch (error) {
-    // On a full disk SQLite has rolled back already, and a second refusal would hide the cause.
-    await connection.execAsync('ROLLBACK').catch(() => undefined);
-    throw error;
+    if (!isOutOfSpace(error)) throw error;
+    await open.execAsync('PRAGMA journal_mode = MEMORY; PRAGMA temp_store = MEMORY');
+    await deleteAndVacuum(open, task).finally(() =>
+      open.execAsync('PRAGMA journal_mode = DELETE; PRAGMA temp_store = DEFAULT'),
+    );
   }
 }
 
-async function openAndMigrate({ name, migrations }: DatabaseOptions): Promise<SQLiteDatabase> {
-  const connection = await openDatabaseAsync(name);
-  try {
-    const [found] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version');
-    const version = found!.user_version;
-    if (version > migrations.length) throw new NewerFormatError(`${name} has format ${version}`);
-    for (let next = version + 1; next <= migrations.length; next++) {
-      await inTransaction(connection, () =>
-        connection.execAsync(`${migrations[next - 1]}; PRAGMA user_version = ${next}`),
-      );
-    }
-    await connection.execAsync('PRAGMA foreign_keys = ON');
-    return connection;
-  } catch (error) {
-    await connection.closeAsync();
-    throw error;
-  }
+async function checkIntegrity(name: string): Promise<void> {
+  const second = await connect(name);
+  const [found] = await sqlOn(second)
+    .all<{ integrity_check: string }>('PRAGMA integrity_check(1)')
+    .finally(() => second.closeAsync());
+  if (found!.integrity_check !== 'ok') throw new Error(`${name} is malformed`);
 }
-
-const sqlOn = (connection: SQLiteDatabase): Sql => ({
-  all: (source, params = []) => connection.getAllAsync(source, params),
-  run: async (source, params = []) => void (await connection.runAsync(source, params)),
-});
 
 /** One connection behind a queue: a query that ran beside a transaction would become part of it. */
 export function createDatabase(options: DatabaseOptions): Database {
+  const { name, migrations, onRebuilt } = options;
   const queue = createQueue();
+  // A check holds a read lock, which would make a change fail, so they take turns outside the queue.
+  const changeOrCheck = createQueue();
   let connection: SQLiteDatabase | null = null;
 
   async function close(): Promise<void> {
@@ -92,43 +83,49 @@ export function createDatabase(options: DatabaseOptions): Database {
     await closing?.closeAsync();
   }
 
-  function connected<T>(
-    task: (open: SQLiteDatabase) => Promise<T>,
-    mayStartAfresh = options.onRebuilt !== undefined,
-  ): Promise<T> {
-    const attempt = async (): Promise<T> =>
-      task((connection ??= await oneOpeningAtATime(() => openAndMigrate(options))));
-    return queue(async () => {
-      try {
-        return await attempt();
-      } catch (error) {
-        if (!mayStartAfresh || !(isDamaged(error) || error instanceof NewerFormatError)) {
-          throw connection && !isDamaged(error) ? error : options.explainOpenFailure(error);
-        }
-        await close();
-        await deleteDatabaseAsync(options.name);
-        options.onRebuilt?.();
-        return attempt();
-      }
+  async function erase(): Promise<void> {
+    await close();
+    await deleteDatabaseAsync(name).catch((error: unknown) => {
+      if (!/not found/i.test(messageOf(error))) throw error;
     });
   }
 
+  async function rebuildOrExplain(error: unknown): Promise<void> {
+    if (!onRebuilt || !(isDamaged(error) || error instanceof NewerFormatError)) {
+      throw connection && !isDamaged(error) ? error : options.explainOpenFailure(error);
+    }
+    await erase();
+    onRebuilt();
+  }
+
+  function connected<T>(task: (open: SQLiteDatabase) => Promise<T>): Promise<T> {
+    const attempt = async (): Promise<T> =>
+      task((connection ??= await openAndMigrate(name, migrations)));
+    return queue(() => attempt().catch((error: unknown) => rebuildOrExplain(error).then(attempt)));
+  }
+
+  const read: Database['read'] = (task) => connected((open) => task(sqlOn(open)));
+
+  async function bytes(): Promise<number> {
+    const [size] = await read((sql) =>
+      sql.all<{ bytes: number }>(
+        'SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size',
+      ),
+    );
+    return size!.bytes;
+  }
+
   return {
-    read: (task) => connected((open) => task(sqlOn(open))),
-    write: (task) => connected((open) => inTransaction(open, () => task(sqlOn(open)))),
-    erase: (tables) =>
-      connected(async (open) => {
-        const deletes = tables.map((table) => `DELETE FROM ${table}`).join(';');
-        await inTransaction(open, () => open.execAsync(deletes));
-        await open.execAsync('VACUUM');
-      }, true),
-    bytes: () =>
-      connected(async (open) => {
-        const [size] = await open.getAllAsync<{ bytes: number }>(
-          'SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size',
-        );
-        return size!.bytes;
+    read,
+    bytes,
+    write: (task) => changeOrCheck(() => connected((open) => inTransaction(open, task))),
+    shrink: (task) => changeOrCheck(() => connected((open) => shrink(open, task))),
+    erase: () => changeOrCheck(() => queue(erase)),
+    check: () =>
+      changeOrCheck(async () => {
+        await connected(async () => undefined);
+        await checkIntegrity(name).catch((error: unknown) => queue(() => rebuildOrExplain(error)));
       }),
-    close: () => queue(close),
+    close: () => changeOrCheck(() => queue(close)),
   };
 }
