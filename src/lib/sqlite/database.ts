@@ -7,7 +7,7 @@ import {
   NewerFormatError,
   openAndMigrate,
   sqlOn,
-  type Migration,
+  type Schema,
   type Sql,
 } from './connection';
 
@@ -27,18 +27,20 @@ export interface Database {
   close(): Promise<void>;
 }
 
-interface DatabaseOptions {
-  name: string;
-  /** Migration N takes the file from version N − 1 to N. Released ones are never edited. */
-  migrations: Migration[];
+interface DatabaseOptions extends Schema {
   explainOpenFailure: (error: unknown) => Error;
   /** Given for data that can be fetched again: an unreadable file is then started afresh. */
   onRebuilt?: () => void;
 }
 
+/** For a task to throw when what it read does not add up. */
+export class DamagedError extends Error {}
+
 /** SQLite does not look inside a value, so damage there first shows as JSON that does not parse. */
 export const isDamaged = (error: unknown): boolean =>
-  error instanceof SyntaxError || /not a database|malformed/i.test(messageOf(error));
+  error instanceof DamagedError ||
+  error instanceof SyntaxError ||
+  /not a database|malformed/i.test(messageOf(error));
 
 async function deleteAndVacuum(
   open: SQLiteDatabase,
@@ -66,12 +68,12 @@ async function checkIntegrity(name: string): Promise<void> {
   const [found] = await sqlOn(second)
     .all<{ integrity_check: string }>('PRAGMA integrity_check(1)')
     .finally(() => second.closeAsync());
-  if (found!.integrity_check !== 'ok') throw new Error(`${name} is malformed`);
+  if (found!.integrity_check !== 'ok') throw new DamagedError(found!.integrity_check);
 }
 
 /** One connection behind a queue: a query that ran beside a transaction would become part of it. */
 export function createDatabase(options: DatabaseOptions): Database {
-  const { name, migrations, onRebuilt } = options;
+  const { name, onRebuilt } = options;
   const queue = createQueue();
   // A check holds a read lock, which would make a change fail, so they take turns outside the queue.
   const changeOrCheck = createQueue();
@@ -99,8 +101,7 @@ export function createDatabase(options: DatabaseOptions): Database {
   }
 
   function connected<T>(task: (open: SQLiteDatabase) => Promise<T>): Promise<T> {
-    const attempt = async (): Promise<T> =>
-      task((connection ??= await openAndMigrate(name, migrations)));
+    const attempt = async (): Promise<T> => task((connection ??= await openAndMigrate(options)));
     return queue(() => attempt().catch((error: unknown) => rebuildOrExplain(error).then(attempt)));
   }
 
