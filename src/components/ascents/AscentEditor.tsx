@@ -91,7 +91,9 @@ export function AscentEditor(): ReactNode {
   if (query.data) return <AscentForm opened={query.data} />;
   return (
     <Page kind="detail" title="Ascent">
-      <Loaded query={query}>{() => null}</Loaded>
+      <Loaded query={query} shape="page">
+        {() => null}
+      </Loaded>
     </Page>
   );
 }

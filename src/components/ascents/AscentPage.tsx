@@ -76,7 +76,9 @@ export function AscentPage(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Page kind="detail" title="Ascent">
-      <Loaded query={useAscent(id)}>{(found) => <AscentRecord {...found} />}</Loaded>
+      <Loaded query={useAscent(id)} shape="page">
+        {(found) => <AscentRecord {...found} />}
+      </Loaded>
     </Page>
   );
 }

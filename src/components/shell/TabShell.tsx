@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/use-palette';
 import { tick } from '@/lib/device/haptics';
 import { fonts } from '@/theme/tokens';
+import { useDepth } from '../ui/depth';
 import { Icon, type IconName } from '../ui/Icon';
 
 const TABS: [route: string, title: string, icon: IconName][] = [
@@ -15,6 +16,7 @@ const TABS: [route: string, title: string, icon: IconName][] = [
 
 export function TabShell(): ReactNode {
   const colours = usePalette();
+  const { borderColor } = useDepth('card');
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
@@ -36,7 +38,8 @@ export function TabShell(): ReactNode {
           height: 60 + bottom,
           paddingTop: 2,
           backgroundColor: colours.card,
-          borderTopWidth: 0,
+          borderTopWidth: 1,
+          borderTopColor: borderColor,
         },
       }}
     >

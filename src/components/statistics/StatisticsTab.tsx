@@ -88,7 +88,7 @@ export function StatisticsTab(): ReactNode {
   return (
     <Page kind="tab" title="Statistics">
       <Scroll>
-        <Loaded query={query}>
+        <Loaded query={query} shape="rows">
           {(sums) =>
             years.length === 0 ? (
               <EmptyMessage title="Log your first ascent to see statistics.">

@@ -1,11 +1,10 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { formatCount, formatElevation } from '@/domain/quantities/format';
-import { stateOf, type Peak } from '@/domain/peaks/peaks';
+import { type Peak } from '@/domain/peaks/peaks';
 import { useUnits } from '@/hooks/use-units';
 import { ListRow } from '../ui/ListRow';
 import { StyledText } from '../ui/StyledText';
-import { PeakMark } from './PeakMark';
+import { PeakBadge } from './PeakBadge';
 
 interface PeakEntryProps {
   peak: Peak;
@@ -28,14 +27,8 @@ export const PeakEntry = memo(function PeakEntry({ peak, whereabouts, onPress }:
         (isClimbed || !whereabouts) && ascents,
         peak.isFavourite && 'favourite',
       ]}
-      mark={
-        <View className="items-center">
-          <PeakMark state={stateOf(peak)} />
-          {isClimbed && whereabouts && (
-            <StyledText as="credit" tone="action">{`×${peak.ascentCount}`}</StyledText>
-          )}
-        </View>
-      }
+      seed={peak.key}
+      mark={<PeakBadge peak={peak} />}
       onPress={() => onPress(peak)}
     >
       {peak.elevationM === null ? (

@@ -6,7 +6,7 @@ import { useToggleFavourite } from '@/hooks/journal/use-summits';
 import { useUnits } from '@/hooks/use-units';
 import { Touchable } from '../ui/Button';
 import { StyledText } from '../ui/StyledText';
-import { PeakMark } from './PeakMark';
+import { Star } from './Star';
 
 /** Name, height, ascent count and the favourite toggle. `corner` goes beside the toggle. */
 export function PeakHeading({ peak, corner }: { peak: Peak; corner?: ReactNode }): ReactNode {
@@ -25,7 +25,7 @@ export function PeakHeading({ peak, corner }: { peak: Peak; corner?: ReactNode }
             className="items-center justify-center"
             onPress={() => toggle.run()}
           >
-            <PeakMark state="favourite" isHollow={!peak.isFavourite} />
+            <Star size={26} isOn={peak.isFavourite} />
           </Touchable>
           {corner}
         </View>

@@ -58,7 +58,7 @@ function StoredSummitForm({ summitKey }: { summitKey: string }): ReactNode {
   if (query.data?.osmId === null) return <SummitForm stored={query.data} />;
   return (
     <Page kind="detail" title="Edit summit">
-      <Loaded query={query}>
+      <Loaded query={query} shape="page">
         {() => <EmptyMessage title="Only summits added manually can be edited" />}
       </Loaded>
     </Page>

@@ -38,7 +38,7 @@ function SummitAndAscents({ peak }: { peak: Peak }): ReactNode {
         </View>
       }
       ListEmptyComponent={
-        <Loaded query={ascents}>
+        <Loaded query={ascents} shape="rows">
           {() => <StyledText tone="muted">None yet. Log one when you have been up.</StyledText>}
         </Loaded>
       }
@@ -71,7 +71,9 @@ export function SummitPage(): ReactNode {
   const { key } = useLocalSearchParams<{ key: string }>();
   return (
     <Page kind="detail" title="Summit">
-      <Loaded query={usePeak(key)}>{(peak) => <SummitAndAscents peak={peak} />}</Loaded>
+      <Loaded query={usePeak(key)} shape="page">
+        {(peak) => <SummitAndAscents peak={peak} />}
+      </Loaded>
     </Page>
   );
 }

@@ -87,7 +87,7 @@ function SavedList({ summits }: { summits: Peak[] }): ReactNode {
 export function SummitsTab(): ReactNode {
   return (
     <Page kind="tab" title="Summits">
-      <Loaded query={useSavedSummits()}>
+      <Loaded query={useSavedSummits()} shape="page">
         {(summits) =>
           summits.length > 0 ? (
             <SavedList summits={summits} />

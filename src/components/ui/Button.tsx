@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
+import { useDepth } from './depth';
 import { Icon, type IconName } from './Icon';
 import { StyledText } from './StyledText';
 
@@ -23,10 +24,10 @@ export function Touchable({
 }
 
 const KINDS = {
-  primary: { box: 'bg-action px-4', tone: 'onAction' },
-  outline: { box: 'border border-edge px-4', tone: 'ink' },
-  danger: { box: 'border border-danger px-4', tone: 'danger' },
-  plain: { box: 'px-2', tone: 'action' },
+  primary: { box: 'bg-action px-4', tone: 'onAction', depth: 'filledButton' },
+  outline: { box: 'border border-edge bg-card px-4', tone: 'ink', depth: 'button' },
+  danger: { box: 'border border-danger bg-card px-4', tone: 'danger', depth: 'button' },
+  plain: { box: 'px-2', tone: 'action', depth: 'flat' },
 } as const;
 
 interface ButtonProps extends Press {
@@ -42,11 +43,12 @@ export function Button({
   className = '',
   ...rest
 }: ButtonProps): ReactNode {
-  const { box, tone } = KINDS[kind];
+  const { box, tone, depth } = KINDS[kind];
   return (
     <Touchable
       name={label}
-      className={`max-w-full flex-row items-center justify-center gap-2 rounded-button py-2 ${box} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-button py-2 active:top-px ${box} ${className}`}
+      style={useDepth(rest.disabled ? 'flat' : depth)}
       {...rest}
     >
       {icon && <Icon name={icon} tone={tone} size={16} />}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { tick } from '@/lib/device/haptics';
 import { Touchable } from './Button';
+import { useDepth } from './depth';
 import { StyledText } from './StyledText';
 
 interface ChipProps {
@@ -56,6 +57,7 @@ export function Chips<T>({ name, options, value, onChange }: ChoicesProps<T>): R
 }
 
 export function Segments<T>({ name, options, value, onChange }: ChoicesProps<T>): ReactNode {
+  const raised = useDepth('button');
   return (
     <View role="tablist" aria-label={name} className="flex-row rounded-button bg-quiet">
       {options.map(([option, label]) => (
@@ -72,6 +74,7 @@ export function Segments<T>({ name, options, value, onChange }: ChoicesProps<T>)
         >
           <View
             className={`grow justify-center rounded-lg border ${option === value ? 'border-edge bg-card' : 'border-transparent bg-transparent'}`}
+            style={option === value && raised}
           >
             <StyledText
               as="label"

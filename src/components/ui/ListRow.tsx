@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Backdrop, Contours } from './art/Scenery';
 import { Touchable } from './Button';
+import { useDepth } from './depth';
 import { StyledText } from './StyledText';
 
 interface ListRowProps {
@@ -8,18 +10,33 @@ interface ListRowProps {
   /** Read aloud after the title. */
   spoken: (string | false)[];
   mark?: ReactNode;
+  /** With a seed the row carries contour lines in its corner. */
+  seed?: string;
   disabled?: boolean;
   onPress: () => void;
   children: ReactNode;
 }
 
-export function ListRow({ title, spoken, mark, children, ...press }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  spoken,
+  mark,
+  seed,
+  children,
+  ...press
+}: ListRowProps): ReactNode {
   return (
     <Touchable
       name={[title, ...spoken].filter(Boolean).join(', ')}
       className="flex-row items-center gap-3 rounded-card bg-card px-3 py-2"
+      style={useDepth('row')}
       {...press}
     >
+      {seed !== undefined && (
+        <Backdrop>
+          <Contours seed={seed} rings={5} />
+        </Backdrop>
+      )}
       {mark}
       <View className="flex-1">
         <StyledText as="strong">{title}</StyledText>

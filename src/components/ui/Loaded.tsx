@@ -1,19 +1,19 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { usePalette } from '@/hooks/use-palette';
 import { explain } from '@/lib/problems';
 import { Button } from './Button';
 import { EmptyMessage } from './EmptyMessage';
+import { Skeleton, type SkeletonShape } from './Skeleton';
 
 interface LoadedProps<T> {
   query: UseQueryResult<T | null>;
+  /** What stands in while it loads. */
+  shape?: SkeletonShape;
   children: (data: T) => ReactNode;
 }
 
 /** Shows a query's data, or why there is none. */
-export function Loaded<T>({ query, children }: LoadedProps<T>): ReactNode {
-  const { muted } = usePalette();
+export function Loaded<T>({ query, shape, children }: LoadedProps<T>): ReactNode {
   if (query.isError) {
     return (
       <EmptyMessage title="This could not be loaded" detail={explain(query.error)}>
@@ -21,8 +21,7 @@ export function Loaded<T>({ query, children }: LoadedProps<T>): ReactNode {
       </EmptyMessage>
     );
   }
-  if (query.isPending)
-    return <ActivityIndicator aria-label="Loading" color={muted} className="p-8" />;
+  if (query.isPending) return <Skeleton shape={shape} />;
   if (query.data === null) {
     return <EmptyMessage title="This is not in your journal" detail="It may have been deleted." />;
   }

@@ -20,7 +20,7 @@ const figuresOf = (workout: Omit<WorkoutSummary, 'hasRoute'>, units: Units): str
 function WorkoutPicker({ draft, change }: WorkoutLinkProps): ReactNode {
   const link = useLinkWorkout(change);
   return (
-    <Loaded query={useWorkoutsAround(draft.text.date, draft.ascentId)}>
+    <Loaded query={useWorkoutsAround(draft.text.date, draft.ascentId)} shape="rows">
       {(workouts) => (
         <>
           {workouts.map((workout) => {

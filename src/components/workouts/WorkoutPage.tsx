@@ -12,7 +12,7 @@ export function WorkoutPage(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <Page kind="detail" title="Workout">
-      <Loaded query={useAscent(id)}>
+      <Loaded query={useAscent(id)} shape="page">
         {({ ascent: { workout } }) =>
           workout ? (
             <>

@@ -1,8 +1,8 @@
 import { execFileSync } from 'node:child_process';
 
 const SCRIPT = `
-  const { dayEitherSide, dayOf, startOfDay } = require('../src/domain/day');
-  const { formatDay } = require('../src/domain/format');
+  const { dayEitherSide, dayOf, startOfDay } = require('./src/domain/journal/day');
+  const { formatDay } = require('./src/domain/quantities/format');
   console.log(JSON.stringify(['2023-12-31', '2024-01-01', '2024-03-10', '2024-09-08'].map((day) => {
     const [from, to] = dayEitherSide(day);
     return [dayOf(startOfDay(day)), formatDay(day), dayOf(from), dayOf(to - 1)];

@@ -12,6 +12,7 @@ import { upsertAscent } from '@/lib/journal/ascents';
 import { forgetDraft, loadDraft, storeDraft } from '@/lib/journal/draft';
 import { deletePhotoFiles } from '@/lib/photos/store';
 import { useSettings } from '@/store/settings';
+import { showToast } from '@/store/toast';
 import { reread } from '../query-client';
 import { useAction, type Action } from '../use-action';
 import { findAscent } from './use-ascents';
@@ -91,6 +92,7 @@ export function useAscentEditor(opened: OpenedDraft, onInvalid: () => void): Asc
     const dropped = await upsertAscent({ ...checked.values, id, photos: draft.photos, workout });
     await Promise.all([deletePhotoFiles(dropped), close()]);
     void reread('journal');
+    showToast('Ascent saved');
     leaveFor(checked.values.summit.key);
   });
 

@@ -8,6 +8,7 @@ import { getSummit } from '@/lib/journal/summits';
 import { unlinkWorkout } from '@/lib/journal/workouts';
 import { photoUri } from '@/lib/photos/files';
 import { deletePhotoFiles } from '@/lib/photos/store';
+import { showToast } from '@/store/toast';
 import { reread } from '../query-client';
 import { useAction, type Action } from '../use-action';
 
@@ -50,6 +51,7 @@ export const useDeleteAscent = (ascent: Ascent, onDeleted: () => void): Action<v
     });
     if (!isSure) return;
     await deletePhotoFiles(await deleteAscent(ascent));
+    showToast('Ascent deleted');
     onDeleted();
     await reread('journal');
   });

@@ -15,6 +15,7 @@ import {
   upsertManualSummit,
 } from '@/lib/journal/summits';
 import { deletePhotoFiles } from '@/lib/photos/store';
+import { showToast } from '@/store/toast';
 import { select, useViewport } from '@/store/viewport';
 import { queryClient, reread } from '../query-client';
 import { useAction, type Action } from '../use-action';
@@ -58,6 +59,7 @@ export function useSaveManualSummit(
   return useAction('The summit was not saved', async (values) => {
     await upsertManualSummit(id, values);
     void reread('journal');
+    showToast('Summit saved');
     onSaved(id);
   });
 }
@@ -76,6 +78,7 @@ export const useDeleteSummit = (peak: Peak, onDeleted: () => void): Action<void>
     if (!isSure || peak.summitId === null) return;
     await deletePhotoFiles(await deleteSummit(peak.summitId));
     select(null);
+    showToast('Summit deleted');
     onDeleted();
     await reread('journal');
   });

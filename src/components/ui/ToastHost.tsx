@@ -1,0 +1,51 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hideToast, useToast } from '@/store/toast';
+import { useDepth } from './depth';
+import { Icon } from './Icon';
+import { Motion, type Movement } from './Motion';
+import { StyledText } from './StyledText';
+
+const ABOVE_TAB_BAR = 72;
+const RISING: Movement = {
+  animationName: { from: { transform: [{ translateY: 16 }] } },
+  animationDuration: 200,
+  animationTimingFunction: 'ease-out',
+};
+
+const readingTimeMs = (message: string): number => 2500 + 50 * message.length;
+
+/** Shows the latest toast over every screen. Taps pass through it. */
+export function ToastHost(): ReactNode {
+  const { toast } = useToast();
+  const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
+  const floating = useDepth('floating');
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, readingTimeMs(toast.message));
+    return () => clearTimeout(timer);
+  }, [toast]);
+  return (
+    <View
+      role="status"
+      className="pointer-events-none absolute inset-x-4 items-center"
+      style={{ bottom }}
+    >
+      {toast && (
+        <Motion key={toast.message} animation={RISING} style={{ maxWidth: '100%' }}>
+          <View
+            className="flex-row items-center gap-2.5 rounded-card bg-ink px-4 py-3"
+            style={floating}
+          >
+            <Icon name="check-circle" tone="ground" size={18} />
+            <StyledText as="label" tone="ground" className="shrink">
+              {toast.message}
+            </StyledText>
+          </View>
+        </Motion>
+      )}
+    </View>
+  );
+}
