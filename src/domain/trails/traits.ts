@@ -69,6 +69,8 @@ const CAUTION_WORDS: Record<CautionName, string> = {
   ford: 'Ford',
 };
 const CAUTION_NAMES = Object.keys(CAUTION_WORDS) as CautionName[];
+// These lie at one spot, so "in part" would say nothing.
+const AT_A_SPOT = CAUTION.aided | CAUTION.hazard | CAUTION.ford;
 const MAX_WORDINGS = 3;
 
 export type TrailLine =
@@ -114,7 +116,9 @@ export function describeWays(ways: Omit<WayTraits, 'kind'>[]): TrailDescription 
   // Ungraded ground may be harder than the rest, so easy grades do not speak for it.
   const isUnsure = !words || (hasUngraded && hardest < DEMANDING);
   const tell = (name: CautionName): string =>
-    CAUTION_WORDS[name] + (onAll & CAUTION[name] ? '' : ' in part') + wordingOf(name, notes);
+    CAUTION_WORDS[name] +
+    ((onAll | AT_A_SPOT) & CAUTION[name] ? '' : ' in part') +
+    wordingOf(name, notes);
   return {
     difficulty: words ? `${words}${isUnsure ? ' where mapped' : ''}` : 'Difficulty not mapped',
     cautions: onSome ? CAUTION_NAMES.filter((name) => onSome & CAUTION[name]).map(tell) : [],

@@ -1,8 +1,11 @@
 import type { SearchKind } from '@/domain/geo/coverage';
 import type { Box } from '@/domain/geo/geo';
+import { isOutOfSpace } from '../problems';
 import { SearchFailure, type FailureReason } from './failure';
 import { IDENTITY } from './identity';
 import { queryFor, TIME_LIMIT_S } from './queries';
+import { textOf } from './text-of';
+import { untilAborted } from './until-aborted';
 
 const MAX_REPLY_BYTES = 40_000_000;
 
@@ -14,21 +17,20 @@ function reasonForStatus(status: number): FailureReason {
   return status >= 500 ? 'busy' : 'refused';
 }
 
-// Not `response.text()`: it cannot stop at a size, and on Android it never settles on a cut body.
-async function readBody(response: Response): Promise<string> {
+// Not `response.text()`, which cannot stop at a size: a city's reply would fill the memory.
+async function readBody(response: Response, signal: AbortSignal): Promise<string> {
   if (Number(response.headers.get('content-length')) > MAX_REPLY_BYTES) {
     throw new SearchFailure('tooMuch');
   }
   const reader = response.body?.getReader();
-  const decoder = new TextDecoder();
-  const parts: string[] = [];
   let bytes = 0;
-  for (let chunk = await reader?.read(); chunk?.value; chunk = await reader?.read()) {
-    bytes += chunk.value.byteLength;
+  return textOf(async () => {
+    // On iOS a read never settles if the connection dropped before it.
+    const chunk = reader && (await untilAborted(reader.read(), signal)).value;
+    bytes += chunk?.byteLength ?? 0;
     if (bytes > MAX_REPLY_BYTES) throw new SearchFailure('tooMuch');
-    parts.push(decoder.decode(chunk.value, { stream: true }));
-  }
-  return parts.join('');
+    return chunk;
+  });
 }
 
 /** One POST for each call, with no retry. The time limit covers the body. */
@@ -50,11 +52,12 @@ export const overpassAt =
         signal: request.signal,
       });
       if (!response.ok) throw new SearchFailure(reasonForStatus(response.status));
-      return await readBody(response);
+      return await readBody(response, request.signal);
     } catch (error) {
       if (error instanceof SearchFailure || signal.aborted) throw error;
       // Expo's fetch names an abort "FetchError", so the signal is the only sure sign.
       if (request.signal.aborted) throw new SearchFailure('slow');
+      if (isOutOfSpace(error)) throw new SearchFailure('outOfSpace');
       throw new SearchFailure(response ? 'cutShort' : 'unreachable');
     } finally {
       clearTimeout(timer);

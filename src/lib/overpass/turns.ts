@@ -10,22 +10,22 @@ const REST_AFTER = new Set<FailureReason>(['rateLimited', 'busy', 'slow', 'timed
 /** How long the server is still to be left alone. */
 export const overpassRest = createStore<{ seconds: number }>(() => ({ seconds: 0 }));
 
-let nextTick: ReturnType<typeof setTimeout> | undefined;
+const isResting = (): boolean => overpassRest.getState().seconds > 0;
 
 /** Counts down by the clock, since timers stop while the app is in the background. */
 function restUntil(end: number): void {
   // A clock that is set back does not lengthen the rest.
   const left = Math.min(REST_MS, end - Date.now());
-  clearTimeout(nextTick);
-  if (left > 0) nextTick = setTimeout(restUntil, Math.min(left, 1000), Date.now() + left);
+  const soonerEnd = Date.now() + left;
+  if (left > 0) setTimeout(() => isResting() && restUntil(soonerEnd), Math.min(left, 1000));
   overpassRest.setState({ seconds: Math.max(0, Math.ceil(left / 1000)) });
 }
 
 const rested = (): Promise<void> =>
   new Promise((resume) => {
-    if (overpassRest.getState().seconds === 0) return resume();
-    const stop = overpassRest.subscribe(({ seconds }) => {
-      if (seconds > 0) return;
+    if (!isResting()) return resume();
+    const stop = overpassRest.subscribe(() => {
+      if (isResting()) return;
       stop();
       resume();
     });
