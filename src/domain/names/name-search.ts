@@ -1,4 +1,5 @@
-import { foldName } from './names';
+import { isGeneric } from './generic-words';
+import { cutName, foldName } from './names';
 
 /** Every spelling of a thing's names between bars: with spaces around each word, and with none. */
 export interface NameKeys {
@@ -40,32 +41,61 @@ export function nameKeys(names: string[]): NameKeys {
   return { words, letters: words.replaceAll(' ', '') };
 }
 
+/** Texts that one of the keys must all hold. */
+export type Tier = [key: keyof NameKeys, texts: string[]];
+
 export interface NameQuery {
-  letters: string;
-  /** What a match may hold, best first: the whole name, whole words, a word's start. */
-  tiers: [key: keyof NameKeys, text: string][];
+  /** A match holds all of these, anywhere and in any order. */
+  needed: string[];
+  /** The closest kinds of match first. The rest come after them all. */
+  tiers: Tier[];
+}
+
+/** The words that tell a name from others. In "Pic de la" there are none, so all count. */
+export function tellingWords(words: string[]): string[] {
+  const telling = words.filter((word) => !isGeneric(word));
+  return telling.length > 0 ? telling : words;
 }
 
 /** Null when the text has no letter or digit to look for. */
 export function nameQuery(text: string): NameQuery | null {
-  const words = foldName(text);
-  const letters = words.replaceAll(' ', '');
-  if (letters === '') return null;
-  return {
-    letters,
-    tiers: [
-      ['letters', `|${letters}|`],
-      ['words', ` ${words} `],
-      ['words', ` ${words}`],
-    ],
-  };
+  const phrase = foldName(cutName(text.trim()));
+  if (phrase === '') return null;
+  const typed = phrase.split(' ');
+  const needed = tellingWords(typed);
+  const wholeName = (words: string[]): Tier => ['letters', [`|${words.join('')}|`]];
+  const wholeWords = (words: string[]): Tier => ['words', words.map((word) => ` ${word} `)];
+  const wordStarts = (words: string[]): Tier => ['words', words.map((word) => ` ${word}`)];
+  const tiers = [wholeName(typed), wholeWords([phrase]), wordStarts([phrase])];
+  if (typed.length > 1)
+    tiers.push(wholeWords(typed), wordStarts(typed), ['letters', [typed.join('')]]);
+  if (needed.length < typed.length)
+    tiers.push(wholeName(needed), wholeWords(needed), wordStarts(needed));
+  return { needed, tiers };
 }
 
-/** 0 is the best match; null is none. */
-export function matchRank(keys: NameKeys, { letters, tiers }: NameQuery): number | null {
-  if (!keys.letters.includes(letters)) return null;
-  const tier = tiers.findIndex(([key, text]) => keys[key].includes(text));
-  return tier < 0 ? tiers.length : tier;
+export const isMatch = ({ letters }: NameKeys, { needed }: NameQuery): boolean =>
+  needed.every((word) => letters.includes(word));
+
+/** The other name that a match was found by, or null if the shown name says as much. */
+export function otherNameMatched(
+  shown: string | null,
+  others: string[],
+  query: NameQuery,
+): string | null {
+  if (others.length === 0) return null;
+  const wordsHeld = (name: string): number => {
+    const { letters } = nameKeys([name]);
+    return query.needed.filter((word) => letters.includes(word)).length;
+  };
+  let best: string | null = null;
+  let most = wordsHeld(shown ?? '');
+  for (const name of others) {
+    if (most === query.needed.length) break;
+    const held = wordsHeld(name);
+    if (held > most) [best, most] = [name, held];
+  }
+  return best;
 }
 
 const keysByThing = new WeakMap<object, NameKeys>();
@@ -79,9 +109,9 @@ export function keysOf(thing: { name: string }): NameKeys {
 
 export function filterByName<T extends { name: string }>(things: T[], text: string): T[] {
   const query = nameQuery(text);
-  if (query) return things.filter((thing) => matchRank(keysOf(thing), query) !== null);
+  if (query) return things.filter((thing) => isMatch(keysOf(thing), query));
   return things.filter((thing) => thing.name.includes(text.trim()));
 }
 
-export const sharesName = (letters: string, other: NameKeys): boolean =>
-  other.letters.split('|').some((name) => name !== '' && letters.includes(`|${name}|`));
+export const sharesName = (letters: string, otherLetters: string): boolean =>
+  otherLetters.split('|').some((name) => name !== '' && letters.includes(`|${name}|`));

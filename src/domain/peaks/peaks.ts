@@ -1,17 +1,13 @@
 import { byHeight } from './elevation';
-import { boxHolds, distanceM, type Box, type LatLon } from '../geo/geo';
-import { cellAt, cellsNear } from '../geo/grid';
-import { groupBy } from '../group-by';
-import { keysOf, sharesName } from '../names/name-search';
+import { boxHolds, type Box, type LatLon } from '../geo/geo';
+import { pairWithSaved, UNNAMED_PEAK } from './pairing';
 import type { SavedSummit, Summit } from '../journal/records';
-
-const UNNAMED_PEAK = 'Unnamed peak';
-const SAME_PEAK_M = 100;
 
 export interface CachedPeak extends LatLon {
   osmId: number;
   name: string | null;
   elevationM: number | null;
+  prominenceM: number | null;
   /** The `letters` key of all its names. */
   letters: string;
 }
@@ -23,6 +19,8 @@ export interface Peak extends Pick<Summit, 'name' | 'elevationM' | 'lat' | 'lon'
   summitId: string | null;
   isFavourite: boolean;
   ascentCount: number;
+  /** Where OpenStreetMap has it. The journal does not keep it. */
+  prominenceM?: number;
 }
 
 const OSM_KEY = 'peak-';
@@ -51,6 +49,7 @@ const peakOfCached = (peak: CachedPeak): Peak => ({
   lon: peak.lon,
   isFavourite: false,
   ascentCount: 0,
+  prominenceM: peak.prominenceM ?? undefined,
 });
 
 export const unsaved = (peak: Peak): Peak => ({
@@ -60,42 +59,10 @@ export const unsaved = (peak: Peak): Peak => ({
   ascentCount: 0,
 });
 
-function nearestNamesake(summit: Peak, byCell: Map<number, CachedPeak[]>): CachedPeak | undefined {
-  let nearest: CachedPeak | undefined;
-  let nearestM = SAME_PEAK_M;
-  for (const cell of cellsNear(summit, SAME_PEAK_M)) {
-    for (const peak of byCell.get(cell) ?? []) {
-      const metres = distanceM(summit, peak);
-      if (metres > nearestM || !sharesName(peak.letters, keysOf(summit))) continue;
-      nearest = peak;
-      nearestM = metres;
-    }
-  }
-  return nearest;
-}
-
-/** The saved summit that stands for a cached peak: same id, or else within 100 m and a shared name. */
-function pairWithSaved(cached: CachedPeak[], saved: Peak[]): Map<CachedPeak, Peak> {
-  const pairs = new Map<CachedPeak, Peak>();
-  if (saved.length === 0) return pairs;
-  const byId = new Map(cached.map((peak) => [peak.osmId, peak]));
-  const withoutTwin: Peak[] = [];
-  for (const summit of saved) {
-    const twin = summit.osmId === null ? undefined : byId.get(Number(summit.osmId));
-    if (twin) pairs.set(twin, summit);
-    else withoutTwin.push(summit);
-  }
-  if (withoutTwin.length === 0) return pairs;
-  const unpaired = cached.filter((peak) => !pairs.has(peak));
-  const byCell = groupBy(unpaired, (peak) => cellAt(peak.lat, peak.lon));
-  for (const summit of withoutTwin) {
-    const twin = nearestNamesake(summit, byCell);
-    if (twin && !pairs.has(twin)) pairs.set(twin, summit);
-  }
-  return pairs;
-}
-
-/** Each cached peak as it is shown, in order. A pair shows the journal's name, height and place. */
+/**
+ * Each cached peak as it is shown, in order. A pair shows the journal's name, height and place.
+ * A saved id that `cached` lacks is taken to have left the cache, so pass the peaks around too.
+ */
 export function showCached(cached: CachedPeak[], saved: Peak[]): Peak[] {
   const pairs = pairWithSaved(cached, saved);
   return cached.map((peak) => pairs.get(peak) ?? peakOfCached(peak));
@@ -103,11 +70,9 @@ export function showCached(cached: CachedPeak[], saved: Peak[]): Peak[] {
 
 /** Everything to draw in a box, given its cached peaks: each saved summit once, and the rest. */
 export function peaksInBox(box: Box, cached: CachedPeak[], saved: Peak[]): Peak[] {
-  const inBox = saved.filter((summit) => boxHolds(box, summit));
-  const ids = new Set(saved.length > inBox.length ? cached.map((peak) => peak.osmId) : []);
   // A peak that moved in OpenStreetMap may lie in the box while its saved copy does not.
-  const moved = saved.filter((summit) => ids.has(Number(summit.osmId)) && !boxHolds(box, summit));
-  const shown = showCached(cached, [...inBox, ...moved]);
+  const shown = showCached(cached, saved);
+  const inBox = saved.filter((summit) => boxHolds(box, summit));
   return [...inBox, ...shown.filter((peak) => peak.summitId === null)];
 }
 

@@ -1,119 +1,203 @@
 import { distanceM, RADIANS, type LatLon } from '@/domain/geo/geo';
-import { keysOf, matchRank, type NameKeys, type NameQuery } from '@/domain/names/name-search';
-import { roughDistanceM } from '@/domain/map/nearby';
-import { showCached, type CachedPeak, type Peak } from '@/domain/peaks/peaks';
+import type { Measured } from '@/domain/map/nearby';
+import {
+  isMatch,
+  keysOf,
+  nameQuery,
+  otherNameMatched,
+  type NameQuery,
+  type Tier,
+} from '@/domain/names/name-search';
+import { isNamed, showCached, type CachedPeak, type Peak } from '@/domain/peaks/peaks';
+import type { Place } from '@/domain/places/places';
 import type { Trail } from '@/domain/trails/trails';
+import type { SqlValue } from '../sqlite/database';
 import { areaCache } from './database';
+import { readPeaksAround } from './peaks-around';
+import { PLACE_COLUMNS } from './places';
 import { PEAK_COLUMNS } from './read-peaks';
-import { readTrailsOfWays } from './read-ways';
+import { measureTrails } from './read-trails';
 
-const PEAK_MATCH_LIMIT = 100;
-const TRAIL_MATCH_LIMIT = 30;
-// Enough ways that one trail of very many does not crowd out the others.
-const MAX_WAYS = 5000;
-const WAYS_PER_READ = 40;
+const PEAK_LIMIT = 100;
+const TRAIL_LIMIT = 30;
+const PLACE_LIMIT = 30;
 
-export interface Matches<T> {
-  items: T[];
+export interface Match<T> extends Measured<T> {
+  /** The name that matched, where that is not the one shown. */
+  otherName: string | null;
+}
+
+export interface Matches<Item> {
+  items: Item[];
   hasMore: boolean;
+}
+
+export interface NameMatches {
+  peaks: Matches<Match<Peak>>;
+  /** `place` is the trail's nearest point. */
+  trails: Matches<Match<Trail> & { place: LatLon }>;
+  places: Matches<Match<Place>>;
+}
+
+interface Search {
+  query: NameQuery;
+  origin: LatLon;
+  signal?: AbortSignal;
 }
 
 interface Ranked {
   rank: number;
 }
 
-/** The rows that match, by the query's tiers and then by nearness on a flat map. */
-async function selectMatches<Row>(
-  select: string,
-  from: string,
-  { letters, tiers }: NameQuery,
-  origin: LatLon,
+/** The only ranking: by the query's tiers, then by nearness on a flat map. One over the limit tells of more. */
+async function selectBest<Row>(
+  { query, origin, signal }: Search,
+  columns: string,
+  [from, ...fromParams]: [from: string, ...params: SqlValue[]],
   limit: number,
 ): Promise<(Row & Ranked)[]> {
-  const rank = tiers.map(([key], tier) => `WHEN instr(${key}, ?${tier + 5}) THEN ${tier}`);
-  // The short way round the earth.
-  const east = `(lon - ?3 ${origin.lon < 0 ? '- 360 * (lon > ?3 + 180)' : '+ 360 * (lon < ?3 - 180)'})`;
-  const holding = (key: keyof NameKeys, text: string): Promise<(Row & Ranked)[]> =>
-    areaCache.read((sql) =>
-      sql.all(
-        `SELECT ${select}, CASE ${rank.join(' ')} ELSE ${tiers.length} END AS rank
-         FROM ${from} WHERE instr(${key}, ?1)
-         ORDER BY rank, (lat - ?2) * (lat - ?2) + ${east} * ${east} * ?4 LIMIT ${limit}`,
-        [
-          text,
-          origin.lat,
-          origin.lon,
-          Math.cos(origin.lat * RADIANS) ** 2,
-          ...tiers.map((tier) => tier[1]),
-        ],
-      ),
-    );
+  function select(filter: Tier): Promise<(Row & Ranked)[]> {
+    const params = [...fromParams];
+    const bound = (value: SqlValue): string => `?${params.push(value)}`;
+    const holds = ([key, texts]: Tier): string =>
+      texts.map((text) => `instr(${key}, ${bound(text)})`).join(' AND ');
+    const ranks = query.tiers.map((tier, rank) => `WHEN ${holds(tier)} THEN ${rank}`);
+    const north = `(lat - ${bound(origin.lat)})`;
+    const lon = bound(origin.lon);
+    // The short way round the earth.
+    const wrap = origin.lon < 0 ? `- 360 * (lon > ${lon} + 180)` : `+ 360 * (lon < ${lon} - 180)`;
+    const east = `(lon - ${lon} ${wrap})`;
+    const squeeze = bound(Math.cos(origin.lat * RADIANS) ** 2);
+    const statement = `SELECT ${columns}, CASE ${ranks.join(' ')} ELSE ${ranks.length} END AS rank
+      FROM ${from} WHERE ${holds(filter)}
+      ORDER BY rank, ${north} * ${north} + ${east} * ${east} * ${squeeze} LIMIT ${limit + 1}`;
+    // A keystroke that was overtaken does not keep the database from the next one.
+    return areaCache.read(async (sql) => (signal?.aborted ? [] : sql.all(statement, params)));
+  }
   // One letter is in nearly every name. If enough words start with it, the rest need no ranking.
-  const starting = letters.length === 1 ? await holding(...tiers[tiers.length - 1]!) : [];
-  return starting.length === limit ? starting : holding('letters', letters);
+  const starting = query.needed.join('').length === 1 ? await select(query.tiers.at(-1)!) : [];
+  return starting.length > limit ? starting : select(['letters', query.needed]);
 }
 
-function bestFirst<T>(ranks: Map<T, number>, metresTo: (item: T) => number, limit: number): T[] {
-  return [...ranks]
-    .map(([item, rank]) => ({ item, rank, metres: metresTo(item) }))
-    .sort((a, b) => a.rank - b.rank || a.metres - b.metres)
-    .slice(0, limit)
-    .map(({ item }) => item);
+function bestOf<Item extends Measured<unknown>>(
+  matches: (Item & Ranked)[],
+  limit: number,
+): Matches<Item> {
+  matches.sort((a, b) => a.rank - b.rank || a.metres - b.metres);
+  return { items: matches.slice(0, limit), hasMore: matches.length > limit };
 }
 
-/** Cached peaks and saved summits together; a pair is found by either one's names. */
-export async function findPeaks(
-  query: NameQuery,
+/** `other_names` holds one name to a line. */
+const namesIn = (lines: string): string[] => (lines === '' ? [] : lines.split('\n'));
+
+const SAVED = `(SELECT key AS at, value ->> 0 AS letters, value ->> 1 AS words,
+  value ->> 2 AS lat, value ->> 3 AS lon FROM json_each(?1))`;
+
+async function rankSaved(search: Search, saved: Peak[]): Promise<[Peak, number][]> {
+  const matching = saved.filter((summit) => isMatch(keysOf(summit), search.query));
+  if (matching.length === 0) return [];
+  const table = matching.map((summit) => {
+    const { letters, words } = keysOf(summit);
+    return [letters, words, summit.lat, summit.lon];
+  });
+  const rows = await selectBest<{ at: number }>(
+    search,
+    'at',
+    [SAVED, JSON.stringify(table)],
+    PEAK_LIMIT,
+  );
+  return rows.map(({ at, rank }) => [matching[at]!, rank]);
+}
+
+async function showMatched(rows: CachedPeak[], saved: Peak[]): Promise<Peak[]> {
+  const shown = showCached(rows, saved);
+  const doubtful = shown.filter((peak, i) => peak.osmId !== String(rows[i]!.osmId));
+  if (doubtful.length === 0) return shown;
+  // A summit's own node may be in the cache and just not among the matches.
+  const ids = new Set(rows.map(({ osmId }) => osmId));
+  const around = (await readPeaksAround(doubtful)).filter(({ osmId }) => !ids.has(osmId));
+  return showCached([...rows, ...around], saved);
+}
+
+/** Cached peaks and saved summits together. A pair is found once, by either one's names. */
+async function findPeaks(search: Search, saved: Peak[]): Promise<NameMatches['peaks']> {
+  const { query, origin } = search;
+  const rows = await selectBest<CachedPeak & { others: string }>(
+    search,
+    `${PEAK_COLUMNS}, other_names AS others`,
+    ['peaks'],
+    PEAK_LIMIT,
+  );
+  const matches = new Map<Peak, Match<Peak> & Ranked>();
+  function add(item: Peak, rank: number, names: string[]): void {
+    if (rank >= (matches.get(item)?.rank ?? Infinity)) return;
+    const otherName = otherNameMatched(isNamed(item) ? item.name : null, names, query);
+    matches.set(item, { item, rank, otherName, metres: distanceM(origin, item) });
+  }
+  for (const [summit, rank] of await rankSaved(search, saved)) add(summit, rank, []);
+  const shown = await showMatched(rows, saved);
+  rows.forEach(({ name, others, rank }, i) => {
+    const peak = shown[i]!;
+    add(
+      peak,
+      rank,
+      name === null || name === peak.name ? namesIn(others) : [name, ...namesIn(others)],
+    );
+  });
+  return bestOf([...matches.values()], PEAK_LIMIT);
+}
+
+async function findTrails(search: Search): Promise<NameMatches['trails']> {
+  const rows = await selectBest<{ key: string; others: string }>(
+    search,
+    'key, other_names AS others',
+    ['trails'],
+    TRAIL_LIMIT,
+  );
+  const byKey = new Map(rows.map((row) => [row.key, row]));
+  const measured = await measureTrails([...byKey.keys()], search.origin);
+  const matches = measured.map((match) => {
+    const { key, name, ref } = match.item;
+    const { rank, others } = byKey.get(key)!;
+    const names = ref === null ? namesIn(others) : [ref, ...namesIn(others)];
+    return { ...match, rank, otherName: otherNameMatched(name, names, search.query) };
+  });
+  return bestOf(matches, TRAIL_LIMIT);
+}
+
+async function findPlaces(search: Search): Promise<NameMatches['places']> {
+  const rows = await selectBest<Place & { others: string }>(
+    search,
+    `${PLACE_COLUMNS}, other_names AS others`,
+    ['places'],
+    PLACE_LIMIT,
+  );
+  const matches = rows.map(({ rank, others, ...item }) => ({
+    item,
+    rank,
+    metres: distanceM(search.origin, item),
+    otherName: otherNameMatched(item.name, namesIn(others), search.query),
+  }));
+  return bestOf(matches, PLACE_LIMIT);
+}
+
+const NONE = { items: [], hasMore: false };
+
+/** What the cache and the journal hold by a name: the closest matches first, then the nearest. */
+export async function findByName(
+  text: string,
   origin: LatLon,
   saved: Peak[],
-): Promise<Matches<Peak>> {
-  const rows = await selectMatches<CachedPeak>(
-    PEAK_COLUMNS,
-    'peaks',
-    query,
-    origin,
-    PEAK_MATCH_LIMIT + 1,
-  );
-  const ranks = new Map(showCached(rows, saved).map((peak, i) => [peak, rows[i]!.rank]));
-  for (const summit of saved) {
-    const rank = matchRank(keysOf(summit), query);
-    if (rank !== null) ranks.set(summit, Math.min(rank, ranks.get(summit) ?? rank));
-  }
-  return {
-    items: bestFirst(ranks, (peak) => distanceM(origin, peak), PEAK_MATCH_LIMIT),
-    hasMore: ranks.size > PEAK_MATCH_LIMIT,
+  signal?: AbortSignal,
+): Promise<NameMatches> {
+  const query = nameQuery(text);
+  if (!query) return { peaks: NONE, trails: NONE, places: NONE };
+  const search = { query, origin, signal };
+  const found = {
+    peaks: await findPeaks(search, saved),
+    trails: await findTrails(search),
+    places: await findPlaces(search),
   };
-}
-
-export async function findTrails(query: NameQuery, origin: LatLon): Promise<Matches<Trail>> {
-  const ranks = new Map<Trail, number>();
-  const seen = new Set<number>();
-  const matchWays = (limit: number): Promise<({ id: number } & Ranked)[]> =>
-    selectMatches<{ id: number }>('id', 'ways INDEXED BY way_names', query, origin, limit);
-
-  async function takeTrails(ways: ({ id: number } & Ranked)[]): Promise<void> {
-    let waiting = ways.filter(({ id }) => !seen.has(id));
-    while (waiting.length > 0 && ranks.size <= TRAIL_MATCH_LIMIT) {
-      const batch = waiting.slice(0, WAYS_PER_READ);
-      for (const trail of await readTrailsOfWays(batch.map(({ id }) => id))) {
-        const members = new Set(trail.ways.map((way) => way.osmId));
-        ranks.set(trail, batch.find(({ id }) => members.has(id))!.rank);
-        members.forEach((id) => seen.add(id));
-      }
-      waiting = waiting.slice(WAYS_PER_READ).filter(({ id }) => !seen.has(id));
-    }
-  }
-
-  // A short sorted list is much cheaper than a long one, and nearly always enough.
-  let cutOff = true;
-  for (const limit of [10 * TRAIL_MATCH_LIMIT, MAX_WAYS]) {
-    if (!cutOff || ranks.size > TRAIL_MATCH_LIMIT) break;
-    const ways = await matchWays(limit);
-    cutOff = ways.length === limit;
-    await takeTrails(ways);
-  }
-  return {
-    items: bestFirst(ranks, (trail) => roughDistanceM(origin, trail), TRAIL_MATCH_LIMIT),
-    hasMore: cutOff || ranks.size > TRAIL_MATCH_LIMIT,
-  };
+  if (signal?.aborted) throw new Error('The name search was overtaken');
+  return found;
 }

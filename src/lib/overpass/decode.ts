@@ -1,4 +1,5 @@
 import type { LatLon } from '@/domain/geo/geo';
+import { mergeDoubles } from '@/domain/peaks/doubles';
 import {
   isObject,
   readPeak,
@@ -106,5 +107,5 @@ export async function decodeReply(text: string): Promise<FoundArea> {
   }
   const isEmpty = area.peaks.length + area.ways.length + area.places.length === 0;
   if (isEmpty && !isStrayMistakes(elements)) throw new SearchFailure('notOverpass');
-  return area;
+  return { ...area, peaks: mergeDoubles(area.peaks) };
 }
