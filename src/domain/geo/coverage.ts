@@ -1,10 +1,35 @@
-import { COLUMNS, holdsCell, overlaps, ROWS, type CellRange } from './grid';
+import { degreeSize } from './geo';
+import {
+  boxOf,
+  cellsIn,
+  COLUMNS,
+  holdsCell,
+  overlaps,
+  rangeOfCells,
+  ROWS,
+  sharedRange,
+  type CellRange,
+} from './grid';
+
+/** A wide search brings peaks and named paths. A close one adds every other way, routes and places. */
+export type SearchKind = 'wide' | 'close';
 
 export interface SearchedArea extends CellRange {
+  kind: SearchKind;
   searchedAt: number;
 }
 
+const LARGEST_CLOSE_KM2 = 450;
 const DUE_AFTER_MS = 30 * 24 * 3600 * 1000;
+
+export function areaKm2(range: CellRange): number {
+  const { south, west, north, east } = boxOf(range);
+  const degree = degreeSize((south + north) / 2);
+  return ((north - south) * degree.north * (east - west) * degree.east) / 1e6;
+}
+
+export const searchKindFor = (range: CellRange): SearchKind =>
+  areaKm2(range) > LARGEST_CLOSE_KM2 ? 'wide' : 'close';
 
 export interface Coverage {
   extent: 'none' | 'part' | 'whole';
@@ -18,34 +43,63 @@ export interface Coverage {
 export const isDue = (searchedAt: number, now: number): boolean =>
   Math.abs(now - searchedAt) > DUE_AFTER_MS;
 
-export function coverageOf(box: CellRange, areas: SearchedArea[], now: number): Coverage {
-  const near = areas
-    .filter((area) => overlaps(area, box))
-    .sort((a, b) => b.searchedAt - a.searchedAt);
-  const toFetch = { bottom: ROWS, left: COLUMNS, top: 0, right: 0 };
-  let oldest = Infinity;
-  let missing = false;
-  for (let row = box.bottom; row < box.top; row++) {
-    for (let column = box.left; column < box.right; column++) {
-      const latest = near.find((area) => holdsCell(area, row * COLUMNS + column));
-      if (latest) oldest = Math.min(oldest, latest.searchedAt);
-      else missing = true;
-      if (latest && !isDue(latest.searchedAt, now)) continue;
-      toFetch.bottom = Math.min(toFetch.bottom, row);
-      toFetch.left = Math.min(toFetch.left, column);
-      toFetch.top = row + 1;
-      toFetch.right = Math.max(toFetch.right, column + 1);
+const answering = (range: CellRange, areas: SearchedArea[], kind: SearchKind): SearchedArea[] =>
+  areas.filter((area) => overlaps(area, range) && (kind === 'wide' || area.kind === 'close'));
+
+/** What searches have brought of all that a search of this kind would bring. */
+export function coverageOf(
+  box: CellRange,
+  areas: SearchedArea[],
+  now: number,
+  kind: SearchKind,
+): Coverage {
+  // The last to be written speaks for a cell: the latest of those that are not due, if any.
+  const inOrder = answering(box, areas, kind).sort(
+    (a, b) => +isDue(b.searchedAt, now) - +isDue(a.searchedAt, now) || a.searchedAt - b.searchedAt,
+  );
+  if (inOrder.length === 0) {
+    const { bottom, left, top, right } = box;
+    return { extent: 'none', oldest: null, toFetch: { bottom, left, top, right } };
+  }
+  const width = box.right - box.left;
+  const times = new Float64Array(width * (box.top - box.bottom)).fill(Infinity);
+  for (const area of inOrder) {
+    const { bottom, left, top, right } = sharedRange(area, box);
+    for (let row = bottom; row < top; row++) {
+      const start = (row - box.bottom) * width - box.left;
+      times.fill(area.searchedAt, start + left, start + right);
     }
   }
+  const wanted = cellsIn(box).filter((_, i) => isDue(times[i]!, now));
   return {
-    extent: near.length === 0 ? 'none' : missing ? 'part' : 'whole',
-    oldest: near.length === 0 ? null : oldest,
-    toFetch: toFetch.top === 0 ? null : toFetch,
+    extent: times.includes(Infinity) ? 'part' : 'whole',
+    oldest: times.reduce((oldest, time) => Math.min(oldest, time)),
+    toFetch: wanted.length > 0 ? rangeOfCells(wanted) : null,
   };
 }
 
-export const leavesSearchedGround = (cells: number[], areas: SearchedArea[]): boolean =>
-  cells.some((cell) => !areas.some((area) => holdsCell(area, cell)));
+export function unsearchedCells(
+  cells: number[],
+  areas: SearchedArea[],
+  kind: SearchKind,
+): number[] {
+  const near = answering(rangeOfCells(cells), areas, kind);
+  const byRow = new Map<number, SearchedArea[]>();
+  return cells.filter((cell) => {
+    const row = Math.floor(cell / COLUMNS);
+    let crossing = byRow.get(row);
+    if (!crossing) {
+      byRow.set(row, (crossing = near.filter(({ bottom, top }) => bottom <= row && row < top)));
+    }
+    return !crossing.some((area) => holdsCell(area, cell));
+  });
+}
+
+export const leavesSearchedGround = (
+  cells: number[],
+  areas: SearchedArea[],
+  kind: SearchKind = 'wide',
+): boolean => unsearchedCells(cells, areas, kind).length > 0;
 
 /** The rest of the earth, as rectangles that do not overlap. */
 export function unsearchedGround(areas: CellRange[]): CellRange[] {

@@ -50,27 +50,6 @@ export function degreeSize(lat: number): { east: number; north: number } {
   return { east: radius * cos, north: radius * stretch * (1 - ECCENTRICITY_SQUARED) };
 }
 
-/** How near a line comes to a place, in metres. Meant for distances of a few kilometres. */
-export function distanceToLineM(place: LatLon, points: Points): number {
-  const { east, north } = degreeSize(place.lat);
-  let nearest = Infinity;
-  let fromX = (points[0]! - place.lon) * east;
-  let fromY = (points[1]! - place.lat) * north;
-  for (let i = 2; i < points.length; i += 2) {
-    const toX = (points[i]! - place.lon) * east;
-    const toY = (points[i + 1]! - place.lat) * north;
-    const dx = toX - fromX;
-    const dy = toY - fromY;
-    const along = -(fromX * dx + fromY * dy) / (dx * dx + dy * dy);
-    const share = along > 0 ? (along < 1 ? along : 1) : 0;
-    const squared = (fromX + share * dx) ** 2 + (fromY + share * dy) ** 2;
-    if (squared < nearest) nearest = squared;
-    fromX = toX;
-    fromY = toY;
-  }
-  return Math.sqrt(nearest);
-}
-
 export function boundsOf(places: Iterable<LatLon>): Box {
   const box = { south: Infinity, west: Infinity, north: -Infinity, east: -Infinity };
   for (const { lat, lon } of places) {

@@ -60,16 +60,53 @@ export const holdsRange = (outer: CellRange, inner: CellRange): boolean =>
 export const overlaps = (a: CellRange, b: CellRange): boolean =>
   a.bottom < b.top && b.bottom < a.top && a.left < b.right && b.left < a.right;
 
+/** Meant for ranges that overlap. */
+export const sharedRange = (a: CellRange, b: CellRange): CellRange => ({
+  bottom: Math.max(a.bottom, b.bottom),
+  left: Math.max(a.left, b.left),
+  top: Math.min(a.top, b.top),
+  right: Math.min(a.right, b.right),
+});
+
+export function rangeOfCells(cells: number[]): CellRange {
+  const range = { bottom: ROWS, left: COLUMNS, top: 0, right: 0 };
+  for (const cell of cells) {
+    const column = cell % COLUMNS;
+    const row = (cell - column) / COLUMNS;
+    if (row < range.bottom) range.bottom = row;
+    if (row >= range.top) range.top = row + 1;
+    if (column < range.left) range.left = column;
+    if (column >= range.right) range.right = column + 1;
+  }
+  return range;
+}
+
+/** A block of size × size cells goes by the number of its south-west cell. */
+export const blockOf = (cell: number, size: number): number =>
+  cell - (cell % size) - (Math.floor(cell / COLUMNS) % size) * COLUMNS;
+
+export const CELL_DEGREES = 1 / CELLS_PER_DEGREE;
+
+export const middleOfCell = (cell: number): LatLon => ({
+  lat: latOf(Math.floor(cell / COLUMNS) + 0.5),
+  lon: lonOf((cell % COLUMNS) + 0.5),
+});
+
 /** The first cell of each row of a range; a row's cells are consecutive numbers. */
 export const rowStarts = ({ bottom, top, left }: CellRange): number[] =>
   Array.from({ length: top - bottom }, (_, i) => (bottom + i) * COLUMNS + left);
 
-export function cellsNear(place: LatLon, reachM: number): number[] {
-  const range = rangeAround(boxAround(place, reachM));
-  return rowStarts(range).flatMap((start) =>
-    Array.from({ length: range.right - range.left }, (_, i) => start + i),
-  );
+export function cellsIn(range: CellRange): number[] {
+  const cells: number[] = [];
+  for (let row = range.bottom; row < range.top; row++) {
+    for (let column = range.left; column < range.right; column++)
+      cells.push(row * COLUMNS + column);
+  }
+  return cells;
 }
+
+export const cellsNear = (place: LatLon, reachM: number): number[] =>
+  cellsIn(rangeAround(boxAround(place, reachM)));
 
 /** The cells and their eight neighbours. */
 export const withNeighbours = (cells: number[]): number[] => [
@@ -83,33 +120,69 @@ export const withNeighbours = (cells: number[]): number[] => [
 // A step of more than a degree is a mapping mistake, not a stretch of path.
 const LONGEST_STEP_CELLS = CELLS_PER_DEGREE;
 
-/** The cells that a line runs through, also where a long step has no point in one. */
-export function cellsAlong(points: Points): number[] {
-  const cells = new Set<number>();
-  const size = 1 / CELLS_PER_DEGREE;
-  let south = NaN;
-  let west = NaN;
-  let north = NaN;
-  let east = NaN;
-  for (let i = 0, end = points.length; i < end; i += 2) {
+/** A line's way through one cell. */
+interface Piece {
+  cell: number;
+  points: Points;
+}
+
+/** Cuts a line at the cells' edges, also where a long step has no point in a cell. */
+export function cutAtCells(points: Points): Piece[] {
+  const pieces: Piece[] = [];
+  let row = rowOf(points[1]!);
+  let column = columnOf(points[0]!);
+  let entry: number[] = [];
+  let from = 0;
+  const finish = (to: number, exit: number[]): void => {
+    const piece = new Float64Array(entry.length + to - from + exit.length);
+    piece.set(entry);
+    piece.set(points.subarray(from, to), entry.length);
+    piece.set(exit, piece.length - exit.length);
+    pieces.push({ cell: row * COLUMNS + column, points: piece });
+    entry = exit;
+    from = to;
+  };
+
+  for (let i = leavesCellAt(points, 2, row, column); i < points.length;) {
+    const lon = points[i - 2]!;
+    const lat = points[i - 1]!;
+    const east = points[i]! - lon;
+    const north = points[i + 1]! - lat;
+    const toRow = rowOf(points[i + 1]!);
+    const toColumn = columnOf(points[i]!);
+    if (Math.max(Math.abs(toRow - row), Math.abs(toColumn - column)) > LONGEST_STEP_CELLS) {
+      finish(i, []);
+      row = toRow;
+      column = toColumn;
+    }
+    while (row !== toRow || column !== toColumn) {
+      // The share of the step at which it meets the next edge of each kind.
+      const atRow = row === toRow ? Infinity : (latOf(north > 0 ? row + 1 : row) - lat) / north;
+      const atColumn =
+        column === toColumn ? Infinity : (lonOf(east > 0 ? column + 1 : column) - lon) / east;
+      const share = Math.min(atRow, atColumn);
+      finish(i, [lon + share * east, lat + share * north]);
+      if (atRow < atColumn) row += Math.sign(north);
+      else column += Math.sign(east);
+    }
+    i = leavesCellAt(points, i + 2, row, column);
+  }
+  if (pieces.length === 0) return [{ cell: row * COLUMNS + column, points }];
+  finish(points.length, []);
+  return pieces;
+}
+
+/** The index of the first point from `from` on that is not well inside a cell. */
+function leavesCellAt(points: Points, from: number, row: number, column: number): number {
+  const south = latOf(row);
+  const west = lonOf(column);
+  const north = south + CELL_DEGREES - 1e-7;
+  const east = west + CELL_DEGREES - 1e-7;
+  let i = from;
+  for (const end = points.length; i < end; i += 2) {
     const lon = points[i]!;
     const lat = points[i + 1]!;
-    if (lat > south && lat < north && lon > west && lon < east) continue;
-    const row = rowOf(lat);
-    const column = columnOf(lon);
-    south = latOf(row);
-    west = lonOf(column);
-    north = latOf(row + 1);
-    east = lonOf(column + 1);
-    cells.add(row * COLUMNS + column);
-    if (i === 0) continue;
-    const backLon = points[i - 2]! - lon;
-    const backLat = points[i - 1]! - lat;
-    const stepCells = Math.max(Math.abs(backLon), Math.abs(backLat)) / size;
-    const samples = stepCells > LONGEST_STEP_CELLS ? 0 : Math.ceil(stepCells * 8);
-    for (let s = 1; s < samples; s++) {
-      cells.add(cellAt(lat + (backLat * s) / samples, lon + (backLon * s) / samples));
-    }
+    if (lat < south || lat > north || lon < west || lon > east) break;
   }
-  return [...cells];
+  return i;
 }

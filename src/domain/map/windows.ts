@@ -1,36 +1,31 @@
-import { groundInView, searchBox, type MapView } from './camera';
-import { COLUMNS, holdsRange, rangeAround, ROWS, type CellRange } from '../geo/grid';
+import { clamp, distanceM, type LatLon } from '../geo/geo';
+import { boxOf, COLUMNS, holdsRange, rangeAround, ROWS, type CellRange } from '../geo/grid';
+import { groundInView, isTooWideToSearch, searchBox, type MapView } from './camera';
+import { pathWindowFor, type PathWindow } from './path-window';
 
-export const TRAIL_ZOOM = 11;
+export { TRAIL_ZOOM, type PathWindow } from './path-window';
+
 const EVERY_PEAK_ZOOM = 10;
-// Farther out the search box is a speck, and the list shows the peaks that are drawn.
-const LIST_ZOOM = 8;
 const MARGIN = 0.15;
 // A pan onto lower ground lowers the zoom a little, which must not take away what is drawn.
 const ZOOM_DRIFT = 0.08;
+// A steep, close view has the peaks of its skyline.
+const SKYLINE_M = 30_000;
+const SKYLINE_STEP = 2;
 
 /** A part of the cache held in memory. With `step` over 1, only the highest peak of each step × step cells. */
 export interface CacheWindow extends CellRange {
   step: number;
+  /** A part in which every peak is read, whatever the step. */
+  near?: CellRange;
 }
 
 export interface ViewWindows {
   peaks: CacheWindow;
-  trails: CacheWindow | null;
+  paths: PathWindow | null;
 }
 
-export interface ListWindows extends ViewWindows {
-  listed: CellRange;
-}
-
-/** A window already in memory that holds the range, or else a new one with room to pan. */
-function windowFor(
-  range: CellRange,
-  step: number,
-  held: (CacheWindow | null | undefined)[],
-): CacheWindow {
-  const kept = held.find((window) => window?.step === step && holdsRange(window, range));
-  if (kept) return kept;
+function withMargin(range: CellRange, step = 1): CellRange {
   const margin = MARGIN * Math.min(range.top - range.bottom, range.right - range.left);
   const before = (edge: number): number => Math.max(0, Math.floor((edge - margin) / step) * step);
   const after = (edge: number, last: number): number =>
@@ -40,33 +35,77 @@ function windowFor(
     left: before(range.left),
     top: after(range.top, ROWS),
     right: after(range.right, COLUMNS),
-    step,
   };
+}
+
+const hasEveryPeakIn = (window: CacheWindow, range: CellRange): boolean =>
+  (window.step === 1 && holdsRange(window, range)) ||
+  (window.near !== undefined && holdsRange(window.near, range));
+
+/** A window already in memory that holds the range, or else a new one with room to pan. */
+export function windowFor(
+  range: CellRange,
+  step: number,
+  held: (CacheWindow | null | undefined)[],
+): CacheWindow {
+  const serves = (window: CacheWindow): boolean =>
+    step === 1 ? hasEveryPeakIn(window, range) : window.step === step && holdsRange(window, range);
+  return held.find((window) => window && serves(window)) ?? { ...withMargin(range, step), step };
 }
 
 // Doubling with each zoom level keeps a step 29 to 58 points wide.
 const stepAt = (zoom: number): number => 2 ** Math.max(0, EVERY_PEAK_ZOOM - Math.floor(zoom));
 
-export function windowsForMap(view: MapView, held?: ViewWindows): ViewWindows {
-  const ground = rangeAround(groundInView(view));
-  const step =
-    held?.peaks.step === stepAt(view.zoom + ZOOM_DRIFT) ? held.peaks.step : stepAt(view.zoom);
-  const hasTrails = view.zoom + (held?.trails ? ZOOM_DRIFT : 0) >= TRAIL_ZOOM;
-  return {
-    peaks: windowFor(ground, step, [held?.peaks]),
-    trails: hasTrails ? windowFor(ground, 1, [held?.trails]) : null,
-  };
+function peakWindowFor(view: MapView, held?: CacheWindow): CacheWindow {
+  const ground = rangeAround(groundInView(view, SKYLINE_M));
+  if (isTooWideToSearch(view)) {
+    const step = held?.step === stepAt(view.zoom + ZOOM_DRIFT) ? held.step : stepAt(view.zoom);
+    return windowFor(ground, step, [held]);
+  }
+  // Every peak that could be searched for is drawn. A tilt shows more ground, with its highest peaks.
+  const near = searchBox(view);
+  if (held && holdsRange(held, ground) && hasEveryPeakIn(held, near)) return held;
+  const isFarOff = view.zoom < EVERY_PEAK_ZOOM + 1 && !holdsRange(near, ground);
+  if (!isFarOff) return { ...withMargin(rangeOfBoth(ground, near)), step: 1 };
+  const step = SKYLINE_STEP * stepAt(view.zoom - 1);
+  return { ...withMargin(rangeOfBoth(ground, near), step), step, near: withMargin(near) };
 }
 
-/** Shares the map's windows where it can, so that one read serves both. */
-export function windowsForList(view: MapView, map: ViewWindows, held?: ViewWindows): ListWindows {
-  if (view.zoom < LIST_ZOOM) {
-    return { peaks: map.peaks, trails: null, listed: rangeAround(groundInView(view)) };
-  }
-  const listed = searchBox(view);
-  return {
-    peaks: windowFor(listed, 1, [map.peaks, held?.peaks]),
-    trails: windowFor(listed, 1, [map.trails, held?.trails]),
-    listed,
-  };
+const rangeOfBoth = (a: CellRange, b: CellRange): CellRange => ({
+  bottom: Math.min(a.bottom, b.bottom),
+  left: Math.min(a.left, b.left),
+  top: Math.max(a.top, b.top),
+  right: Math.max(a.right, b.right),
+});
+
+export const windowsForMap = (view: MapView, held?: ViewWindows): ViewWindows => ({
+  peaks: peakWindowFor(view, held?.peaks),
+  paths: pathWindowFor(view, held?.paths),
+});
+
+/** How far the origin may move before the trails are read again. */
+export const ORIGIN_DRIFT_M = 2500;
+
+/** The ground whose trails are listed. */
+export interface TrailWindow extends CellRange {
+  /** Distances are measured from here, or from nearby. */
+  origin: LatLon;
+  /** The listed place nearest to the origin. Of too many trails, those around it are read. */
+  focus: LatLon;
+}
+
+export function trailWindowFor(
+  range: CellRange,
+  { lat, lon }: LatLon,
+  held?: TrailWindow | null,
+): TrailWindow {
+  const origin = { lat, lon };
+  const box = boxOf(range);
+  const focus = { lat: clamp(lat, box.south, box.north), lon: clamp(lon, box.west, box.east) };
+  const isHeld =
+    held &&
+    holdsRange(held, range) &&
+    distanceM(held.origin, origin) <= ORIGIN_DRIFT_M &&
+    distanceM(held.focus, focus) <= ORIGIN_DRIFT_M;
+  return isHeld ? held : { ...withMargin(range), origin, focus };
 }

@@ -1,78 +1,53 @@
-import { distanceToLineM, RADIANS, wrapLon, type LatLon, type Points } from '../geo/geo';
-import { groupBy } from '../group-by';
-import type { WayTraits } from './traits';
+import type { Box, Points } from '../geo/geo';
+import type { TrailDescription, WayKind, WayTraits } from './traits';
 
-export interface CachedWay extends WayTraits {
+export interface CachedWay {
+  /** The cache's own number for it, which a refresh changes. */
+  id: number;
   osmId: number;
-  name: string;
+  name: string | null;
+  otherNames: string[];
+  traits: WayTraits;
+  /** The marked routes that follow it. */
+  routeIds: number[];
   points: Points;
   lengthM: number;
-  cells: number[];
 }
 
-/** The ways of one name that share a point. */
+/** A marked route, or ways of one name that join. */
 export interface Trail {
-  /** The lowest id among its ways. */
-  id: number;
+  key: string;
   name: string;
-  ways: CachedWay[];
+  ref: string | null;
+  isRoute: boolean;
   lengthM: number;
+  /** It leaves the searched ground, so its length and description are of the part known. */
+  isPartial: boolean;
+  bounds: Box;
+  description: TrailDescription;
 }
 
-// Two points get one key only if they are equal, or 0.42° of longitude and 1 cm of latitude apart.
-const LAT_WEIGHT = 1e7 * 2 ** 22;
+export const routeKey = (osmId: number): string => `route-${osmId}`;
 
-function connectedGroups(ways: CachedWay[]): CachedWay[][] {
-  if (ways.length === 1) return [ways];
-  const parents = ways.map((_, index) => index);
-  const rootOf = (index: number): number => {
-    while (parents[index] !== index) index = parents[index] = parents[parents[index]!]!;
-    return index;
-  };
-  const wayAt = new Map<number, number>();
-  ways.forEach(({ points }, index) => {
-    for (let i = 0, end = points.length; i < end; i += 2) {
-      const key = points[i + 1]! * LAT_WEIGHT + points[i]! * 1e7;
-      const other = wayAt.get(key);
-      if (other === undefined) wayAt.set(key, index);
-      else parents[rootOf(index)] = rootOf(other);
-    }
-  });
-  return [...groupBy(ways, (_, index) => rootOf(index)).values()];
-}
+const NAMED_KEY = 'way-';
+/** A named trail goes by the lowest id among its ways. */
+export const namedTrailKey = (osmId: number): string => NAMED_KEY + osmId;
+export const wayInKey = (key: string): number | null =>
+  key.startsWith(NAMED_KEY) ? Number(key.slice(NAMED_KEY.length)) : null;
 
-export function joinWays(ways: CachedWay[]): Trail[] {
-  const byId = [...ways].sort((a, b) => a.osmId - b.osmId);
-  return [...groupBy(byId, (way) => way.name).values()].flatMap(connectedGroups).map((group) => ({
-    id: group[0]!.osmId,
-    name: group[0]!.name,
-    ways: group,
-    lengthM: group.reduce((sum, way) => sum + way.lengthM, 0),
-  }));
-}
+const isStreet = (kind: WayKind): boolean =>
+  kind === 'road' || kind === 'lane' || kind === 'service';
 
-export const cellsOfTrail = (trail: Trail): number[] => [
-  ...new Set(trail.ways.flatMap((way) => way.cells)),
-];
+/** A street's name does not make it a trail. */
+export const hasTrailName = (way: CachedWay): boolean =>
+  way.name !== null && !isStreet(way.traits.kind);
 
-export const distanceToTrailM = (place: LatLon, trail: Trail): number =>
-  trail.ways.reduce((least, way) => Math.min(least, distanceToLineM(place, way.points)), Infinity);
+/** How much a way stands out on the map, most first. Their order is stored. */
+export const STANDINGS = ['route', 'named', 'path', 'track'] as const;
+export type Standing = (typeof STANDINGS)[number];
 
-/** The nearest of its ways' starts, middles and ends: enough to order a list and say where it is. */
-export function placeOfTrail({ ways }: Trail, origin: LatLon): LatLon {
-  // A flat map is enough to tell which point is nearest, at a fraction of a great circle's cost.
-  const squeeze = Math.cos(origin.lat * RADIANS);
-  let nearest = origin;
-  let least = Infinity;
-  for (const { points } of ways) {
-    for (const at of [0, 2 * Math.floor(points.length / 4), points.length - 2]) {
-      const east = wrapLon(points[at]! - origin.lon) * squeeze;
-      const north = points[at + 1]! - origin.lat;
-      const squared = east * east + north * north;
-      if (squared >= least) continue;
-      nearest = { lon: points[at]!, lat: points[at + 1]! };
-      least = squared;
-    }
-  }
-  return nearest;
+export function standingOf(way: CachedWay): Standing {
+  if (way.routeIds.length > 0) return 'route';
+  if (hasTrailName(way)) return 'named';
+  return way.traits.kind === 'track' || isStreet(way.traits.kind) ? 'track' : 'path';
 }

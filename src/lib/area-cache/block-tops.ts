@@ -1,5 +1,5 @@
 import { ELEVATION_RANGE } from '@/domain/peaks/elevation';
-import { COLUMNS } from '@/domain/geo/grid';
+import { blockOf, COLUMNS } from '@/domain/geo/grid';
 import type { Sql } from '../sqlite/database';
 import { LIST } from './in-range';
 
@@ -9,14 +9,12 @@ export const BLOCK = 4;
 /** A peak's height for ranking; unknown is lowest. */
 export const HEIGHT = `coalesce(elevation_m, ${ELEVATION_RANGE.min - 1})`;
 
-/** A block goes by the number of its south-west cell. */
-const blockOf = (cell: number): number =>
-  cell - (cell % BLOCK) - (Math.floor(cell / COLUMNS) % BLOCK) * COLUMNS;
-
 const ROW_OFFSETS = JSON.stringify(Array.from({ length: BLOCK }, (_, row) => row * COLUMNS));
 
 export async function updateBlockTops(sql: Sql, changedCells: Set<number>): Promise<void> {
-  const blocks = JSON.stringify([...new Set([...changedCells].map(blockOf))]);
+  const blocks = JSON.stringify([
+    ...new Set([...changedCells].map((cell) => blockOf(cell, BLOCK))),
+  ]);
   await sql.run(`DELETE FROM block_tops WHERE block IN ${LIST}`, [blocks]);
   await sql.run(
     `INSERT INTO block_tops

@@ -1,3 +1,4 @@
+import type { SearchKind } from '@/domain/geo/coverage';
 import { boxOf, type CellRange } from '@/domain/geo/grid';
 import { decodeReply } from '../overpass/decode';
 import { SearchFailure } from '../overpass/failure';
@@ -9,12 +10,14 @@ import { storeArea } from './store-area';
 export async function fetchArea(
   overpass: OverpassSource,
   range: CellRange,
+  kind: SearchKind,
   signal: AbortSignal,
 ): Promise<void> {
-  const found = await overpass(boxOf(range), signal).then(decodeReply);
+  const found = await overpass(boxOf(range), kind, signal).then(decodeReply);
   try {
-    await storeArea({ ...range, searchedAt: Date.now() }, found, signal);
+    await storeArea({ ...range, kind, searchedAt: Date.now() }, found, signal);
   } catch (error) {
+    if (error instanceof SearchFailure) throw error;
     throw new SearchFailure(isOutOfSpace(error) ? 'outOfSpace' : 'notSaved');
   }
 }

@@ -1,12 +1,13 @@
 import type { CacheWindow } from '@/domain/map/windows';
-import { COLUMNS } from '@/domain/geo/grid';
+import { cellAt, COLUMNS, holdsCell } from '@/domain/geo/grid';
 import type { CachedPeak } from '@/domain/peaks/peaks';
 import type { SqlValue } from '../sqlite/database';
 import { BLOCK, HEIGHT } from './block-tops';
 import { areaCache } from './database';
 import { inRange, LIST, rangeParams } from './in-range';
 
-export const PEAK_COLUMNS = 'peaks.id AS osmId, name, elevation_m AS elevationM, lat, lon, letters';
+export const PEAK_COLUMNS =
+  'peaks.id AS osmId, name, elevation_m AS elevationM, prominence_m AS prominenceM, lat, lon, letters';
 
 const selectPeaks = (from: string, params: SqlValue[]): Promise<CachedPeak[]> =>
   areaCache.read((sql) => sql.all(`SELECT ${PEAK_COLUMNS} FROM ${from}`, params));
@@ -15,9 +16,8 @@ const selectPeaks = (from: string, params: SqlValue[]): Promise<CachedPeak[]> =>
 const stepOf = (cell: string, step: number): string =>
   `${cell} / ${COLUMNS * step} * ${COLUMNS} + ${cell} % ${COLUMNS} / ${step}`;
 
-export function readPeaks(window: CacheWindow): Promise<CachedPeak[]> {
+function readHighest(window: CacheWindow): Promise<CachedPeak[]> {
   const { step, bottom, top, left, right } = window;
-  if (step === 1) return selectPeaks(inRange('peaks'), rangeParams(window));
   const [tops, params] =
     step < BLOCK
       ? [
@@ -32,6 +32,15 @@ export function readPeaks(window: CacheWindow): Promise<CachedPeak[]> {
           [bottom * COLUMNS, top * COLUMNS, left, right - 1],
         ];
   return selectPeaks(`(${tops}) CROSS JOIN peaks ON peaks.id = peak_id`, params);
+}
+
+export async function readPeaks(window: CacheWindow): Promise<CachedPeak[]> {
+  const near = window.step === 1 ? window : window.near;
+  if (!near) return readHighest(window);
+  const every = await selectPeaks(inRange('peaks'), rangeParams(near));
+  if (near === window) return every;
+  const highest = await readHighest(window);
+  return every.concat(highest.filter(({ lat, lon }) => !holdsCell(near, cellAt(lat, lon))));
 }
 
 export const readPeaksInCells = (cells: number[]): Promise<CachedPeak[]> =>

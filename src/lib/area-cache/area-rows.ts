@@ -1,0 +1,64 @@
+import type { SearchedArea } from '@/domain/geo/coverage';
+import type { CellRange } from '@/domain/geo/grid';
+import type { Sql } from '../sqlite/database';
+
+const edgesOf = ({ bottom, left, top, right }: CellRange): number[] => [bottom, left, top, right];
+const OVERLAPS = 'top > ?1 AND "right" > ?2 AND bottom < ?3 AND "left" < ?4';
+const AREAS =
+  'SELECT bottom, "left", top, "right", kind, searched_at AS searchedAt FROM searched_areas';
+
+export const selectAreas = (sql: Sql): Promise<SearchedArea[]> => sql.all(AREAS);
+
+export const selectAreasIn = (sql: Sql, range: CellRange): Promise<SearchedArea[]> =>
+  sql.all(`${AREAS} WHERE ${OVERLAPS}`, edgesOf(range));
+
+/** The date of the newest data in a range, leaving out any dated after `latest`. */
+export async function newestDataIn(
+  sql: Sql,
+  range: CellRange,
+  latest: number,
+): Promise<number | null> {
+  const [row] = await sql.all<{ newest: number | null }>(
+    `SELECT max(data_at) AS newest FROM searched_areas WHERE ${OVERLAPS} AND data_at <= ?5`,
+    [...edgesOf(range), latest],
+  );
+  return row!.newest;
+}
+
+export async function markSearched(
+  sql: Sql,
+  area: SearchedArea,
+  dataAt: number | null,
+): Promise<void> {
+  await sql.run(
+    `DELETE FROM searched_areas WHERE bottom >= ? AND "left" >= ? AND top <= ? AND "right" <= ?
+     AND kind IN ('wide', ?)`,
+    [...edgesOf(area), area.kind],
+  );
+  await sql.run('INSERT INTO searched_areas VALUES (?, ?, ?, ?, ?, ?, ?)', [
+    ...edgesOf(area),
+    area.searchedAt,
+    area.kind,
+    dataAt,
+  ]);
+}
+
+/** Forgets all searched ground but what lies in these ranges. */
+export async function keepSearched(sql: Sql, ranges: CellRange[]): Promise<void> {
+  const [old] = await sql.all<{ last: number | null }>(
+    'SELECT max(rowid) AS last FROM searched_areas',
+  );
+  for (const range of ranges) {
+    await sql.run(
+      `INSERT INTO searched_areas
+       SELECT max(bottom, ?1), max("left", ?2), min(top, ?3), min("right", ?4), searched_at, kind, data_at
+       FROM searched_areas WHERE ${OVERLAPS} AND rowid <= ?5`,
+      [...edgesOf(range), old!.last],
+    );
+  }
+  await sql.run(
+    `DELETE FROM searched_areas WHERE rowid <= ? OR rowid NOT IN (
+       SELECT max(rowid) FROM searched_areas GROUP BY bottom, "left", top, "right", searched_at, kind)`,
+    [old!.last],
+  );
+}

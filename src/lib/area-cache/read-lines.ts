@@ -1,0 +1,102 @@
+import type { FeatureCollection } from 'geojson';
+import { cutAtCells } from '@/domain/geo/grid';
+import type { PathWindow } from '@/domain/map/windows';
+import { mapInSlices } from '@/domain/slices';
+import {
+  LineDrawing,
+  packWhole,
+  styleOf,
+  type Detail,
+  type PackedLines,
+} from '@/domain/trails/lines';
+import type { CachedWay } from '@/domain/trails/trails';
+import type { Sql, SqlValue } from '../sqlite/database';
+import { linesIn, selectBlobs } from './blobs';
+import { areaCache } from './database';
+import { selectWays, selectWaysIn, WAYS_IN_CELLS } from './way-rows';
+
+/** What a view may hold, in bytes of packed lines. As GeoJSON it is a little over twice that. */
+const VIEW_BYTES = 600_000;
+/** By standing. Where not all fits, tracks are the first to go and routes the last, farthest first. */
+const DISTANCE_WEIGHTS = '[1, 1, 4, 16]';
+
+/** Adds the ways' parts in these cells, and gives their size as packed lines. */
+async function drawWhole(
+  drawing: LineDrawing,
+  ways: CachedWay[],
+  cells: number[],
+): Promise<number> {
+  const wanted = new Set(cells);
+  let bytes = 0;
+  await mapInSlices(ways, (way) => {
+    for (const { cell, points } of cutAtCells(way.points)) {
+      if (!wanted.has(cell)) continue;
+      drawing.add(packWhole(styleOf(way), points), 'full');
+      bytes += points.byteLength * 0.7;
+    }
+  });
+  return bytes;
+}
+
+/** `from` gives rows of `detail` and `lines`. */
+async function drawStored(
+  sql: Sql,
+  drawing: LineDrawing,
+  from: string,
+  params: SqlValue[],
+): Promise<FeatureCollection> {
+  const rows = await selectBlobs(
+    sql,
+    { facts: 'detail', blob: 'lines', from },
+    params,
+    ([detail]: [Detail], buffer, offset, bytes): [PackedLines, Detail] => [
+      linesIn(buffer, offset, bytes),
+      detail,
+    ],
+  );
+  await mapInSlices(rows, (row) => drawing.add(row[0], row[1]));
+  return drawing.features();
+}
+
+export const readPathLines = ({ full, medium, coarse }: PathWindow): Promise<FeatureCollection> =>
+  areaCache.read(async (sql) => {
+    const drawing = new LineDrawing();
+    const used = await drawWhole(drawing, await selectWaysIn(sql, full), full);
+    return drawStored(
+      sql,
+      drawing,
+      `(SELECT cell_lines.rowid AS id, sum(length(lines)) OVER (
+          ORDER BY (wanted.key + 1) * ('${DISTANCE_WEIGHTS}' ->> standing) ROWS UNBOUNDED PRECEDING
+        ) AS total
+        FROM json_each(?1) AS wanted CROSS JOIN cell_lines
+          ON cell = wanted.value AND detail = iif(wanted.key < ?2, 'medium', 'coarse')
+       ) AS fitting CROSS JOIN cell_lines ON cell_lines.rowid = fitting.id WHERE total <= ?3`,
+      [JSON.stringify([...medium, ...coarse]), medium.length, VIEW_BYTES - used],
+    );
+  });
+
+/** The whole of a trail: as fine as the paths under it in the window, and coarse beyond. */
+export const readTrailLines = (
+  key: string,
+  window: PathWindow | null,
+): Promise<FeatureCollection> =>
+  areaCache.read(async (sql) => {
+    const { full = [], medium = [] } = window ?? {};
+    const drawing = new LineDrawing();
+    const near = await selectWays(
+      sql,
+      `${WAYS_IN_CELLS} INTERSECT
+       SELECT way.value FROM trails CROSS JOIN json_each(trails.ways) AS way WHERE trails.key = ?`,
+      [JSON.stringify(full), key],
+    );
+    await drawWhole(drawing, near, full);
+    const isMedium = 'cell IN (SELECT value FROM json_each(?1))';
+    return drawStored(
+      sql,
+      drawing,
+      `(SELECT iif(${isMedium}, 'medium', 'coarse') AS detail, iif(${isMedium}, medium, coarse) AS lines
+        FROM trails CROSS JOIN trail_lines ON trail = trails.id
+        WHERE trails.key = ?2 AND cell NOT IN (SELECT value FROM json_each(?3)))`,
+      [JSON.stringify(medium), key, JSON.stringify(full)],
+    );
+  });
