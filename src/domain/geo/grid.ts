@@ -68,6 +68,13 @@ export const sharedRange = (a: CellRange, b: CellRange): CellRange => ({
   right: Math.min(a.right, b.right),
 });
 
+export const rangeOfBoth = (a: CellRange, b: CellRange): CellRange => ({
+  bottom: Math.min(a.bottom, b.bottom),
+  left: Math.min(a.left, b.left),
+  top: Math.max(a.top, b.top),
+  right: Math.max(a.right, b.right),
+});
+
 export function rangeOfCells(cells: number[]): CellRange {
   const range = { bottom: ROWS, left: COLUMNS, top: 0, right: 0 };
   for (const cell of cells) {

@@ -1,8 +1,6 @@
-import { boxHolds, distanceM, type LatLon } from '../geo/geo';
-import { boxOf, holdsCell, type CellRange } from '../geo/grid';
+import type { LatLon } from '../geo/geo';
+import { holdsCell, type CellRange } from '../geo/grid';
 import { NearestPoint } from '../geo/nearest';
-import { byHeight } from '../peaks/elevation';
-import type { Peak } from '../peaks/peaks';
 import { tryLines, type PackedLines } from '../trails/lines';
 import type { Trail } from '../trails/trails';
 
@@ -20,26 +18,6 @@ export interface MeasuredTrail extends Measured<Trail> {
 }
 
 export const byMetres = (a: Measured<unknown>, b: Measured<unknown>): number => a.metres - b.metres;
-
-export interface PeakListing {
-  order: 'nearest' | 'highest';
-  unclimbedOnly: boolean;
-}
-
-export function listPeaks(
-  peaks: Peak[],
-  range: CellRange,
-  origin: LatLon,
-  { order, unclimbedOnly }: PeakListing,
-): Peak[] {
-  const box = boxOf(range);
-  const listed = peaks
-    .filter((peak) => boxHolds(box, peak) && !(unclimbedOnly && peak.ascentCount > 0))
-    .map((item) => ({ item, metres: distanceM(origin, item) }))
-    .sort(byMetres)
-    .map(({ item }) => item);
-  return order === 'highest' ? listed.sort(byHeight) : listed;
-}
 
 /** A trail's lines in one cell, at medium detail. */
 export interface TrailPart {

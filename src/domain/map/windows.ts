@@ -1,5 +1,13 @@
 import { clamp, distanceM, type LatLon } from '../geo/geo';
-import { boxOf, COLUMNS, holdsRange, rangeAround, ROWS, type CellRange } from '../geo/grid';
+import {
+  boxOf,
+  COLUMNS,
+  holdsRange,
+  rangeAround,
+  rangeOfBoth,
+  ROWS,
+  type CellRange,
+} from '../geo/grid';
 import { groundInView, isTooWideToSearch, searchBox, type MapView } from './camera';
 import { pathWindowFor, type PathWindow } from './path-window';
 
@@ -70,13 +78,6 @@ function peakWindowFor(view: MapView, held?: CacheWindow): CacheWindow {
   const step = SKYLINE_STEP * stepAt(view.zoom - 1);
   return { ...withMargin(rangeOfBoth(ground, near), step), step, near: withMargin(near) };
 }
-
-const rangeOfBoth = (a: CellRange, b: CellRange): CellRange => ({
-  bottom: Math.min(a.bottom, b.bottom),
-  left: Math.min(a.left, b.left),
-  top: Math.max(a.top, b.top),
-  right: Math.max(a.right, b.right),
-});
 
 export const windowsForMap = (view: MapView, held?: ViewWindows): ViewWindows => ({
   peaks: peakWindowFor(view, held?.peaks),

@@ -13,9 +13,8 @@ import type { Place } from '@/domain/places/places';
 import type { Trail } from '@/domain/trails/trails';
 import type { SqlValue } from '../sqlite/database';
 import { areaCache } from './database';
-import { readPeaksAround } from './peaks-around';
 import { PLACE_COLUMNS } from './places';
-import { PEAK_COLUMNS } from './read-peaks';
+import { PEAK_COLUMNS, readPeaksAround } from './read-peaks';
 import { measureTrails } from './read-trails';
 
 const PEAK_LIMIT = 100;

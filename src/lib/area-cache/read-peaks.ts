@@ -1,5 +1,7 @@
 import type { CacheWindow } from '@/domain/map/windows';
-import { cellAt, COLUMNS, holdsCell } from '@/domain/geo/grid';
+import type { LatLon } from '@/domain/geo/geo';
+import { cellAt, cellsNear, COLUMNS, holdsCell } from '@/domain/geo/grid';
+import { PAIRING_REACH_M } from '@/domain/peaks/pairing';
 import type { CachedPeak } from '@/domain/peaks/peaks';
 import type { SqlValue } from '../sqlite/database';
 import { BLOCK, HEIGHT } from './block-tops';
@@ -46,5 +48,22 @@ export async function readPeaks(window: CacheWindow): Promise<CachedPeak[]> {
 export const readPeaksInCells = (cells: number[]): Promise<CachedPeak[]> =>
   selectPeaks(`peaks WHERE cell IN ${LIST}`, [JSON.stringify(cells)]);
 
-export const readPeakById = (osmId: number): Promise<CachedPeak[]> =>
-  selectPeaks('peaks WHERE id = ?', [osmId]);
+/** All that pairing needs to know about some summits: their own nodes, and the peaks near them. */
+export function readPeaksAround(
+  summits: (LatLon & { osmId: string | number | null })[],
+): Promise<CachedPeak[]> {
+  const ids = summits.flatMap(({ osmId }) => (osmId === null ? [] : Number(osmId)));
+  // Twice the reach, so that a summit that could claim one of their twins finds its own node too.
+  const cells = new Set(summits.flatMap((summit) => cellsNear(summit, 2 * PAIRING_REACH_M)));
+  return selectPeaks(`peaks WHERE id IN ${LIST} OR cell IN ${LIST}`, [
+    JSON.stringify(ids),
+    JSON.stringify([...cells]),
+  ]);
+}
+
+/** The peak first, and then its surroundings, so that it is not taken for a saved neighbour. */
+export async function readPeakById(osmId: number): Promise<CachedPeak[]> {
+  const [peak] = await selectPeaks('peaks WHERE id = ?', [osmId]);
+  if (!peak) return [];
+  return [peak, ...(await readPeaksAround([peak])).filter((other) => other.osmId !== osmId)];
+}

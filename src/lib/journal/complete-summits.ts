@@ -1,6 +1,6 @@
 import { pairWithSaved, UNNAMED_PEAK } from '@/domain/peaks/pairing';
 import { isNamed, type Peak } from '@/domain/peaks/peaks';
-import { readPeaksAround } from '../area-cache/peaks-around';
+import { readPeaksAround } from '../area-cache/read-peaks';
 import { journal } from './database';
 import { listSavedSummits } from './summits';
 
