@@ -42,6 +42,7 @@ Object.assign(require('react-native').NativeModules.RNMBXModule.EventTypes, {
   CameraChanged: 'CameraChanged',
   MapLoadingError: 'MapLoadingError',
 });
+require('./offline-packs');
 // The sheet looks for native views, and the test renderer has none.
 const { warn } = console;
 console.warn = (...parts) => /scrollable node handle/.test(parts[0]) || warn(...parts);

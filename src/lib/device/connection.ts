@@ -6,3 +6,9 @@ export function watchDisconnected(report: (disconnected: boolean) => void): () =
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return NetInfo.addEventListener(({ isConnected }) => report(isConnected === false));
 }
+
+/** Mobile data, a shared hotspot or any other network that the system says is metered. */
+export async function isOnMobileData(): Promise<boolean> {
+  const { type, details } = await NetInfo.fetch();
+  return (type as string) === 'cellular' || details?.isConnectionExpensive === true;
+}

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { expiresSoon, type AreaState } from '@/domain/offline/saved-area';
+import { describeDates, describeMissing, titleOfArea } from '@/domain/offline/words';
+import { formatBytes } from '@/domain/quantities/format';
+import { stopDownload, useDownloads } from '@/hooks/offline/download';
+import { showArea, useDeleteArea, useDownloadAgain } from '@/hooks/offline/use-area-actions';
+import { Button } from '../ui/Button';
+import { StyledText } from '../ui/StyledText';
+import { AreaHeading } from './AreaHeading';
+import { DownloadProgress } from './DownloadProgress';
+import { Remark } from './Remark';
+
+function nextStep({ area, isReady, map }: AreaState): string {
+  if (isReady) return area.nextMap ? 'Resume update' : 'Update';
+  return map === 'unfinished' ? 'Resume' : 'Fetch what is missing';
+}
+
+function Standing({ state, now }: { state: AreaState; now: number }): ReactNode {
+  const { map } = state.area;
+  return (
+    <>
+      {state.isReady ? (
+        <Remark kind="good">Ready offline</Remark>
+      ) : (
+        <Remark kind="warning">{`Not ready. ${describeMissing(state)}`}</Remark>
+      )}
+      {map &&
+        state.map === 'whole' &&
+        (expiresSoon(map, now) ? (
+          <Remark kind="warning">{`${describeDates(map)} Update it before you set out.`}</Remark>
+        ) : (
+          <StyledText as="small" tone="muted">
+            {describeDates(map)}
+          </StyledText>
+        ))}
+    </>
+  );
+}
+
+interface SavedAreaEntryProps {
+  state: AreaState;
+  now: number;
+  /** Takes the place of "Show". */
+  corner?: ReactNode;
+}
+
+export function SavedAreaEntry({ state, now, corner }: SavedAreaEntryProps): ReactNode {
+  const { area, isReady, bytes } = state;
+  const runningId = useDownloads(({ running }) => running?.areaId);
+  const cause = useDownloads(({ failure }) => (failure?.areaId === area.id ? failure.cause : null));
+  const again = useDownloadAgain(area);
+  const remove = useDeleteArea(area);
+  const isRunning = runningId === area.id;
+  return (
+    <View role="group" aria-label={`Saved area ${titleOfArea(area)}`} className="gap-2">
+      <AreaHeading area={area} size={bytes > 0 && !isRunning ? formatBytes(bytes) : null}>
+        {corner ?? <Button label="Show" kind="plain" icon="map" onPress={() => showArea(area)} />}
+      </AreaHeading>
+      {isRunning ? (
+        <>
+          <DownloadProgress />
+          <Button label="Cancel download" className="mt-1" onPress={stopDownload} />
+        </>
+      ) : (
+        <>
+          <Standing state={state} now={now} />
+          {cause && <Remark kind="failure">{cause}</Remark>}
+          <View className="mt-1 flex-row flex-wrap gap-2">
+            <Button
+              label={nextStep(state)}
+              kind={isReady ? 'outline' : 'primary'}
+              className="grow"
+              disabled={runningId !== undefined || again.isRunning}
+              onPress={() => again.run({ isUpdate: isReady })}
+            />
+            <Button label="Delete" kind="danger" className="grow" onPress={() => remove.run()} />
+          </View>
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { boxOf, type CellRange } from '@/domain/geo/grid';
+import type { SavedArea } from '@/domain/offline/saved-area';
+import { titleOfArea } from '@/domain/offline/words';
+import { ask } from '@/lib/device/ask';
+import { mapStore } from '@/lib/offline-maps/map-store';
+import { propose, type Proposal } from '@/lib/offline-maps/proposal';
+import { writeSavedArea } from '@/lib/offline-maps/records';
+import { showBox } from '@/store/map-session';
+import { useAction, type Action } from '../use-action';
+import { eraseSavedArea, recheckSavedAreas, startDownload, useDownloads } from './download';
+
+const NOT_SAVED = 'The area was not saved';
+
+export const canSaveAreas = (): boolean => mapStore.isAvailable();
+
+export const useProposeArea = (): Action<CellRange> =>
+  useAction(NOT_SAVED, async (range) => {
+    useDownloads.setState({ proposal: await propose(range), shownId: null });
+    showBox(boxOf(range));
+  });
+
+export const useAcceptProposal = (): Action<Proposal> =>
+  useAction(NOT_SAVED, async ({ range, name }) => {
+    const area = { id: randomUUID(), name, range, map: null, nextMap: null, halvings: 0 };
+    await writeSavedArea(area);
+    await recheckSavedAreas();
+    startDownload(area);
+  });
+
+export const useDownloadAgain = (area: SavedArea): Action<{ isUpdate: boolean }> =>
+  useAction(NOT_SAVED, async (options) => {
+    const { warnings } = await propose(area.range);
+    const question = { title: 'Download now?', message: warnings.join(' '), confirm: 'Download' };
+    if (warnings.length === 0 || (await ask(question))) startDownload(area, options);
+  });
+
+export const useDeleteArea = (area: SavedArea): Action<void> =>
+  useAction('The area was not deleted', async () => {
+    const isSure = await ask({
+      title: `Delete ${titleOfArea(area)}?`,
+      message: 'Its map will need signal again. Its peaks and paths stay with the searched areas.',
+      confirm: 'Delete',
+      destructive: true,
+    });
+    if (isSure) await eraseSavedArea(area.id);
+  });
+
+export function showArea({ id, range }: SavedArea): void {
+  useDownloads.setState({ proposal: null, shownId: id });
+  router.navigate('/');
+  showBox(boxOf(range));
+}
+
+/** Takes the outline off the map, with the proposal or the area that it belongs to. */
+export const putAway = (): void => useDownloads.setState({ proposal: null, shownId: null });
