@@ -2,8 +2,8 @@ import type { CellRange } from '@/domain/geo/grid';
 import { TOP_ZOOM } from '@/domain/offline/mapbox-sources';
 import type { HeldPack } from '@/domain/offline/saved-area';
 import { tilesOver } from '@/domain/offline/tiles';
-import { WEB_TILE_SETS } from '../demo/tile-sets';
 import { Problem } from '../problems';
+import { webTiles } from '../web-tiles';
 import { CAUSES } from './failure';
 import type { MapStore } from './types';
 
@@ -19,7 +19,7 @@ interface Pack {
 }
 
 const tileUrls = (range: CellRange): string[] =>
-  WEB_TILE_SETS.flatMap(({ tiles, maxzoom }) =>
+  (webTiles ? [webTiles.terrain, webTiles.base] : []).flatMap(({ tiles, maxzoom }) =>
     Array.from({ length: Math.min(maxzoom, TOP_ZOOM) + 1 }, (_, z) => tilesOver(range, z))
       .flat()
       .map((tile) => tiles.replace(/{([zxy])}/g, (_, axis: 'z' | 'x' | 'y') => String(tile[axis])))
@@ -65,7 +65,7 @@ async function removeWhere(isDoomed: (pack: Pack) => boolean): Promise<void> {
 }
 
 export const mapStore: MapStore = {
-  isAvailable: () => WEB_TILE_SETS.length > 0,
+  isAvailable: () => webTiles !== null,
 
   estimateBytes: (ranges) => TILE_BYTES * ranges.flatMap(tileUrls).length,
 
