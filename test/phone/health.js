@@ -13,6 +13,10 @@ export const health = {
   revoke: () => Object.assign(health, { allows: false }),
 };
 
+/**
+ * Optional: `pausedMin`; `isCondensed`, as HealthKit does to older heart rate; `hasStatistics: false`,
+ * as from some other apps; `app`, which wrote it; and `unreadable`, the parts whose reading rejects.
+ */
 export const hike = (start, overrides = {}) => ({
   workoutId: `hike-${start}`,
   kind: 'hiking',
@@ -37,12 +41,21 @@ const overlapping = (from, to) =>
   health.workouts
     .filter(({ start, end }) => end > from && start < to)
     .sort((a, b) => a.start - b.start);
+const mean = (pulse) => pulse.reduce((sum, [, bpm]) => sum + bpm, 0) / pulse.length;
+const movingSeconds = (it) => (it.end - it.start) / 1000 - 60 * (it.pausedMin ?? 0);
+
+function mustBeReadable(workouts, part) {
+  if (workouts.some((it) => it.unreadable?.includes(part))) throw new Error(`Cannot read ${part}`);
+}
+
 const pulseIn = (from, to) =>
   health.workouts.flatMap((it) => it.heartRate).filter(([t]) => t >= from && t <= to);
 
 function mustHaveAsked(type) {
   if (!health.asked.includes(type)) throw new Error(`Crash: ${type} was never requested`);
 }
+
+const inUnit = (bpm, unit) => ({ unit, quantity: unit === 'count/min' ? bpm : bpm / 60 });
 
 const HEALTHKIT_TYPES = { hiking: 24, walking: 52, cycling: 13 };
 
@@ -69,12 +82,22 @@ export const healthKitModule = {
         workoutActivityType: HEALTHKIT_TYPES[it.kind],
         startDate: new Date(it.start),
         endDate: new Date(it.end),
-        duration: { unit: 's', quantity: (it.end - it.start) / 1000 },
+        duration: { unit: 's', quantity: movingSeconds(it) },
         totalDistance:
           it.distanceM === null ? undefined : { unit: 'meters', quantity: it.distanceM },
         totalEnergyBurned:
           it.activeKcal === null ? undefined : { unit: 'kcal', quantity: it.activeKcal },
+        async getStatistic(type, unit = 'count/s') {
+          mustHaveAsked(type);
+          mustBeReadable([it], 'heartRate');
+          if (it.hasStatistics === false || it.heartRate.length === 0) return undefined;
+          return {
+            averageQuantity: inUnit(mean(it.heartRate), unit),
+            maximumQuantity: inUnit(Math.max(...it.heartRate.map(([, bpm]) => bpm)), unit),
+          };
+        },
         async getWorkoutRoutes() {
+          mustBeReadable([it], 'route');
           mustHaveAsked('HKWorkoutRouteTypeIdentifier');
           const locations = it.route.map(([latitude, longitude, t]) => ({
             latitude,
@@ -90,11 +113,15 @@ export const healthKitModule = {
   },
   async queryQuantitySamples(type, { filter: { date }, unit = 'count/s' }) {
     mustHaveAsked(type);
-    return pulseIn(date.startDate, date.endDate)
-      .map(([t, bpm]) => ({
-        startDate: new Date(t),
-        unit,
-        quantity: unit === 'count/min' ? bpm : bpm / 60,
+    const workouts = overlapping(date.startDate, date.endDate);
+    mustBeReadable(workouts, 'heartRate');
+    // The library gives a series as one sample, with its mean.
+    return workouts
+      .flatMap((it) => (it.isCondensed ? [it.heartRate] : it.heartRate.map((point) => [point])))
+      .map((series) => ({
+        startDate: new Date(series[0][0]),
+        endDate: new Date(series.at(-1)[0]),
+        ...inUnit(mean(series), unit),
       }))
       .reverse();
   },
@@ -120,7 +147,7 @@ function mustBeGranted(type) {
 }
 
 const session = (it) => ({
-  metadata: { id: it.workoutId },
+  metadata: { id: it.workoutId, dataOrigin: it.app ?? 'watch' },
   exerciseType: CONNECT_TYPES[it.kind],
   startTime: iso(it.start),
   endTime: iso(it.end),
@@ -151,6 +178,7 @@ export const healthConnectModule = {
   getGrantedPermissions: async () => permissions(),
   async readRecords(type, options) {
     mustBeGranted(type);
+    if (type === 'HeartRate') mustBeReadable(overlapping(...spanOf(options)), 'heartRate');
     const all =
       type === 'HeartRate'
         ? pulseIn(...spanOf(options)).map(([t, beatsPerMinute]) => ({
@@ -169,8 +197,18 @@ export const healthConnectModule = {
   },
   async aggregateRecord(request) {
     mustBeGranted(request.recordType);
-    const sum = (name) =>
-      overlapping(...spanOf(request)).reduce((total, it) => total + (it[name] ?? 0), 0);
+    const { dataOriginFilter: apps = [] } = request;
+    const workouts = overlapping(...spanOf(request)).filter(
+      (it) => apps.length === 0 || apps.includes(it.app ?? 'watch'),
+    );
+    mustBeReadable(workouts, 'totals');
+    if (request.recordType === 'ExerciseSession') {
+      // Where sessions overlap, one app's pause is filled by the other's session.
+      return {
+        EXERCISE_DURATION_TOTAL: { inSeconds: Math.max(0, ...workouts.map(movingSeconds)) },
+      };
+    }
+    const sum = (name) => workouts.reduce((total, it) => total + (it[name] ?? 0), 0);
     return request.recordType === 'Distance'
       ? { DISTANCE: { inMeters: sum('distanceM'), inKilometers: sum('distanceM') / 1000 } }
       : {
@@ -182,6 +220,7 @@ export const healthConnectModule = {
   },
   async requestExerciseRoute(id) {
     if (!health.sharesRoutes) throw new Error('Exercise route access denied');
+    mustBeReadable([workoutById(id)], 'route');
     return workoutById(id).route.map(([latitude, longitude, t]) => ({
       latitude,
       longitude,

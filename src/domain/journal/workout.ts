@@ -1,3 +1,4 @@
+import { dayEitherSide, type Day } from './day';
 import type { PulsePoint, RoutePoint, WorkoutSnapshot } from './records';
 
 export interface WorkoutSummary extends Pick<
@@ -15,6 +16,12 @@ export const knownAmount = (amount: number | null | undefined): number | null =>
   amount && amount > 0 ? amount : null;
 
 export const wholeMinutes = (milliseconds: number): number => Math.round(milliseconds / 60_000);
+
+/** Whether any of it lies in the days that the picker offers for an ascent. */
+export function isAround({ start, end }: WorkoutSnapshot, day: Day): boolean {
+  const [from, to] = dayEitherSide(day);
+  return end >= from.getTime() && start < to.getTime();
+}
 
 function thinRoute(route: RoutePoint[]): RoutePoint[] {
   if (route.length < 2) return [];
@@ -38,13 +45,18 @@ function thinPulse(pulse: PulsePoint[], start: number, end: number): PulsePoint[
     .map(({ t, bpm, count }) => [start + Math.round(t / count), Math.round(bpm / count)]);
 }
 
-/** What is kept of a workout. Average and maximum come from every reading, before thinning. */
-export function takeSnapshot(workout: Omit<WorkoutSnapshot, 'hrAvg' | 'hrMax'>): WorkoutSnapshot {
+type PulseFigure = 'hrAvg' | 'hrMax';
+
+/** What is kept of a workout. An average or maximum not given comes from every reading, before thinning. */
+export function takeSnapshot(
+  workout: Omit<WorkoutSnapshot, PulseFigure> & Partial<Record<PulseFigure, number>>,
+): WorkoutSnapshot {
   const { workoutId, start, end, durationMin, distanceM, activeKcal } = workout;
   const pulse = workout.heartRate.filter(
     (point) => point[0] >= start && point[0] <= end && point[1] > 0,
   );
-  const total = pulse.reduce((sum, point) => sum + point[1], 0);
+  const mean = pulse.reduce((sum, point) => sum + point[1], 0) / pulse.length;
+  const highest = pulse.reduce((max, point) => Math.max(max, point[1]), 0);
   return {
     workoutId,
     start,
@@ -52,8 +64,8 @@ export function takeSnapshot(workout: Omit<WorkoutSnapshot, 'hrAvg' | 'hrMax'>):
     durationMin,
     distanceM,
     activeKcal,
-    hrAvg: knownAmount(Math.round(total / pulse.length)),
-    hrMax: knownAmount(pulse.reduce((max, point) => Math.max(max, point[1]), 0)),
+    hrAvg: knownAmount(Math.round(workout.hrAvg ?? mean)),
+    hrMax: knownAmount(Math.round(workout.hrMax ?? highest)),
     route: thinRoute([...workout.route].sort((a, b) => a[2] - b[2])),
     heartRate: thinPulse(pulse, start, end),
   };

@@ -120,6 +120,33 @@ describe('the phone’s own source', () => {
     );
   });
 
+  const detailOf = (start) => healthStore.source.getWorkoutDetail(`hike-${start}`);
+
+  test.each([{ isCondensed: true }, { hasStatistics: false }])(
+    'gives the true average and maximum heart rate of a workout with %j',
+    async (trait) => {
+      health.workouts = [hike(T0, trait)];
+      expect(await detailOf(T0)).toMatchObject({ hrAvg: 130, hrMax: 170 });
+    },
+  );
+
+  test('leaves pauses out of the duration, though another app recorded through them', async () => {
+    health.workouts = [hike(T0, { pausedMin: 45 }), hike(T0 + 1000, { app: 'phone' })];
+    const listed = await healthStore.source.listWorkouts(...DAY);
+    expect(listed.map(({ durationMin }) => durationMin)).toEqual([135, 180]);
+    expect((await detailOf(T0)).durationMin).toBe(135);
+  });
+
+  test('lists and links a workout with unreadable parts, and the others whole', async () => {
+    const unreadable = ['route', 'totals', 'heartRate'];
+    health.workouts = [hike(T0, { unreadable }), hike(T0 + 4 * HOUR)];
+    expect(await healthStore.source.listWorkouts(...DAY)).toMatchObject([
+      { durationMin: 180 },
+      { distanceM: 9500, hasRoute: true },
+    ]);
+    expect(await detailOf(T0)).toMatchObject({ durationMin: 180, route: [], hrAvg: null });
+  });
+
   test('links a workout whose route was declined', async () => {
     health.sharesRoutes = false;
     expect(await healthStore.source.getWorkoutDetail(`hike-${T0}`)).toMatchObject({

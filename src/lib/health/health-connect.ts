@@ -18,6 +18,7 @@ import {
   wholeMinutes,
   type WorkoutSummary,
 } from '@/domain/journal/workout';
+import { ifReadable } from './if-readable';
 import type { HealthSource } from './types';
 
 type Session = RecordResult<'ExerciseSession'>;
@@ -36,13 +37,6 @@ const during = ({
   timeRangeFilter: { operator: 'between', startTime, endTime },
 });
 
-/** Each type is granted on its own, and reading one that is not granted rejects. */
-async function readableTypes(): Promise<Set<string>> {
-  await initialize();
-  const granted = await getGrantedPermissions();
-  return new Set(granted.filter((it) => it.accessType === 'read').map((it) => it.recordType));
-}
-
 async function readAllPages<Type extends 'ExerciseSession' | 'HeartRate'>(
   type: Type,
   span: Span,
@@ -58,20 +52,27 @@ async function readAllPages<Type extends 'ExerciseSession' | 'HeartRate'>(
 }
 
 // Totals come from aggregates: summing records would count a phone and a watch twice.
-async function factsOf(
-  session: Session,
-  readable: Set<string>,
-): Promise<Omit<WorkoutSummary, 'hasRoute'>> {
+async function factsOf(session: Session): Promise<Omit<WorkoutSummary, 'hasRoute'>> {
   const [start, end] = [Date.parse(session.startTime), Date.parse(session.endTime)];
-  const total = readable.has('Distance')
-    ? await aggregateRecord({ recordType: 'Distance', ...during(session) })
-    : null;
+  const { id, dataOrigin } = session.metadata!;
+  const distance = await ifReadable(
+    aggregateRecord({ recordType: 'Distance', ...during(session) }),
+  );
+  // This total leaves pauses out, unless another app's session is let in to fill them.
+  const moving = await ifReadable(
+    aggregateRecord({
+      recordType: 'ExerciseSession',
+      dataOriginFilter: [dataOrigin!],
+      ...during(session),
+    }),
+  );
+  const seconds = knownAmount(moving?.EXERCISE_DURATION_TOTAL.inSeconds);
   return {
-    workoutId: session.metadata!.id!,
+    workoutId: id!,
     start,
     end,
-    durationMin: wholeMinutes(end - start),
-    distanceM: knownAmount(total?.DISTANCE.inMeters),
+    durationMin: wholeMinutes(seconds === null ? end - start : 1000 * seconds),
+    distanceM: knownAmount(distance?.DISTANCE.inMeters),
   };
 }
 
@@ -81,10 +82,9 @@ const routeState = (session: Session): string => String(session.exerciseRoute?.t
 async function routeOf(session: Session): Promise<RoutePoint[]> {
   const locations =
     routeState(session) === 'CONSENT_REQUIRED'
-      ? // It rejects when the user declines, and the workout is then linked without a route.
-        await requestExerciseRoute(session.metadata!.id!).catch(() => [])
-      : (session.exerciseRoute?.route ?? []);
-  return locations.map((at) => [at.latitude, at.longitude, Date.parse(at.time)]);
+      ? await ifReadable(requestExerciseRoute(session.metadata!.id!))
+      : session.exerciseRoute?.route;
+  return (locations ?? []).map((at) => [at.latitude, at.longitude, Date.parse(at.time)]);
 }
 
 export const healthConnect: HealthSource = {
@@ -97,11 +97,13 @@ export const healthConnect: HealthSource = {
       // Without it, workouts begin 30 days before the first grant.
       { accessType: 'read', recordType: 'ReadHealthDataHistory' },
     ]);
-    return (await readableTypes()).has('ExerciseSession');
+    return (await getGrantedPermissions()).some(
+      ({ accessType, recordType }) => accessType === 'read' && recordType === 'ExerciseSession',
+    );
   },
 
   async listWorkouts(from, to) {
-    const readable = await readableTypes();
+    await initialize();
     const span = { startTime: from.toISOString(), endTime: to.toISOString() };
     const onFoot = (await readAllPages('ExerciseSession', span)).filter(
       ({ exerciseType, startTime }) =>
@@ -110,21 +112,21 @@ export const healthConnect: HealthSource = {
     );
     return Promise.all(
       onFoot.map(async (session) => ({
-        ...(await factsOf(session, readable)),
+        ...(await factsOf(session)),
         hasRoute: routeState(session) !== 'NO_DATA',
       })),
     );
   },
 
   async getWorkoutDetail(id) {
-    const readable = await readableTypes();
+    await initialize();
     const session = await readRecord('ExerciseSession', id);
-    const energy = readable.has('ActiveCaloriesBurned')
-      ? await aggregateRecord({ recordType: 'ActiveCaloriesBurned', ...during(session) })
-      : null;
-    const pulse = readable.has('HeartRate') ? await readAllPages('HeartRate', session) : [];
+    const energy = await ifReadable(
+      aggregateRecord({ recordType: 'ActiveCaloriesBurned', ...during(session) }),
+    );
+    const pulse = (await ifReadable(readAllPages('HeartRate', session))) ?? [];
     return takeSnapshot({
-      ...(await factsOf(session, readable)),
+      ...(await factsOf(session)),
       activeKcal: knownAmount(energy?.ACTIVE_CALORIES_TOTAL.inKilocalories),
       route: await routeOf(session),
       heartRate: pulse.flatMap(({ samples }) =>

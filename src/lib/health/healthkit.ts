@@ -6,14 +6,15 @@ import {
   WorkoutActivityType,
   type FilterForWorkouts,
   type WorkoutProxyTyped,
+  type WorkoutRouteLocation,
 } from '@kingstinct/react-native-healthkit';
-import type { RoutePoint } from '@/domain/journal/records';
 import {
   knownAmount,
   takeSnapshot,
   wholeMinutes,
   type WorkoutSummary,
 } from '@/domain/journal/workout';
+import { ifReadable } from './if-readable';
 import type { HealthSource } from './types';
 
 const HEART_RATE = 'HKQuantityTypeIdentifierHeartRate';
@@ -25,6 +26,7 @@ const READ = [
   'HKQuantityTypeIdentifierDistanceWalkingRunning',
   'HKQuantityTypeIdentifierActiveEnergyBurned',
 ] as const;
+const BPM = 'count/min';
 const NO_LIMIT = 0;
 
 const queryWorkouts = (filter: FilterForWorkouts): Promise<readonly WorkoutProxyTyped[]> =>
@@ -39,11 +41,8 @@ const factsOf = (workout: WorkoutProxyTyped): Omit<WorkoutSummary, 'hasRoute'> =
   distanceM: knownAmount(workout.totalDistance?.quantity),
 });
 
-async function routeOf(workout: WorkoutProxyTyped): Promise<RoutePoint[]> {
-  return (await workout.getWorkoutRoutes()).flatMap(({ locations }) =>
-    locations.map((at): RoutePoint => [at.latitude, at.longitude, at.date.getTime()]),
-  );
-}
+const locationsOf = async (workout: WorkoutProxyTyped): Promise<WorkoutRouteLocation[]> =>
+  (await ifReadable(workout.getWorkoutRoutes()))?.flatMap(({ locations }) => locations) ?? [];
 
 export const healthKit: HealthSource = {
   isAvailable: isHealthDataAvailableAsync,
@@ -61,10 +60,9 @@ export const healthKit: HealthSource = {
     })) {
       const type = workout.workoutActivityType;
       if (type !== WorkoutActivityType.hiking && type !== WorkoutActivityType.walking) continue;
-      const routes = await workout.getWorkoutRoutes();
       summaries.push({
         ...factsOf(workout),
-        hasRoute: routes.some(({ locations }) => locations.length > 1),
+        hasRoute: (await locationsOf(workout)).length > 1,
       });
     }
     return summaries;
@@ -73,16 +71,29 @@ export const healthKit: HealthSource = {
   async getWorkoutDetail(uuid) {
     const [workout] = await queryWorkouts({ uuid });
     if (!workout) throw new Error('The workout is no longer readable');
-    const pulse = await queryQuantitySamples(HEART_RATE, {
-      filter: { date: { startDate: workout.startDate, endDate: workout.endDate } },
-      unit: 'count/min',
-      limit: NO_LIMIT,
-    });
+    const pulse = await ifReadable(
+      queryQuantitySamples(HEART_RATE, {
+        filter: { date: { startDate: workout.startDate, endDate: workout.endDate } },
+        unit: BPM,
+        limit: NO_LIMIT,
+      }),
+    );
+    // HealthKit condenses older readings into series, each of which arrives as one mean.
+    const statistics = await ifReadable(workout.getStatistic(HEART_RATE, BPM));
     return takeSnapshot({
       ...factsOf(workout),
       activeKcal: knownAmount(workout.totalEnergyBurned?.quantity),
-      route: await routeOf(workout),
-      heartRate: pulse.map((sample) => [sample.startDate.getTime(), sample.quantity]),
+      route: (await locationsOf(workout)).map((at) => [
+        at.latitude,
+        at.longitude,
+        at.date.getTime(),
+      ]),
+      heartRate: (pulse ?? []).map(({ startDate, endDate, quantity }) => [
+        (startDate.getTime() + endDate.getTime()) / 2,
+        quantity,
+      ]),
+      hrAvg: statistics?.averageQuantity?.quantity,
+      hrMax: statistics?.maximumQuantity?.quantity,
     });
   },
 };
