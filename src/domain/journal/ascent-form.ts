@@ -1,13 +1,11 @@
 import type { Day } from './day';
+import { checkForm, keepUntouched, type CheckedForm } from '../quantities/checked';
 import {
-  checkForm,
-  keepUntouched,
   lengthAsTyped,
   readDuration,
   readLength,
   readNotes,
   readPastDay,
-  type CheckedForm,
   type LengthRule,
 } from '../quantities/fields';
 import { formatClock } from '../quantities/format';
@@ -70,11 +68,13 @@ export function startDraft(
   };
 }
 
-/** Fills in the workout's duration and distance as if typed, so the same limits apply. */
+/** Fills in the workout's figures. A distance within the limit stays exact behind its rounded text. */
 export function withWorkoutFigures(draft: AscentDraft, workout: WorkoutSnapshot): AscentDraft {
   const { durationMin, distanceM } = asText({ ...draft.stored, ...workout }, draft.units);
+  const isExact = workout.distanceM !== null && workout.distanceM <= DISTANCE.max;
   return {
     ...draft,
+    stored: isExact ? { ...draft.stored, distanceM: workout.distanceM } : draft.stored,
     text: { ...draft.text, durationMin, distanceM: distanceM || draft.text.distanceM },
   };
 }

@@ -11,11 +11,12 @@ import type { Units } from '../quantities/units';
 export const paceOf = ({ durationMin, distanceM }: AscentFigures): number | null =>
   durationMin !== null && distanceM ? durationMin / (distanceM / 1000) : null;
 
-/** Those with the lowest pace or, where none has a pace, the shortest time. It takes two to compare. */
+/** Those with the lowest pace or, where fewer than two have a pace, the shortest time. */
 export function fastestOf<T extends AscentFigures>(ascents: T[]): Set<T> {
-  const measure = ascents.some((ascent) => paceOf(ascent) !== null)
-    ? paceOf
-    : (ascent: AscentFigures) => ascent.durationMin;
+  const measure =
+    ascents.filter((ascent) => paceOf(ascent) !== null).length > 1
+      ? paceOf
+      : (ascent: AscentFigures) => ascent.durationMin;
   const values = ascents.flatMap((ascent) => measure(ascent) ?? []);
   if (values.length < 2) return new Set();
   const best = values.reduce((a, b) => Math.min(a, b));

@@ -1,12 +1,11 @@
 import { ELEVATION_RANGE } from '../peaks/elevation';
+import { checkForm, keepUntouched, type CheckedForm } from '../quantities/checked';
 import {
-  checkForm,
-  keepUntouched,
   lengthAsTyped,
   readCoordinate,
   readLength,
   readName,
-  type CheckedForm,
+  splitCoordinates,
 } from '../quantities/fields';
 import type { Summit } from './records';
 import { heightUnit, type Units } from '../quantities/units';
@@ -25,11 +24,18 @@ export const summitAsText = (summit: SummitValues | null, units: Units): SummitT
   lon: summit ? degreesAsTyped(summit.lon) : '',
 });
 
+/** Both coordinates may have been pasted as one line, into either field or into each. */
+function withPairSplit(text: SummitText): SummitText {
+  const [line, ...others] = new Set([text.lat.trim(), text.lon.trim()].filter(Boolean));
+  return line && others.length === 0 ? { ...text, ...splitCoordinates(line) } : text;
+}
+
 export function checkSummit(
-  text: SummitText,
+  typed: SummitText,
   stored: SummitValues | null,
   units: Units,
 ): CheckedForm<SummitValues> {
+  const text = withPairSplit(typed);
   const untouched = keepUntouched(stored, summitAsText(stored, units), text);
   return checkForm({
     name: readName(text.name),

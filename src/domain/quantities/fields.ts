@@ -1,34 +1,11 @@
 import { isDay, type Day } from '../journal/day';
-import { formatClock, formatNumber } from './format';
+import type { Checked } from './checked';
+import { formatNumber } from './format';
 import { MAX_NAME_LENGTH, tidyName } from '../names/names';
+import { readAngle } from './typed-angle';
+import { readMinutes } from './typed-duration';
 import { readNumber, tidyTyping } from './typed-number';
-import { isShortUnit, splitUnit, type LengthUnit } from './units';
-
-/** A field's value, or the message to show beside it. */
-export type Checked<T> = { value: T } | { error: string };
-
-export type FieldErrors<T> = Partial<Record<keyof T, string>>;
-export type CheckedForm<T> = { values: T } | { errors: FieldErrors<T> };
-
-export function checkForm<T extends object>(fields: {
-  [Name in keyof T]: Checked<T[Name]>;
-}): CheckedForm<T> {
-  const entries = Object.entries<Checked<unknown>>(fields);
-  const errors = entries.flatMap(([name, field]) =>
-    'error' in field ? [[name, field.error]] : [],
-  );
-  if (errors.length > 0) return { errors: Object.fromEntries(errors) as FieldErrors<T> };
-  const values = entries.flatMap(([name, field]) =>
-    'value' in field ? [[name, field.value]] : [],
-  );
-  return { values: Object.fromEntries(values) as T };
-}
-
-/** Gives a field's stored value while its text is as it was first shown, which may be rounded. */
-export const keepUntouched =
-  <T>(stored: T | null, shown: Record<keyof T, string>, text: Record<keyof T, string>) =>
-  <Name extends keyof T>(name: Name): { value: T[Name] } | undefined =>
-    stored && text[name].trim() === shown[name] ? { value: stored[name] } : undefined;
+import { distanceUnit, isShortUnit, splitUnit, type LengthUnit } from './units';
 
 /** The longest text that a number or name field reads. */
 const MAX_TYPED = 1000;
@@ -47,6 +24,13 @@ const decimalsOf = (unit: LengthUnit): number => (isShortUnit(unit) ? 0 : 2);
 export const lengthAsTyped = (metres: number | null, unit: LengthUnit): string =>
   metres === null ? '' : String(Number((metres * unit.perMetre).toFixed(decimalsOf(unit))));
 
+/** What a small number of metres or feet was if its mark grouped thousands and a digit slipped. */
+function asThousands(number: string, value: number, max: number): number | null {
+  if (!/[.,]/.test(number) || value <= 0) return null;
+  if (value * 1000 <= Math.max(9999, max)) return Math.round(value * 1000);
+  return /^\d\d[.,]\d0$/.test(number) ? Math.round(value * 100) : null;
+}
+
 /** Metres from text in the user's unit, or in another unit that the text names. Empty is unknown. */
 export function readLength(
   text: string,
@@ -60,12 +44,18 @@ export function readLength(
   const { number, unit = own } = splitUnit(tidy);
   const reading = readNumber(number, isShortUnit(unit) ? 999_999 : 0);
   if (reading.kind === 'unreadable') return unreadable;
-  if (reading.kind === 'ambiguous') {
-    const [whole, small] = reading.readings;
-    return {
-      error: `“${number}” could mean ${whole} or ${Number(small.toFixed(2))} ${unit.symbol}. Type it without the dot.`,
-    };
+  const either = (whole: number, small: number): { error: string } => ({
+    error: `“${number}” could mean ${whole} or ${Number(small.toFixed(2))} ${unit.symbol}. Type it without the ${number.includes(',') ? 'comma' : 'dot'}.`,
+  });
+  if (reading.kind === 'ambiguous') return either(...reading.readings);
+  const fitsAsMiles =
+    reading.value > 0 && reading.value <= rule.max * distanceUnit.imperial.perMetre;
+  if (!isShortUnit(own) && /\d ?m\.?$/.test(tidy) && fitsAsMiles) {
+    return { error: `“${tidy}” could mean miles or metres. Type mi or km after it.` };
   }
+  const thousands =
+    isShortUnit(unit) && asThousands(number, reading.value, rule.max * unit.perMetre);
+  if (thousands) return either(thousands, reading.value);
   const metres = reading.value / unit.perMetre;
   // The limits hold as the message prints them: 9,000 m is typed as 29,528 ft.
   const shown = (limit: number): number => Number(lengthAsTyped(limit, own));
@@ -80,38 +70,6 @@ export function readLength(
   return { value: Math.min(rule.max, Math.max(rule.min, Math.round(metres * 1000) / 1000)) };
 }
 
-const HOURS = 'h(?:ours?|rs?)?';
-const MINUTES = "(?:m(?:in(?:ute)?s?)?|')";
-const CLOCK = new RegExp(`^(\\d+):(\\d\\d)(?::([0-5]\\d))?(?:${HOURS})?$`);
-const WORDED = new RegExp(`^(\\d+)${HOURS}(?:(\\d+)${MINUTES}?)?$`);
-const MINUTES_ONLY = new RegExp(`^(\\d+)${MINUTES}$`);
-const DECIMAL_HOURS = new RegExp(`^(\\d+)[.,](\\d\\d?)(?:${HOURS})?$`);
-
-function readMinutes(tidy: string): Checked<number> {
-  const text = tidy.replace(/(\D) | (?=\D)/g, '$1');
-  const [, hours, minutes = '0', seconds = '0'] = CLOCK.exec(text) ?? WORDED.exec(text) ?? [];
-  if (hours !== undefined) {
-    if (Number(minutes) > 59) return { error: 'Minutes go up to 59, as in 3:59.' };
-    return { value: Math.round(Number(hours) * 60 + Number(minutes) + Number(seconds) / 60) };
-  }
-  const [, onlyMinutes] = MINUTES_ONLY.exec(text) ?? [];
-  if (onlyMinutes !== undefined) return { value: Number(onlyMinutes) };
-  const [, whole, part] = DECIMAL_HOURS.exec(text) ?? [];
-  if (whole !== undefined && part !== undefined) {
-    const value = Math.round(Number(`${whole}.${part}`) * 60);
-    const couldBeMinutes = part.length === 2 && Number(part) > 0 && Number(part) < 60;
-    if (!couldBeMinutes) return { value };
-    return {
-      error: `“${tidy}” could mean ${whole}:${part} or ${formatClock(value)}. Type it with a colon.`,
-    };
-  }
-  if (/^0+$/.test(text)) return { value: 0 };
-  if (/^\d{1,4}$/.test(text)) {
-    return { error: `“${text}” could mean hours or minutes. Type ${text} h or ${text} min.` };
-  }
-  return { error: 'Duration must be hours and minutes, such as 3:30.' };
-}
-
 export function readDuration(text: string): Checked<number | null> {
   const tidy = tidyTyping(text.slice(0, MAX_TYPED));
   if (tidy === '') return { value: null };
@@ -123,37 +81,46 @@ export function readDuration(text: string): Checked<number | null> {
 }
 
 const AXES = {
-  lat: { label: 'Latitude', limit: 90, sides: 'ns', example: '46.5586' },
-  lon: { label: 'Longitude', limit: 180, sides: 'ew', example: '7.8352' },
+  lat: { label: 'Latitude', limit: 90, sides: ['N', 'S'], example: '46.5586' },
+  lon: { label: 'Longitude', limit: 180, sides: ['E', 'W'], example: '7.8352' },
 };
-const DEGREES_AND_MINUTES =
-  /^(-?)(\d+) ?[°o] ?(\d+(?:[.,]\d+)?) ?'(?: ?(\d+(?:[.,]\d+)?) ?(?:"|''))?$/;
 
-function readDegrees(text: string): number | null {
-  const read = (part = '0'): number | null => {
-    const reading = readNumber(part, 0);
-    return reading.kind === 'number' ? reading.value : null;
-  };
-  const [, sign, degrees, minutePart, secondPart] = DEGREES_AND_MINUTES.exec(text) ?? [];
-  if (degrees === undefined) return read(text.replace(/ ?[°o]$/, ''));
-  const [minutes, seconds] = [read(minutePart), read(secondPart)];
-  if (minutes === null || seconds === null || minutes >= 60 || seconds >= 60) return null;
-  return (sign ? -1 : 1) * (Number(degrees) + minutes / 60 + seconds / 3600);
-}
-
-/** Degrees from "-33,45", "33.45° S" or "33°27′ S". */
+/** Degrees from "-33,45", "33.45° S", "33°27′ S" or "S 33 27.000". */
 export function readCoordinate(text: string, axis: keyof typeof AXES): Checked<number> {
   const { label, limit, sides, example } = AXES[axis];
-  const tidy = tidyTyping(text.slice(0, MAX_TYPED));
-  const sidePattern = new RegExp(`^[${sides}] ?| ?[${sides}]$`);
-  const side = sidePattern.exec(tidy)?.[0].trim();
-  const degrees = readDegrees(tidy.replace(sidePattern, ''));
-  if (degrees === null) return { error: `${label} must be in degrees, such as ${example}.` };
-  if (side && degrees < 0) return { error: `${label} takes a minus sign or a letter, not both.` };
-  if (Math.abs(degrees) > limit) {
-    return { error: `${label} must be between −${limit} and ${limit}.` };
+  const angle = text.length > MAX_TYPED ? null : readAngle(tidyTyping(text));
+  if (!angle) return { error: `${label} must be in degrees, such as ${example}.` };
+  const { hasMinus, minutes, seconds } = angle;
+  const side = angle.side.toUpperCase();
+  if (side === 'O' && axis === 'lon') {
+    return { error: 'O is west in some languages and east in others. Type E or W.' };
   }
-  return { value: side === sides[1] ? -degrees : degrees };
+  if (side && !sides.includes(side))
+    return { error: `${label} takes ${sides.join(' or ')}, not ${side}.` };
+  if (side && hasMinus) return { error: `${label} takes a minus sign or a letter, not both.` };
+  if (minutes >= 60 || seconds >= 60) return { error: 'Minutes and seconds must be under 60.' };
+  const degrees = angle.degrees + minutes / 60 + seconds / 3600;
+  if (degrees > limit) return { error: `${label} must be between −${limit} and ${limit}.` };
+  return { value: hasMinus || side === sides[1] ? 0 - degrees : degrees };
+}
+
+// A comma between digits parts the two only where dots are the decimal marks.
+const BETWEEN_COORDINATES = / ?[;/] ?|,? |,(?=\D|\d+\.)/g;
+
+/** Latitude and longitude from one line, if it holds both and parts in one way alone. */
+export function splitCoordinates(text: string): { lat: string; lon: string } | null {
+  const tidy = text.length > MAX_TYPED ? '' : tidyTyping(text);
+  if (readAngle(tidy) || /^[\d ]+$/.test(tidy)) return null;
+  const pairs = [...tidy.matchAll(BETWEEN_COORDINATES)]
+    .map(({ index, 0: gap }) => ({
+      lat: tidy.slice(0, index),
+      lon: tidy.slice(index + gap.length),
+    }))
+    .filter(
+      ({ lat, lon }) =>
+        'value' in readCoordinate(lat, 'lat') && 'value' in readCoordinate(lon, 'lon'),
+    );
+  return pairs.length === 1 ? pairs[0]! : null;
 }
 
 function withinLength(text: string, label: string, limit: number): Checked<string> {

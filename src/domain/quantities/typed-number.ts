@@ -8,11 +8,16 @@ const ONE_MARK = /^([1-9]\d{0,2})([.,])(\d{3})$/;
 const DECIMAL = /^(?:\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED = /^([1-9]\d{0,2}([ ',.])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 
-/** Lower case, with single plain spaces, minus signs and apostrophes. */
+const FRACTIONS: Record<string, string> = { '¼': '.25', '½': '.5', '¾': '.75' };
+
+/** Lower case, with single plain spaces, and one kind each of minus sign, quote and degree sign. */
 export const tidyTyping = (text: string): string =>
   text
-    .replace(/″/g, '"')
-    .replace(/[’′´]/g, "'")
+    .replace(/[″“”„]/g, '"')
+    .replace(/[‘’‚′´`ʼ]/g, "'")
+    .replace(/[º˚]/g, '°')
+    .replace(/ 1\/2\b/, '½')
+    .replace(/ ?([¼½¾])/, (_, fraction: string) => FRACTIONS[fraction]!)
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[−–]/g, '-')
