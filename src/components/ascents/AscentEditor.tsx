@@ -1,11 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useRef, type ComponentProps, type ReactNode } from 'react';
-import { Keyboard, type ScrollView } from 'react-native';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import type { AscentText } from '@/domain/journal/ascent-form';
 import { distanceUnit, heightUnit } from '@/domain/quantities/units';
 import {
   useAscentEditor,
   useOpenedDraft,
+  type AscentErrors,
   type EditorParams,
   type OpenedDraft,
 } from '@/hooks/journal/use-ascent-editor';
@@ -14,26 +15,29 @@ import { Button } from '../ui/Button';
 import { DayField } from '../ui/DayField';
 import { Field } from '../ui/Field';
 import { Loaded } from '../ui/Loaded';
-import { Page, Scroll } from '../ui/Page';
+import { Page, Reveal, Scroll } from '../ui/Page';
 import { StyledText } from '../ui/StyledText';
 import { WorkoutLink } from '../workouts/WorkoutLink';
 import { PhotoTray } from './PhotoTray';
 import { SummitChooser } from './SummitChooser';
 
 function AscentForm({ opened }: { opened: OpenedDraft }): ReactNode {
-  const scroll = useRef<ScrollView>(null);
-  const { draft, change, errors, photos, save } = useAscentEditor(opened, () => {
+  const [refused, setRefused] = useState<AscentErrors>({});
+  const { draft, change, errors, photos, save } = useAscentEditor(opened, (found) => {
     Keyboard.dismiss();
-    scroll.current?.scrollTo({ y: 0 });
+    setRefused(found);
   });
   const sharesDay = useHasOtherAscentOn(draft.text.date, draft.ascentId);
   const type = (name: keyof AscentText) => (typed: string) =>
     change((last) => ({ ...last, text: { ...last.text, [name]: typed } }));
-  const bound = (name: keyof AscentText): Partial<ComponentProps<typeof Field>> => ({
-    value: draft.text[name],
-    error: errors[name],
-    onChangeText: type(name),
-  });
+  // Errors come in the form's order, and each refused Save gives a new object.
+  const ifFirst = (name: keyof AscentErrors): unknown =>
+    Object.keys(refused)[0] === name && refused;
+  const field = (name: keyof AscentText, props: ComponentProps<typeof Field>): ReactNode => (
+    <Reveal on={ifFirst(name)}>
+      <Field value={draft.text[name]} error={errors[name]} onChangeText={type(name)} {...props} />
+    </Reveal>
+  );
   return (
     <Page
       kind="form"
@@ -42,43 +46,45 @@ function AscentForm({ opened }: { opened: OpenedDraft }): ReactNode {
         <Button label="Save" kind="primary" disabled={photos.isBusy} onPress={() => save.run()} />
       }
     >
-      <Scroll ref={scroll}>
+      <Scroll>
         {opened.isRestored && (
           <StyledText as="small" tone="muted">
             This was still unsaved when the app closed.
           </StyledText>
         )}
-        <SummitChooser
-          summit={draft.summit}
-          error={errors.summit}
-          onChange={(summit) => change((last) => ({ ...last, summit }))}
-        />
-        <DayField
-          label="Date"
-          value={draft.text.date}
-          error={errors.date}
-          onChange={type('date')}
-        />
+        <Reveal on={ifFirst('summit')}>
+          <SummitChooser
+            summit={draft.summit}
+            error={errors.summit}
+            onChange={(summit) => change((last) => ({ ...last, summit }))}
+          />
+        </Reveal>
+        <Reveal on={ifFirst('date')}>
+          <DayField
+            label="Date"
+            value={draft.text.date}
+            error={errors.date}
+            onChange={type('date')}
+          />
+        </Reveal>
         {sharesDay && (
           <StyledText as="small" tone="accent">
             Another ascent has this date. Figures add up in your totals, so enter a shared distance
             once.
           </StyledText>
         )}
-        <Field label="Duration" hint="h:mm" takes="signs" {...bound('durationMin')} />
-        <Field
-          label="Distance"
-          hint={distanceUnit[draft.units].symbol}
-          takes="amount"
-          {...bound('distanceM')}
-        />
-        <Field
-          label="Elevation gain"
-          hint={heightUnit[draft.units].symbol}
-          takes="amount"
-          {...bound('gainM')}
-        />
-        <Field label="Notes" multiline {...bound('notes')} />
+        {field('durationMin', { label: 'Duration', hint: 'h:mm', takes: 'signs' })}
+        {field('distanceM', {
+          label: 'Distance',
+          hint: distanceUnit[draft.units].symbol,
+          takes: 'amount',
+        })}
+        {field('gainM', {
+          label: 'Elevation gain',
+          hint: heightUnit[draft.units].symbol,
+          takes: 'amount',
+        })}
+        {field('notes', { label: 'Notes', multiline: true })}
         <PhotoTray photos={draft.photos} editing={photos} />
         <WorkoutLink draft={draft} change={change} />
       </Scroll>

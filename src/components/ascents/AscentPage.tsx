@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { labelledFigures } from '@/domain/journal/comparison';
 import { formatDay } from '@/domain/quantities/format';
@@ -11,6 +11,7 @@ import {
 } from '@/hooks/journal/use-ascents';
 import { useUnits } from '@/hooks/use-units';
 import { Button } from '../ui/Button';
+import { useDepth } from '../ui/depth';
 import { Loaded } from '../ui/Loaded';
 import { goBack, Page, Scroll } from '../ui/Page';
 import { Panel } from '../ui/Panel';
@@ -18,15 +19,23 @@ import { Readings } from '../ui/Readings';
 import { StyledText } from '../ui/StyledText';
 import { WorkoutFacts, WorkoutRoute } from '../workouts/WorkoutParts';
 import { PhotoCarousel } from './PhotoCarousel';
+import { PhotoViewer } from './PhotoViewer';
 
 function AscentRecord({ ascent, summit }: AscentOfSummit): ReactNode {
   const units = useUnits();
   const remove = useDeleteAscent(ascent, goBack);
   const unlink = useUnlinkWorkout(ascent);
+  const [opened, setOpened] = useState<number | null>(null);
+  const raised = useDepth('row');
   const openWorkout = (): void => router.navigate(`/workout/${ascent.id}`);
   return (
     <Scroll>
-      {ascent.photos.length > 0 && <PhotoCarousel key={ascent.updatedAt} photos={ascent.photos} />}
+      {ascent.photos.length > 0 && (
+        <View className="h-[320px] overflow-hidden rounded-card bg-quiet" style={raised}>
+          <PhotoCarousel key={ascent.updatedAt} photos={ascent.photos} onOpen={setOpened} />
+        </View>
+      )}
+      <PhotoViewer photos={ascent.photos} first={opened} onClose={() => setOpened(null)} />
       <Panel seed={summit.key}>
         <View>
           <StyledText as="title">{summit.name}</StyledText>

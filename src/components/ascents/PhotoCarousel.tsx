@@ -6,23 +6,31 @@ import { IconButton } from '../ui/Button';
 import { StyledText } from '../ui/StyledText';
 import { StoredPhoto } from './StoredPhoto';
 
-export function PhotoCarousel({ photos }: { photos: Photo[] }): ReactNode {
+interface PhotoCarouselProps {
+  photos: Photo[];
+  first?: number;
+  onOpen?: (index: number) => void;
+}
+
+/** Fills the room that it is given. */
+export function PhotoCarousel({ photos, first = 0, onOpen }: PhotoCarouselProps): ReactNode {
   const carousel = useRef<CarouselRef>(null);
-  const [shown, setShown] = useState(0);
+  const [shown, setShown] = useState(first);
   return (
-    <View className="overflow-hidden rounded-card bg-quiet">
+    <View className="flex-1">
       <Carousel
         ref={carousel}
         data={photos}
+        defaultIndex={first}
         loop={false}
         renderWindowSize={3}
-        style={{ width: '100%', height: 280 }}
+        style={{ width: '100%', flex: 1 }}
         keyExtractor={(photo) => photo.id}
         onSnapToItem={setShown}
         // Leaves upright drags to the page.
         onConfigurePanGesture={(pan) => pan.activeOffsetX([-10, 10])}
         renderItem={({ item, index }) => (
-          <StoredPhoto photo={item} name={`Photo ${index + 1}`} fit="contain" />
+          <StoredPhoto photo={item} index={index} fit="contain" onOpen={onOpen} />
         )}
       />
       {photos.length > 1 && (

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MAX_PHOTOS, type Photo } from '@/domain/journal/records';
 import type { DraftPhotos } from '@/hooks/journal/use-draft-photos';
 import { Button, IconButton } from '../ui/Button';
 import { FieldFrame } from '../ui/Field';
 import { StyledText } from '../ui/StyledText';
+import { PhotoViewer } from './PhotoViewer';
 import { StoredPhoto } from './StoredPhoto';
 
 interface PhotoTrayProps {
@@ -13,6 +14,7 @@ interface PhotoTrayProps {
 }
 
 export function PhotoTray({ photos, editing }: PhotoTrayProps): ReactNode {
+  const [opened, setOpened] = useState<number | null>(null);
   return (
     <FieldFrame
       label="Photos"
@@ -23,9 +25,9 @@ export function PhotoTray({ photos, editing }: PhotoTrayProps): ReactNode {
         {photos.map((photo, index) => (
           <View
             key={photo.id}
-            className="h-[108px] w-[108px] overflow-hidden rounded-button bg-quiet"
+            className="h-[104px] w-[104px] overflow-hidden rounded-button bg-quiet"
           >
-            <StoredPhoto photo={photo} name={`Photo ${index + 1}`} fit="cover" />
+            <StoredPhoto photo={photo} index={index} fit="cover" onOpen={setOpened} />
             <IconButton
               name={`Remove photo ${index + 1}`}
               icon="x"
@@ -56,6 +58,7 @@ export function PhotoTray({ photos, editing }: PhotoTrayProps): ReactNode {
           {editing.progress}
         </StyledText>
       )}
+      <PhotoViewer photos={photos} first={opened} onClose={() => setOpened(null)} />
     </FieldFrame>
   );
 }

@@ -4,24 +4,26 @@ import { View } from 'react-native';
 import { labelledFigures } from '@/domain/journal/comparison';
 import { formatDay } from '@/domain/quantities/format';
 import type { Ascent } from '@/domain/journal/records';
+import { usePalette } from '@/hooks/use-palette';
 import { useUnits } from '@/hooks/use-units';
 import { Touchable } from '../ui/Button';
+import { useDepth } from '../ui/depth';
 import { Icon } from '../ui/Icon';
 import { StyledText } from '../ui/StyledText';
 
-// Wide enough for usual figures, so the columns line up; large text wraps.
+// Each holds its longest usual figure, and all four fit a 360 pt screen. Large text wraps.
 const COLUMNS = [
-  ['Duration', '!min-w-15'],
-  ['Distance', '!min-w-17'],
-  ['Gain', '!min-w-17'],
-  ['Pace', '!min-w-24'],
+  ['Duration', '!min-w-[55px]'],
+  ['Distance', '!min-w-[71px]'],
+  ['Gain', '!min-w-[71px]'],
+  ['Pace', '!min-w-[86px]'],
 ] as const;
 
 export function ComparisonHead(): ReactNode {
   return (
-    <View aria-hidden className="flex-row flex-wrap justify-between gap-x-2 px-3">
+    <View aria-hidden className="flex-row flex-wrap justify-between gap-x-1 px-[11px]">
       {COLUMNS.map(([title, width]) => (
-        <StyledText key={title} as="small" tone="muted" className={width}>
+        <StyledText key={title} as="caption" tone="muted" className={width}>
           {title}
         </StyledText>
       ))}
@@ -38,6 +40,8 @@ export function ComparisonLine({
   isFastest: boolean;
 }): ReactNode {
   const units = useUnits();
+  const { action } = usePalette();
+  const raised = useDepth('row');
   const date = formatDay(ascent.date);
   const figures = labelledFigures(ascent, units);
   const spoken = figures.map((labelled) => labelled.join(' ')).join(', ');
@@ -45,7 +49,8 @@ export function ComparisonLine({
     <Touchable
       name={`${date}${isFastest ? ', Fastest' : ''}, ${spoken}`}
       onPress={() => router.navigate(`/ascent/${ascent.id}`)}
-      className={`gap-1 rounded-card border-2 bg-card p-2.5 ${isFastest ? 'border-action' : 'border-card'}`}
+      className="gap-1 rounded-card bg-card p-2.5"
+      style={[raised, isFastest && { borderColor: action, boxShadow: `0 0 0 1px ${action}` }]}
     >
       <View className="flex-row flex-wrap items-center gap-x-2">
         <StyledText as="strong" className="grow">
@@ -58,9 +63,9 @@ export function ComparisonLine({
         )}
         <Icon name="chevron-right" tone="muted" size={16} />
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-2">
+      <View className="flex-row flex-wrap justify-between gap-x-1">
         {COLUMNS.map(([title, width], i) => (
-          <StyledText key={title} as="smallFigure" className={width}>
+          <StyledText key={title} as="tableFigure" className={width}>
             {figures[i]?.[1]}
           </StyledText>
         ))}

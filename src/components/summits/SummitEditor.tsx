@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentProps, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import type { Peak } from '@/domain/peaks/peaks';
 import { checkSummit, summitAsText, type SummitText } from '@/domain/journal/summit-form';
 import { heightUnit } from '@/domain/quantities/units';
@@ -26,6 +27,7 @@ function SummitForm({ stored }: { stored: Peak | null }): ReactNode {
   const submit = (): void => {
     setHasTried(true);
     if ('values' in checked) save.run(checked.values);
+    else Keyboard.dismiss();
   };
   const bound = (name: keyof SummitText): Partial<ComponentProps<typeof Field>> => ({
     value: text[name],

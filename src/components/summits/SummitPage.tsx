@@ -52,7 +52,7 @@ function SummitAndAscents({ peak }: { peak: Peak }): ReactNode {
               onPress={() => router.navigate(`/edit-summit?summit=${peak.key}`)}
             />
           )}
-          {peak.summitId !== null && (
+          {(peak.osmId === null || peak.ascentCount > 0) && (
             <Button
               label="Delete summit"
               kind="danger"

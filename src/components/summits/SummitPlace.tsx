@@ -9,6 +9,7 @@ import { useUnits } from '@/hooks/use-units';
 import { select } from '@/store/viewport';
 import { TerrainMap } from '../map/TerrainMap';
 import { Button } from '../ui/Button';
+import { Panel } from '../ui/Panel';
 import { StyledText } from '../ui/StyledText';
 
 /** Coordinates and a small map, which opens the Map tab at the summit. */
@@ -20,8 +21,9 @@ export function SummitPlace({ peak }: { peak: Peak }): ReactNode {
     router.dismissTo('/');
   };
   return (
-    <View className="overflow-hidden rounded-card border-4 border-card bg-card">
-      <View className="h-44">
+    <Panel className="!gap-0 !p-1">
+      {/* Tall enough for a label of three lines between the marker and the credit. */}
+      <View className="h-[240px] overflow-hidden rounded-lg">
         <TerrainMap
           key={`${peak.lat},${peak.lon}`}
           isStill
@@ -30,12 +32,12 @@ export function SummitPlace({ peak }: { peak: Peak }): ReactNode {
           onTap={showOnMap}
         />
       </View>
-      <View className="flex-row flex-wrap items-center justify-between pl-4 pr-2">
-        <StyledText as="smallFigure" selectable className="py-2">
+      <View className="flex-row flex-wrap items-center justify-between pl-2.5 pr-0.5">
+        <StyledText as="tableFigure" selectable className="py-2">
           {formatCoordinates(peak)}
         </StyledText>
         <Button label="Show on map" kind="plain" onPress={showOnMap} />
       </View>
-    </View>
+    </Panel>
   );
 }

@@ -2,14 +2,15 @@ import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import type { Peak } from '@/domain/peaks/peaks';
-import { listSummits, type SummitFilter } from '@/domain/journal/summit-list';
+import { listSummits, USUAL_DIRECTION, type SummitFilter } from '@/domain/journal/summit-list';
 import { useSavedSummits } from '@/hooks/journal/use-summits';
 import { changeSettings, useSettings } from '@/store/settings';
 import { OpenMapButton } from '../shell/OpenMapButton';
-import { Button, IconButton } from '../ui/Button';
+import { Button, Touchable } from '../ui/Button';
 import { Chips } from '../ui/Choices';
 import { NameFilter } from '../ui/Field';
 import { EmptyMessage } from '../ui/EmptyMessage';
+import { Icon } from '../ui/Icon';
 import { Loaded } from '../ui/Loaded';
 import { Page, Scroll, SCROLLING } from '../ui/Page';
 import { StyledText } from '../ui/StyledText';
@@ -31,7 +32,7 @@ function SavedList({ summits }: { summits: Peak[] }): ReactNode {
     [summits, filter, search, listSort, sortDir],
   );
   const controls = (
-    <View className="gap-1 pb-2">
+    <View className="gap-1">
       <NameFilter name="Search summits" value={search} onChange={setSearch} />
       <Chips
         name="Show"
@@ -44,9 +45,17 @@ function SavedList({ summits }: { summits: Peak[] }): ReactNode {
         onChange={setFilter}
       />
       <View className="flex-row flex-wrap items-center gap-x-2">
-        <StyledText as="small" tone="muted">
-          Sort
-        </StyledText>
+        <Touchable
+          name={sortDir === 'asc' ? 'Ascending' : 'Descending'}
+          accessibilityHint="Reverses the order"
+          className="flex-row items-center gap-0.5"
+          onPress={() => changeSettings({ sortDir: sortDir === 'asc' ? 'desc' : 'asc' })}
+        >
+          <StyledText as="label" tone="action">
+            Sort
+          </StyledText>
+          <Icon name={sortDir === 'asc' ? 'arrow-up' : 'arrow-down'} tone="action" size={18} />
+        </Touchable>
         <Chips
           name="Sort by"
           options={[
@@ -55,13 +64,9 @@ function SavedList({ summits }: { summits: Peak[] }): ReactNode {
             ['count', 'Ascent count'],
           ]}
           value={listSort}
-          onChange={(next) => changeSettings({ listSort: next })}
-        />
-        <IconButton
-          name={sortDir === 'asc' ? 'Ascending' : 'Descending'}
-          accessibilityHint="Reverses the order"
-          icon={sortDir === 'asc' ? 'arrow-up' : 'arrow-down'}
-          onPress={() => changeSettings({ sortDir: sortDir === 'asc' ? 'desc' : 'asc' })}
+          onChange={(next) =>
+            next !== listSort && changeSettings({ listSort: next, sortDir: USUAL_DIRECTION[next] })
+          }
         />
       </View>
     </View>
@@ -73,7 +78,7 @@ function SavedList({ summits }: { summits: Peak[] }): ReactNode {
         testID="saved-summits"
         data={listed}
         renderItem={({ item }) => <PeakEntry peak={item} onPress={openSummit} />}
-        contentContainerStyle={{ paddingHorizontal: 16, gap: 8 }}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8, gap: 8 }}
         ListHeaderComponent={controls}
         ListEmptyComponent={
           <EmptyMessage title="No summits match" detail="Try another filter or name." />

@@ -13,6 +13,7 @@ const STYLES = {
   bigFigure: 'font-figures text-xl',
   figure: 'font-figures text-base',
   smallFigure: 'font-figures text-sm',
+  tableFigure: 'font-figures text-[0.8125rem] leading-[1.25rem]',
 };
 
 const TONES = {

@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { isDay } from '@/domain/journal/day';
+import type { Size } from '@/domain/map/camera';
 import { formatDistance, formatHoursAndMinutes, formatMoment } from '@/domain/quantities/format';
 import type { Units } from '@/domain/quantities/units';
 import type { WorkoutSummary } from '@/domain/journal/workout';
@@ -9,8 +11,10 @@ import { Button } from '../ui/Button';
 import { FieldFrame } from '../ui/Field';
 import { ListRow } from '../ui/ListRow';
 import { Loaded } from '../ui/Loaded';
+import { Reveal } from '../ui/Page';
 import { Panel } from '../ui/Panel';
 import { StyledText } from '../ui/StyledText';
+import { whenMeasured } from '../ui/when-measured';
 
 type WorkoutLinkProps = Pick<AscentEditing, 'draft' | 'change'>;
 
@@ -61,31 +65,38 @@ function WorkoutPicker({ draft, change }: WorkoutLinkProps): ReactNode {
 /** The editor's part for linking a workout. */
 export function WorkoutLink({ draft, change }: WorkoutLinkProps): ReactNode {
   const [isPicking, setIsPicking] = useState(false);
+  const [listSize, setListSize] = useState<Size | null>(null);
   const isHealthOn = useIsHealthOn();
   const { workout } = draft;
   if (!workout && !isHealthOn) return null;
   return (
-    <FieldFrame label="Workout">
-      {workout ? (
-        <Panel>
-          <StyledText as="strong">{formatMoment(workout.start)}</StyledText>
-          <StyledText as="smallFigure">{figuresOf(workout, draft.units)}</StyledText>
-          <Button
-            label="Unlink workout"
-            onPress={() => change((last) => ({ ...last, workout: null }))}
-          />
-        </Panel>
-      ) : (
-        <>
-          <Button
-            label="Link workout"
-            icon="activity"
-            aria-expanded={isPicking}
-            onPress={() => setIsPicking(!isPicking)}
-          />
-          {isPicking && isDay(draft.text.date) && <WorkoutPicker draft={draft} change={change} />}
-        </>
-      )}
-    </FieldFrame>
+    <Reveal on={listSize}>
+      <FieldFrame label="Workout">
+        {workout ? (
+          <Panel>
+            <StyledText as="strong">{formatMoment(workout.start)}</StyledText>
+            <StyledText as="smallFigure">{figuresOf(workout, draft.units)}</StyledText>
+            <Button
+              label="Unlink workout"
+              onPress={() => change((last) => ({ ...last, workout: null }))}
+            />
+          </Panel>
+        ) : (
+          <>
+            <Button
+              label="Link workout"
+              icon="activity"
+              aria-expanded={isPicking}
+              onPress={() => setIsPicking(!isPicking)}
+            />
+            {isPicking && isDay(draft.text.date) && (
+              <View className="gap-2" onLayout={whenMeasured(setListSize)}>
+                <WorkoutPicker draft={draft} change={change} />
+              </View>
+            )}
+          </>
+        )}
+      </FieldFrame>
+    </Reveal>
   );
 }

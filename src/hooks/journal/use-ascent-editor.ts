@@ -8,6 +8,10 @@ import {
   type AscentDraft,
 } from '@/domain/journal/ascent-form';
 import { dayOf, type Day } from '@/domain/journal/day';
+import type { WorkoutSnapshot } from '@/domain/journal/records';
+import { isAround } from '@/domain/journal/workout';
+import { formatDay } from '@/domain/quantities/format';
+import { ask } from '@/lib/device/ask';
 import { upsertAscent } from '@/lib/journal/ascents';
 import { forgetDraft, loadDraft, storeDraft } from '@/lib/journal/draft';
 import { deletePhotoFiles } from '@/lib/photos/store';
@@ -50,17 +54,35 @@ export function useOpenedDraft(params: EditorParams): UseQueryResult<OpenedDraft
   });
 }
 
-type Checked = ReturnType<typeof checkDraft>;
+/** The workout to save: one from another time than the ascent stays only if that is meant. */
+async function workoutToKeep(
+  workout: WorkoutSnapshot | null,
+  date: Day,
+): Promise<WorkoutSnapshot | null> {
+  if (!workout || isAround(workout, date)) return workout;
+  const wantsUnlinking = await ask({
+    title: 'Unlink the workout?',
+    message: `It was recorded on ${formatDay(dayOf(workout.start))}, and this ascent is dated ${formatDay(date)}.`,
+    confirm: 'Unlink',
+    cancel: 'Keep linked',
+  });
+  return wantsUnlinking ? null : workout;
+}
+
+export type AscentErrors = Extract<ReturnType<typeof checkDraft>, { errors: unknown }>['errors'];
 
 export interface AscentEditing {
   draft: AscentDraft;
   change: (update: (draft: AscentDraft) => AscentDraft) => void;
-  errors: Extract<Checked, { errors: unknown }>['errors'];
+  errors: AscentErrors;
   photos: DraftPhotos;
   save: Action<void>;
 }
 
-export function useAscentEditor(opened: OpenedDraft, onInvalid: () => void): AscentEditing {
+export function useAscentEditor(
+  opened: OpenedDraft,
+  onInvalid: (errors: AscentErrors) => void,
+): AscentEditing {
   const [draft, change] = useState(opened.draft);
   // Messages wait for the first Save, and then follow the typing.
   const [savingDay, setSavingDay] = useState<Day | null>(null);
@@ -87,9 +109,14 @@ export function useAscentEditor(opened: OpenedDraft, onInvalid: () => void): Asc
     const today = dayOf(Date.now());
     const checked = checkDraft(draft, today);
     setSavingDay(today);
-    if ('errors' in checked) return onInvalid();
-    const { ascentId: id, workout } = draft;
-    const dropped = await upsertAscent({ ...checked.values, id, photos: draft.photos, workout });
+    if ('errors' in checked) return onInvalid(checked.errors);
+    const workout = await workoutToKeep(draft.workout, checked.values.date);
+    const dropped = await upsertAscent({
+      ...checked.values,
+      id: draft.ascentId,
+      photos: draft.photos,
+      workout,
+    });
     await Promise.all([deletePhotoFiles(dropped), close()]);
     void reread('journal');
     showToast('Ascent saved');

@@ -38,8 +38,8 @@ export const useHasOtherAscentOn = (date: Day, ascentId: string): boolean =>
     queryFn: () => hasOtherAscentOn(date, ascentId),
   }).data ?? false;
 
-export const usePhotoUri = ({ fileUri }: Photo): string | undefined =>
-  useQuery({ queryKey: ['photo', fileUri], queryFn: () => photoUri(fileUri) }).data;
+export const usePhotoUri = ({ fileUri }: Photo): UseQueryResult<string> =>
+  useQuery({ queryKey: ['photo', fileUri], queryFn: () => photoUri(fileUri) });
 
 export const useDeleteAscent = (ascent: Ascent, onDeleted: () => void): Action<void> =>
   useAction('The ascent was not deleted', async () => {

@@ -10,6 +10,7 @@ import { isOutOfSpace, OUT_OF_SPACE } from '@/lib/problems';
 import { useAction } from '../use-action';
 
 const FULL = `An ascent holds up to ${MAX_PHOTOS} photos.`;
+const DOUBLE_TAP_MS = 500;
 const DENIED: Record<PhotoOrigin, [title: string, message: string]> = {
   camera: ['Camera access is off', 'To take a photo for this ascent, allow camera access.'],
   library: ['Photo access is off', 'To add photos to this ascent, allow access to your photos.'],
@@ -36,6 +37,7 @@ export function useDraftPhotos(
   const [problem, setProblem] = useState<string | null>(null);
   const files = useRef(draft.photos.map(({ fileUri }) => fileUri));
   const isClosed = useRef(false);
+  const removedAt = useRef(0);
   const room = MAX_PHOTOS - draft.photos.length;
 
   async function tidyUp(): Promise<void> {
@@ -45,6 +47,10 @@ export function useDraftPhotos(
 
   // Its file goes at once if it was never saved: the form may be unchanged again, and close unasked.
   function remove({ id, fileUri }: Photo): void {
+    // The next photo's button moves under the finger, where a double tap would meet it.
+    if (Math.abs(Date.now() - removedAt.current) < DOUBLE_TAP_MS) return;
+    removedAt.current = Date.now();
+    setProblem(null);
     changePhotos((photos) => photos.filter((photo) => photo.id !== id));
     void discard([fileUri]);
   }
