@@ -31,7 +31,7 @@ function AscentRecord({ ascent, summit }: AscentOfSummit): ReactNode {
   return (
     <Scroll>
       {ascent.photos.length > 0 && (
-        <View className="h-[320px] overflow-hidden rounded-card bg-quiet" style={raised}>
+        <View className="h-[280px] overflow-hidden rounded-card bg-quiet" style={raised}>
           <PhotoCarousel key={ascent.updatedAt} photos={ascent.photos} onOpen={setOpened} />
         </View>
       )}

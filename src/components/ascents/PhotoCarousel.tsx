@@ -34,7 +34,7 @@ export function PhotoCarousel({ photos, first = 0, onOpen }: PhotoCarouselProps)
         )}
       />
       {photos.length > 1 && (
-        <View className="flex-row items-center justify-between bg-card">
+        <View className="absolute bottom-2 flex-row items-center self-center rounded-full bg-card">
           <IconButton
             name="Previous photo"
             icon="chevron-left"

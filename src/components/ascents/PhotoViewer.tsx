@@ -1,8 +1,10 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Photo } from '@/domain/journal/records';
+import { palettes } from '@/theme/tokens';
 import { Themed } from '../shell/Themed';
 import { IconButton } from '../ui/Button';
 import { PhotoCarousel } from './PhotoCarousel';
@@ -26,14 +28,19 @@ export function PhotoViewer({ photos, first, onClose }: PhotoViewerProps): React
       navigationBarTranslucent
       onRequestClose={onClose}
     >
+      <StatusBar style="light" />
       <GestureHandlerRootView style={{ flex: 1 }}>
         <Themed>
           <View
             testID="photo-viewer"
-            className="flex-1 bg-card"
-            style={{ paddingTop: top, paddingBottom: bottom }}
+            className="flex-1"
+            style={{
+              paddingTop: top,
+              paddingBottom: bottom,
+              backgroundColor: palettes.dark.ground,
+            }}
           >
-            <IconButton name="Close" icon="x" className="m-1 self-end" onPress={onClose} />
+            <IconButton name="Close" icon="x" className="m-2 self-end bg-card" onPress={onClose} />
             <PhotoCarousel photos={photos} first={first} />
           </View>
         </Themed>

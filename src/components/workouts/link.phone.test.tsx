@@ -11,6 +11,7 @@ import {
   screen,
   waitFor,
 } from '@test/phone/app';
+import { pickDate, saved } from '@test/phone/editor';
 import { health, hike } from '@test/phone/health';
 import { ascent, snapshot } from '@test/records';
 
@@ -95,4 +96,18 @@ test('the picker spans a local day either side, and one linked elsewhere cannot 
     'Sun 14 Jul, 08:00',
     'Mon 15 Jul, 23:59',
   ]);
+});
+
+test.each([
+  ['Unlink', null],
+  ['Keep linked', snapshot('w')],
+])('moving an ascent away from its workout asks, and "%s" is followed', async (choice, workout) => {
+  await upsertAscent(ascent({ workout: snapshot('w') }));
+  await launch('/log-ascent?ascent=a1');
+  await pickDate(new Date(2023, 6, 14));
+  await press('Save');
+  expect(await answer('Unlink the workout?', choice)).toMatch(
+    /Jul 2024, and this ascent is dated 14 Jul 2023/,
+  );
+  expect(await saved()).toMatchObject({ date: '2023-07-14', workout });
 });
