@@ -2,8 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MAX_PHOTOS, type Photo } from '@/domain/journal/records';
 import type { DraftPhotos } from '@/hooks/journal/use-draft-photos';
-import { Button, IconButton } from '../ui/Button';
+import { Button, Touchable } from '../ui/Button';
 import { FieldFrame } from '../ui/Field';
+import { Icon } from '../ui/Icon';
 import { StyledText } from '../ui/StyledText';
 import { PhotoViewer } from './PhotoViewer';
 import { StoredPhoto } from './StoredPhoto';
@@ -28,12 +29,15 @@ export function PhotoTray({ photos, editing }: PhotoTrayProps): ReactNode {
             className="h-[104px] w-[104px] overflow-hidden rounded-button bg-quiet"
           >
             <StoredPhoto photo={photo} index={index} fit="cover" onOpen={setOpened} />
-            <IconButton
+            <Touchable
               name={`Remove photo ${index + 1}`}
-              icon="x"
-              className="absolute right-0.5 top-0.5 bg-card"
+              className="absolute right-0 top-0 items-end p-1"
               onPress={() => editing.remove(photo)}
-            />
+            >
+              <View className="rounded-full bg-card p-1.5">
+                <Icon name="x" size={16} />
+              </View>
+            </Touchable>
           </View>
         ))}
       </View>

@@ -10,10 +10,17 @@ interface PeakEntryProps {
   peak: Peak;
   /** Where it lies. Without this the row gives the number of ascents in its place. */
   whereabouts?: string;
+  /** A last line, such as the other name that a search matched. */
+  note?: string;
   onPress: (peak: Peak) => void;
 }
 
-export const PeakEntry = memo(function PeakEntry({ peak, whereabouts, onPress }: PeakEntryProps) {
+export const PeakEntry = memo(function PeakEntry({
+  peak,
+  whereabouts,
+  note,
+  onPress,
+}: PeakEntryProps) {
   const height = formatElevation(peak.elevationM, useUnits());
   const ascents = formatCount(peak.ascentCount, 'ascent');
   const isClimbed = peak.ascentCount > 0;
@@ -26,6 +33,7 @@ export const PeakEntry = memo(function PeakEntry({ peak, whereabouts, onPress }:
         isClimbed && 'climbed',
         (isClimbed || !whereabouts) && ascents,
         peak.isFavourite && 'favourite',
+        note ?? false,
       ]}
       seed={peak.key}
       mark={<PeakBadge peak={peak} />}
@@ -41,6 +49,11 @@ export const PeakEntry = memo(function PeakEntry({ peak, whereabouts, onPress }:
       <StyledText as="smallFigure" tone={isClimbed && !whereabouts ? 'action' : 'muted'}>
         {whereabouts ?? ascents}
       </StyledText>
+      {note !== undefined && (
+        <StyledText as="small" tone="muted" className="w-full">
+          {note}
+        </StyledText>
+      )}
     </ListRow>
   );
 });

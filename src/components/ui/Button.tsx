@@ -47,7 +47,7 @@ export function Button({
   return (
     <Touchable
       name={label}
-      className={`max-w-full flex-row items-center justify-center gap-2 rounded-button py-2 active:top-px ${box} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-button py-2 active:top-[1px] ${box} ${className}`}
       style={useDepth(rest.disabled ? 'flat' : depth)}
       {...rest}
     >
