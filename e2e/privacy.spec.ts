@@ -34,7 +34,7 @@ test('a full tour asks only for the app’s files, map tiles and one box', async
         ? 'box'
         : request.postData();
     }
-    if (/^\/terrain\/\d+\/\d+\/\d+\.png$/.test(pathname)) return 'tile';
+    if (/^\/terrain\/\d+\/\d+\/\d+\.(png|pbf)$/.test(pathname)) return 'tile';
     return existsSync(join(WEB_BUILD, decodeURIComponent(pathname))) ? 'file' : request.url();
   };
   expect(new Set(requests.map(kindOf))).toEqual(new Set(['file', 'tile', 'box']));

@@ -1,34 +1,44 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { basename, join, resolve } from 'node:path';
+import type { Feature } from 'geojson';
 import { OPENING_ZOOM, type MapPlace } from '@/domain/map/camera';
 import { messageOf } from '@/lib/problems';
 import { heightAt, madeUpElements, RANGE_CENTRE } from './made-up-range';
 import type { OsmElement } from './stand-in';
 import { terrainTile } from './terrain-tile';
+import { cached, type Tiles } from './tile-cache';
 
 /** What the demo serves. */
 export interface Region {
   label: string;
   opening: MapPlace;
   elements: OsmElement[];
+  /** The base map, but for its contours. */
+  base: Feature[];
   terrain: { maxzoom: number; credit: string };
-  tile: (z: number, x: number, y: number) => Buffer;
+  tile: Tiles;
 }
 
 const FLAT = terrainTile(0, 0, 0, () => 0);
 
+/** Level ground with no base map, for tests and the benchmark. */
+export const flatRegion = (opening: MapPlace, elements: OsmElement[]): Region => ({
+  label: 'Demo · flat ground',
+  opening,
+  elements,
+  base: [],
+  terrain: { maxzoom: 12, credit: '' },
+  tile: () => FLAT,
+});
+
 export function madeUpRegion(): Region {
-  const drawn = new Map<string, Buffer>();
   return {
     label: 'Demo · made-up mountains',
     opening: { ...RANGE_CENTRE, zoom: OPENING_ZOOM },
     elements: madeUpElements,
     terrain: { maxzoom: 12, credit: '' },
-    tile(z, x, y) {
-      const key = `${z}/${x}/${y}`;
-      if (!drawn.has(key)) drawn.set(key, terrainTile(z, x, y, heightAt));
-      return drawn.get(key)!;
-    },
+    base: [],
+    tile: cached((z, x, y) => terrainTile(z, x, y, heightAt)),
   };
 }
 
@@ -42,7 +52,9 @@ function readJson<T>(path: string): T {
   }
 }
 
-/** DIR/overpass.json and DIR/terrain/{z}/{x}/{y}.png. Ground without a tile is flat. */
+const readIfThere = <T>(path: string): Partial<T> => (existsSync(path) ? readJson<T>(path) : {});
+
+/** DIR/overpass.json, DIR/base.geojson and DIR/terrain/{z}/{x}/{y}.png. Ground without a tile is flat. */
 export function regionIn(folder: string): Region {
   const replyPath = join(folder, 'overpass.json');
   const { elements } = readJson<{ elements?: OsmElement[] }>(replyPath);
@@ -51,10 +63,9 @@ export function regionIn(folder: string): Region {
   );
   if (!elements || places.length === 0)
     throw new Error(`${replyPath} holds no Overpass nodes or ways.`);
-  const about = join(folder, 'terrain', 'tiles.json');
-  const { maxzoom = 12, attribution = '' } = existsSync(about)
-    ? readJson<{ maxzoom?: number; attribution?: string }>(about)
-    : {};
+  const { maxzoom = 12, attribution = '' } = readIfThere<{ maxzoom: number; attribution: string }>(
+    join(folder, 'terrain', 'tiles.json'),
+  );
   return {
     label: `Demo · ${basename(resolve(folder))}`,
     opening: {
@@ -63,6 +74,7 @@ export function regionIn(folder: string): Region {
       zoom: OPENING_ZOOM,
     },
     elements,
+    base: readIfThere<{ features: Feature[] }>(join(folder, 'base.geojson')).features ?? [],
     terrain: { maxzoom, credit: attribution },
     tile(z, x, y) {
       const path = join(folder, 'terrain', `${z}/${x}/${y}.png`);
