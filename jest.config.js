@@ -5,6 +5,7 @@ const shared = {
   roots: ['<rootDir>/src', '<rootDir>/tools', '<rootDir>/test'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/phone/nothing.js',
+    '/assets/markers/(.*)\\.png$': '<rootDir>/assets/markers/$1@3x.png',
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
     '^@tools/(.*)$': '<rootDir>/tools/$1',

@@ -22,3 +22,14 @@ export const markerShapes = {
   'other' | 'favourite' | 'climbed' | 'both',
   MarkerShape
 >;
+
+export const PLACE_BADGE =
+  'M7 1.5 H17 Q22.5 1.5 22.5 7 V17 Q22.5 22.5 17 22.5 H7 Q1.5 22.5 1.5 17 V7 Q1.5 1.5 7 1.5 Z';
+
+/** Signs stroked on the badge. A village has only its name. */
+export const placeShapes = {
+  hut: 'M5.5 12 L12 6 L18.5 12 M7.5 11 V17.5 H16.5 V11 M12 17.5 V14.5',
+  pass: 'M6.5 6.5 Q12.5 12 6.5 17.5 M17.5 6.5 Q11.5 12 17.5 17.5',
+  parking: 'M9 18 V6.5 H13 A3.4 3.4 0 0 1 13 13.3 H9',
+  trailhead: 'M9 18.5 V5.5 M9 7.5 H15.5 L18 10 L15.5 12.5 H9',
+};

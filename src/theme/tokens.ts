@@ -13,12 +13,8 @@ const light = {
   star: '#B06A10',
   peak: '#6B655C',
   position: '#1C62B9',
-  land: '#EDE5D8',
-  water: '#A9C4CC',
-  wood: '#CBD3B4',
-  shade: '#6B5B44',
-  sunlit: '#FFFBF2',
-  veil: '#8C8578',
+  path: '#9C4508',
+  alpine: '#9B1B5A',
 };
 
 export type Palette = typeof light;
@@ -40,12 +36,8 @@ const dark: Palette = {
   star: '#F59E0B',
   peak: '#B3ADA3',
   position: '#60A5FA',
-  land: '#3B362F',
-  water: '#27424C',
-  wood: '#2F3A29',
-  shade: '#000000',
-  sunlit: '#7A6F5F',
-  veil: '#000000',
+  path: '#F7AE45',
+  alpine: '#FF8DB4',
 };
 
 export const palettes: Record<Scheme, Palette> = { light, dark };

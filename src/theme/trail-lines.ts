@@ -1,20 +1,33 @@
-import type { ColourRole } from './tokens';
+import type { ColourRole, Scheme } from './tokens';
 
 interface TrailLineLook {
   colour: ColourRole;
   /** In line widths. */
   dashes?: [number, number] | [number, number, number, number];
+  /** Not for walking, so drawn thin and never made to stand out. */
+  isQuiet?: true;
 }
 
-/** Only an easy, open, visible path is a solid line. The map and the list rows both draw these. */
+/** Only a path known to be easy, open and visible is a solid line. The map, its key and the rows draw these. */
 export const trailLines: Record<
-  'walk' | 'demanding' | 'faint' | 'alpine' | 'bikeRun' | 'closed',
+  'closed' | 'bikeRun' | 'ungraded' | 'walk' | 'demanding' | 'faint' | 'alpine',
   TrailLineLook
 > = {
-  walk: { colour: 'accent' },
-  demanding: { colour: 'accent', dashes: [3, 1.2] },
-  faint: { colour: 'accent', dashes: [1, 1.8] },
-  alpine: { colour: 'danger', dashes: [1.4, 0.9] },
-  bikeRun: { colour: 'position', dashes: [3, 1, 1, 1] },
-  closed: { colour: 'peak', dashes: [0.6, 0.9] },
+  closed: { colour: 'peak', dashes: [0.8, 1.6], isQuiet: true },
+  bikeRun: { colour: 'peak', dashes: [4, 1.5, 1, 1.5], isQuiet: true },
+  ungraded: { colour: 'muted', dashes: [3.5, 1.3] },
+  walk: { colour: 'path' },
+  demanding: { colour: 'path', dashes: [2.6, 1.2] },
+  faint: { colour: 'path', dashes: [1, 1.6] },
+  alpine: { colour: 'alpine', dashes: [1.5, 0.9] },
 };
+
+/** Not mapped, then T1 to T6. */
+export const gradeColours: Record<Scheme, string[]> = {
+  light: ['#5F6672', '#1E7A3C', '#8F6A00', '#C2410C', '#B0184F', '#6D28A8', '#231942'],
+  dark: ['#AEB6C2', '#5BD47F', '#F2CE4B', '#FF9350', '#FF7CA3', '#C79BFF', '#EDE4FF'],
+};
+
+/** The colour of a way up. Grade 0, a stroll, looks like T1; null or -1 is not mapped. */
+export const gradeColour = (grade: number | null, scheme: Scheme): string =>
+  gradeColours[scheme][grade === null || grade < 0 ? 0 : Math.max(1, grade)]!;

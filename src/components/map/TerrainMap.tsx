@@ -1,23 +1,17 @@
 import Mapbox from '@rnmapbox/maps';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef, useState, type ComponentProps, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { MAX_PITCH, MAX_ZOOM, type Camera } from '@/domain/map/camera';
-import { NO_FEATURES } from '@/domain/map/features';
-import { useScheme } from '@/hooks/use-palette';
 import { MAPBOX_TOKEN } from '@/lib/build-settings';
 import { prepareMapbox } from '@/lib/device/mapbox';
 import { explain } from '@/lib/problems';
-import { BARE_STYLE, MAPBOX_FONT } from './style/base-style';
 import { Credits } from './Credits';
 import { lookAround } from './look-around';
-import { Ground, OverlaySource } from './style/mapbox-layers';
+import { MapLayers, STYLE_JSON } from './style/mapbox-layers';
 import { NoMap } from './NoMap';
-import { overlays } from './style/overlays';
 import { CORNER_CREDITS, MOVE_MS, type TerrainMapProps } from './types';
 import { useMapboxEvents } from './use-mapbox-events';
-
-const STYLE_JSON = JSON.stringify(BARE_STYLE);
 
 const toStop = ({ lat, lon, zoom, bearing, pitch, lift }: Partial<Camera>): Mapbox.CameraStop => ({
   centerCoordinate: lat === undefined || lon === undefined ? undefined : [lon, lat],
@@ -32,8 +26,6 @@ const toStop = ({ lat, lon, zoom, bearing, pitch, lift }: Partial<Camera>): Mapb
 
 function MapboxMap(props: TerrainMapProps): ReactNode {
   const { sources, move, isStill = false, credits = CORNER_CREDITS, onTap } = props;
-  const scheme = useScheme();
-  const drawn = useMemo(() => overlays(scheme, MAPBOX_FONT), [scheme]);
   const [opening] = useState(() => toStop(props.opening));
   const map = useRef<Mapbox.MapView>(null);
   // The library mounts the camera only after its first layout, so a move may have to wait for it.
@@ -87,14 +79,7 @@ function MapboxMap(props: TerrainMapProps): ReactNode {
         {...useMapboxEvents(props)}
       >
         <Mapbox.Camera ref={setCamera} defaultSettings={opening} maxZoomLevel={MAX_ZOOM} />
-        <Ground scheme={scheme} />
-        {drawn.map((overlay) => (
-          <OverlaySource
-            key={overlay.id}
-            overlay={overlay}
-            shape={sources[overlay.data] ?? NO_FEATURES}
-          />
-        ))}
+        <MapLayers sources={sources} />
       </Mapbox.MapView>
       <Credits top={credits.safeTop + credits.offset} />
     </View>

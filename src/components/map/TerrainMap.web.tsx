@@ -4,10 +4,13 @@ import { useEffect, useRef, useState, type ReactNode, type RefObject } from 'rea
 import { View } from 'react-native';
 import { NO_FEATURES } from '@/domain/map/features';
 import { useScheme } from '@/hooks/use-palette';
+import { useUnits } from '@/hooks/use-units';
+import { webTiles } from '@/lib/web-tiles';
 import type { Scheme } from '@/theme/tokens';
 import { Credits } from './Credits';
 import { createMap, fly } from './maplibre-map';
-import { terrain, webOverlays } from './style/maplibre-style';
+import { showUnits } from './style/maplibre-style';
+import { OVERLAY_SOURCES } from './style/overlays';
 import { NoMap } from './NoMap';
 import { CORNER_CREDITS, type TerrainMapProps } from './types';
 
@@ -50,14 +53,19 @@ function MapLibreMap(props: MapLibreMapProps): ReactNode {
   const sent = useRef(new WeakMap<GeoJSONSource, unknown>());
   useEffect(() => {
     if (!map || map === 'failed') return;
-    for (const { id, data } of webOverlays(scheme)) {
+    for (const [id, data] of Object.entries(OVERLAY_SOURCES)) {
       const source = map.getSource<GeoJSONSource>(id);
       const shape = sources[data] ?? NO_FEATURES;
       if (!source || (sent.current.get(source) ?? NO_FEATURES) === shape) continue;
       sent.current.set(source, shape);
       source.setData(shape);
     }
-  }, [map, scheme, sources]);
+  }, [map, sources]);
+
+  const units = useUnits();
+  useEffect(() => {
+    if (map && map !== 'failed') showUnits(map, units);
+  }, [map, units]);
 
   useEffect(() => {
     if (!map || map === 'failed' || !move || move === flownRef.current) return;
@@ -69,7 +77,7 @@ function MapLibreMap(props: MapLibreMapProps): ReactNode {
   return (
     <View className="flex-1">
       <div ref={container} data-testid="map" style={{ position: 'absolute', inset: 0 }} />
-      <Credits top={credits.safeTop + credits.offset} also={terrain?.credit} />
+      <Credits top={credits.safeTop + credits.offset} also={webTiles?.credit} />
     </View>
   );
 }

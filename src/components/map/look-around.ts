@@ -15,7 +15,7 @@ export async function lookAround(
   ground: LatLon,
 ): Promise<MapTap> {
   const [markers, labels, trails] = await Promise.all([
-    drawn.within(FINGER_REACH, TAPPABLE.markers),
+    drawn.within(FINGER_REACH, [...TAPPABLE.dots, 'saved-markers', 'chosen-marker']),
     drawn.within(1, TAPPABLE.labels),
     drawn.within(FINGER_REACH / 2, TAPPABLE.trails),
   ]);

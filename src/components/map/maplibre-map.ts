@@ -1,10 +1,9 @@
-import { Asset } from 'expo-asset';
 import { Map as MapLibre } from 'maplibre-gl';
 import { MAX_PITCH, MAX_ZOOM, type Camera } from '@/domain/map/camera';
-import { fonts, type Scheme } from '@/theme/tokens';
+import { useSettings } from '@/store/settings';
+import type { Scheme } from '@/theme/tokens';
 import { lookAround, type Drawn } from './look-around';
-import { MARKER_SCALE, markerImages } from './style/marker-images';
-import { styleFor, TILE_SOURCES } from './style/maplibre-style';
+import { addImagesAndFonts, styleFor, TILE_SOURCES } from './style/maplibre-style';
 import { MOVE_MS, type TerrainMapProps } from './types';
 
 const RETRY_TILES_MS = 10_000;
@@ -44,7 +43,7 @@ export function createMap(
   const { opening, isStill } = props();
   const map = new MapLibre({
     container,
-    style: styleFor(scheme),
+    style: styleFor(scheme, useSettings.getState().units),
     center: [opening.lon, opening.lat],
     zoom: opening.zoom,
     bearing: opening.bearing,
@@ -88,13 +87,5 @@ export function createMap(
   });
   reportTiles(map, (loaded) => props().onTile?.(loaded));
 
-  const styled = map.once('style.load');
-  const images = Object.entries(markerImages).map(async ([name, image]) => {
-    const [{ data }] = await Promise.all([map.loadImage(Asset.fromModule(image).uri), styled]);
-    map.addImage(name, data, { pixelRatio: MARKER_SCALE });
-  });
-  return {
-    map,
-    ready: Promise.allSettled([styled, ...images, document.fonts.load(`12px ${fonts.words}`)]),
-  };
+  return { map, ready: addImagesAndFonts(map) };
 }

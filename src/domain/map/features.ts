@@ -21,7 +21,18 @@ const feature = (geometry: Geometry, properties: Feature['properties']): Feature
 
 export type MapSources = Partial<
   Record<
-    'veil' | 'trails' | 'chosenTrail' | 'route' | 'peaks' | 'chosenPeak' | 'position',
+    | 'veil'
+    | 'outline'
+    | 'trails'
+    | 'chosenTrail'
+    | 'wayUp'
+    | 'route'
+    | 'places'
+    | 'chosenPlace'
+    | 'peaks'
+    | 'chosenPeak'
+    | 'accuracy'
+    | 'position',
     FeatureCollection
   >
 >;

@@ -1,17 +1,33 @@
 import Mapbox from '@rnmapbox/maps';
 import type { FeatureCollection } from 'geojson';
 import { memo, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import type { Scheme } from '@/theme/tokens';
-import { baseMap, TERRAIN_URL, type TileLayers } from './base-style';
-import { MARKER_SCALE, markerImages } from './marker-images';
-import { groundLayers, type Layer, type Overlay } from './overlays';
+import { NO_FEATURES, type MapSources } from '@/domain/map/features';
+import { BASE_MAP_URL, TERRAIN_URL, TOP_ZOOM } from '@/domain/offline/mapbox-sources';
+import { useScheme } from '@/hooks/use-palette';
+import { useUnits } from '@/hooks/use-units';
+import { groundColours } from '@/theme/ground';
+import { palettes } from '@/theme/tokens';
+import type { Layer, Look } from './layer';
+import { layersFor } from './layers';
+import { markerImages } from './marker-images';
+import { OVERLAY_SOURCES } from './overlays';
 
-interface LayerProps {
-  id: string;
-  sourceLayerID?: string;
-  filter?: unknown;
-  style: Record<string, unknown>;
-}
+/** A map's children appear only once its style's own sources have loaded, so this has none. */
+export const STYLE_JSON = JSON.stringify({
+  version: 8,
+  glyphs: 'mapbox://fonts/mapbox/{fontstack}/{range}.pbf',
+  sources: {},
+  layers: [
+    { id: 'paper', type: 'background', paint: { 'background-color': palettes.light.ground } },
+  ],
+});
+
+/** Mapbox serves the glyphs. These are stacks of its Outdoors style, which an offline pack holds. */
+const FONTS: Look['fonts'] = {
+  plain: ['DIN Pro Medium', 'Arial Unicode MS Regular'],
+  strong: ['DIN Pro Bold', 'Arial Unicode MS Bold'],
+  slanted: ['DIN Pro Italic', 'Arial Unicode MS Regular'],
+};
 
 const COMPONENTS: Record<string, unknown> = {
   background: Mapbox.BackgroundLayer,
@@ -27,55 +43,64 @@ const camelCase = (name: string): string =>
 
 /** A style-spec layer as the library's component, which takes paint and layout as one camelCase object. */
 function toElement(layer: Layer): ReactElement {
-  const Component = COMPONENTS[layer.type] as ComponentType<LayerProps>;
+  const Component = COMPONENTS[layer.type] as ComponentType<Record<string, unknown>>;
   const properties = Object.entries({ ...layer.layout, ...layer.paint });
   return (
     <Component
       key={layer.id}
       id={layer.id}
-      sourceLayerID={'source-layer' in layer ? layer['source-layer'] : undefined}
-      filter={'filter' in layer ? layer.filter : undefined}
+      {...(layer.type !== 'background' && {
+        sourceID: layer.source,
+        sourceLayerID: layer['source-layer'],
+        filter: layer.filter,
+      })}
+      minZoomLevel={layer.minzoom}
       style={Object.fromEntries(properties.map(([name, value]) => [camelCase(name), value]))}
     />
   );
 }
 
-const tiles = ({ id, url, layers }: TileLayers): ReactNode => (
-  <Mapbox.VectorSource id={id} url={url}>
-    {layers.map(toElement)}
-  </Mapbox.VectorSource>
-);
+/** Memoised, since a ShapeSource serialises its shape whenever it renders. */
+const Overlay = memo(function Overlay(props: { id: string; shape: FeatureCollection }) {
+  return <Mapbox.ShapeSource {...props} />;
+});
 
-const IMAGES = Object.fromEntries(
-  Object.entries(markerImages).map(([name, image]) => [name, { image, scale: MARKER_SCALE }]),
-);
 const TRUE_HEIGHT = { exaggeration: 1 };
 
-export const Ground = memo(function Ground({ scheme }: { scheme: Scheme }) {
-  const { background, hillshade } = groundLayers(scheme);
-  const { land, streets } = baseMap(scheme);
+const Drawing = memo(function Drawing() {
+  const scheme = useScheme();
+  const units = useUnits();
+  const { sky, haze } = groundColours[scheme];
   return (
     <>
-      <Mapbox.Images images={IMAGES} />
-      {toElement(background)}
-      {tiles(land)}
-      <Mapbox.RasterDemSource id="terrain" url={TERRAIN_URL} tileSize={514} maxZoomLevel={14}>
+      <Mapbox.Images images={markerImages} />
+      <Mapbox.VectorSource id="base" url={BASE_MAP_URL} maxZoomLevel={TOP_ZOOM} />
+      <Mapbox.RasterDemSource id="shading" url={TERRAIN_URL} tileSize={514} maxZoomLevel={TOP_ZOOM}>
         <Mapbox.Terrain style={TRUE_HEIGHT} />
-        {toElement(hillshade)}
       </Mapbox.RasterDemSource>
-      {tiles(streets)}
+      <Mapbox.Atmosphere
+        style={{
+          color: haze,
+          highColor: sky,
+          spaceColor: sky,
+          horizonBlend: 0.08,
+          range: [1, 12],
+          starIntensity: 0,
+        }}
+      />
+      {layersFor({ scheme, units, fonts: FONTS }).map(toElement)}
     </>
   );
 });
 
-/** Memoised, since a ShapeSource serialises its shape whenever it renders. */
-export const OverlaySource = memo(function OverlaySource(props: {
-  overlay: Overlay;
-  shape: FeatureCollection;
-}) {
+/** All that a phone's map draws. Sources come first, since a layer needs its source to be there. */
+export function MapLayers({ sources }: { sources: MapSources }): ReactNode {
   return (
-    <Mapbox.ShapeSource id={props.overlay.id} shape={props.shape}>
-      {props.overlay.layers.map(toElement)}
-    </Mapbox.ShapeSource>
+    <>
+      {Object.entries(OVERLAY_SOURCES).map(([id, data]) => (
+        <Overlay key={id} id={id} shape={sources[data] ?? NO_FEATURES} />
+      ))}
+      <Drawing />
+    </>
   );
-});
+}
