@@ -6,27 +6,44 @@ import { IconButton } from '../ui/Button';
 import { StyledText } from '../ui/StyledText';
 import { StoredPhoto } from './StoredPhoto';
 
-export function PhotoCarousel({ photos }: { photos: Photo[] }): ReactNode {
+interface PhotoCarouselProps {
+  photos: Photo[];
+  first?: number;
+  onOpen?: (index: number) => void;
+}
+
+/** Fills the room that it is given. */
+export function PhotoCarousel({ photos, first = 0, onOpen }: PhotoCarouselProps): ReactNode {
   const carousel = useRef<CarouselRef>(null);
-  const [shown, setShown] = useState(0);
+  const [shown, setShown] = useState(first);
+  // In a browser, a drag with the mouse ends in a click.
+  const isMoving = useRef(false);
+  const openIfStill = (index: number): void => {
+    if (!isMoving.current) onOpen?.(index);
+  };
   return (
-    <View className="overflow-hidden rounded-card bg-quiet">
+    <View className="flex-1">
       <Carousel
         ref={carousel}
         data={photos}
+        defaultIndex={first}
         loop={false}
         renderWindowSize={3}
-        style={{ width: '100%', height: 280 }}
+        style={{ width: '100%', flex: 1 }}
         keyExtractor={(photo) => photo.id}
-        onSnapToItem={setShown}
+        onScrollStart={() => (isMoving.current = true)}
+        onSnapToItem={(index) => {
+          isMoving.current = false;
+          setShown(index);
+        }}
         // Leaves upright drags to the page.
         onConfigurePanGesture={(pan) => pan.activeOffsetX([-10, 10])}
         renderItem={({ item, index }) => (
-          <StoredPhoto photo={item} name={`Photo ${index + 1}`} fit="contain" />
+          <StoredPhoto photo={item} index={index} fit="contain" onOpen={onOpen && openIfStill} />
         )}
       />
       {photos.length > 1 && (
-        <View className="flex-row items-center justify-between bg-card">
+        <View className="absolute bottom-2 flex-row items-center self-center rounded-full bg-card">
           <IconButton
             name="Previous photo"
             icon="chevron-left"

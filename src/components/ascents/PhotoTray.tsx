@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MAX_PHOTOS, type Photo } from '@/domain/journal/records';
 import type { DraftPhotos } from '@/hooks/journal/use-draft-photos';
-import { Button, IconButton } from '../ui/Button';
+import { Button, Touchable } from '../ui/Button';
 import { FieldFrame } from '../ui/Field';
+import { Icon } from '../ui/Icon';
 import { StyledText } from '../ui/StyledText';
+import { PhotoViewer } from './PhotoViewer';
 import { StoredPhoto } from './StoredPhoto';
 
 interface PhotoTrayProps {
@@ -13,6 +15,7 @@ interface PhotoTrayProps {
 }
 
 export function PhotoTray({ photos, editing }: PhotoTrayProps): ReactNode {
+  const [opened, setOpened] = useState<number | null>(null);
   return (
     <FieldFrame
       label="Photos"
@@ -23,15 +26,18 @@ export function PhotoTray({ photos, editing }: PhotoTrayProps): ReactNode {
         {photos.map((photo, index) => (
           <View
             key={photo.id}
-            className="h-[108px] w-[108px] overflow-hidden rounded-button bg-quiet"
+            className="h-[104px] w-[104px] overflow-hidden rounded-button bg-quiet"
           >
-            <StoredPhoto photo={photo} name={`Photo ${index + 1}`} fit="cover" />
-            <IconButton
+            <StoredPhoto photo={photo} index={index} fit="cover" onOpen={setOpened} />
+            <Touchable
               name={`Remove photo ${index + 1}`}
-              icon="x"
-              className="absolute right-0.5 top-0.5 bg-card"
+              className="absolute right-0 top-0 items-end p-1"
               onPress={() => editing.remove(photo)}
-            />
+            >
+              <View className="rounded-full bg-card p-1.5">
+                <Icon name="x" size={16} />
+              </View>
+            </Touchable>
           </View>
         ))}
       </View>
@@ -56,6 +62,7 @@ export function PhotoTray({ photos, editing }: PhotoTrayProps): ReactNode {
           {editing.progress}
         </StyledText>
       )}
+      <PhotoViewer photos={photos} first={opened} onClose={() => setOpened(null)} />
     </FieldFrame>
   );
 }
