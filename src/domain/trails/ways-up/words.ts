@@ -1,0 +1,124 @@
+import {
+  formatCompass,
+  formatCount,
+  formatHeight,
+  formatHoursAndMinutes,
+  formatNumber,
+  formatSpan,
+} from '../../quantities/format';
+import { heightUnit, type Units } from '../../quantities/units';
+import { CAUTION, describeWays, type WayTraits } from '../traits';
+import { severityOf } from './effort';
+import type { WaysUpFound } from './find';
+import { hardestOf, ungradedShareOf } from './grades';
+import type { Walk } from './profile';
+import { AT_THE_TOP_M, type WayUp, type WayUpOutline } from './way-up';
+
+export const START_WORDS = { parking: 'car park', trailhead: 'trailhead', road: 'roadside' };
+
+export const nameOfGrade = (grade: number): string => (grade === 0 ? 'Stroll' : `T${grade}`);
+
+/** "From Arinsal". A start that is far from any name, or shares one with a better way, is located. */
+export function titleOfWay(way: WayUp, offered: WayUp[], units: Units): string {
+  const { landmark, startKind } = way;
+  const kind = `a ${START_WORDS[startKind]}`;
+  if (!landmark) return `From ${kind}`;
+  const { name, metres, heading, isNamesake } = landmark;
+  const first = offered.find((one) => one.landmark?.isNamesake && one.landmark.name === name);
+  if (isNamesake && first === way) return `From ${name}`;
+  return `From ${kind} ${formatSpan(metres, units)} ${formatCompass(heading)} of ${name}`;
+}
+
+/** To ten metres or feet, which is all that the terrain can tell. */
+export function formatClimb(metres: number, units: Units): string {
+  const { perMetre } = heightUnit[units];
+  return formatHeight((Math.round((metres * perMetre) / 10) * 10) / perMetre, units);
+}
+
+function roundMinutes(minutes: number): number {
+  const step = minutes < 120 ? 5 : 10;
+  return Math.max(step, Math.round(minutes / step) * step);
+}
+
+export const formatWalkTime = (minutes: number): string =>
+  formatHoursAndMinutes(roundMinutes(minutes));
+
+/** A screen reader would say "5:30 h" as a time of day. */
+function sayWalkTime(minutes: number): string {
+  const rounded = roundMinutes(minutes);
+  const [hours, rest] = [Math.floor(rounded / 60), rounded % 60];
+  return [hours && formatCount(hours, 'hour'), rest && formatCount(rest, 'minute')]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function wordsOfWalk(
+  { lengthM, climb }: Walk,
+  units: Units,
+  { isDescent = false, isSpoken = false } = {},
+): string[] {
+  const length = formatSpan(lengthM, units);
+  if (!climb) return [length, 'climb and time unknown'];
+  return [
+    length,
+    isDescent ? `${formatClimb(climb.downM, units)} down` : `${formatClimb(climb.upM, units)} up`,
+    `about ${(isSpoken ? sayWalkTime : formatWalkTime)(climb.minutes)}`,
+  ];
+}
+
+function nameOfSeverity({ flags, grade }: WayTraits): string {
+  if (flags & CAUTION.ferrata) return 'Via ferrata';
+  return flags & CAUTION.climbing ? 'Climbing' : nameOfGrade(grade!);
+}
+
+const severeParts = ({ legs }: WayUpOutline): string[] => [
+  ...new Set(legs.flatMap(({ traits }) => (severityOf(traits) > 0 ? nameOfSeverity(traits) : []))),
+];
+
+/** Said before all else of a via ferrata, a climb, T5 or T6. */
+export function warningOf(way: WayUpOutline): string | null {
+  const parts = severeParts(way).sort().reverse();
+  return parts.length > 0 ? `${parts.join(', ')}: no easier way is mapped` : null;
+}
+
+export function gradeOfWay(way: WayUpOutline): string {
+  const hardest = hardestOf(way);
+  return hardest === null ? 'Ungraded' : nameOfGrade(hardest);
+}
+
+/** For a way that is graded in part. It never rounds to none or all. */
+function ungradedPart(way: WayUpOutline): string[] {
+  const share = ungradedShareOf(way);
+  if (share === 0 || hardestOf(way) === null) return [];
+  return [`${formatNumber(Math.min(99, Math.max(1, share * 100)))}% ungraded`];
+}
+
+function shortfall({ shortM, beyond }: WayUpOutline, units: Units): string[] {
+  if (shortM <= AT_THE_TOP_M) return [];
+  const rest = beyond ? ` (beyond: ${nameOfSeverity(beyond)})` : '';
+  return [`Ends ${formatHeight(shortM, units)} short of the top${rest}`];
+}
+
+/** All that a way's figures leave unsaid. */
+export const cautionsOfWay = (way: WayUpOutline, units: Units): string[] => [
+  ...ungradedPart(way),
+  ...describeWays(way.legs.map(({ traits }) => traits)).cautions,
+  ...shortfall(way, units),
+];
+
+/** For a row of the Peaks list: "T3 · 6.9 km · 21% ungraded". */
+export function wordsOfBestWay(way: WayUpOutline, units: Units): string[] {
+  const leading = new Set([...severeParts(way).filter((part) => !/^T\d/.test(part))]);
+  const cautions = cautionsOfWay(way, units).filter(
+    (caution) => ![...leading].some((part) => caution.startsWith(part)),
+  );
+  return [...leading, gradeOfWay(way), formatSpan(way.lengthM, units), ...cautions];
+}
+
+/** Why closely searched ground gave no way. */
+export function whyNoWay(found: WaysUpFound, leavesGround: boolean, units: Units): string {
+  if (leavesGround) return 'The path leaves the searched ground before it comes to a start.';
+  if (found.hasPath) return 'A path is mapped here, but no open one leads to it from a road or car park.';
+  const nearest = found.nearestM && ` The nearest is ${formatSpan(found.nearestM, units)} away.`;
+  return `No mapped path reaches this peak.${nearest ?? ''}`;
+}
