@@ -3,7 +3,8 @@ import type { MappedWay } from './network';
 
 // What a metre counts as. The factors of a way multiply.
 const BY_GRADE = [1, 1, 1, 1.15, 3, 6, 9];
-const UNGRADED = 1.05;
+// A path that nobody graded is not taken for easy. A track or road can be driven.
+const UNGRADED_PATH = 1.15;
 const UNMARKED = 1.3;
 const BY_CAUTION = Object.entries({
   closed: Infinity,
@@ -21,8 +22,8 @@ const BY_CAUTION = Object.entries({
 } satisfies Record<CautionName, number>) as [CautionName, number][];
 
 /** Infinite for a way that is never walked. */
-export function effortOf({ traits: { grade, flags }, name, routeIds }: MappedWay): number {
-  let effort = grade === null ? UNGRADED : BY_GRADE[grade]!;
+export function effortOf({ traits: { kind, grade, flags }, name, routeIds }: MappedWay): number {
+  let effort = grade !== null ? BY_GRADE[grade]! : kind === 'path' ? UNGRADED_PATH : 1;
   if (name === null && routeIds.length === 0) effort *= UNMARKED;
   if (flags === 0) return effort;
   for (const [caution, factor] of BY_CAUTION) if (flags & CAUTION[caution]) effort *= factor;

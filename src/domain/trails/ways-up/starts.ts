@@ -22,7 +22,7 @@ export interface Start extends Seed {
 const PARKING_REACH_M = 60;
 const OFF_PATH_EFFORT = 3;
 // A bare roadside may have nowhere to leave a car, so a car park this much further still wins.
-const ROADSIDE_COST = 400;
+const ROADSIDE_COST = 250;
 const STARTS_PER_STEP = 200;
 
 /** The points where a walk may begin. */
@@ -44,32 +44,35 @@ export function* findStarts(network: Network, ground: MappedGround): Work<Map<nu
   return starts;
 }
 
+const NAMESAKE_M = 1200;
+
 /**
  * Whose name a start takes, and from how far; the first that applies. A village comes before a car
  * park, since those in villages have names such as "Customers".
  */
-const NAMESAKES: [Place['kind'], withinM: number][] = [
-  ['trailhead', 150],
+const LANDMARKS: [Place['kind'], withinM: number][] = [
   ['pass', 400],
-  ['village', 1200],
+  ['village', NAMESAKE_M],
+  ['trailhead', 300],
   ['parking', 300],
+  ['pass', 800],
   ['hut', 300],
+  // Further off, a village helps a driver more than a pass, which may be for walkers only.
+  ['village', 10_000],
+  ['pass', 10_000],
 ];
-const FURTHEST_LANDMARK_M = 10_000;
 
-/** The place that a start is named after, or else the nearest village or pass to locate it by. */
+/** The place that a start is named after, or located by. */
 export function landmarkFor(start: LatLon, places: Place[]): Landmark | null {
   const near = places
     .flatMap((place) =>
       place.name === null ? [] : { place, name: place.name, metres: distanceM(place, start) },
     )
     .sort((a, b) => a.metres - b.metres);
-  const [namesake] = NAMESAKES.flatMap(([kind, withinM]) =>
+  const [found] = LANDMARKS.flatMap(([kind, withinM]) =>
     near.filter(({ place, metres }) => place.kind === kind && metres <= withinM),
   );
-  const found =
-    namesake ?? near.find(({ place }) => place.kind === 'village' || place.kind === 'pass');
-  if (!found || found.metres > FURTHEST_LANDMARK_M) return null;
+  if (!found) return null;
   const { place, name, metres } = found;
-  return { name, metres, heading: headingTo(place, start), isNamesake: found === namesake };
+  return { name, metres, heading: headingTo(place, start), isNamesake: metres <= NAMESAKE_M };
 }

@@ -41,7 +41,7 @@ export interface Course {
 }
 
 // Within this, a path's end and the peak differ by no more than the map's own error.
-export const AT_THE_TOP_M = 10;
+export const AT_THE_TOP_M = 15;
 const SHORTEST_FOLLOWED_M = 100;
 const HUT_REACH_M = 150;
 

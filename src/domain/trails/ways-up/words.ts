@@ -1,6 +1,7 @@
 import {
   formatCompass,
   formatCount,
+  formatDistance,
   formatHeight,
   formatHoursAndMinutes,
   formatNumber,
@@ -14,19 +15,19 @@ import { hardestOf, ungradedShareOf } from './grades';
 import type { Walk } from './profile';
 import { AT_THE_TOP_M, type WayUp, type WayUpOutline } from './way-up';
 
-export const START_WORDS = { parking: 'car park', trailhead: 'trailhead', road: 'roadside' };
+export const START_WORDS = { parking: 'a car park', trailhead: 'a trailhead', road: 'the road' };
 
 export const nameOfGrade = (grade: number): string => (grade === 0 ? 'Stroll' : `T${grade}`);
 
 /** "From Arinsal". A start that is far from any name, or shares one with a better way, is located. */
 export function titleOfWay(way: WayUp, offered: WayUp[], units: Units): string {
   const { landmark, startKind } = way;
-  const kind = `a ${START_WORDS[startKind]}`;
+  const kind = START_WORDS[startKind];
   if (!landmark) return `From ${kind}`;
   const { name, metres, heading, isNamesake } = landmark;
   const first = offered.find((one) => one.landmark?.isNamesake && one.landmark.name === name);
   if (isNamesake && first === way) return `From ${name}`;
-  return `From ${kind} ${formatSpan(metres, units)} ${formatCompass(heading)} of ${name}`;
+  return `From ${kind} ${formatDistance(metres, units, 1)} ${formatCompass(heading)} of ${name}`;
 }
 
 /** To ten metres or feet, which is all that the terrain can tell. */
