@@ -6,11 +6,14 @@ import { spread, stopsBack } from './spread';
 import { findStarts } from './starts';
 import { outlineOf, type WayUpOutline } from './way-up';
 
-/** The best way up each peak that has one, from one search outward from all starts. */
+/**
+ * The best way up each peak that has one, from one search outward from all starts. `stranded` are
+ * the peaks whose paths come to no start on this ground.
+ */
 export function* findBestWays<Top extends LatLon>(
   ground: MappedGround,
   peaks: Top[],
-): Work<Map<Top, WayUpOutline>> {
+): Work<{ best: Map<Top, WayUpOutline>; stranded: Top[] }> {
   const network = yield* buildNetwork(ground.ways);
   const starts = [...(yield* findStarts(network, ground)).values()];
   const waiting = new Map<Top, End[]>();
@@ -22,7 +25,7 @@ export function* findBestWays<Top extends LatLon>(
   }
   const best = new Map<Top, WayUpOutline>();
   for (const severity of SEVERITIES) {
-    if (waiting.size === 0 || !network.severity.includes(severity)) continue;
+    if (waiting.size === 0 || (severity > 0 && !network.severity.includes(severity))) continue;
     const tree = yield* spread(network, starts, severity, () => true);
     const total = (end: End): number => tree.cost[end.point]! + end.cost;
     for (const [peak, ends] of waiting) {
@@ -35,5 +38,5 @@ export function* findBestWays<Top extends LatLon>(
       yield;
     }
   }
-  return best;
+  return { best, stranded: [...waiting.keys()] };
 }

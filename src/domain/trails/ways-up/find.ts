@@ -1,4 +1,5 @@
-import { distanceM, distanceToLineM, type LatLon } from '../../geo/geo';
+import { distanceM, EQUATOR_DEGREE_M, type LatLon } from '../../geo/geo';
+import { NearestPoint } from '../../geo/nearest';
 import { effortOf, SEVERITIES } from './effort';
 import { endsUpTo, findEnds, PEAK_REACH_M, type End } from './ends';
 import {
@@ -85,16 +86,25 @@ function* pickStarts(
   return picked;
 }
 
+/** Two starts by one village cannot both go by its name. */
+function namedApart(way: WayUp, better: WayUp[]): WayUp {
+  const { landmark } = way;
+  const isTaken = better.some(
+    (other) => other.landmark?.isNamesake && other.landmark.name === landmark?.name,
+  );
+  return landmark && isTaken ? { ...way, landmark: { ...landmark, isNamesake: false } } : way;
+}
+
 function withoutEnds(network: Network, ground: MappedGround, peak: LatLon): WaysUpFound {
   let nearestM = Infinity;
   eachPointNear(network, peak, NEAREST_PATH_M, (_, metres) => {
     nearestM = Math.min(nearestM, metres);
   });
+  const barred = new NearestPoint(peak);
+  for (const way of ground.ways) if (effortOf(way) === Infinity) barred.tryLine(way.points);
   return {
     ways: [],
-    hasPath: ground.ways.some(
-      (way) => effortOf(way) === Infinity && distanceToLineM(peak, way.points) <= PEAK_REACH_M,
-    ),
+    hasPath: barred.isNearerThan(PEAK_REACH_M / EQUATOR_DEGREE_M),
     nearestM: nearestM === Infinity ? null : nearestM,
     exit: null,
   };
@@ -121,7 +131,7 @@ export function* findWaysUp(
     }
     for (const { start, stops } of yield* pickStarts(network, starts, search)) {
       const end = open.find(({ point }) => point === stops[stops.length - 1])!;
-      ways.push(wayUpOf(network, ground, start, { stops, end, ends }));
+      ways.push(namedApart(wayUpOf(network, ground, start, { stops, end, ends }), ways));
       yield;
     }
     if (ways.length > 0) break;

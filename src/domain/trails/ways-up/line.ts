@@ -1,4 +1,4 @@
-import { clamp, degreeSize, type LatLon, type Points } from '../../geo/geo';
+import { boundsOf, clamp, degreeSize, type Box, type LatLon, type Points } from '../../geo/geo';
 
 type DegreeSize = ReturnType<typeof degreeSize>;
 
@@ -6,6 +6,13 @@ const between = (from: LatLon, to: LatLon, share: number): LatLon => ({
   lat: from.lat + share * (to.lat - from.lat),
   lon: from.lon + share * (to.lon - from.lon),
 });
+
+export function boxAroundAll(places: LatLon[], reachM: number): Box {
+  const { south, west, north, east } = boundsOf(places);
+  const size = degreeSize(south);
+  const [lat, lon] = [reachM / size.north, reachM / size.east];
+  return { south: south - lat, west: west - lon, north: north + lat, east: east + lon };
+}
 
 /** The point of one step that is nearest to a place. */
 export function footOn(

@@ -3,6 +3,8 @@ import { locateOn, sampleLine, type Milestone } from './line';
 
 // Closer samples add the terrain's noise to the climb.
 const SAMPLE_EVERY_M = 100;
+// From here the climb is within 5 % of what the finest terrain gives.
+export const LEAST_TERRAIN_ZOOM = 10;
 // Terrain lies some 40 m under a summit. A peak's height that is this far from it is a mistake.
 const PLAUSIBLE_TOP_M = 300;
 
@@ -17,6 +19,23 @@ export const samplesOf = (line: Milestone[]): Milestone[] => sampleLine(line, SA
 /** A whole number for a place, to about a metre: the key under which its height is kept. */
 export const spotOf = ({ lat, lon }: LatLon): number =>
   Math.round((lat + 90) * 1e5) * 2 ** 26 + Math.round((lon + 180) * 1e5);
+
+// Terrain of the detail that is asked for differs by less from one zoom to the next.
+const COARSE_M = 75;
+
+/**
+ * Which of the map's answers to keep. A known height stays, so that figures do not shift with the
+ * zoom, unless the answers are far off: then the map knew less when it was first asked.
+ */
+export function heightsToKeep(
+  known: ReadonlyMap<number, number>,
+  answers: [spot: number, metres: number][],
+): [spot: number, metres: number][] {
+  const wasCoarse = answers.some(
+    ([spot, metres]) => Math.abs((known.get(spot) ?? metres) - metres) > COARSE_M,
+  );
+  return wasCoarse ? answers : answers.filter(([spot]) => !known.has(spot));
+}
 
 /** Null while any height is missing, since a climb from some of them would be too low. */
 export function profileOf(

@@ -1,8 +1,8 @@
-import { boundsOf, boxAround, boxHolds, degreeSize, distanceM, type LatLon } from '../../geo/geo';
+import { boxHolds, degreeSize, distanceM, type LatLon } from '../../geo/geo';
 import { titleOfPlace, type Place } from '../../places/places';
 import type { WayTraits } from '../traits';
 import type { End } from './ends';
-import { locateOn, measureLine, metresAlong, type Milestone } from './line';
+import { boxAroundAll, locateOn, measureLine, metresAlong, type Milestone } from './line';
 import { placeOf, type MappedGround, type MappedWay, type Network } from './network';
 import { landmarkFor, type Landmark, type Start, type StartKind } from './starts';
 
@@ -105,10 +105,7 @@ function followedBy(runs: Run[], ground: MappedGround): WayUp['follows'] {
 }
 
 function hutsAlong(line: Milestone[], places: Place[]): WayUp['huts'] {
-  const { south, west, north, east } = boundsOf(line);
-  const { south: s, west: w } = boxAround({ lat: south, lon: west }, HUT_REACH_M);
-  const { north: n, east: e } = boxAround({ lat: north, lon: east }, HUT_REACH_M);
-  const around = { south: s, west: w, north: n, east: e };
+  const around = boxAroundAll(line, HUT_REACH_M);
   return places
     .filter((place) => place.kind === 'hut' && boxHolds(around, place))
     .map((hut) => ({ name: titleOfPlace(hut), ...locateOn(line, hut) }))
@@ -144,3 +141,7 @@ export function wayUpOf(
     huts: hutsAlong(line, ground.places),
   };
 }
+
+/** Tells a way from the others up its peak, and from what a refresh has made of it. */
+export const keyOfWay = ({ line, lengthM }: WayUp): string =>
+  `${line[0]!.lat},${line[0]!.lon},${Math.round(lengthM)}`;

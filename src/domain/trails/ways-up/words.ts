@@ -19,14 +19,12 @@ export const START_WORDS = { parking: 'a car park', trailhead: 'a trailhead', ro
 
 export const nameOfGrade = (grade: number): string => (grade === 0 ? 'Stroll' : `T${grade}`);
 
-/** "From Arinsal". A start that is far from any name, or shares one with a better way, is located. */
-export function titleOfWay(way: WayUp, offered: WayUp[], units: Units): string {
-  const { landmark, startKind } = way;
+/** "From Arinsal", or "From a car park 2.5 km E of Juberri". */
+export function titleOfWay({ landmark, startKind }: WayUp, units: Units): string {
   const kind = START_WORDS[startKind];
   if (!landmark) return `From ${kind}`;
   const { name, metres, heading, isNamesake } = landmark;
-  const first = offered.find((one) => one.landmark?.isNamesake && one.landmark.name === name);
-  if (isNamesake && first === way) return `From ${name}`;
+  if (isNamesake) return `From ${name}`;
   return `From ${kind} ${formatDistance(metres, units, 1)} ${formatCompass(heading)} of ${name}`;
 }
 
