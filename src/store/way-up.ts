@@ -30,6 +30,7 @@ const way = z.object({
 const peak = z.object({
   ...place,
   key: z.string(),
+  osmId: z.string().nullable(),
   name: z.string(),
   elevationM: z.number().nullable(),
 });

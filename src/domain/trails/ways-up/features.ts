@@ -1,24 +1,16 @@
 import type { Feature, FeatureCollection } from 'geojson';
-import { lineOf } from '../traits';
+import { feature } from '../../map/features';
+import { stretchesOf } from './grades';
 import { keyOfWay, type WayUp } from './way-up';
 
-function featuresOf({ line, legs }: WayUp, chosen: boolean): Feature[] {
-  const positions = line.map(({ lon, lat }) => [lon, lat]);
-  const features: Feature[] = [];
-  let from = 0;
-  legs.forEach(({ traits, to }, i) => {
-    const next = legs[i + 1]?.traits;
-    // One line for legs that look alike, or its dashes would begin anew at each junction.
-    if (next && next.grade === traits.grade && lineOf(next) === lineOf(traits)) return;
-    features.push({
-      type: 'Feature',
-      geometry: { type: 'LineString', coordinates: positions.slice(from, to + 1) },
-      properties: { grade: traits.grade ?? -1, line: lineOf(traits), chosen },
-    });
-    from = to;
-  });
-  const start = { type: 'Point' as const, coordinates: positions[0]! };
-  return [...features, { type: 'Feature', geometry: start, properties: { chosen } }];
+function featuresOf(way: WayUp, chosen: boolean): Feature[] {
+  const positions = way.line.map(({ lon, lat }) => [lon, lat]);
+  return [
+    ...stretchesOf(way).map(({ from, to, ...look }) =>
+      feature({ type: 'LineString', coordinates: positions.slice(from, to + 1) }, { ...look, chosen }),
+    ),
+    feature({ type: 'Point', coordinates: positions[0]! }, { chosen }),
+  ];
 }
 
 /** The ways that an open card offers, under the one that was chosen. */

@@ -1,6 +1,6 @@
-import { lineOf } from '../traits';
+import { lineOf, type TrailLine } from '../traits';
 import { severityOf } from './effort';
-import type { WayUpOutline } from './way-up';
+import type { WayUp, WayUpOutline } from './way-up';
 
 export function hardestOf({ legs }: WayUpOutline): number | null {
   const hardest = legs.reduce((grade, { traits }) => Math.max(grade, traits.grade ?? -1), -1);
@@ -10,6 +10,25 @@ export function hardestOf({ legs }: WayUpOutline): number | null {
 export function ungradedShareOf({ legs, lengthM }: WayUpOutline): number {
   const metres = legs.reduce((sum, leg) => sum + (leg.traits.grade === null ? leg.metres : 0), 0);
   return metres / lengthM || 0;
+}
+
+/** A part of a way's line that is drawn alike throughout. An ungraded one has grade −1. */
+interface Stretch {
+  from: number;
+  to: number;
+  grade: number;
+  line: TrailLine;
+}
+
+export function stretchesOf({ legs }: WayUp): Stretch[] {
+  const stretches: Stretch[] = [];
+  for (const { traits, to } of legs) {
+    const last = stretches[stretches.length - 1];
+    const next = { from: last?.to ?? 0, to, grade: traits.grade ?? -1, line: lineOf(traits) };
+    if (last?.grade === next.grade && last.line === next.line) last.to = to;
+    else stretches.push(next);
+  }
+  return stretches;
 }
 
 /** Narrows the Peaks list to those with any way up, or with one of at most T1 to T4. */

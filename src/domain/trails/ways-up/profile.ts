@@ -54,6 +54,13 @@ export function profileOf(
   return profile;
 }
 
+export function heightAt(profile: Profile, atM: number): number {
+  const next = profile.findIndex((sample) => sample.atM > atM);
+  if (next < 1) return profile[next < 0 ? profile.length - 1 : 0]!.heightM;
+  const [from, to] = [profile[next - 1]!, profile[next]!];
+  return from.heightM + ((to.heightM - from.heightM) * (atM - from.atM)) / (to.atM - from.atM);
+}
+
 /** A walk's figures. Without heights, all but its length are unknown. */
 export interface Walk {
   lengthM: number;

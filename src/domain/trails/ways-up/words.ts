@@ -1,6 +1,5 @@
 import {
   formatCompass,
-  formatCount,
   formatDistance,
   formatHeight,
   formatHoursAndMinutes,
@@ -12,12 +11,12 @@ import { CAUTION, describeWays, type WayTraits } from '../traits';
 import { severityOf } from './effort';
 import type { WaysUpFound } from './find';
 import { hardestOf, ungradedShareOf } from './grades';
-import type { Walk } from './profile';
+import type { Progress, Walk } from './profile';
 import { AT_THE_TOP_M, type WayUp, type WayUpOutline } from './way-up';
 
 export const START_WORDS = { parking: 'a car park', trailhead: 'a trailhead', road: 'the road' };
 
-export const nameOfGrade = (grade: number): string => (grade === 0 ? 'Stroll' : `T${grade}`);
+const nameOfGrade = (grade: number): string => (grade === 0 ? 'Stroll' : `T${grade}`);
 
 /** "From Arinsal", or "From a car park 2.5 km E of Juberri". */
 export function titleOfWay({ landmark, startKind }: WayUp, units: Units): string {
@@ -34,36 +33,32 @@ export function formatClimb(metres: number, units: Units): string {
   return formatHeight((Math.round((metres * perMetre) / 10) * 10) / perMetre, units);
 }
 
-function roundMinutes(minutes: number): number {
+export function formatWalkTime(minutes: number): string {
   const step = minutes < 120 ? 5 : 10;
-  return Math.max(step, Math.round(minutes / step) * step);
-}
-
-export const formatWalkTime = (minutes: number): string =>
-  formatHoursAndMinutes(roundMinutes(minutes));
-
-/** A screen reader would say "5:30 h" as a time of day. */
-function sayWalkTime(minutes: number): string {
-  const rounded = roundMinutes(minutes);
-  const [hours, rest] = [Math.floor(rounded / 60), rounded % 60];
-  return [hours && formatCount(hours, 'hour'), rest && formatCount(rest, 'minute')]
-    .filter(Boolean)
-    .join(' ');
+  return formatHoursAndMinutes(Math.max(step, Math.round(minutes / step) * step));
 }
 
 export function wordsOfWalk(
   { lengthM, climb }: Walk,
   units: Units,
-  { isDescent = false, isSpoken = false } = {},
+  direction: 'up' | 'down' = 'up',
 ): string[] {
   const length = formatSpan(lengthM, units);
   if (!climb) return [length, 'climb and time unknown'];
   return [
     length,
-    isDescent ? `${formatClimb(climb.downM, units)} down` : `${formatClimb(climb.upM, units)} up`,
-    `about ${(isSpoken ? sayWalkTime : formatWalkTime)(climb.minutes)}`,
+    `${formatClimb(direction === 'up' ? climb.upM : climb.downM, units)} ${direction}`,
+    `about ${formatWalkTime(climb.minutes)}`,
   ];
 }
+
+export const wordsOfProgress = (
+  { toTop, toStart }: Progress,
+  units: Units,
+): [label: string, figures: string[]][] => [
+  ['To the top', wordsOfWalk(toTop, units)],
+  ['Back to the start', wordsOfWalk(toStart, units, 'down')],
+];
 
 function nameOfSeverity({ flags, grade }: WayTraits): string {
   if (flags & CAUTION.ferrata) return 'Via ferrata';
@@ -77,7 +72,7 @@ const severeParts = ({ legs }: WayUpOutline): string[] => [
 /** Said before all else of a via ferrata, a climb, T5 or T6. */
 export function warningOf(way: WayUpOutline): string | null {
   const parts = severeParts(way).sort().reverse();
-  return parts.length > 0 ? `${parts.join(', ')}: no easier way is mapped` : null;
+  return parts.length > 0 ? `${parts.join(', ')}: no easier way found` : null;
 }
 
 export function gradeOfWay(way: WayUpOutline): string {
@@ -114,10 +109,18 @@ export function wordsOfBestWay(way: WayUpOutline, units: Units): string[] {
   return [...leading, gradeOfWay(way), formatSpan(way.lengthM, units), ...cautions];
 }
 
-/** Why closely searched ground gave no way. */
-export function whyNoWay(found: WaysUpFound, leavesGround: boolean, units: Units): string {
+/** What stands between a peak and its ways, or more of them. `found` is null on unsearched ground. */
+export function wordsOfGround(
+  found: WaysUpFound | null,
+  leavesGround: boolean,
+  units: Units,
+): string | null {
+  if (!found) return 'The paths around this peak are not searched yet.';
+  if (found.ways.length > 0) {
+    return leavesGround ? 'Other paths leave the searched ground, so there may be more ways.' : null;
+  }
   if (leavesGround) return 'The path leaves the searched ground before it comes to a start.';
-  if (found.hasPath) return 'A path is mapped here, but no open one leads to it from a road or car park.';
+  if (found.hasPath) return 'A path is mapped here, but no open one joins it to a road or car park.';
   const nearest = found.nearestM && ` The nearest is ${formatSpan(found.nearestM, units)} away.`;
   return `No mapped path reaches this peak.${nearest ?? ''}`;
 }

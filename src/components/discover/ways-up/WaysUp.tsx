@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Fix } from '@/domain/map/fix';
+import type { Peak } from '@/domain/peaks/peaks';
+import { keyOfWay } from '@/domain/trails/ways-up/way-up';
+import { useWaysUp } from '@/hooks/ways-up/use-ways-up';
+import { Loaded } from '../../ui/Loaded';
+import { StyledText } from '../../ui/StyledText';
+import { GroundStatus } from './GroundStatus';
+import { WayRow } from './WayRow';
+
+/** The part of a peak's card that tells how it is climbed. */
+export function WaysUp({ peak, fix }: { peak: Peak; fix: Fix | null }): ReactNode {
+  const { query, rows } = useWaysUp(peak);
+  return (
+    <View testID="ways-up" className="gap-2">
+      <StyledText as="label" tone="muted" role="heading" className="px-1 pt-1">
+        Ways up
+      </StyledText>
+      <Loaded query={query} shape="lines">
+        {(answer) => (
+          <>
+            {rows.map((row) => (
+              <WayRow key={keyOfWay(row.way)} peak={peak} fix={fix} {...row} />
+            ))}
+            <GroundStatus {...answer} />
+          </>
+        )}
+      </Loaded>
+      {rows.length > 0 && (
+        <StyledText as="caption" tone="muted" className="px-1">
+          Worked out from the map. Conditions and access are yours to check.
+        </StyledText>
+      )}
+    </View>
+  );
+}
