@@ -1,4 +1,4 @@
-import { lineOf, type TrailLine } from '../traits';
+import { CAUTION, lineOf, type TrailLine } from '../traits';
 import { severityOf } from './effort';
 import type { WayUp, WayUpOutline } from './way-up';
 
@@ -44,7 +44,7 @@ export function passesFilter(way: WayUpOutline | undefined, filter: PathFilter):
     ungradedShareOf(way) <= MOST_UNGRADED[filter] &&
     // Ladders and ropes make a path demanding, whatever its grade says.
     way.legs.every(
-      ({ traits }) => severityOf(traits) === 0 && (filter >= 3 || lineOf(traits) !== 'demanding'),
+      ({ traits }) => severityOf(traits) === 0 && (filter >= 3 || !(traits.flags & CAUTION.aided)),
     )
   );
 }
