@@ -69,5 +69,7 @@ export async function loadChosenWay(): Promise<void> {
     .then((text) => (text === null ? null : stored.parse(JSON.parse(text))))
     .catch(() => null);
   if (!found) return;
-  useWaysDrawn.setState(({ chosen }) => ({ chosen: chosen ?? { peak: found.peak, way: found.way } }));
+  useWaysDrawn.setState(({ chosen }) => ({
+    chosen: chosen ?? { peak: found.peak, way: found.way },
+  }));
 }

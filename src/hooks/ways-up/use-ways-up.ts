@@ -19,7 +19,8 @@ export interface OfferedWay {
   isStale: boolean;
 }
 
-export const showWays = (ways: WayUp[]): void => showBox(boundsOf(ways.flatMap(({ line }) => line)));
+export const showWays = (ways: WayUp[]): void =>
+  showBox(boundsOf(ways.flatMap(({ line }) => line)));
 
 /** What a peak's card tells. While it is mounted the ways are drawn, and their heights gathered. */
 export function useWaysUp(peak: Peak): { query: UseQueryResult<WaysUpAnswer>; rows: OfferedWay[] } {
@@ -30,7 +31,9 @@ export function useWaysUp(peak: Peak): { query: UseQueryResult<WaysUpAnswer>; ro
     structuralSharing: false,
   });
   const answer = query.data;
-  const chosen = useWaysDrawn((drawn) => (drawn.chosen?.peak.key === key ? drawn.chosen.way : null));
+  const chosen = useWaysDrawn((drawn) =>
+    drawn.chosen?.peak.key === key ? drawn.chosen.way : null,
+  );
   const isChosen = (way: WayUp): boolean => chosen !== null && keyOfWay(way) === keyOfWay(chosen);
   const stale = answer && chosen && !answer.found?.ways.some(isChosen) ? chosen : null;
   const ways = useMemo(

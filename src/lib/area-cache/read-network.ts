@@ -16,10 +16,14 @@ export async function readNetwork(range: CellRange): Promise<MappedGround> {
     return {
       ways,
       places,
-      roadJunctions: await sql.all<LatLon>(`SELECT lat, lon FROM ${inRange('road_junctions')}`, params),
-      routes: await sql.all(`SELECT osm_id AS osmId, name, ref FROM routes WHERE osm_id IN ${LIST}`, [
-        JSON.stringify([...routeIds]),
-      ]),
+      roadJunctions: await sql.all<LatLon>(
+        `SELECT lat, lon FROM ${inRange('road_junctions')}`,
+        params,
+      ),
+      routes: await sql.all(
+        `SELECT osm_id AS osmId, name, ref FROM routes WHERE osm_id IN ${LIST}`,
+        [JSON.stringify([...routeIds])],
+      ),
     };
   });
 }

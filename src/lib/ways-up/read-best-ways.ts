@@ -27,7 +27,10 @@ async function searchTogether(
     const cells = closeCells(range, areas);
     if ([...cells].every((cell) => read.has(cell))) break;
     read = cells;
-    const { best, stranded } = await finish(findBestWays(await readNetwork(range), waiting), signal);
+    const { best, stranded } = await finish(
+      findBestWays(await readNetwork(range), waiting),
+      signal,
+    );
     for (const [peak, way] of best) ways.set(spotOf(peak), way);
     waiting = stranded;
     if (waiting.length === 0) break;

@@ -2,15 +2,12 @@ import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
 import { areaKm2 } from '@/domain/geo/coverage';
 import { distanceM } from '@/domain/geo/geo';
-import { rangeAround } from '@/domain/geo/grid';
 import { spotOf, walkBetween } from '@/domain/trails/ways-up/profile';
 import { gradeOfWay, titleOfWay, wordsOfGround } from '@/domain/trails/ways-up/words';
-import { range } from '@test/cache';
+import { range, search, storeRegion } from '@test/cache';
 import { junction, node, route, way } from '@test/osm';
-import { describeWithShared, SHARED, sharedJson, sharedText } from '@test/shared-data';
-import { createStandIn } from '@tools/demo/stand-in';
+import { describeWithShared, SHARED, sharedJson } from '@test/shared-data';
 import { areaCache } from '../area-cache/database';
-import { fetchArea } from '../area-cache/fetch-area';
 import { readProfiles } from './heights';
 import { learnBestWays } from './read-best-ways';
 import { readWaysUp } from './read-ways-up';
@@ -28,25 +25,35 @@ async function bestWays(peaks) {
 /** A path due north from the peak to a road, in ways of 0.01°. */
 function approach(count) {
   const lat = (i) => Number((46.5 + i / 100).toFixed(2));
-  const ways = Array.from({ length: count }, (_, i) => way(i + 1, null, [[lat(i), 8], [lat(i + 1), 8]]));
-  const elements = [node(1, 46.5, 8), ...ways, route(9, [1], { ref: 'E5' }), junction(2, lat(count), 8)];
-  return (cells, kind = 'close') => fetchArea(createStandIn(elements).answer, cells, kind, signal);
+  const ways = Array.from({ length: count }, (_, i) =>
+    way(i + 1, null, [
+      [lat(i), 8],
+      [lat(i + 1), 8],
+    ]),
+  );
+  const elements = [
+    node(1, 46.5, 8),
+    ...ways,
+    route(9, [1], { ref: 'E5' }),
+    junction(2, lat(count), 8),
+  ];
+  return (cells, kind = 'close') => search(elements, cells, kind);
 }
 
 test('a remote peak goes from not searched, by searching on, to its way', async () => {
-  const search = approach(12);
-  await search(range(46.3, 7.8, 46.7, 8.2), 'wide');
+  const fetchIn = approach(12);
+  await fetchIn(range(46.3, 7.8, 46.7, 8.2), 'wide');
   const first = await readWaysUp(PEAK);
   expect(wordsOf(first)).toMatch(/not searched yet/);
   expect(Math.sqrt(areaKm2(first.toSearch))).toBeCloseTo(18, -0.5);
   expect(await bestWays([PEAK])).toEqual([undefined]);
 
-  await search(first.toSearch);
+  await fetchIn(first.toSearch);
   const second = await readWaysUp(PEAK);
   expect(wordsOf(second)).toMatch(/^The path leaves the searched ground/);
   expect(await bestWays([PEAK])).toEqual([null]);
 
-  await search(second.toSearch);
+  await fetchIn(second.toSearch);
   const third = await readWaysUp(PEAK);
   const lengthM = expect.closeTo(13_340, -2);
   expect(third).toMatchObject({
@@ -90,10 +97,10 @@ describeWithShared('ways up in Andorra', () => {
   const terrain = { heightsAt: async (places) => places.map(terrainAt), mayCorrect: true };
 
   test('the named peaks have their ways, and the list agrees with each card', async () => {
-    const expected = sharedJson('andorra-2025/expected.json');
-    const reply = sharedText('andorra-2025/paths.json');
-    await fetchArea(async () => reply, rangeAround(expected.box), 'close', signal);
-    const peaks = JSON.parse(reply).elements.filter(({ tags }) => tags?.natural === 'peak' && tags.name);
+    const { expected } = await storeRegion('andorra-2025', 'close');
+    const peaks = sharedJson('andorra-2025/paths.json').elements.filter(
+      ({ tags }) => tags?.natural === 'peak' && tags.name,
+    );
     const answers = new Map();
     for (const peak of peaks) answers.set(peak, await readWaysUp(peak));
     const bests = peaks.map((peak) => answers.get(peak).found.ways[0]);
@@ -106,9 +113,14 @@ describeWithShared('ways up in Andorra', () => {
       const answer = answers.get(peaks.find(({ tags }) => tags.name === name));
       expect(wordsOf(answer)).toMatch(/^No mapped path reaches this peak/);
     }
-    for (const { id, ways: [first] } of expected.waysUp) {
+    for (const {
+      id,
+      ways: [first],
+    } of expected.waysUp) {
       const peak = peaks.find((each) => each.id === id);
-      const offered = answers.get(peak).found.ways.find(({ line }) => distanceM(line[0], first) < 500);
+      const offered = answers
+        .get(peak)
+        .found.ways.find(({ line }) => distanceM(line[0], first) < 500);
       const [profile] = await readProfiles([offered], Number(peak.tags.ele), terrain);
       const { lengthM, climb } = walkBetween(profile, 0, offered.lengthM);
       expect(Math.abs(lengthM / first.metres - 1)).toBeLessThan(0.05);

@@ -1,45 +1,27 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Fix } from '@/domain/map/fix';
-import { formatCoordinates, formatSpan } from '@/domain/quantities/format';
+import { formatSpan } from '@/domain/quantities/format';
 import { walkBetween, type Profile } from '@/domain/trails/ways-up/profile';
 import type { WayUp } from '@/domain/trails/ways-up/way-up';
 import { formatClimb, formatWalkTime, START_WORDS } from '@/domain/trails/ways-up/words';
-import { useAction } from '@/hooks/use-action';
 import { useUnits } from '@/hooks/use-units';
 import { useCloseWay, useProgress } from '@/hooks/ways-up/use-chosen-way';
-import { showToast } from '@/store/toast';
-import { Button, IconButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { Readings } from '../../ui/Readings';
 import { StyledText } from '../../ui/StyledText';
+import { CoordinatesLine } from '../cards/CoordinatesLine';
 import { ProfileChart } from './ProfileChart';
 import { Remaining } from './Remaining';
 
 function Fact({ label, lines }: { label: string; lines: string[] }): ReactNode {
   if (lines.length === 0) return null;
   return (
-    <View accessible role="group" aria-label={`${label}: ${lines.join('; ')}`} className="shrink">
+    <View accessible role="group" aria-label={`${label}: ${lines.join('; ')}`}>
       <StyledText as="small" tone="muted">
         {label}
       </StyledText>
       <StyledText as="small">{lines.join('\n')}</StyledText>
-    </View>
-  );
-}
-
-function StartPlace({ way }: { way: WayUp }): ReactNode {
-  const start = way.line[0]!;
-  const copy = useAction('The coordinates could not be copied', async () => {
-    // Signed decimals, which every map and navigation app takes.
-    const isCopied = await setStringAsync(`${start.lat.toFixed(5)}, ${start.lon.toFixed(5)}`);
-    if (!isCopied) throw new Error('The clipboard refused them.');
-    showToast('Coordinates copied');
-  });
-  return (
-    <View className="flex-row items-center justify-between gap-2">
-      <Fact label={`Starts at ${START_WORDS[way.startKind]}`} lines={[formatCoordinates(start)]} />
-      <IconButton name="Copy the start’s coordinates" icon="copy" onPress={() => copy.run()} />
     </View>
   );
 }
@@ -85,7 +67,11 @@ export function WayDetails({ way, profile, fix }: WayDetailsProps): ReactNode {
         label="Huts"
         lines={way.huts.map(({ name, atM }) => `${name} after ${formatSpan(atM, units)}`)}
       />
-      <StartPlace way={way} />
+      <CoordinatesLine
+        label={`Starts at ${START_WORDS[way.startKind]}`}
+        of="the start’s"
+        place={way.line[0]!}
+      />
       <Button label="Close this way" onPress={close} />
     </View>
   );

@@ -33,7 +33,10 @@ export function* findBestWays<Top extends LatLon>(
         .filter((each) => total(each) < Infinity)
         .sort((a, b) => total(a) - total(b));
       if (!end) continue;
-      best.set(peak, outlineOf(network, { stops: stopsBack(tree, end.point).reverse(), end, ends }));
+      best.set(
+        peak,
+        outlineOf(network, { stops: stopsBack(tree, end.point).reverse(), end, ends }),
+      );
       waiting.delete(peak);
       yield;
     }

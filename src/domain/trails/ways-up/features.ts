@@ -1,25 +1,26 @@
 import type { Feature, FeatureCollection } from 'geojson';
-import { feature } from '../../map/features';
+import { collect, feature } from '../../map/features';
 import { stretchesOf } from './grades';
 import { keyOfWay, type WayUp } from './way-up';
 
 function featuresOf(way: WayUp, chosen: boolean): Feature[] {
   const positions = way.line.map(({ lon, lat }) => [lon, lat]);
   return [
-    ...stretchesOf(way).map(({ from, to, ...look }) =>
-      feature({ type: 'LineString', coordinates: positions.slice(from, to + 1) }, { ...look, chosen }),
+    ...stretchesOf(way).map(({ from, to, grade, line }) =>
+      feature(
+        { type: 'LineString', coordinates: positions.slice(from, to + 1) },
+        { grade: grade ?? -1, line, chosen },
+      ),
     ),
     feature({ type: 'Point', coordinates: positions[0]! }, { chosen }),
   ];
 }
 
 /** The ways that an open card offers, under the one that was chosen. */
-export const wayUpFeatures = (offered: WayUp[], chosen: WayUp | null): FeatureCollection => ({
-  type: 'FeatureCollection',
-  features: [
+export const wayUpFeatures = (offered: WayUp[], chosen: WayUp | null): FeatureCollection =>
+  collect([
     ...offered
       .filter((way) => !chosen || keyOfWay(way) !== keyOfWay(chosen))
       .flatMap((way) => featuresOf(way, false)),
     ...(chosen ? featuresOf(chosen, true) : []),
-  ],
-});
+  ]);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { degreeSize, distanceM } from '../../geo/geo';
 import { CAUTION } from '../traits';
 import { findBestWays } from './best-ways';
@@ -74,7 +74,10 @@ describe('which way is taken', () => {
   ])('%j is offered only when nothing easier is mapped, and says so', (traits, words) => {
     const hard = path([TOP, [200, 0]], traits);
     const easy = path([TOP, [-20_000, 0]], { grade: 4 });
-    const starts = [[200, 0], [-20_000, 0]];
+    const starts = [
+      [200, 0],
+      [-20_000, 0],
+    ];
     expect(lengths(groundOf([hard, easy], starts))).toEqual([20_000]);
     const [way] = find(groundOf([hard], starts)).ways;
     expect(warningOf(way)).toBe(`${words}: no easier way found`);
@@ -128,7 +131,13 @@ describe('starts', () => {
   const spokes = (...ends) => ends.map((end) => path([TOP, end]));
 
   test('at most three, best first, well apart, and none twice as far as the best', () => {
-    const ends = [[3000, 0], [3000, 900], [0, 4000], [-3500, 0], [0, -5000]];
+    const ends = [
+      [3000, 0],
+      [3000, 900],
+      [0, 4000],
+      [-3500, 0],
+      [0, -5000],
+    ];
     expect(lengths(groundOf(spokes(...ends), ends))).toEqual([3000, 3500, 4000]);
     const far = [ROAD, [-7000, 0]];
     expect(lengths(groundOf(spokes(...far), far))).toEqual([3000]);
@@ -139,9 +148,12 @@ describe('starts', () => {
   });
 
   test('a car park just past the road wins, and each start is named or located', () => {
-    const ways = [path([TOP, ROAD, [3100, 0]]), ...spokes([3000, 1800], [-3800, 0])];
-    const places = [place('parking', 'Customers', 3100, 20), place('village', 'Lo Valdés', 3000, 900)];
-    const found = find(groundOf(ways, [ROAD, [3000, 1800], [-3800, 0]], { places })).ways;
+    const ways = [path([TOP, ROAD, [3100, 0]]), ...spokes([3000, 1800], [-3850, 0])];
+    const places = [
+      place('parking', 'Customers', 3100, 20),
+      place('village', 'Lo Valdés', 3000, 900),
+    ];
+    const found = find(groundOf(ways, [ROAD, [3000, 1800], [-3850, 0]], { places })).ways;
     expect(found.map((way) => [way.startKind, titleOfWay(way, 'metric')])).toEqual([
       ['parking', 'From Lo Valdés'],
       ['road', 'From the road 0.9 km N of Lo Valdés'],
@@ -155,7 +167,9 @@ describe('starts', () => {
     expect(found.exit).toEqual({ place: at(...ROAD), mayBeBest: true });
     expect(wordsOfGround(found, true, 'metric')).toMatch(/^The path leaves the searched ground/);
     const near = [-500, 0];
-    expect(find(groundOf([path([TOP, [2010, 0]]), ...spokes(near)], [near]), isKnown).exit).toMatchObject({
+    expect(
+      find(groundOf([path([TOP, [2010, 0]]), ...spokes(near)], [near]), isKnown).exit,
+    ).toMatchObject({
       mayBeBest: false,
     });
   });
@@ -217,7 +231,15 @@ test('on random networks it agrees with a plain shortest path, and walks only op
   const step = fc.tuple(fc.integer({ min: -1, max: 1 }), fc.integer({ min: -1, max: 1 }));
   const traits = fc.record({
     grade: fc.constantFrom(null, null, 1, 2, 2, 3, 4, 5, 6),
-    flags: fc.constantFrom(0, 0, 0, CAUTION.closed, CAUTION.bikeRun, CAUTION.ferrata, CAUTION.faint),
+    flags: fc.constantFrom(
+      0,
+      0,
+      0,
+      CAUTION.closed,
+      CAUTION.bikeRun,
+      CAUTION.ferrata,
+      CAUTION.faint,
+    ),
   });
   const scaled = ([x, y]) => [x * 400, y * 400];
   const line = fc.tuple(corner, fc.array(step, { minLength: 1, maxLength: 6 }), traits);
@@ -229,9 +251,15 @@ test('on random networks it agrees with a plain shortest path, and walks only op
   const idOf = ({ lat, lon }) => `${lat},${lon}`;
   const stepsOf = (way) =>
     Array.from({ length: way.points.length / 2 - 1 }, (_, i) => {
-      const [from, to] = [i, i + 1].map((n) => ({ lon: way.points[2 * n], lat: way.points[2 * n + 1] }));
+      const [from, to] = [i, i + 1].map((n) => ({
+        lon: way.points[2 * n],
+        lat: way.points[2 * n + 1],
+      }));
       const metres = Math.hypot((to.lon - from.lon) * east, (to.lat - from.lat) * north);
-      return [[from, to], [to, from]].map(([a, b]) => ({ a: idOf(a), b: idOf(b), metres, way }));
+      return [
+        [from, to],
+        [to, from],
+      ].map(([a, b]) => ({ a: idOf(a), b: idOf(b), metres, way }));
     }).flat();
   const isOpen = ({ traits: { flags } }) => !(flags & (CAUTION.closed | CAUTION.bikeRun));
   const TIERS = [
@@ -254,16 +282,24 @@ test('on random networks it agrees with a plain shortest path, and walks only op
   let answered = 0;
   const property = fc.property(
     fc.array(line, { minLength: 8, maxLength: 30, size: 'max' }),
-    fc.array(corner.filter(([x, y]) => x !== 0 || y !== 0), { minLength: 1, maxLength: 4 }),
+    fc.array(
+      corner.filter(([x, y]) => x !== 0 || y !== 0),
+      { minLength: 1, maxLength: 4 },
+    ),
     (lines, junctions) => {
       const ground = groundOf(lines.map(wander), junctions.map(scaled));
       const steps = ground.ways.filter(isOpen).flatMap(stepsOf);
       const cheapest = TIERS.map((allows) =>
-        bellmanFord(steps.filter(({ way }) => allows(way.traits)), ground.roadJunctions),
+        bellmanFord(
+          steps.filter(({ way }) => allows(way.traits)),
+          ground.roadJunctions,
+        ),
       ).find(Number.isFinite);
       const { ways } = find(ground);
       const listed = run(findBestWays(ground, [PEAK])).best.get(PEAK);
-      expect([ways.length > 0, listed !== undefined]).toEqual(Array(2).fill(cheapest !== undefined));
+      expect([ways.length > 0, listed !== undefined]).toEqual(
+        Array(2).fill(cheapest !== undefined),
+      );
       if (cheapest === undefined) return;
       answered++;
       for (const way of [ways[0], listed]) expect(costOf(way) / cheapest).toBeCloseTo(1, 3);

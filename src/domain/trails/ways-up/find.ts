@@ -1,5 +1,5 @@
-import { distanceM, EQUATOR_DEGREE_M, type LatLon } from '../../geo/geo';
-import { NearestPoint } from '../../geo/nearest';
+import { distanceM, type LatLon } from '../../geo/geo';
+import { distanceToLineM } from '../../geo/nearest';
 import { effortOf, SEVERITIES } from './effort';
 import { endsUpTo, findEnds, PEAK_REACH_M, type End } from './ends';
 import {
@@ -100,11 +100,11 @@ function withoutEnds(network: Network, ground: MappedGround, peak: LatLon): Ways
   eachPointNear(network, peak, NEAREST_PATH_M, (_, metres) => {
     nearestM = Math.min(nearestM, metres);
   });
-  const barred = new NearestPoint(peak);
-  for (const way of ground.ways) if (effortOf(way) === Infinity) barred.tryLine(way.points);
   return {
     ways: [],
-    hasPath: barred.isNearerThan(PEAK_REACH_M / EQUATOR_DEGREE_M),
+    hasPath: ground.ways.some(
+      (way) => effortOf(way) === Infinity && distanceToLineM(peak, way.points) <= PEAK_REACH_M,
+    ),
     nearestM: nearestM === Infinity ? null : nearestM,
     exit: null,
   };

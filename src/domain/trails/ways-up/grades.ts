@@ -12,11 +12,11 @@ export function ungradedShareOf({ legs, lengthM }: WayUpOutline): number {
   return metres / lengthM || 0;
 }
 
-/** A part of a way's line that is drawn alike throughout. An ungraded one has grade −1. */
+/** A part of a way's line that is drawn alike throughout. */
 interface Stretch {
   from: number;
   to: number;
-  grade: number;
+  grade: number | null;
   line: TrailLine;
 }
 
@@ -24,7 +24,7 @@ export function stretchesOf({ legs }: WayUp): Stretch[] {
   const stretches: Stretch[] = [];
   for (const { traits, to } of legs) {
     const last = stretches[stretches.length - 1];
-    const next = { from: last?.to ?? 0, to, grade: traits.grade ?? -1, line: lineOf(traits) };
+    const next = { from: last?.to ?? 0, to, grade: traits.grade, line: lineOf(traits) };
     if (last?.grade === next.grade && last.line === next.line) last.to = to;
     else stretches.push(next);
   }

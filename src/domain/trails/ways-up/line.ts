@@ -26,7 +26,11 @@ export function footOn(
   const dx = (to.lon - from.lon) * east;
   const dy = (to.lat - from.lat) * north;
   const share = clamp((x * dx + y * dy) / (dx * dx + dy * dy) || 0, 0, 1);
-  return { foot: between(from, to, share), share, offM: Math.hypot(x - share * dx, y - share * dy) };
+  return {
+    foot: between(from, to, share),
+    share,
+    offM: Math.hypot(x - share * dx, y - share * dy),
+  };
 }
 
 /** The length of a line between two of its points. */

@@ -15,7 +15,12 @@ function profileAlong(line, terrain, peakM = null) {
 
 test.each([
   // The climb takes 4:38 and the distance 1:44.
-  [6900, 1390, ['6.9 km', '1,390 m up', 'about 5:30 h'], ['6.9 km', '1,390 m down', 'about 3:40 h']],
+  [
+    6900,
+    1390,
+    ['6.9 km', '1,390 m up', 'about 5:30 h'],
+    ['6.9 km', '1,390 m down', 'about 3:40 h'],
+  ],
   // Here the distance is the longer: 3:00 and half of 1:00.
   [12_000, 300, ['12 km', '300 m up', 'about 3:30 h'], ['12 km', '300 m down', 'about 3:20 h']],
 ])('%d m with a rise of %d m is timed by DIN 33466', (metres, rise, up, down) => {
@@ -40,9 +45,25 @@ test('one missing height leaves climb and time unknown', () => {
 });
 
 test('kept heights stay, unless the map now tells quite others', () => {
-  const known = new Map([[1, 2000], [2, 2100]]);
-  expect(heightsToKeep(known, [[1, 2010], [3, 2200]])).toEqual([[3, 2200]]);
-  expect(heightsToKeep(known, [[1, 2010], [2, 2300]])).toEqual([[1, 2010], [2, 2300]]);
+  const known = new Map([
+    [1, 2000],
+    [2, 2100],
+  ]);
+  expect(
+    heightsToKeep(known, [
+      [1, 2010],
+      [3, 2200],
+    ]),
+  ).toEqual([[3, 2200]]);
+  expect(
+    heightsToKeep(known, [
+      [1, 2010],
+      [2, 2300],
+    ]),
+  ).toEqual([
+    [1, 2010],
+    [2, 2300],
+  ]);
 });
 
 test('what remains is told to someone on the way, and to nobody else', () => {

@@ -61,7 +61,8 @@ function runsOf(network: Network, { stops, end }: Course): Run[] {
   for (let i = 1; i < stops.length; i++) {
     const from = stops[i - 1]!;
     const to = stops[i]!;
-    if (points[2 * from] === points[2 * to] && points[2 * from + 1] === points[2 * to + 1]) continue;
+    if (points[2 * from] === points[2 * to] && points[2 * from + 1] === points[2 * to + 1])
+      continue;
     runs.push({ way: ways[wayOf[to]!]!, from, to, metres: metresAlong(points, from, to, size) });
   }
   if (end.foot || runs.length === 0) {
@@ -125,7 +126,7 @@ export function wayUpOf(
   const places: LatLon[] = [placeOf(network, start.point)];
   const legs = runs.map(({ from, to }, i) => {
     if (from === to) places.push(course.end.foot ?? places[0]!);
-    for (let point = from; point !== to; ) {
+    for (let point = from; point !== to;) {
       places.push(placeOf(network, (point += Math.sign(to - from))));
     }
     return { ...outline.legs[i]!, to: places.length - 1 };

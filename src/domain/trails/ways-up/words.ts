@@ -117,10 +117,13 @@ export function wordsOfGround(
 ): string | null {
   if (!found) return 'The paths around this peak are not searched yet.';
   if (found.ways.length > 0) {
-    return leavesGround ? 'Other paths leave the searched ground, so there may be more ways.' : null;
+    return leavesGround
+      ? 'Other paths leave the searched ground, so there may be more ways.'
+      : null;
   }
   if (leavesGround) return 'The path leaves the searched ground before it comes to a start.';
-  if (found.hasPath) return 'A path is mapped here, but no open one joins it to a road or car park.';
+  if (found.hasPath)
+    return 'A path is mapped here, but no open one joins it to a road or car park.';
   const nearest = found.nearestM && ` The nearest is ${formatSpan(found.nearestM, units)} away.`;
   return `No mapped path reaches this peak.${nearest ?? ''}`;
 }
