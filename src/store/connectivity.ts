@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { afterTileFailure, TILES_FINE, type TileHealth } from '@/domain/map/tile-health';
+import { afterTile, TILES_FINE, type TileHealth, type TileNews } from '@/domain/map/tile-health';
 
 interface Connectivity {
   disconnected: boolean;
@@ -11,6 +11,9 @@ export const useConnectivity = create<Connectivity>(() => ({
   tiles: TILES_FINE,
 }));
 
+export const useIsOffline = (): boolean =>
+  useConnectivity(({ disconnected, tiles }) => disconnected || tiles.failing);
+
 /** A new connection gets a clean slate; if it is useless too, tiles will fail again. */
 export const reportDisconnected = (disconnected: boolean): void =>
   useConnectivity.setState((state) => ({
@@ -18,7 +21,5 @@ export const reportDisconnected = (disconnected: boolean): void =>
     tiles: state.disconnected && !disconnected ? TILES_FINE : state.tiles,
   }));
 
-export const reportTile = (loaded: boolean): void =>
-  useConnectivity.setState(({ tiles }) => ({
-    tiles: loaded ? TILES_FINE : afterTileFailure(tiles, Date.now()),
-  }));
+export const reportTile = (news: TileNews): void =>
+  useConnectivity.setState(({ tiles }) => ({ tiles: afterTile(tiles, news, Date.now()) }));

@@ -5,9 +5,11 @@ export const device = {
       token: 'pk.test',
       overpassUrl: '',
       connected: true,
+      network: 'wifi',
       access: 'denied',
       lastFix: null,
       watchers: new Set(),
+      compassWatchers: new Set(),
     });
   },
   netListeners: new Set(),
@@ -15,10 +17,15 @@ export const device = {
     device.connected = connected;
     device.netListeners.forEach((listener) => listener({ isConnected: connected }));
   },
-  sendFix: (lat, lon, timestamp = Date.now()) =>
+  sendFix: (lat, lon, { timestamp = Date.now(), ...coords } = {}) =>
     device.watchers.forEach((watcher) =>
-      watcher({ coords: { latitude: lat, longitude: lon }, timestamp }),
+      watcher({
+        coords: { latitude: lat, longitude: lon, accuracy: 8, altitude: 0, altitudeAccuracy: 0, ...coords },
+        timestamp,
+      }),
     ),
+  sendHeading: (trueHeading, accuracy = 3) =>
+    device.compassWatchers.forEach((watcher) => watcher({ trueHeading, accuracy })),
 };
 
 export const buildSettings = {
@@ -32,6 +39,7 @@ export const buildSettings = {
 
 export const netInfo = {
   configure: jest.fn(),
+  fetch: async () => ({ type: device.network, details: { isConnectionExpensive: false } }),
   addEventListener: jest.fn((listener) => {
     device.netListeners.add(listener);
     listener({ isConnected: device.connected });
@@ -48,6 +56,10 @@ export const location = {
   }),
   hasServicesEnabledAsync: async () => true,
   getLastKnownPositionAsync: async () => device.lastFix,
+  async watchHeadingAsync(watcher) {
+    device.compassWatchers.add(watcher);
+    return { remove: () => device.compassWatchers.delete(watcher) };
+  },
   async watchPositionAsync(_, watcher) {
     device.watchers.add(watcher);
     return { remove: () => device.watchers.delete(watcher) };

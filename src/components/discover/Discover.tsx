@@ -1,78 +1,86 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { showInBand, type Size } from '@/domain/map/camera';
-import type { MapTap } from '@/domain/map/tap';
-import { useMapCamera } from '@/hooks/discover/use-map-camera';
+import type { Camera, Size } from '@/domain/map/camera';
+import type { Selection } from '@/domain/map/selection';
+import { useMapPlace } from '@/hooks/discover/use-map-place';
 import { useMapSources } from '@/hooks/discover/use-map-sources';
+import { useMapTap } from '@/hooks/discover/use-map-tap';
 import { usePosition } from '@/hooks/discover/use-position';
 import { useSelection } from '@/hooks/discover/use-selection';
-import { useShowSelection } from '@/hooks/discover/use-show-selection';
-import { tick } from '@/lib/device/haptics';
+import { catchBackButton } from '@/lib/device/back-button';
 import { reportTile } from '@/store/connectivity';
-import { moveCamera, select, takeMap, useViewport } from '@/store/viewport';
-import { whenMeasured } from '../ui/when-measured';
+import { dispatch, useMapSession } from '@/store/map-session';
+import { reportTerrain } from '@/store/terrain';
 import { TerrainMap } from '../map/TerrainMap';
-import { OverMap } from './OverMap';
-import { sheetLayout } from './sheet/sheet-layout';
+import { whenMeasured } from '../ui/when-measured';
+import { SelectionSheet } from './cards/SelectionSheet';
+import { TopBar } from './controls/TopBar';
+import { NearbySheet } from './list/NearbySheet';
+import { PILL_MARGIN, sheetLayout } from './sheet/sheet-layout';
 
-function MapVisit(): ReactNode {
+const onGesture = (): void => dispatch({ type: 'gesture' });
+const onCameraRest = (camera: Camera): void => dispatch({ type: 'rested', camera });
+
+/** A component of its own, so that a turn of the compass redraws nothing but the map. */
+function SessionMap(props: { selection: Selection | null; covered: number }): ReactNode {
+  const [{ view: opening, command: made }] = useState(useMapSession.getState);
+  const command = useMapSession((session) => session.command);
+  const tap = useMapTap(props.selection);
+  return (
+    <TerrainMap
+      opening={opening}
+      sources={useMapSources(props.selection)}
+      command={command === made ? null : command}
+      covered={props.covered}
+      onGesture={onGesture}
+      onCameraRest={onCameraRest}
+      onTap={(found) => {
+        Keyboard.dismiss();
+        tap(found);
+      }}
+      onTile={reportTile}
+      onTerrain={reportTerrain}
+    />
+  );
+}
+
+export function Discover(): ReactNode {
   const [size, setSize] = useState<Size | null>(null);
   const [pillHeight, setPillHeight] = useState(48);
+  const [covered, setCovered] = useState(0);
   const { top } = useSafeAreaInsets();
   const layout = useMemo(
-    () => sheetLayout(size?.height ?? 0, top, pillHeight),
+    () => size && sheetLayout(size, top + PILL_MARGIN + pillHeight),
     [size, top, pillHeight],
   );
-  const { opening, onCameraRest } = useMapCamera(size);
-  const { view, list, move } = useViewport();
-  const position = usePosition();
+  const isPlaced = useMapPlace(layout);
+  const locate = usePosition();
   const selection = useSelection();
-  const { sources, pick } = useMapSources(selection, position);
-  useShowSelection(layout.band);
+
+  const canGoBack = useMapSession(({ cards, nameText }) => cards.length > 0 || nameText !== '');
+  useFocusEffect(
+    useCallback(() => {
+      if (canGoBack) return catchBackButton(() => dispatch({ type: 'back' }));
+    }, [canGoBack]),
+  );
 
   const onLayout = whenMeasured((next) => {
     if (next.width !== size?.width || next.height !== size.height) setSize(next);
   });
 
-  const onTap = (tap: MapTap): void => {
-    Keyboard.dismiss();
-    const picked = pick(tap);
-    select(picked);
-    if (!picked) return;
-    tick();
-    if (view && tap.y > layout.band.bottom - 24) {
-      const place = picked.kind === 'peak' ? picked.peak : tap.ground;
-      moveCamera(showInBand({ ...place, zoom: view.zoom }, view, layout.band));
-    }
-  };
-
+  const sheet = layout && { layout, locate, onCover: setCovered };
   return (
     <View testID="discover" className="flex-1 overflow-hidden" onLayout={onLayout}>
-      <TerrainMap
-        opening={opening}
-        sources={sources}
-        move={move}
-        credits={layout.credits}
-        onGesture={takeMap}
-        onCameraRest={onCameraRest}
-        onTap={onTap}
-        onTile={reportTile}
-      />
-      {size && view && list && (
-        <OverMap
-          view={view}
-          frame={list}
-          layout={layout}
-          selection={selection}
-          position={position}
-          onPillHeight={setPillHeight}
-        />
+      {isPlaced && sheet && (
+        <>
+          <SessionMap selection={selection} covered={covered} />
+          <TopBar safeTop={top} hasCard={selection !== null} onPillHeight={setPillHeight} />
+          <NearbySheet {...sheet} isHidden={selection !== null} />
+          {selection && <SelectionSheet {...sheet} selection={selection} />}
+        </>
       )}
     </View>
   );
-}
-
-export function Discover(): ReactNode {
-  return <MapVisit key={useViewport((state) => state.visit)} />;
 }

@@ -1,41 +1,38 @@
 import Mapbox from '@rnmapbox/maps';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ComponentProps, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { MAX_PITCH, MAX_ZOOM, type Camera } from '@/domain/map/camera';
 import { MAPBOX_TOKEN } from '@/lib/build-settings';
 import { prepareMapbox } from '@/lib/device/mapbox';
 import { explain } from '@/lib/problems';
-import { Credits } from './Credits';
+import { Credits, CREDITS_MARGIN } from './Credits';
 import { lookAround } from './look-around';
 import { MapLayers, STYLE_JSON } from './style/mapbox-layers';
 import { NoMap } from './NoMap';
-import { CORNER_CREDITS, MOVE_MS, type TerrainMapProps } from './types';
+import { MOVE_MS, type TerrainMapProps } from './types';
 import { useMapboxEvents } from './use-mapbox-events';
 
-const toStop = ({ lat, lon, zoom, bearing, pitch, lift }: Partial<Camera>): Mapbox.CameraStop => ({
-  centerCoordinate: lat === undefined || lon === undefined ? undefined : [lon, lat],
+const toStop = ({ lat, lon, zoom, bearing, pitch, lift = 0 }: Camera): Mapbox.CameraStop => ({
+  centerCoordinate: [lon, lat],
   zoomLevel: zoom,
   heading: bearing,
-  padding:
-    lift === undefined
-      ? undefined
-      : { paddingTop: 0, paddingLeft: 0, paddingRight: 0, paddingBottom: 2 * lift },
+  padding: { paddingTop: 0, paddingLeft: 0, paddingRight: 0, paddingBottom: 2 * lift },
   pitch,
 });
 
 function MapboxMap(props: TerrainMapProps): ReactNode {
-  const { sources, move, isStill = false, credits = CORNER_CREDITS, onTap } = props;
+  const { sources, command, isStill = false, covered = 0, onTap } = props;
   const [opening] = useState(() => toStop(props.opening));
   const map = useRef<Mapbox.MapView>(null);
   // The library mounts the camera only after its first layout, so a move may have to wait for it.
   const [camera, setCamera] = useState<Mapbox.Camera | null>(null);
-  const sentMove = useRef<typeof move>(null);
+  const sent = useRef<typeof command>(null);
   useEffect(() => {
-    if (!camera || !move || move === sentMove.current) return;
-    sentMove.current = move;
-    camera.setCamera({ ...toStop(move), animationMode: 'easeTo', animationDuration: MOVE_MS });
-  }, [camera, move]);
+    if (!camera || !command || command === sent.current) return;
+    sent.current = command;
+    camera.setCamera({ ...toStop(command), animationMode: 'easeTo', animationDuration: MOVE_MS });
+  }, [camera, command]);
 
   const onPress: ComponentProps<typeof Mapbox.MapView>['onPress'] = async (press) => {
     const view = map.current;
@@ -55,8 +52,7 @@ function MapboxMap(props: TerrainMapProps): ReactNode {
     onTap(await lookAround({ within, onScreen }, [x, y], { lat: lat!, lon: lon! }));
   };
 
-  // iOS measures ornaments from the safe area, Android from the view's edge.
-  const top = credits.offset + (Platform.OS === 'ios' ? 0 : credits.safeTop);
+  const bottom = covered + CREDITS_MARGIN;
   return (
     <View className="flex-1">
       <Mapbox.MapView
@@ -67,8 +63,8 @@ function MapboxMap(props: TerrainMapProps): ReactNode {
         projection="mercator"
         maxPitch={MAX_PITCH}
         scaleBarEnabled={false}
-        logoPosition={{ top, left: 16 }}
-        attributionPosition={{ top, left: 104 }}
+        logoPosition={{ bottom, left: 8 }}
+        attributionPosition={{ bottom, left: 96 }}
         // A surface view is not clipped by rounded corners or a scroll view.
         surfaceView={!isStill}
         scrollEnabled={!isStill}
@@ -76,12 +72,12 @@ function MapboxMap(props: TerrainMapProps): ReactNode {
         rotateEnabled={!isStill}
         pitchEnabled={!isStill}
         onPress={onPress}
-        {...useMapboxEvents(props)}
+        {...useMapboxEvents(props, map)}
       >
         <Mapbox.Camera ref={setCamera} defaultSettings={opening} maxZoomLevel={MAX_ZOOM} />
         <MapLayers sources={sources} />
       </Mapbox.MapView>
-      <Credits top={credits.safeTop + credits.offset} />
+      <Credits covered={covered} />
     </View>
   );
 }
@@ -95,11 +91,11 @@ export function TerrainMap(props: TerrainMapProps): ReactNode {
   if (MAPBOX_TOKEN === '') {
     return (
       <NoMap
-        {...props}
+        covered={props.covered}
         reason="Set EXPO_PUBLIC_MAPBOX_TOKEN to a public Mapbox token and build the app again."
       />
     );
   }
-  if (error) return <NoMap {...props} reason={explain(error)} />;
+  if (error) return <NoMap covered={props.covered} reason={explain(error)} />;
   return isSuccess ? <MapboxMap {...props} /> : <View className="flex-1" />;
 }

@@ -12,16 +12,16 @@ import { createMap, fly } from './maplibre-map';
 import { showUnits } from './style/maplibre-style';
 import { OVERLAY_SOURCES } from './style/overlays';
 import { NoMap } from './NoMap';
-import { CORNER_CREDITS, type TerrainMapProps } from './types';
+import { type TerrainMapProps } from './types';
 
 interface MapLibreMapProps extends TerrainMapProps {
   scheme: Scheme;
   /** The last move that was made, by this map or the one before it. */
-  flownRef: RefObject<TerrainMapProps['move']>;
+  flownRef: RefObject<TerrainMapProps['command']>;
 }
 
 function MapLibreMap(props: MapLibreMapProps): ReactNode {
-  const { sources, move, scheme, flownRef, credits = CORNER_CREDITS } = props;
+  const { sources, command, scheme, flownRef, covered } = props;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibre | 'failed' | null>(null);
   const latest = useRef(props);
@@ -68,16 +68,16 @@ function MapLibreMap(props: MapLibreMapProps): ReactNode {
   }, [map, units]);
 
   useEffect(() => {
-    if (!map || map === 'failed' || !move || move === flownRef.current) return;
-    flownRef.current = move;
-    fly(map, move);
-  }, [map, move, flownRef]);
+    if (!map || map === 'failed' || !command || command === flownRef.current) return;
+    flownRef.current = command;
+    fly(map, command);
+  }, [map, command, flownRef]);
 
-  if (map === 'failed') return <NoMap {...props} reason="This browser has WebGL turned off." />;
+  if (map === 'failed') return <NoMap covered={covered} reason="This browser has WebGL turned off." />;
   return (
     <View className="flex-1">
       <div ref={container} data-testid="map" style={{ position: 'absolute', inset: 0 }} />
-      <Credits top={credits.safeTop + credits.offset} also={webTiles?.credit} />
+      <Credits covered={covered} also={webTiles?.credit} />
     </View>
   );
 }
@@ -86,7 +86,7 @@ function MapLibreMap(props: MapLibreMapProps): ReactNode {
 export function TerrainMap(props: TerrainMapProps): ReactNode {
   const scheme = useScheme();
   const [camera, setCamera] = useState(props.opening);
-  const flownRef = useRef<TerrainMapProps['move']>(null);
+  const flownRef = useRef<TerrainMapProps['command']>(null);
   return (
     <MapLibreMap
       {...props}

@@ -1,6 +1,6 @@
 import type { Feature, Point, Position } from 'geojson';
 import type { LatLon } from '@/domain/geo/geo';
-import { FINGER_REACH, type MapTap } from '@/domain/map/tap';
+import { FINGER_REACH, type Hit, type MapTap } from '@/domain/map/tap';
 import { TAPPABLE } from './style/overlays';
 
 /** The two things that a renderer must be able to tell, in points. */
@@ -9,26 +9,24 @@ export interface Drawn {
   onScreen(position: Position): Promise<Position>;
 }
 
+const keyOf = ({ properties }: Feature): string => String(properties?.key);
+
 export async function lookAround(
   drawn: Drawn,
   [x, y]: [number, number],
   ground: LatLon,
 ): Promise<MapTap> {
-  const [markers, labels, trails] = await Promise.all([
-    drawn.within(FINGER_REACH, [...TAPPABLE.dots, 'saved-markers', 'chosen-marker']),
-    drawn.within(1, TAPPABLE.labels),
-    drawn.within(FINGER_REACH / 2, TAPPABLE.trails),
-  ]);
-  return {
-    ground,
-    y,
-    markers: await Promise.all(
-      markers.map(async ({ geometry, properties }) => {
-        const [atX, atY] = await drawn.onScreen((geometry as Point).coordinates);
-        return { key: String(properties?.key), pointsAway: Math.hypot(atX! - x, atY! - y) };
+  const hitsIn = async (layers: string[]): Promise<Hit[]> =>
+    Promise.all(
+      (await drawn.within(FINGER_REACH, layers)).map(async (feature) => {
+        const [atX, atY] = await drawn.onScreen((feature.geometry as Point).coordinates);
+        return { key: keyOf(feature), pointsAway: Math.hypot(atX! - x, atY! - y) };
       }),
-    ),
-    labelKeys: labels.map(({ properties }) => String(properties?.key)),
-    trailIds: trails.map(({ properties }) => Number(properties?.trail)),
-  };
+    );
+  const [markers, dots, labels] = await Promise.all([
+    hitsIn(TAPPABLE.markers),
+    hitsIn(TAPPABLE.dots),
+    drawn.within(1, TAPPABLE.labels),
+  ]);
+  return { ground, y, markers, dots, labelKeys: labels.map(keyOf) };
 }

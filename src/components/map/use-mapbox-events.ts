@@ -1,5 +1,8 @@
+import type Mapbox from '@rnmapbox/maps';
 import type { MapState } from '@rnmapbox/maps';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import { STALL_MS } from '@/domain/map/tile-health';
+import { heightsOn } from './terrain-heights';
 import type { TerrainMapProps } from './types';
 
 const REST_MS = 150;
@@ -13,21 +16,32 @@ interface MapboxEvents {
 }
 
 /** Turns the library's raw events into the renderers' common ones. */
-export function useMapboxEvents({
-  move,
-  onGesture,
-  onCameraRest,
-  onTile,
-}: TerrainMapProps): MapboxEvents {
+export function useMapboxEvents(
+  { onGesture, onCameraRest, onTile, onTerrain }: TerrainMapProps,
+  map: RefObject<Mapbox.MapView | null>,
+): MapboxEvents {
   const rest = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const stall = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isInHand = useRef(false);
   const lastError = useRef({ at: 0, hasMovedSince: true });
-  useEffect(() => () => clearTimeout(rest.current), []);
-  // Camera events leave out the padding, which only a move changes.
-  const lift = useRef(0);
+
+  // A map is idle only once its tiles have come or failed, so one that never is waits for some.
+  const awaitTiles = (): void => {
+    clearTimeout(stall.current);
+    stall.current = setTimeout(() => onTile?.('stalled'), STALL_MS);
+  };
+  const offerTerrain = (): void => onTerrain?.(map.current && heightsOn(map.current));
+
+  const onMount = useEffectEvent(awaitTiles);
+  const onUnmount = useEffectEvent(() => {
+    clearTimeout(rest.current);
+    clearTimeout(stall.current);
+    onTerrain?.(null);
+  });
   useEffect(() => {
-    lift.current = move?.lift ?? lift.current;
-  }, [move]);
+    onMount();
+    return () => onUnmount();
+  }, []);
 
   return {
     // Not onMapIdle, which may wait for tiles that never come.
@@ -35,28 +49,24 @@ export function useMapboxEvents({
       if (gestures.isGestureActive && !isInHand.current) onGesture?.();
       isInHand.current = gestures.isGestureActive;
       lastError.current.hasMovedSince = true;
+      awaitTiles();
       clearTimeout(rest.current);
       rest.current = setTimeout(() => {
         isInHand.current = false;
-        onCameraRest?.({
-          lon: center[0]!,
-          lat: center[1]!,
-          zoom,
-          bearing: heading,
-          pitch,
-          lift: lift.current,
-        });
+        onCameraRest?.({ lon: center[0]!, lat: center[1]!, zoom, bearing: heading, pitch });
+        offerTerrain();
       }, REST_MS);
     },
     onMapLoadingError() {
       lastError.current = { at: Date.now(), hasMovedSince: false };
-      onTile?.(false);
+      onTile?.('failed');
     },
     // There is no event for a tile that loaded. A view that completes with no new error stands for it.
     onMapIdle() {
+      clearTimeout(stall.current);
       const { at, hasMovedSince } = lastError.current;
-      const quietFor = Date.now() - at;
-      if (quietFor > (hasMovedSince ? 1000 : QUIET_MS)) onTile?.(true);
+      if (Math.abs(Date.now() - at) > (hasMovedSince ? 1000 : QUIET_MS)) onTile?.('loaded');
+      offerTerrain();
     },
   };
 }

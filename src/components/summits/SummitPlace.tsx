@@ -6,7 +6,7 @@ import { formatCoordinates } from '@/domain/quantities/format';
 import { peakFeatures } from '@/domain/map/features';
 import type { Peak } from '@/domain/peaks/peaks';
 import { useUnits } from '@/hooks/use-units';
-import { select } from '@/store/viewport';
+import { pick } from '@/store/map-session';
 import { TerrainMap } from '../map/TerrainMap';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Panel';
@@ -17,13 +17,12 @@ export function SummitPlace({ peak }: { peak: Peak }): ReactNode {
   const units = useUnits();
   const sources = useMemo(() => ({ chosenPeak: peakFeatures([peak], units) }), [peak, units]);
   const showOnMap = (): void => {
-    select({ kind: 'peak', peak }, true);
+    pick({ kind: 'peak', peak }, 'elsewhere');
     router.dismissTo('/');
   };
   return (
     <Panel className="!gap-0 !p-1">
-      {/* Tall enough for a label of three lines between the marker and the credit. */}
-      <View className="h-[240px] overflow-hidden rounded-lg">
+      <View className="h-48 overflow-hidden rounded-lg">
         <TerrainMap
           key={`${peak.lat},${peak.lon}`}
           isStill

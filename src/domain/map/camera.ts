@@ -46,22 +46,22 @@ const CAMERA_DISTANCE = 1.5;
 const FARTHEST_AHEAD = 3;
 
 const worldPx = (zoom: number): number => TILE_PX * 2 ** zoom;
-const mercatorY = (lat: number): number =>
+export const mercatorY = (lat: number): number =>
   Math.asinh(Math.tan(clamp(lat, -MERCATOR_LIMIT, MERCATOR_LIMIT) * RADIANS)) / (2 * Math.PI);
 const latAt = (y: number): number => Math.atan(Math.sinh(2 * Math.PI * y)) / RADIANS;
 
-const centreMetresPerPoint = ({ lat, zoom }: MapPlace): number =>
+export const centreMetresPerPoint = ({ lat, zoom }: MapPlace): number =>
   (EQUATOR_M * Math.cos(lat * RADIANS)) / worldPx(zoom);
 
 /** How far ahead of the centre, in its points, the ground is at `up` points above it on screen. */
-function pointsAhead({ pitch, height }: MapView, up: number, farthest: number): number {
+export function pointsAhead({ pitch, height }: MapView, up: number, farthest: number): number {
   const distance = CAMERA_DISTANCE * height;
   const drop = distance * Math.cos(pitch * RADIANS) - up * Math.sin(pitch * RADIANS);
   return drop > 0 ? Math.min(farthest, (up * distance) / drop) : farthest;
 }
 
 /** How much wider a point is on the ground there than at the centre. */
-const widening = ({ pitch, height }: MapView, ahead: number): number =>
+export const widening = ({ pitch, height }: MapView, ahead: number): number =>
   1 + (ahead * Math.sin(pitch * RADIANS)) / (CAMERA_DISTANCE * height);
 
 /** The width on flat ground of one point, `y` points from the view's top. */

@@ -1,19 +1,22 @@
 import type { Feature, FeatureCollection, Geometry, Position } from 'geojson';
 import { unsearchedGround } from '../geo/coverage';
 import { formatHeight } from '../quantities/format';
-import { clamp, type LatLon, type Points } from '../geo/geo';
+import { clamp, degreeSize, type LatLon } from '../geo/geo';
 import { boxOf, overlaps, type CellRange } from '../geo/grid';
 import { byMarkerPriority, isNamed, stateOf, type Peak } from '../peaks/peaks';
 import type { RoutePoint } from '../journal/records';
-import { lineOf } from '../trails/traits';
-import type { Trail } from '../trails/trails';
+import { statureAmong } from '../peaks/stature';
+import type { Place } from '../places/places';
+import type { Fix } from './fix';
+import { POSITION_KEY } from './tap';
+import { edgeOf } from './veil-edge';
 import type { Units } from '../quantities/units';
 
-const collect = (features: Feature[]): FeatureCollection => ({
+export const collect = (features: Feature[]): FeatureCollection => ({
   type: 'FeatureCollection',
   features,
 });
-const feature = (geometry: Geometry, properties: Feature['properties']): Feature => ({
+export const feature = (geometry: Geometry, properties: Feature['properties']): Feature => ({
   type: 'Feature',
   geometry,
   properties,
@@ -39,7 +42,8 @@ export type MapSources = Partial<
 
 export const NO_FEATURES = collect([]);
 
-export function peakFeatures(peaks: Peak[], units: Units): FeatureCollection {
+export function peakFeatures(peaks: Peak[], units: Units, step = 1): FeatureCollection {
+  const statureOf = statureAmong(peaks, step);
   return collect(
     [...peaks].sort(byMarkerPriority).map((peak, rank) => {
       const name = isNamed(peak) ? peak.name : '';
@@ -51,6 +55,7 @@ export function peakFeatures(peaks: Peak[], units: Units): FeatureCollection {
           rank,
           state: stateOf(peak),
           saved: peak.summitId !== null,
+          stature: statureOf(peak),
           name,
           height: name && height ? `\n${height}` : height,
         },
@@ -59,23 +64,10 @@ export function peakFeatures(peaks: Peak[], units: Units): FeatureCollection {
   );
 }
 
-function positionsOf(points: Points): Position[] {
-  const count = points.length / 2;
-  const positions = new Array<Position>(count);
-  for (let i = 0; i < count; i++) positions[i] = [points[2 * i]!, points[2 * i + 1]!];
-  return positions;
-}
-
-export const trailFeatures = (trails: Trail[]): FeatureCollection =>
+export const placeFeatures = (places: Place[]): FeatureCollection =>
   collect(
-    trails.flatMap(({ id, ways }) =>
-      ways.map((way) =>
-        feature(
-          { type: 'LineString', coordinates: positionsOf(way.points) },
-          // Text, since a renderer may keep a number in fewer bits than an id needs.
-          { trail: String(id), line: lineOf(way) },
-        ),
-      ),
+    places.map(({ key, kind, name, lat, lon }) =>
+      feature({ type: 'Point', coordinates: [lon, lat] }, { key, kind, name: name ?? '' }),
     ),
   );
 
@@ -84,24 +76,52 @@ export const routeFeatures = (route: RoutePoint[]): FeatureCollection =>
     feature({ type: 'LineString', coordinates: route.map(([lat, lon]) => [lon, lat]) }, {}),
   ]);
 
-export const positionFeatures = ({ lat, lon }: LatLon, isOld: boolean): FeatureCollection =>
-  collect([feature({ type: 'Point', coordinates: [lon, lat] }, { isOld })]);
+export const positionFeatures = (
+  { lat, lon }: LatLon,
+  isOld: boolean,
+  heading: number | null,
+): FeatureCollection =>
+  collect([
+    feature(
+      { type: 'Point', coordinates: [lon, lat] },
+      { key: POSITION_KEY, isOld, ...(heading !== null && !isOld && { heading }) },
+    ),
+  ]);
+
+const CIRCLE_CORNERS = 48;
+
+/** The ground that the user may really be on. */
+export function accuracyFeatures({ lat, lon, accuracyM }: Fix): FeatureCollection {
+  if (!accuracyM) return NO_FEATURES;
+  const { east, north } = degreeSize(lat);
+  const ring = Array.from({ length: CIRCLE_CORNERS + 1 }, (_, corner) => {
+    const turn = (2 * Math.PI * (corner % CIRCLE_CORNERS)) / CIRCLE_CORNERS;
+    return [lon + (Math.cos(turn) * accuracyM) / east, lat + (Math.sin(turn) * accuracyM) / north];
+  });
+  return collect([feature({ type: 'Polygon', coordinates: [ring] }, {})]);
+}
+
+function ringAround(range: CellRange): Position[] {
+  const { west, east, ...box } = boxOf(range);
+  const south = clamp(box.south, -85, 85);
+  const north = clamp(box.north, -85, 85);
+  return [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+}
+
+export const outlineFeatures = (range: CellRange): FeatureCollection =>
+  collect([feature({ type: 'Polygon', coordinates: [ringAround(range)] }, {})]);
 
 /** A veil over all ground but the searched areas that reach into the window. */
 export function veilFeatures(areas: CellRange[], window: CellRange): FeatureCollection {
   const gaps = unsearchedGround(areas.filter((area) => overlaps(area, window)));
-  const coordinates = gaps.map(boxOf).map(({ west, east, ...box }) => {
-    const south = clamp(box.south, -85, 85);
-    const north = clamp(box.north, -85, 85);
-    return [
-      [
-        [west, south],
-        [east, south],
-        [east, north],
-        [west, north],
-        [west, south],
-      ],
-    ];
-  });
-  return collect([feature({ type: 'MultiPolygon', coordinates }, {})]);
+  const coordinates = gaps.map((gap) => [ringAround(gap)]);
+  return collect([
+feature({ type: 'MultiPolygon', coordinates }, {}),
+feature({ type: 'MultiLineString', coordinates: edgeOf(gaps) }, { edge: true })]);
 }

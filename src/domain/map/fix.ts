@@ -10,7 +10,7 @@ export interface Fix extends LatLon {
 const OLD_AFTER_MS = 120_000;
 const ROUGH_OVER_M = 100;
 // Fixes come each second, and each one that is kept redraws the list.
-const WORTH_KEEPING = { metres: 10, ms: 30_000 };
+const WORTH_KEEPING = { metres: 10, ms: 30_000, degrees: 4 };
 
 // A fix dated ahead was made before the clock was set back, and its true age is unknown.
 export const isOld = (fix: Fix, now: number): boolean => Math.abs(now - fix.at) > OLD_AFTER_MS;
@@ -24,3 +24,9 @@ export const isNews = (fix: Fix, last: Fix | null): boolean =>
   Math.abs(fix.at - last.at) > WORTH_KEEPING.ms ||
   isRough(fix) !== isRough(last) ||
   distanceM(fix, last) > WORTH_KEEPING.metres;
+
+/** A compass trembles many times a second. */
+export const isNewHeading = (heading: number | null, last: number | null): boolean =>
+  heading === null || last === null
+    ? heading !== last
+    : Math.abs(((heading - last + 540) % 360) - 180) >= WORTH_KEEPING.degrees;

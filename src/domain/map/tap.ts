@@ -1,32 +1,43 @@
 import type { LatLon } from '../geo/geo';
-import type { Peak } from '../peaks/peaks';
-import { distanceToTrailM, type Trail } from '../trails/trails';
 
 export const FINGER_REACH = 22;
+const PATH_REACH = 14;
+// How far a marker is drawn from its middle. Its hit box is larger, and square.
+const MARKER_RADIUS = 10;
+
+/** The key of the position's dot among the markers. */
+export const POSITION_KEY = 'position';
+
+export interface Hit {
+  key: string;
+  pointsAway: number;
+}
 
 /** What a renderer found drawn around a tap. */
 export interface MapTap {
   ground: LatLon;
   /** Points from the top of the map. */
   y: number;
-  markers: { key: string; pointsAway: number }[];
-  /** Peaks whose label lies under the finger. */
+  /** Within a finger's reach: markers, and the dots of peaks that a crowd left no marker. */
+  markers: Hit[];
+  dots: Hit[];
+  /** Labels that lie under the finger, the topmost first. */
   labelKeys: string[];
-  trailIds: number[];
 }
 
-export type Selection = { kind: 'peak'; peak: Peak } | { kind: 'trail'; trail: Trail };
+const nearest = (hits: Hit[]): Hit | undefined =>
+  [...hits].sort((a, b) => a.pointsAway - b.pointsAway)[0];
 
-const least = <T>(items: T[], measure: (item: T) => number): T | undefined =>
-  items.map((item) => ({ item, size: measure(item) })).sort((a, b) => a.size - b.size)[0]?.item;
-
-/** The nearest peak within a finger's reach, else a label's peak, else the nearest trail. */
-export function pickTapped(tap: MapTap, peaks: Peak[], trails: Trail[]): Selection | null {
-  const inReach = tap.markers.filter(({ pointsAway }) => pointsAway <= FINGER_REACH);
-  const key = least(inReach, ({ pointsAway }) => pointsAway)?.key ?? tap.labelKeys[0];
-  const peak = peaks.find((candidate) => candidate.key === key);
-  if (peak) return { kind: 'peak', peak };
-  const touched = trails.filter(({ id }) => tap.trailIds.includes(id));
-  const trail = least(touched, (candidate) => distanceToTrailM(tap.ground, candidate));
-  return trail ? { kind: 'trail', trail } : null;
+/**
+ * What is visibly under the finger wins: a marker, then a label. Only then comes the nearest thing
+ * in reach: a path within `pathReach` points, if there is one, or else the thing with this `key`.
+ */
+export function readTap({ markers, dots, labelKeys }: MapTap): { key?: string; pathReach: number } {
+  const under = nearest(markers.filter(({ pointsAway }) => pointsAway <= MARKER_RADIUS));
+  const key = under?.key ?? labelKeys[0];
+  if (key !== undefined) return { key, pathReach: 0 };
+  const near = nearest([...markers, ...dots].filter(({ pointsAway }) => pointsAway <= FINGER_REACH));
+  if (!near) return { pathReach: PATH_REACH };
+  // Paths lead to summits, so a marker is measured from its edge and counts double.
+  return { key: near.key, pathReach: Math.max(0, near.pointsAway - MARKER_RADIUS) / 2 };
 }

@@ -1,78 +1,98 @@
-import { create } from 'zustand';
-import { coverageOf } from '@/domain/geo/coverage';
-import type { CellRange } from '@/domain/geo/grid';
+import { create, useStore } from 'zustand';
+import { coverageOf, searchKindFor, type SearchKind } from '@/domain/geo/coverage';
+import { overlaps, type CellRange } from '@/domain/geo/grid';
 import { fetchArea } from '@/lib/area-cache/fetch-area';
 import { readSearchedAreas } from '@/lib/area-cache/searched-areas';
-import { OVERPASS_URL } from '@/lib/build-settings';
-import { demo } from '@/lib/demo/demo';
+import { completeSummits } from '@/lib/journal/complete-summits';
 import { SearchFailure } from '@/lib/overpass/failure';
-import { overpassAt } from '@/lib/overpass/request';
+import { overpass } from '@/lib/overpass/overpass';
+import { overpassRest } from '@/lib/overpass/turns';
 import { explain } from '@/lib/problems';
 import { useConnectivity } from '@/store/connectivity';
+import { dispatch } from '@/store/map-session';
 import { reread } from '../query-client';
 
-const REST_MS = 30_000;
 const DOUBLE_TAP_MS = 400;
 
-interface AreaSearch {
-  running: AbortController | null;
-  /** How the last press ended, when it did not end in new data. */
-  outcome: { box: CellRange; cause: string } | { box: CellRange; searchedAt: number } | null;
-  restSeconds: number;
+export interface FailedSearch {
+  box: CellRange;
+  cause: string;
+  /** A close search was too big or slow, where the wide one may do. */
+  offersWide: boolean;
+  /** It is over as soon as there is a connection again. */
+  isOutage: boolean;
 }
 
-export const useAreaSearch = create<AreaSearch>(() => ({
-  running: null,
-  outcome: null,
-  restSeconds: 0,
-}));
+interface AreaSearch {
+  running: { box: CellRange; startedAt: number; stop: AbortController } | null;
+  failure: FailedSearch | null;
+}
 
-let startedAt = 0;
+export const useAreaSearch = create<AreaSearch>(() => ({ running: null, failure: null }));
 
-/** Counts down by the clock, since timers stop while the app is in the background. */
-function restUntil(end: number): void {
-  const left = Math.min(REST_MS, end - Date.now());
-  useAreaSearch.setState({ restSeconds: Math.max(0, Math.ceil(left / 1000)) });
-  if (left > 0) setTimeout(restUntil, 1000, Date.now() + left);
+useConnectivity.subscribe(({ disconnected }, before) => {
+  const { failure } = useAreaSearch.getState();
+  if (before.disconnected && !disconnected && failure?.isOutage) dismissFailure();
+});
+
+/** Seconds until the server may be asked again. */
+export const useRestSeconds = (): number => useStore(overpassRest, (rest) => rest.seconds);
+
+/** A failure belongs to its ground, and does not follow the user to other ground. */
+export const useFailureAt = (box: CellRange): FailedSearch | null =>
+  useAreaSearch(({ failure }) => (failure && overlaps(failure.box, box) ? failure : null));
+
+/** Shows what a search has stored, and lets saved summits take the names and heights that they lack. */
+export async function showSearched(): Promise<void> {
+  // A journal that cannot be read says so itself, and does not fail the search.
+  if (await completeSummits().catch(() => false)) await reread('journal');
+  await reread('cache');
 }
 
 async function search(
   box: CellRange,
+  kind: SearchKind,
   refresh: boolean,
   signal: AbortSignal,
-): Promise<AreaSearch['outcome']> {
-  const { toFetch, oldest } = coverageOf(box, await readSearchedAreas(), Date.now());
-  const range = refresh ? box : toFetch;
-  if (!range) return { box, searchedAt: oldest! };
+): Promise<void> {
+  const range = refresh ? box : coverageOf(box, await readSearchedAreas(), Date.now(), kind).toFetch;
+  if (!range) return;
   if (useConnectivity.getState().disconnected) throw new SearchFailure('offline');
-  await fetchArea(overpassAt(demo?.overpassUrl ?? OVERPASS_URL), range, signal);
-  await reread('cache');
-  return null;
+  await fetchArea(overpass, range, kind, signal);
+  await showSearched();
 }
 
-/** The only path to Overpass. It runs one search at a time, and only for a press. */
-export async function searchArea(box: CellRange, { refresh = false } = {}): Promise<void> {
-  const state = useAreaSearch.getState();
-  if (state.running || state.restSeconds > 0) return;
-  startedAt = Date.now();
-  const running = new AbortController();
-  useAreaSearch.setState({ running, outcome: null });
-  const outcome = await search(box, refresh, running.signal).catch((error: unknown) => {
-    if (error instanceof SearchFailure && error.reason === 'rateLimited') {
-      restUntil(Date.now() + REST_MS);
-    }
-    return { box, cause: explain(error) };
-  });
-  if (!running.signal.aborted) useAreaSearch.setState({ running: null, outcome });
+/** Runs one search at a time, and only for a press. */
+export async function searchArea(
+  box: CellRange,
+  { kind = searchKindFor(box), refresh = false }: { kind?: SearchKind; refresh?: boolean } = {},
+): Promise<void> {
+  if (useAreaSearch.getState().running || overpassRest.getState().seconds > 0) return;
+  dispatch({ type: 'stayed' });
+  const stop = new AbortController();
+  useAreaSearch.setState({ running: { box, startedAt: Date.now(), stop }, failure: null });
+  const failure = await search(box, kind, refresh, stop.signal).then(
+    () => null,
+    (error: unknown): FailedSearch => ({
+      box,
+      cause: explain(error),
+      offersWide: kind === 'close' && error instanceof SearchFailure && error.isTooHeavy,
+      isOutage: useConnectivity.getState().disconnected,
+    }),
+  );
+  if (!stop.signal.aborted) useAreaSearch.setState({ running: null, failure });
 }
 
 /** "Cancel search" takes the place of "Search this area", where a double tap's second half lands. */
 export function cancelSearch(): void {
-  if (Date.now() - startedAt > DOUBLE_TAP_MS) dropSearch();
+  const startedAt = useAreaSearch.getState().running?.startedAt ?? 0;
+  if (Math.abs(Date.now() - startedAt) > DOUBLE_TAP_MS) dropSearch();
 }
+
+export const dismissFailure = (): void => useAreaSearch.setState({ failure: null });
 
 /** Stops a running search, and puts away the last one's message. */
 export function dropSearch(): void {
-  useAreaSearch.getState().running?.abort();
-  useAreaSearch.setState({ running: null, outcome: null });
+  useAreaSearch.getState().running?.stop.abort();
+  useAreaSearch.setState({ running: null, failure: null });
 }

@@ -1,56 +1,66 @@
-import { keepPreviousData, skipToken, useIsFetching, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  skipToken,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { CacheWindow } from '@/domain/map/windows';
 import type { SearchedArea } from '@/domain/geo/coverage';
 import { boxOf } from '@/domain/geo/grid';
+import type { CacheWindow } from '@/domain/map/windows';
 import { peaksInBox, type Peak } from '@/domain/peaks/peaks';
-import type { Trail } from '@/domain/trails/trails';
+import type { Place } from '@/domain/places/places';
+import { readPlaces } from '@/lib/area-cache/places';
 import { readPeaks } from '@/lib/area-cache/read-peaks';
-import { readTrails } from '@/lib/area-cache/read-ways';
 import { readSearchedAreas } from '@/lib/area-cache/searched-areas';
+import { useMapSession } from '@/store/map-session';
 import { useSavedSummits } from '../journal/use-summits';
 
 export const NOTHING: never[] = [];
 
-// The last window stays on screen while the next is read. Comparing the two would cost more than it saves.
-export const KEEP_SHOWING = {
-  placeholderData: keepPreviousData,
-  structuralSharing: false,
-} as const;
+export interface Read<T> {
+  /** While a window is being read, this is the last one's. */
+  data: T | undefined;
+  /** Until then, having nothing does not mean that there is nothing. */
+  isRead: boolean;
+  error: Error | null;
+}
 
-export function usePeaksIn(window: CacheWindow | null | undefined): Peak[] {
-  const { data: cached = NOTHING } = useQuery({
-    queryKey: ['cache', 'peaks', window],
-    queryFn: window ? () => readPeaks(window) : skipToken,
-    ...KEEP_SHOWING,
+/** Reads a window on the cache. With no window there is nothing to read. */
+export function useWindow<Window, T>(
+  what: string,
+  window: Window | null | undefined | false,
+  read: (window: Window, signal: AbortSignal) => Promise<T>,
+): Read<T> {
+  const { data, error, isSuccess, isPlaceholderData, isFetching } = useQuery({
+    queryKey: ['cache', what, window],
+    queryFn: window ? ({ signal }) => read(window, signal) : skipToken,
+    placeholderData: keepPreviousData,
+    // Comparing two windows would cost more than it saves.
+    structuralSharing: false,
+    // A window can hold megabytes, and one that was panned away from is seldom asked for again.
+    gcTime: 0,
   });
-  const { data: saved = NOTHING } = useSavedSummits();
-  return useMemo(
-    () => (window ? peaksInBox(boxOf(window), cached, saved) : NOTHING),
-    [window, cached, saved],
+  if (!window) return { data: undefined, isRead: true, error: null };
+  return { data, error, isRead: isSuccess && !isPlaceholderData && !isFetching };
+}
+
+export function usePeaksIn(window: CacheWindow | undefined): Read<Peak[]> & { data: Peak[] } {
+  const cached = useWindow('peaks', window, readPeaks);
+  const saved = useSavedSummits();
+  const data = useMemo(
+    () =>
+      window ? peaksInBox(boxOf(window), cached.data ?? NOTHING, saved.data ?? NOTHING) : NOTHING,
+    [window, cached.data, saved.data],
   );
+  return { ...cached, data, isRead: cached.isRead && !saved.isPending };
 }
 
-export function useTrailsIn(window: CacheWindow | null | undefined): Trail[] {
-  const { data } = useQuery({
-    queryKey: ['cache', 'trails', window],
-    queryFn: window ? () => readTrails(window) : skipToken,
-    ...KEEP_SHOWING,
-  });
-  return (window && data) || NOTHING;
-}
+export const useSearchedAreas = (): UseQueryResult<SearchedArea[]> =>
+  useQuery({ queryKey: ['cache', 'areas'], queryFn: readSearchedAreas, structuralSharing: false });
 
-export const useIsReadingWindows = (): boolean =>
-  useIsFetching({ queryKey: ['cache', 'peaks'] }) +
-    useIsFetching({ queryKey: ['cache', 'trails'] }) >
-  0;
-
-const searchedAreas = { queryKey: ['cache', 'areas'], queryFn: readSearchedAreas };
-
-export const useSearchedAreas = (): SearchedArea[] | undefined => useQuery(searchedAreas).data;
-
-/** Why the journal or the cache cannot be read, if so. */
-export function useStorageError(): Error | null {
-  const cacheError = useQuery(searchedAreas).error;
-  return useSavedSummits().error ?? cacheError;
+/** Huts, passes, car parks and villages come and go with the paths. */
+export function usePlacesInView(): Place[] {
+  const window = useMapSession(({ drawn }) => drawn.paths && drawn.peaks);
+  return useWindow('places', window?.near ?? window, readPlaces).data ?? NOTHING;
 }

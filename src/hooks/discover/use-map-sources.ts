@@ -1,53 +1,76 @@
 import { useMemo } from 'react';
 import {
+  accuracyFeatures,
   NO_FEATURES,
   peakFeatures,
+  placeFeatures,
   positionFeatures,
-  trailFeatures,
   veilFeatures,
   type MapSources,
 } from '@/domain/map/features';
-import { pickTapped, type MapTap, type Selection } from '@/domain/map/tap';
-import { useViewport } from '@/store/viewport';
+import { isOld } from '@/domain/map/fix';
+import type { Selection } from '@/domain/map/selection';
+import { stretchLines } from '@/domain/trails/stretch';
+import { readPathLines, readTrailLines } from '@/lib/area-cache/read-lines';
+import { useMapSession } from '@/store/map-session';
+import { useOutline } from '../offline/use-saved-areas';
+import { useNow } from '../use-clock';
 import { useUnits } from '../use-units';
-import { usePeaksIn, useSearchedAreas, useTrailsIn } from './use-cache-window';
-import type { Position } from './use-position';
+import { useWayUpSource } from '../ways-up/use-chosen-way';
+import { NOTHING, usePeaksIn, usePlacesInView, useSearchedAreas, useWindow } from './use-cache-window';
+
+function useChosenSources(selection: Selection | null): MapSources {
+  const units = useUnits();
+  const paths = useMapSession((session) => session.drawn.paths);
+  const { data: trailLines } = useWindow(
+    'trail-lines',
+    selection?.kind === 'trail' && { key: selection.trail.key, paths },
+    (window) => readTrailLines(window.key, window.paths),
+  );
+  return useMemo(() => {
+    switch (selection?.kind) {
+      case 'peak':
+        return { chosenPeak: peakFeatures([selection.peak], units) };
+      case 'place':
+        return { chosenPlace: placeFeatures([selection.place]) };
+      case 'stretch':
+        return { chosenTrail: stretchLines(selection.stretch) };
+      default:
+        return { chosenTrail: trailLines };
+    }
+  }, [selection, units, trailLines]);
+}
+
+function usePositionSources(): MapSources {
+  const fix = useMapSession((session) => session.fix);
+  const heading = useMapSession((session) => session.heading);
+  const now = useNow();
+  const isGrey = fix !== null && isOld(fix, now);
+  return {
+    accuracy: useMemo(() => (fix ? accuracyFeatures(fix) : NO_FEATURES), [fix]),
+    position: useMemo(
+      () => (fix ? positionFeatures(fix, isGrey, heading) : NO_FEATURES),
+      [fix, isGrey, heading],
+    ),
+  };
+}
 
 /** What the map draws. Each source keeps its identity until its own data changes. */
-export function useMapSources(
-  selection: Selection | null,
-  { fix, isOld }: Position,
-): { sources: MapSources; pick: (tap: MapTap) => Selection | null } {
+export function useMapSources(selection: Selection | null): MapSources {
   const units = useUnits();
-  const peakWindow = useViewport((state) => state.drawn?.peaks);
-  const peaks = usePeaksIn(peakWindow);
-  const trails = useTrailsIn(useViewport((state) => state.drawn?.trails));
-  const areas = useSearchedAreas();
-  const chosenPeak = selection?.kind === 'peak' ? selection.peak : null;
-  const chosenTrail = selection?.kind === 'trail' ? selection.trail : null;
+  const window = useMapSession((session) => session.drawn.peaks);
+  const paths = useMapSession((session) => session.drawn.paths);
+  const peaks = usePeaksIn(window).data;
+  const places = usePlacesInView();
+  const { data: areas = NOTHING } = useSearchedAreas();
   return {
-    sources: {
-      veil: useMemo(
-        () => (areas && peakWindow ? veilFeatures(areas, peakWindow) : NO_FEATURES),
-        [areas, peakWindow],
-      ),
-      peaks: useMemo(() => peakFeatures(peaks, units), [peaks, units]),
-      trails: useMemo(() => trailFeatures(trails), [trails]),
-      chosenPeak: useMemo(
-        () => (chosenPeak ? peakFeatures([chosenPeak], units) : NO_FEATURES),
-        [chosenPeak, units],
-      ),
-      chosenTrail: useMemo(
-        () => (chosenTrail ? trailFeatures([chosenTrail]) : NO_FEATURES),
-        [chosenTrail],
-      ),
-      position: useMemo(() => (fix ? positionFeatures(fix, isOld) : NO_FEATURES), [fix, isOld]),
-    },
-    pick: (tap) =>
-      pickTapped(
-        tap,
-        chosenPeak ? [...peaks, chosenPeak] : peaks,
-        chosenTrail ? [...trails, chosenTrail] : trails,
-      ),
+    veil: useMemo(() => veilFeatures(areas, window), [areas, window]),
+    outline: useOutline(),
+    trails: useWindow('path-lines', paths, readPathLines).data,
+    wayUp: useWayUpSource(),
+    places: useMemo(() => placeFeatures(places), [places]),
+    peaks: useMemo(() => peakFeatures(peaks, units, window.step), [peaks, units, window.step]),
+    ...useChosenSources(selection),
+    ...usePositionSources(),
   };
 }

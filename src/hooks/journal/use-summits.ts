@@ -16,7 +16,7 @@ import {
 } from '@/lib/journal/summits';
 import { deletePhotoFiles } from '@/lib/photos/store';
 import { showToast } from '@/store/toast';
-import { select, useViewport } from '@/store/viewport';
+import { closeCards, useMapSession } from '@/store/map-session';
 import { queryClient, reread } from '../query-client';
 import { useAction, type Action } from '../use-action';
 
@@ -33,10 +33,9 @@ export async function findPeak(key: string): Promise<Peak | null> {
   const cached = await readPeakById(Number(osmId));
   if (cached.length > 0) return showCached(cached, await listSavedSummits())[0]!;
   // Just unfavourited, with its area no longer cached: the screen's copy is the last one.
-  const { selection } = useViewport.getState();
   const onScreen = [
     queryClient.getQueryData<Peak | null>(peakKey(key)),
-    selection?.kind === 'peak' ? selection.peak : null,
+    ...useMapSession.getState().cards.map((card) => (card.kind === 'peak' ? card.peak : null)),
   ].find((peak) => peak?.key === key);
   return onScreen ? unsaved(onScreen) : null;
 }
@@ -77,7 +76,7 @@ export const useDeleteSummit = (peak: Peak, onDeleted: () => void): Action<void>
     });
     if (!isSure || peak.summitId === null) return;
     await deletePhotoFiles(await deleteSummit(peak.summitId));
-    select(null);
+    closeCards();
     showToast('Summit deleted');
     onDeleted();
     await reread('journal');

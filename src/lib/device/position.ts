@@ -1,9 +1,5 @@
 import * as Location from 'expo-location';
-import type { LatLon } from '@/domain/geo/geo';
-
-export interface Fix extends LatLon {
-  at: number;
-}
+import type { Fix } from '@/domain/map/fix';
 
 export type LocationAccess = `${Location.PermissionStatus}`;
 
@@ -21,7 +17,15 @@ export const isLocationSwitchedOn = Location.hasServicesEnabledAsync;
 export async function watchFixes(report: (fix: Fix) => void): Promise<() => void> {
   const take = (found: Location.LocationObject | null): void => {
     if (!found) return;
-    report({ lat: found.coords.latitude, lon: found.coords.longitude, at: found.timestamp });
+    const { latitude, longitude, accuracy, altitude, altitudeAccuracy } = found.coords;
+    report({
+      lat: latitude,
+      lon: longitude,
+      at: found.timestamp,
+      accuracyM: accuracy,
+      // With no altitude, both systems give 0 and an accuracy that is not positive.
+      altitudeM: (altitudeAccuracy ?? 0) > 0 ? altitude : null,
+    });
   };
   take(await Location.getLastKnownPositionAsync().catch(() => null));
   const watch = await Location.watchPositionAsync(

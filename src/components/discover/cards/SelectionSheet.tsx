@@ -1,42 +1,72 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import type { Origin } from '@/domain/map/nearby';
-import type { Selection } from '@/domain/map/tap';
-import { select } from '@/store/viewport';
-import { IconButton } from '../../ui/Button';
+import { searchBox } from '@/domain/map/camera';
+import { keyOf, titleOf, type Selection } from '@/domain/map/selection';
+import { useMapSession } from '@/store/map-session';
+import { MapKey } from '../../map/MapKey';
+import { Panel } from '../../ui/Panel';
+import { AreaSearchButton } from '../controls/AreaSearchButton';
+import { MapControls } from '../controls/MapControls';
+import { Notices } from '../sheet/Notices';
+import { Sheet, STOPS, type OverMapProps, type SheetHandle } from '../sheet/Sheet';
+import { CardTitle } from './CardParts';
 import { ChosenPeak } from './ChosenPeak';
+import { ChosenPlace } from './ChosenPlace';
+import { ChosenPosition } from './ChosenPosition';
+import { ChosenStretch } from './ChosenStretch';
 import { ChosenTrail } from './ChosenTrail';
-import { Sheet, STOPS, type SheetHandle } from '../sheet/Sheet';
-import type { SheetLayout } from '../sheet/sheet-layout';
 
-interface SelectionSheetProps {
-  selection: Selection;
-  origin: Origin;
-  layout: SheetLayout;
+function Card({ selection }: { selection: Selection }): ReactNode {
+  switch (selection.kind) {
+    case 'peak':
+      return <ChosenPeak peak={selection.peak} />;
+    case 'trail':
+      return <ChosenTrail trail={selection.trail} />;
+    case 'stretch':
+      return <ChosenStretch {...selection} />;
+    case 'place':
+      return <ChosenPlace place={selection.place} />;
+    case 'position':
+      return <ChosenPosition />;
+    case 'key':
+      return (
+        <Panel>
+          <CardTitle>{titleOf(selection)}</CardTitle>
+          <MapKey />
+        </Panel>
+      );
+  }
 }
 
-export function SelectionSheet({ selection, origin, layout }: SelectionSheetProps): ReactNode {
+function NoticesInView(): ReactNode {
+  const view = useMapSession((session) => session.view);
+  return <Notices box={useMemo(() => searchBox(view), [view])} />;
+}
+
+export function SelectionSheet(props: OverMapProps & { selection: Selection }): ReactNode {
+  const { selection, layout, locate, onCover } = props;
   const sheet = useRef<SheetHandle>(null);
-  const subject = selection.kind === 'peak' ? selection.peak.key : selection.trail.id;
-  const { name } = selection.kind === 'peak' ? selection.peak : selection.trail;
-  useEffect(() => {
-    sheet.current?.snapToIndex(STOPS.half);
-    AccessibilityInfo.announceForAccessibility(name);
-  }, [subject, name]);
-  const close = <IconButton name="Close" icon="x" onPress={() => select(null)} />;
+  const subject = keyOf(selection);
+  const title = titleOf(selection);
+  useEffect(() => sheet.current?.snapToIndex(STOPS.half), [subject]);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [subject, title]);
+  const controls = (
+    <MapControls locate={locate}>
+      <AreaSearchButton toSearch={null} />
+    </MapControls>
+  );
   return (
-    <Sheet ref={sheet} name="card" layout={layout} opensAt={STOPS.half}>
+    <Sheet ref={sheet} name="card" layout={layout} opensAt={STOPS.half} above={controls} onCover={onCover}>
       {() => (
-        <BottomSheetScrollView key={subject}>
-          <View testID="card" className="gap-2 px-4 pb-4">
-            {selection.kind === 'peak' ? (
-              <ChosenPeak peak={selection.peak} origin={origin} close={close} />
-            ) : (
-              <ChosenTrail trail={selection.trail} close={close} />
-            )}
-          </View>
-        </BottomSheetScrollView>
+        <>
+          <NoticesInView />
+          <BottomSheetScrollView key={subject}>
+            <View testID="card" className="gap-2 px-4 pb-4">
+              <Card selection={selection} />
+            </View>
+          </BottomSheetScrollView>
+        </>
       )}
     </Sheet>
   );

@@ -1,9 +1,15 @@
 import type { ReactNode } from 'react';
-import { zoomToSearch, type MapView } from '@/domain/map/camera';
-import type { AreaStatus } from '@/hooks/discover/use-area-status';
+import type { Frame } from '@/domain/map/frame';
+import {
+  cancelSearch,
+  searchArea,
+  useAreaSearch,
+  useRestSeconds,
+} from '@/hooks/discover/area-search';
 import { tick } from '@/lib/device/haptics';
-import { moveCamera, takeMap } from '@/store/viewport';
+import { dispatch } from '@/store/map-session';
 import { Touchable } from '../../ui/Button';
+import { useDepth } from '../../ui/depth';
 import { Icon, type IconName } from '../../ui/Icon';
 import { StyledText } from '../../ui/StyledText';
 
@@ -14,35 +20,27 @@ interface Offer {
   isUrged?: boolean;
 }
 
-function offerFor(status: AreaStatus, view: MapView): Offer {
-  if (status.isSearching) return { label: 'Cancel search', icon: 'x', act: status.cancel };
-  if (status.restSeconds > 0) {
-    return { label: `Search again in ${status.restSeconds} s`, icon: 'clock' };
-  }
-  if (status.isTooWide) {
-    const zoomIn = (): void => {
-      takeMap();
-      moveCamera({ zoom: zoomToSearch(view) });
-    };
-    return { label: 'Zoom in to search', icon: 'zoom-in', act: zoomIn };
-  }
-  const isUrged = status.coverage?.toFetch !== null;
-  return {
-    label: 'Search this area',
-    icon: isUrged ? 'download' : 'check',
-    act: status.search,
-    isUrged,
-  };
-}
+/** Without a frame it offers no new search, and shows only one that is running or resting. */
+export function AreaSearchButton({ toSearch }: { toSearch: Frame | null }): ReactNode {
+  const isSearching = useAreaSearch(({ running }) => running !== null);
+  const restSeconds = useRestSeconds();
+  const floating = useDepth('floating');
 
-export function AreaSearchButton({
-  status,
-  view,
-}: {
-  status: AreaStatus;
-  view: MapView;
-}): ReactNode {
-  const { label, icon, act, isUrged } = offerFor(status, view);
+  function offer(): Offer | null {
+    if (isSearching) return { label: 'Cancel search', icon: 'x', act: cancelSearch };
+    if (restSeconds > 0) return { label: `Search again in ${restSeconds} s`, icon: 'clock' };
+    if (!toSearch) return null;
+    const { isTooWide, box, view } = toSearch;
+    if (isTooWide) {
+      const act = (): void => dispatch({ type: 'went', to: { lat: view.lat, lon: view.lon } });
+      return { label: 'Zoom in to search', icon: 'zoom-in', act };
+    }
+    const act = (): void => void searchArea(box);
+    return { label: 'Search this area', icon: 'download', act, isUrged: true };
+  }
+
+  const { label, icon, act, isUrged } = offer() ?? {};
+  if (!label || !icon) return null;
   const tone = isUrged ? 'onAction' : 'ink';
   return (
     <Touchable
@@ -52,10 +50,11 @@ export function AreaSearchButton({
         tick();
         act?.();
       }}
-      className={`max-w-full flex-row items-center gap-2 rounded-[22px] border px-4 shadow-md ${isUrged ? 'border-action bg-action' : 'border-edge bg-card'}`}
+      className={`max-w-full flex-row items-center gap-2 rounded-[22px] px-4 ${isUrged ? 'bg-action' : 'bg-card'}`}
+      style={floating}
     >
       <Icon name={icon} tone={tone} size={16} />
-      <StyledText as="label" tone={tone} className="shrink">
+      <StyledText as="label" tone={tone} className="shrink" maxFontSizeMultiplier={1.3}>
         {label}
       </StyledText>
     </Touchable>

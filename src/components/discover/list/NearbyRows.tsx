@@ -1,77 +1,55 @@
 import { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
-import type { Peak } from '@/domain/peaks/peaks';
-import { placeOfTrail, type Trail } from '@/domain/trails/trails';
-import type { Listed } from '@/hooks/discover/use-listed';
+import { whereFrom } from '@/domain/map/origin';
+import type { Row } from '@/domain/map/rows';
+import { keyOf, placeOf } from '@/domain/map/selection';
+import { wordsOfBestWay } from '@/domain/trails/ways-up/words';
 import { useUnits } from '@/hooks/use-units';
-import { PeakEntry } from '../../summits/PeakEntry';
-import { StyledText } from '../../ui/StyledText';
-import { choosePeak, TrailEntry, whereFrom } from './entries';
-
-const keyOf = (item: Peak | Trail): string => ('key' in item ? item.key : String(item.id));
+import { ListNote, NoRows, type NoRowsProps } from './NoRows';
+import { RowEntry } from './RowEntry';
 
 const dismissKeyboard = (): void => Keyboard.dismiss();
 
-interface NearbyRowsProps {
-  listed: Listed;
-  tab: 'peaks' | 'trails';
+interface NearbyRowsProps extends NoRowsProps {
   /** The list returns to its top when this changes. */
   subject: string;
-  header: ReactElement | null;
-  whenEmpty: string;
+  header: ReactElement;
   outOfSight: number;
 }
 
-export function NearbyRows({
-  listed,
-  tab,
-  subject,
-  header,
-  whenEmpty,
-  outOfSight,
-}: NearbyRowsProps): ReactNode {
+export function NearbyRows({ subject, header, outOfSight, ...listed }: NearbyRowsProps): ReactNode {
   const units = useUnits();
   const list = useRef<BottomSheetFlatListMethods>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
-  const { origin, isByName } = listed;
-  const { items, hasMore } = listed[tab];
-  const note = (text: string): ReactElement => (
-    <StyledText tone="muted" className="px-2 py-4 text-center">
-      {text}
-    </StyledText>
-  );
+  const { frame, isByName, tabs, bestWays } = listed.content;
+  const { rows, hasMore } = tabs[listed.tab];
+  const more = `There are more. ${isByName ? 'Type on' : 'Zoom in'} to narrow them down.`;
   return (
-    <BottomSheetFlatList<Peak | Trail>
+    <BottomSheetFlatList<Row>
       ref={list}
       testID="nearby-rows"
-      data={items}
+      data={rows}
       keyExtractor={keyOf}
-      renderItem={({ item }) => (
-        <View className="pb-2">
-          {'key' in item ? (
-            <PeakEntry
-              peak={item}
-              whereabouts={whereFrom(origin, item, units)}
-              onPress={choosePeak}
+      renderItem={({ item }) => {
+        const way = item.kind === 'peak' && bestWays.get(item.peak.key);
+        return (
+          <View className="pb-2">
+            <RowEntry
+              row={item}
+              from="list"
+              whereabouts={whereFrom(frame.origin, placeOf(item), units)}
+              wayUp={way ? wordsOfBestWay(way, units).join(' · ') : undefined}
             />
-          ) : (
-            <TrailEntry
-              trail={item}
-              whereabouts={
-                isByName ? whereFrom(origin, placeOfTrail(item, origin), units) : undefined
-              }
-            />
-          )}
-        </View>
-      )}
+          </View>
+        );
+      }}
       ListHeaderComponent={header}
-      ListEmptyComponent={note(whenEmpty)}
-      ListFooterComponent={hasMore ? note('There are more. Type on to narrow them down.') : null}
+      ListEmptyComponent={<NoRows {...listed} />}
+      ListFooterComponent={hasMore ? <ListNote>{more}</ListNote> : null}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 + outOfSight }}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={dismissKeyboard}
-
       automaticallyAdjustKeyboardInsets
       windowSize={5}
     />

@@ -2,6 +2,7 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import {
   createContext,
   useContext,
+  useEffect,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -10,11 +11,12 @@ import {
   type Ref,
 } from 'react';
 import { Pressable, View } from 'react-native';
-import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedReaction, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { usePalette } from '@/hooks/use-palette';
 import { whenMeasured } from '../../ui/when-measured';
-import type { SheetLayout } from './sheet-layout';
+import { useMapSession } from '@/store/map-session';
+import { CONTROLS_STRIP, type SheetLayout } from './sheet-layout';
 import { SheetFrame } from './SheetFrame';
 
 export const STOPS = { peek: 0, half: 1, full: 2 };
@@ -32,19 +34,31 @@ export interface SheetHandle {
 const HandleContent = createContext<ReactNode>(null);
 const Handle = (): ReactNode => useContext(HandleContent);
 
+/** What the map screen gives each of its two sheets. */
+export interface OverMapProps {
+  layout: SheetLayout;
+  locate: () => void;
+  onCover: (height: number) => void;
+}
+
 interface SheetProps {
   name: string;
   layout: SheetLayout;
   opensAt: number;
   /** What the sheet peeks with and is dragged by. The content below it then scrolls at any height. */
   head?: ReactNode;
+  /** Floats over the map, and rides on the sheet's top edge. */
+  above: ReactNode;
+  /** Told how much of the map the sheet covers, at each stop. */
+  onCover?: (height: number) => void;
   ref?: Ref<SheetHandle>;
   /** Given how much of the sheet is below the screen's edge. */
   children: (outOfSight: number) => ReactNode;
 }
 
 /** A sheet with three stops. */
-export function Sheet({ name, layout, opensAt, head, ref, children }: SheetProps): ReactNode {
+export function Sheet(props: SheetProps): ReactNode {
+  const { name, layout, opensAt, head, above, onCover, ref, children } = props;
   const { ground } = usePalette();
   const sheet = useRef<BottomSheet>(null);
   const [stop, setStop] = useState(opensAt);
@@ -67,6 +81,21 @@ export function Sheet({ name, layout, opensAt, head, ref, children }: SheetProps
     [peek, layout],
   );
 
+  const covered = snapPoints[stop]!;
+  useEffect(() => onCover?.(covered), [onCover, covered]);
+
+  const framed = useMapSession((session) => session.framed);
+  const shown = useRef(framed);
+  useEffect(() => {
+    if (framed !== shown.current) sheet.current?.snapToIndex(STOPS.half);
+    shown.current = framed;
+  }, [framed]);
+
+  const top = useSharedValue(layout.height);
+  const riding = useAnimatedStyle(() => ({
+    transform: [{ translateY: top.get() - CONTROLS_STRIP }],
+  }));
+
   const handle = (
     <View onLayout={head ? whenMeasured(({ height }) => setPeek(height)) : undefined}>
       {/* A button too, since a screen reader cannot drag. */}
@@ -86,12 +115,19 @@ export function Sheet({ name, layout, opensAt, head, ref, children }: SheetProps
 
   return (
     <HandleContent value={handle}>
+      <Animated.View
+        pointerEvents="box-none"
+        style={[{ position: 'absolute', top: 0, left: 16, right: 16 }, riding]}
+      >
+        {above}
+      </Animated.View>
       <SheetFrame onReachBelow={() => snapTo(Math.min(stop + 1, STOPS.full))}>
         <BottomSheet
           ref={sheet}
           index={opensAt}
           snapPoints={snapPoints}
           animatedIndex={index}
+          animatedPosition={top}
           enableDynamicSizing={false}
           enableOverDrag={false}
           enableContentPanningGesture={!head}
@@ -111,7 +147,7 @@ export function Sheet({ name, layout, opensAt, head, ref, children }: SheetProps
             boxShadow: '0 -2px 10px rgba(0, 0, 0, 0.2)',
           }}
         >
-          {children(layout.full - (snapPoints[stop] ?? 0))}
+          {children(layout.full - covered)}
         </BottomSheet>
       </SheetFrame>
     </HandleContent>

@@ -1,28 +1,29 @@
-import type { FreeBand } from '@/domain/map/camera';
+import type { Screen } from '@/domain/map/aim';
+import type { Size } from '@/domain/map/camera';
 import { CREDITS_HEIGHT } from '../../map/Credits';
 
 export const PILL_MARGIN = 8;
+export const CONTROL_HEIGHT = 44;
+/** Above the sheet: the credits, which must stay visible, and above them the controls. */
+export const CONTROLS_STRIP = CREDITS_HEIGHT + CONTROL_HEIGHT;
+// A label stands above its peak.
+const LABEL_ROOM = 48;
+const LEAST_FREE_HEIGHT = 120;
 
-export interface SheetLayout {
-  credits: { safeTop: number; offset: number };
-  /** Where the controls start, and the sheet stops: below the credits, which must stay visible. */
-  controlsTop: number;
+export interface SheetLayout extends Screen {
   half: number;
   full: number;
-  /** The map left free between the controls and a half-open sheet. */
-  band: FreeBand;
 }
 
-export function sheetLayout(height: number, safeTop: number, pillHeight: number): SheetLayout {
-  const offset = PILL_MARGIN + pillHeight + 6;
-  const controlsTop = safeTop + offset + CREDITS_HEIGHT;
-  const half = Math.round(0.45 * height);
+export function sheetLayout(size: Size, pillBottom: number): SheetLayout {
+  const half = Math.round(0.45 * size.height);
+  const top = pillBottom + LABEL_ROOM;
+  const bottom = size.height - half - CREDITS_HEIGHT;
   return {
-    credits: { safeTop, offset },
-    controlsTop,
+    ...size,
     half,
-    full: height - controlsTop,
-    // A label stands above its peak, and the search button floats above that.
-    band: { top: controlsTop + 72, bottom: height - half },
+    full: Math.max(half + 1, size.height - pillBottom - PILL_MARGIN - CONTROLS_STRIP),
+    freeHeight: Math.max(LEAST_FREE_HEIGHT, bottom - top),
+    lift: Math.max(0, (size.height - top - bottom) / 2),
   };
 }

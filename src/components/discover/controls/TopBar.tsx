@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { usePalette } from '@/hooks/use-palette';
+import { demo } from '@/lib/demo/demo';
+import { dispatch, pick, useMapSession } from '@/store/map-session';
+import { NameFilter } from '../../ui/Field';
+import { Icon } from '../../ui/Icon';
+import { StyledText } from '../../ui/StyledText';
+import { useDepth } from '../../ui/depth';
+import { whenMeasured } from '../../ui/when-measured';
+import { PILL_MARGIN } from '../sheet/sheet-layout';
+import { ChosenWayBar } from '../ways-up/ChosenWayBar';
+import { RoundButton } from './RoundButton';
+
+/** Fades the map out under the status bar, where labels would tangle with the clock. */
+function StatusBarHaze({ height }: { height: number }): ReactNode {
+  const { ground } = usePalette();
+  return (
+    <View aria-hidden pointerEvents="none" className="absolute inset-x-0 top-0">
+      <Svg width="100%" height={height}>
+        <Defs>
+          <LinearGradient id="haze" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset={0.6} stopColor={ground} />
+            <Stop offset={1} stopColor={ground} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height={height} fill="url(#haze)" />
+      </Svg>
+    </View>
+  );
+}
+
+interface TopBarProps {
+  safeTop: number;
+  hasCard: boolean;
+  onPillHeight: (height: number) => void;
+}
+
+export function TopBar({ safeTop, hasCard, onPillHeight }: TopBarProps): ReactNode {
+  const text = useMapSession((session) => session.nameText);
+  const fix = useMapSession((session) => session.fix);
+  const floating = useDepth('floating');
+  return (
+    <>
+      {safeTop > 0 && <StatusBarHaze height={1.5 * safeTop} />}
+      <View
+        // Flattened away, Android would draw the shadowed controls above the sheet.
+        collapsable={false}
+        pointerEvents="box-none"
+        className="absolute inset-x-4 gap-2"
+        style={{ top: safeTop + PILL_MARGIN }}
+      >
+        <View
+          pointerEvents="box-none"
+          className="flex-row items-center gap-2"
+          onLayout={whenMeasured(({ height }) => onPillHeight(height))}
+        >
+          <View className="flex-1 rounded-full" style={{ boxShadow: floating.boxShadow }}>
+            <NameFilter
+              name="Search peaks and trails"
+              value={text}
+              onChange={(next) => dispatch({ type: 'typed', text: next })}
+            />
+          </View>
+          <RoundButton name="Map key" onPress={() => pick({ kind: 'key' }, 'map')}>
+            <Icon name="layers" />
+          </RoundButton>
+        </View>
+        {!hasCard && text === '' && <ChosenWayBar fix={fix} />}
+        {demo && (
+          <View pointerEvents="none" className="self-start rounded bg-ink px-1.5 py-0.5">
+            <StyledText as="credit" tone="ground">
+              {demo.label}
+            </StyledText>
+          </View>
+        )}
+      </View>
+    </>
+  );
+}

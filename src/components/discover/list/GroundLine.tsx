@@ -1,0 +1,57 @@
+import { Fragment, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { describeGround, type GroundWords } from '@/domain/map/ground-words';
+import { searchArea, useAreaSearch, useRestSeconds } from '@/hooks/discover/area-search';
+import type { SheetContent } from '@/hooks/discover/use-sheet';
+import { IconButton } from '../../ui/Button';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { StyledText } from '../../ui/StyledText';
+
+function wordsFor({ frame, ground, error, isByName, now }: SheetContent): GroundWords {
+  if (error) return { headline: 'Saved data could not be read', details: [] };
+  if (isByName) return { headline: 'Names in all searched areas and your journal', details: [] };
+  if (frame.isTooWide) return { headline: 'The highest peaks in view, and your own', details: [] };
+  return ground ? describeGround(ground, now) : { headline: '', details: [] };
+}
+
+/** The sheet's first line: what the hiker has of the ground in view. */
+export function GroundLine({ content }: { content: SheetContent }): ReactNode {
+  const { frame, ground, isByName } = content;
+  const isSearching = useAreaSearch(({ running }) => running !== null);
+  const isResting = useRestSeconds() > 0;
+  const { headline, details } = isSearching
+    ? { headline: 'Searching…', details: [] }
+    : wordsFor(content);
+  const offersRefresh = ground?.searched.extent === 'whole' && !frame.isTooWide && !isByName;
+  return (
+    <View className="min-h-11 flex-row items-center gap-2 pb-1.5 pl-1">
+      <View className="flex-1 gap-0.5" aria-live="polite">
+        <StyledText as="label" tone={content.error ? 'danger' : 'ink'}>
+          {headline}
+        </StyledText>
+        {isSearching && <ProgressBar name="Searching" />}
+        {details.length > 0 && (
+          <StyledText as="caption" tone="muted">
+            {details.map((detail, index) => (
+              <Fragment key={detail}>
+                {index > 0 && ' · '}
+                <StyledText as="caption" tone="muted">
+                  {detail}
+                </StyledText>
+              </Fragment>
+            ))}
+          </StyledText>
+        )}
+      </View>
+      {offersRefresh && (
+        <IconButton
+          name="Refresh"
+          icon="refresh-cw"
+          className="-my-1"
+          disabled={isSearching || isResting}
+          onPress={() => searchArea(frame.box, { refresh: true })}
+        />
+      )}
+    </View>
+  );
+}

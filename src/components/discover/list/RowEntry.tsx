@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import type { Row } from '@/domain/map/rows';
+import type { PickedFrom } from '@/domain/map/session';
+import { PLACE_WORDS, titleOfPlace } from '@/domain/places/places';
+import { formatTrailLength } from '@/domain/quantities/format';
+import { useUnits } from '@/hooks/use-units';
+import { tick } from '@/lib/device/haptics';
+import { pick } from '@/store/map-session';
+import { PeakEntry } from '../../summits/PeakEntry';
+import { ListRow } from '../../ui/ListRow';
+import { StyledText } from '../../ui/StyledText';
+import { PlaceMark, TrailMark } from './marks';
+
+interface RowEntryProps {
+  row: Row;
+  from: PickedFrom;
+  whereabouts?: string;
+  wayUp?: string;
+}
+
+/** A peak, trail or place as a row that opens its card. */
+export function RowEntry({ row, from, whereabouts, wayUp }: RowEntryProps): ReactNode {
+  const units = useUnits();
+  const alsoCalled = row.otherName ? `Also called ${row.otherName}` : undefined;
+  const onPress = (): void => {
+    Keyboard.dismiss();
+    tick();
+    pick(row, from);
+  };
+  if (row.kind === 'peak') {
+    const note = alsoCalled ?? (wayUp && `Way up: ${wayUp}`);
+    return <PeakEntry peak={row.peak} whereabouts={whereabouts} note={note} onPress={onPress} />;
+  }
+  const where = (
+    <StyledText as="smallFigure" tone="muted">
+      {whereabouts}
+    </StyledText>
+  );
+  const note = alsoCalled && (
+    <StyledText as="small" tone="muted" className="w-full">
+      {alsoCalled}
+    </StyledText>
+  );
+  if (row.kind === 'place') {
+    const kind = PLACE_WORDS[row.place.kind];
+    return (
+      <ListRow
+        title={titleOfPlace(row.place)}
+        spoken={[kind, whereabouts ?? false, alsoCalled ?? false]}
+        mark={<PlaceMark kind={row.place.kind} />}
+        onPress={onPress}
+      >
+        <StyledText as="small">{kind}</StyledText>
+        {where}
+        {note}
+      </ListRow>
+    );
+  }
+  const { lengthM, isPartial, description } = row.trail;
+  const { difficulty, cautions, line } = description;
+  const length = `${formatTrailLength(lengthM, units)} ${isPartial ? 'known' : 'long'}`;
+  return (
+    <ListRow
+      title={row.trail.name}
+      spoken={[length, difficulty, ...cautions, whereabouts ?? false, alsoCalled ?? false]}
+      mark={<TrailMark line={line} />}
+      onPress={onPress}
+    >
+      <StyledText as="smallFigure">{length}</StyledText>
+      {where}
+      <StyledText as="small" tone={line === 'alpine' ? 'danger' : 'muted'} className="w-full">
+        {difficulty}
+      </StyledText>
+      {cautions.length > 0 && (
+        <StyledText as="label" tone="danger" className="w-full">
+          {cautions.join(' · ')}
+        </StyledText>
+      )}
+      {note}
+    </ListRow>
+  );
+}

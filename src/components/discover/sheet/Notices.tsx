@@ -1,0 +1,80 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import type { CellRange } from '@/domain/geo/grid';
+import { isOld } from '@/domain/map/fix';
+import { isFollowing } from '@/domain/map/session';
+import {
+  dismissFailure,
+  searchArea,
+  useFailureAt,
+  useRestSeconds,
+} from '@/hooks/discover/area-search';
+import { useNow } from '@/hooks/use-clock';
+import { useIsOffline } from '@/store/connectivity';
+import { useMapSession } from '@/store/map-session';
+import { Button, IconButton } from '../../ui/Button';
+import { Icon, type IconName } from '../../ui/Icon';
+import { StyledText } from '../../ui/StyledText';
+
+interface NoticeProps {
+  icon: IconName;
+  title: string;
+  detail?: string;
+  isBad?: boolean;
+  onDismiss?: () => void;
+  children?: ReactNode;
+}
+
+function Notice({ icon, title, detail, isBad, onDismiss, children }: NoticeProps): ReactNode {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}. ${detail ?? ''}`);
+  }, [title, detail]);
+  return (
+    <View role="alert" className="mx-4 mb-2 flex-row items-center gap-2 rounded-button bg-quiet pl-3">
+      <Icon name={icon} size={16} tone={isBad ? 'danger' : 'accent'} />
+      <View className="flex-1 items-start py-1.5">
+        <StyledText as="label" tone={isBad ? 'danger' : 'ink'}>
+          {title}
+        </StyledText>
+        {detail && <StyledText as="small">{detail}</StyledText>}
+        {children}
+      </View>
+      {onDismiss && <IconButton name="Dismiss" icon="x" onPress={onDismiss} />}
+    </View>
+  );
+}
+
+/** They sit in the head of the sheet, so no height of it hides them and they cover no peak. */
+export function Notices({ box }: { box: CellRange }): ReactNode {
+  const failure = useFailureAt(box);
+  const isResting = useRestSeconds() > 0;
+  const now = useNow();
+  const isLocating = useMapSession(
+    (session) => isFollowing(session) && (!session.fix || isOld(session.fix, now)),
+  );
+  return (
+    <>
+      {useIsOffline() && <Notice icon="wifi-off" title="Offline – showing saved summits" />}
+      {isLocating && <Notice icon="crosshair" title="Finding your position…" />}
+      {failure && (
+        <Notice
+          isBad
+          icon="alert-circle"
+          title="Couldn't load summits, try again"
+          detail={failure.cause}
+          onDismiss={dismissFailure}
+        >
+          {failure.offersWide && (
+            <Button
+              label="Load peaks and named trails only"
+              kind="plain"
+              className="-ml-2"
+              disabled={isResting}
+              onPress={() => searchArea(failure.box, { kind: 'wide' })}
+            />
+          )}
+        </Notice>
+      )}
+    </>
+  );
+}

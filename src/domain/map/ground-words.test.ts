@@ -1,0 +1,29 @@
+import { coverageOf } from '../geo/coverage';
+import { describeGround, wouldFetch } from './ground-words';
+
+const DAY = 86_400_000;
+const NOW = new Date(2026, 5, 15, 12).getTime();
+const box = { bottom: 100, left: 100, top: 110, right: 110 };
+const area = (kind, more = {}) => ({ ...box, kind, searchedAt: NOW, ...more });
+
+test.each([
+  [[], {}, /^Nothing saved here yet/, true],
+  [[area('close', { top: 101 })], {}, /^Only partly searched · The veiled ground is unknown$/, true],
+  [[area('wide')], { kind: 'wide' }, /^Peaks and named trails saved · Searched today · zoom in/, false],
+  [[area('wide')], {}, /^Peaks and named trails saved · Searched today · search for every/, true],
+  [[area('wide'), area('close', { top: 105 })], {}, /^Peaks and named trails saved/, true],
+  [[area('close')], {}, /^Peaks and paths saved · Searched today · map needs signal$/, false],
+  [[area('close')], { isReadyOffline: true }, /^Ready offline · Searched today$/, false],
+  [[], { isReadyOffline: true }, /^Nothing saved/, true],
+  [[area('close', { searchedAt: NOW - 31 * DAY })], {}, /31 days ago · may be out of date/, true],
+])('%#: the first line says what is saved, and no more', (areas, more, words, isWorthAPress) => {
+  const ground = {
+    searched: coverageOf(box, areas, NOW, 'wide'),
+    closelySearched: coverageOf(box, areas, NOW, 'close'),
+    kind: 'close',
+    ...more,
+  };
+  const { headline, details } = describeGround(ground, NOW);
+  expect([headline, ...details].join(' · ')).toMatch(words);
+  expect(wouldFetch(ground)).toBe(isWorthAPress);
+});

@@ -1,0 +1,145 @@
+import * as fc from 'fast-check';
+import { boxHolds, distanceM } from '../geo/geo';
+import { boxOf, holdsRange } from '../geo/grid';
+import { searchBox } from './camera';
+import { peakRows, peaksOfFrame } from './rows';
+import { keyOf } from './selection';
+import { nextStep, startSession } from './session';
+
+const SCREEN = { width: 390, height: 784, freeHeight: 300, lift: 140 };
+const HOME = { lat: 46.5, lon: 8, zoom: 12 };
+const NOW = 1e12;
+
+const peakAt = (key, lat, lon) => ({ key, lat, lon, elevationM: 2000 });
+const HORN = { kind: 'peak', peak: peakAt('horn', 46.52, 8.02) };
+const FAR = { kind: 'peak', peak: peakAt('far', 42.6, 1.4) };
+const trail = (key, span) => ({
+  kind: 'trail',
+  trail: { key, bounds: { south: 46.5, west: 8, north: 46.5 + span, east: 8 + span } },
+  at: { lat: 46.501, lon: 8.001 },
+});
+const PATH = trail('path', 0.02);
+
+const picked = (selection, from, y) => ({
+  type: 'picked',
+  selection,
+  from,
+  tap: y && { y, ground: { lat: 46.49, lon: 8.01 } },
+});
+const fix = (lat, lon, at = NOW) => ({ type: 'fix', fix: { lat, lon, at, accuracyM: 5 }, now: NOW });
+const heading = (degrees) => ({ type: 'heading', heading: degrees });
+const rested = (lat, lon, zoom = 12) => ({
+  type: 'rested',
+  camera: { lat, lon, zoom, bearing: 0, pitch: 45 },
+});
+const went = (to) => ({ type: 'went', to });
+const typed = (text) => ({ type: 'typed', text });
+const [GESTURE, STAYED, BACK, CLOSED, LOCATE, NORTH] = 'gesture stayed back closed locate facedNorth'
+  .split(' ')
+  .map((type) => ({ type }));
+
+const run = (events, place = HOME) =>
+  events.reduce(({ session }, event) => nextStep(session, event), {
+    session: startSession(SCREEN, place),
+  });
+
+// prettier-ignore
+test.each([
+  ['the first fix centres the map', [fix(47, 9)], { lat: 47, lon: 9 }, { steering: 'user' }],
+  ['the second does not', [fix(47, 9), fix(47.1, 9)], null, { fix: { lat: 47.1 } }],
+  ['a fresh fix replaces an old one from home', [fix(50, 8, 0), fix(47, 9)], { lat: 47 }, {}],
+  ['a fix leaves alone a map that was touched', [GESTURE, fix(47, 9)], null, {}],
+  ['or searched', [STAYED, fix(47, 9)], null, {}],
+  ['or opened by a link', [went(HOME), fix(47, 9)], null, {}],
+  ['a fix dated before the last one still moves the dot', [fix(47, 9), fix(47.001, 9, NOW - 5000)], null, { fix: { lat: 47.001 } }],
+  ['a link moves the map each time', [went(FAR.peak), GESTURE, rested(46, 7), went(FAR.peak)], { lat: 42.6, lift: 0 }, {}],
+  ['a link closes the card and clears the name', [typed('a'), picked(HORN, 'list'), went(HOME)], HOME, { cards: [], nameText: '' }],
+  ['locating with no fix waits for one', [GESTURE, LOCATE], null, { steering: 'position' }],
+  ['and goes there', [GESTURE, LOCATE, fix(47, 9)], { lat: 47, lon: 9 }, {}],
+  ['after locating the map follows', [fix(47, 9), LOCATE, fix(47.01, 9)], { lat: 47.01 }, {}],
+  ['until it is moved', [fix(47, 9), LOCATE, GESTURE, fix(47.01, 9)], null, { steering: 'user' }],
+  ['locating from far out zooms in', [rested(46, 7, 4), GESTURE, fix(47, 9), LOCATE], { zoom: expect.closeTo(11.6, 0) }, {}],
+  ['a heading alone turns nothing', [fix(47, 9), LOCATE, heading(90)], null, { heading: 90 }],
+  ['a second press turns the map with the user', [fix(47, 9), heading(90), LOCATE, LOCATE, heading(120)], { bearing: 120 }, { steering: 'compass' }],
+  ['a tremble of the compass does not', [fix(47, 9), heading(359), LOCATE, LOCATE, heading(1)], null, {}],
+  ['a third press faces north', [fix(47, 9), heading(90), LOCATE, LOCATE, LOCATE], { bearing: 0 }, { steering: 'position' }],
+  ['with no compass a second press only centres', [fix(47, 9), LOCATE, LOCATE], { lat: 47 }, { steering: 'position' }],
+  ['losing access ends following', [fix(47, 9), LOCATE, { type: 'fix', fix: null }], null, { steering: 'user', fix: null }],
+  ['a tap high on the map moves nothing', [picked(HORN, 'map', 200)], null, { cards: [HORN] }],
+  ['a tap where the card will be lifts that ground', [picked(HORN, 'map', 600)], { lat: 46.49, zoom: 12, lift: 140 }, {}],
+  ['a row shows its peak above the card', [picked(HORN, 'list')], { lat: 46.52, zoom: 12, lift: 140 }, { frame: { view: HOME } }],
+  ['facing north keeps that lift', [picked(HORN, 'list'), NORTH], { lat: 46.52, lift: 140 }, {}],
+  ['closing its card returns to the list’s view', [picked(HORN, 'list'), CLOSED], { ...HOME, lift: 0 }, { cards: [] }],
+  ['unless the map was moved', [picked(HORN, 'list'), GESTURE, CLOSED], null, { frame: { view: { lat: 46.52 } } }],
+  ['a match by name takes the list along', [typed('far'), picked(FAR, 'list'), CLOSED], null, { frame: { origin: { lat: 42.6 } } }],
+  ['so does a summit shown from its screen', [picked(FAR, 'elsewhere'), CLOSED], null, { frame: { origin: { lat: 42.6 } } }],
+  ['a short trail is fitted', [picked(PATH, 'list')], { lat: expect.closeTo(46.51), zoom: expect.closeTo(12.3, 0) }, {}],
+  ['a long one is shown where it is nearest, with the other paths', [picked(trail('long', 1), 'list')], { lat: 46.501, zoom: 11 }, {}],
+  ['back from a trail returns to the peak that led to it', [picked(HORN, 'map', 200), picked(PATH, 'card'), BACK], { lat: 46.52 }, { cards: [HORN] }],
+  ['a circle of cards does not pile up', [picked(HORN, 'list'), picked(PATH, 'card'), picked(HORN, 'card')], { lat: 46.52 }, { cards: [HORN] }],
+  ['back closes the card before it clears the name', [typed('a'), picked(HORN, 'list'), BACK], null, { cards: [], nameText: 'a' }],
+  ['and then clears it', [typed('a'), BACK], null, { nameText: '' }],
+  ['a reset forgets everything', [fix(47, 9), picked(FAR, 'list'), { type: 'reset', place: HOME }], HOME, { cards: [], fix: null, steering: 'nobody' }],
+])('%s', (_, events, command, session) => {
+  expect(run(events)).toMatchObject({ command, session });
+});
+
+test('the map opens with paths drawn and a close search, at any latitude and size', () => {
+  const size = fc.record({ width: fc.integer({ min: 300, max: 900 }), height: fc.integer({ min: 500, max: 1300 }) });
+  fc.assert(
+    fc.property(fc.integer({ min: -8000, max: 8000 }), size, (lat, screen) => {
+      const { frame, drawn } = startSession({ ...SCREEN, ...screen }, { lat: lat / 100, lon: 8.013 });
+      expect([frame.kind, drawn.paths !== null, frame.view.zoom < 13.5]).toEqual(['close', true, true]);
+    }),
+  );
+});
+
+test.each([15, 9, 3])('at zoom %d the peak nearest to the user leads the list', (zoom) => {
+  const { frame } = run([went({ lat: 46.5, lon: 8, zoom }), fix(46.5, 8)]).session;
+  const peaks = [peakAt('farther', 46.52, 8.04), peakAt('behind', 46.47, 8)];
+  const rows = peakRows(peaksOfFrame(frame, peaks.slice(0, 1), peaks), frame.origin, 'nearest');
+  expect(rows.map(keyOf)).toEqual(['behind', 'farther']);
+});
+
+test('whatever happens, the list, its origin and the status line speak of the ground in view', () => {
+  const degrees = (middle) => fc.integer({ min: -100, max: 100 }).map((n) => middle + n / 100);
+  const place = fc.record({ lat: degrees(46.5), lon: degrees(8), zoom: fc.integer({ min: 3, max: 17 }) });
+  const event = fc.oneof(
+    fc.constantFrom(GESTURE, STAYED, BACK, CLOSED, LOCATE, NORTH, typed('a'), typed(''), heading(90), heading(null)),
+    fc
+      .tuple(fc.constantFrom(HORN, FAR, PATH), fc.constantFrom('map', 'list', 'card', 'elsewhere'), fc.constantFrom(100, 700))
+      .map((how) => picked(...how)),
+    place.map(({ lat, lon, zoom }) => rested(lat, lon, zoom)),
+    place.map(({ lat, lon }) => fix(lat, lon)),
+    place.map(went),
+    place.map((to) => ({ type: 'reset', place: to })),
+    place.map((lastPlace) => ({ type: 'measured', screen: { ...SCREEN, height: 600 }, lastPlace })),
+    fc.constant({ type: 'framed', box: PATH.trail.bounds }),
+  );
+  const everywhere = Array.from({ length: 400 }, (_, i) => peakAt(`p${i}`, 45.5 + (i % 20) / 10, 7 + i / 200));
+  fc.assert(
+    fc.property(fc.array(event, { maxLength: 30 }), (events) => {
+      let session = startSession(SCREEN, HOME);
+      let camera = session.view;
+      for (const each of events) {
+        const step = nextStep(session, each);
+        session = step.session;
+        camera = step.command ?? each.camera ?? camera;
+        const { view, frame, cards } = session;
+        expect([view.lat, view.lon, view.zoom]).toEqual([camera.lat, camera.lon, camera.zoom]);
+        if (step.command) expect(Object.values(step.command).every(Number.isFinite)).toBe(true);
+        // Under a card the list is hidden.
+        if (cards.length > 0) continue;
+        expect(frame.box).toEqual(searchBox(view));
+        const from = frame.origin.fix ? session.fix : view;
+        expect([frame.origin.lat, frame.origin.lon]).toEqual([from.lat, from.lon]);
+        for (const listed of [frame.peaks, frame.aroundUser, frame.trails].filter(Boolean))
+          expect(holdsRange(listed.window, listed.range)).toBe(true);
+        if (frame.isTooWide) continue;
+        const isOfFrame = (peak) =>
+          boxHolds(boxOf(frame.box), peak) || (frame.origin.fix && distanceM(peak, from) < 12_000);
+        expect(peaksOfFrame(frame, everywhere, everywhere).every(isOfFrame)).toBe(true);
+      }
+    }),
+  );
+});

@@ -1,0 +1,230 @@
+import { wrapLon, type Box, type LatLon } from '../geo/geo';
+import { aimAt, aimAtBox, aimAtSelection, isCovered, type Screen } from './aim';
+import { OPENING_PITCH, type Camera, type Destination, type MapView } from './camera';
+import { isNewHeading, isNews, isOld, type Fix } from './fix';
+import { frameOf, type Frame } from './frame';
+import { keyOf, type Selection } from './selection';
+import { windowsForMap, type ViewWindows } from './windows';
+
+/** Who moves the camera. Until someone does, a position fix may. */
+export type Steering = 'nobody' | 'user' | 'position' | 'compass';
+
+interface State {
+  screen: Screen;
+  /** Where the camera rests, or is on its way to. */
+  view: MapView;
+  steering: Steering;
+  /** The open card is the last. Going back uncovers the one that led to it. */
+  cards: Selection[];
+  /** The view whose list a card was opened from. Closing returns to it, unless the map was moved. */
+  listView: MapView | null;
+  /** The last box that was asked for, which the sheet must not cover. */
+  framed: Box | null;
+  nameText: string;
+  fix: Fix | null;
+  heading: number | null;
+}
+
+export interface MapSession extends State {
+  /** The parts of the cache that the map draws. */
+  drawn: ViewWindows;
+  frame: Frame;
+}
+
+export type PickedFrom = 'map' | 'list' | 'card' | 'elsewhere';
+
+export type MapEvent =
+  | { type: 'measured'; screen: Screen; lastPlace: Destination }
+  | { type: 'rested'; camera: Camera }
+  | { type: 'gesture' }
+  /** The user acted on the ground in view, so no late fix may take it away. */
+  | { type: 'stayed' }
+  | { type: 'picked'; selection: Selection; from: PickedFrom; tap?: { ground: LatLon; y: number } }
+  | { type: 'back' }
+  | { type: 'closed' }
+  | { type: 'typed'; text: string }
+  | { type: 'went'; to: Destination }
+  | { type: 'framed'; box: Box }
+  | { type: 'facedNorth' }
+  | { type: 'fix'; fix: Fix | null; now: number }
+  | { type: 'heading'; heading: number | null }
+  | { type: 'locate' }
+  | { type: 'reset'; place: Destination };
+
+interface Step<Session = State> {
+  session: Session;
+  /** Always a whole camera: iOS zeroes the padding of a move that leaves it out. */
+  command: Camera | null;
+}
+
+function startAt(screen: Screen, place: Destination): State {
+  const { width, height } = screen;
+  const level = { ...place, zoom: 0, bearing: 0, pitch: OPENING_PITCH, lift: 0, width, height };
+  return {
+    screen,
+    view: aimAt(level, place),
+    steering: 'nobody',
+    cards: [],
+    listView: null,
+    framed: null,
+    nameText: '',
+    fix: null,
+    heading: null,
+  };
+}
+
+const stay = (session: State): Step => ({ session, command: null });
+
+function move(session: State, view: MapView): Step {
+  const { lat, lon, zoom, bearing, pitch, lift } = view;
+  return { session: { ...session, view }, command: { lat, lon, zoom, bearing, pitch, lift } };
+}
+
+const inHand = (session: State): State => ({
+  ...session,
+  steering: 'user',
+  listView: null,
+});
+
+const claimed = (session: State): State =>
+  session.steering === 'nobody' ? { ...session, steering: 'user' } : session;
+
+export const isFollowing = ({ steering }: State): boolean =>
+  steering === 'position' || steering === 'compass';
+
+/** Brings the camera to the user, if it is they who steer it. */
+function follow(session: State): Step {
+  const { view, fix, heading, steering } = session;
+  if (!fix || !isFollowing(session)) return stay(session);
+  const bearing = steering === 'compass' && heading !== null ? heading : view.bearing;
+  return move(session, { ...view, lat: fix.lat, lon: fix.lon, bearing });
+}
+
+function takeFix(session: State, fix: Fix | null, now: number): Step {
+  if (fix && !isNews(fix, session.fix)) return stay(session);
+  if (!fix) return stay({ ...(isFollowing(session) ? inHand(session) : session), fix });
+  if (session.steering !== 'nobody') return follow({ ...session, fix });
+  // An old fix may be from home, so a fresh one may still move the map.
+  const steering = isOld(fix, now) ? 'nobody' : 'user';
+  return move({ ...session, fix, steering }, aimAt(session.view, fix, 'orCloser'));
+}
+
+function turn(session: State, heading: number | null): Step {
+  if (!isNewHeading(heading, session.heading)) return stay(session);
+  const next = { ...session, heading };
+  return session.steering === 'compass' ? follow(next) : stay(next);
+}
+
+/** Follows the user; pressed again it turns with them, and then faces north. */
+function locate(session: State): Step {
+  const { view, steering, heading, fix, cards, screen } = session;
+  const turns = steering === 'position' && heading !== null;
+  const next: State = { ...session, steering: turns ? 'compass' : 'position', listView: null };
+  if (!fix) return stay(next);
+  const bearing = steering === 'compass' ? 0 : view.bearing;
+  const lift = cards.length > 0 ? screen.lift : 0;
+  return follow({ ...next, view: aimAt({ ...view, bearing, lift }, fix, 'orCloser') });
+}
+
+function pick(session: State, event: Extract<MapEvent, { type: 'picked' }>): Step {
+  const { selection, from, tap } = event;
+  const { view, screen, nameText, listView } = session;
+  // Going round in a circle of cards leads back, not deeper.
+  const seenAt = session.cards.findIndex((card) => keyOf(card) === keyOf(selection));
+  const under = from === 'card' ? session.cards.slice(0, seenAt < 0 ? undefined : seenAt) : [];
+  const next = { ...claimed(session), cards: [...under, selection] };
+  if (from === 'map') {
+    if (!tap || !isCovered(screen, tap.y)) return stay({ ...next, listView: null });
+    return move(inHand(next), { ...view, ...tap.ground, lift: screen.lift });
+  }
+  const returnsTo = from === 'card' ? listView : from === 'list' && nameText === '' ? view : null;
+  return move({ ...inHand(next), listView: returnsTo }, aimAtSelection(view, screen, selection));
+}
+
+function close(session: State): Step {
+  const closed = { ...session, cards: [], listView: null };
+  return session.listView ? move(closed, session.listView) : stay(closed);
+}
+
+function back(session: State): Step {
+  const cards = session.cards.slice(0, -1);
+  const uncovered = cards[cards.length - 1];
+  if (session.cards.length === 0) return stay({ ...session, nameText: '' });
+  if (!uncovered) return close(session);
+  const view = aimAtSelection(session.view, session.screen, uncovered);
+  return move({ ...session, cards, steering: 'user' }, view);
+}
+
+function measure(session: State, screen: Screen, lastPlace: Destination): Step {
+  const size = { width: screen.width, height: screen.height };
+  if (session.steering === 'nobody' && !session.fix) {
+    return move({ ...session, screen }, startAt(screen, lastPlace).view);
+  }
+  const listView = session.listView && { ...session.listView, ...size };
+  return stay({ ...session, screen, listView, view: { ...session.view, ...size } });
+}
+
+function act(session: State, event: MapEvent): Step {
+  const { view, screen } = session;
+  switch (event.type) {
+    case 'measured':
+      return measure(session, event.screen, event.lastPlace);
+    case 'rested':
+      return stay({
+        ...session,
+        view: { ...view, ...event.camera, lon: wrapLon(event.camera.lon) },
+      });
+    case 'gesture':
+      return stay(inHand(session));
+    case 'stayed':
+      return stay(claimed(session));
+    case 'picked':
+      return pick(session, event);
+    case 'back':
+      return back(session);
+    case 'closed':
+      return close(session);
+    case 'typed':
+      return stay({ ...claimed(session), cards: [], listView: null, nameText: event.text });
+    case 'went':
+      return move(
+        { ...inHand(session), cards: [], nameText: '' },
+        aimAt({ ...view, lift: 0 }, event.to),
+      );
+    case 'framed':
+      return move(
+{ ...session, steering: 'user', framed: { ...event.box } }, aimAtBox(view, screen, event.box));
+    case 'facedNorth': {
+      const steering = isFollowing(session) ? 'position' : 'user';
+      return move({ ...session, steering, listView: null }, { ...view, bearing: 0 });
+    }
+    case 'fix':
+      return takeFix(session, event.fix, event.now);
+    case 'heading':
+      return turn(session, event.heading);
+    case 'locate':
+      return locate(session);
+    case 'reset': {
+      const fresh = startAt(screen, event.place);
+      return move(fresh, fresh.view);
+    }
+  }
+}
+
+/** Works out what is drawn and listed. What is in memory is kept while it serves. */
+function settle(state: State, last?: MapSession): MapSession {
+  const { view, listView, fix } = state;
+  const drawn = last?.view === view ? last.drawn : windowsForMap(view, last?.drawn);
+  const listed = listView ?? view;
+  const isSame = last?.frame.view === listed && last.fix === fix;
+  return { ...state, drawn, frame: isSame ? last.frame : frameOf(listed, fix, drawn, last?.frame) };
+}
+
+export const startSession = (screen: Screen, place: Destination): MapSession =>
+  settle(startAt(screen, place));
+
+/** The whole of the Map tab's behaviour: the next state, and at most one move of the camera. */
+export function nextStep(last: MapSession, event: MapEvent): Step<MapSession> {
+  const { session, command } = act(last, event);
+  return { session: session === last ? last : settle(session, last), command };
+}
