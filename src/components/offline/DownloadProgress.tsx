@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useDownloads, useRestSeconds } from '@/hooks/offline/download';
+import { useRestSeconds } from '@/hooks/discover/area-search';
+import { useDownloads } from '@/hooks/offline/download';
 import type { Progress } from '@/lib/offline-maps/download';
 import { ProgressBar } from '../ui/ProgressBar';
 import { StyledText } from '../ui/StyledText';

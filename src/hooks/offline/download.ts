@@ -1,4 +1,4 @@
-import { create, useStore } from 'zustand';
+import { create } from 'zustand';
 import type { SavedArea } from '@/domain/offline/saved-area';
 import { downloadArea, type Progress } from '@/lib/offline-maps/download';
 import { CAUSES } from '@/lib/offline-maps/failure';
@@ -6,10 +6,10 @@ import { mapStore } from '@/lib/offline-maps/map-store';
 import type { Proposal } from '@/lib/offline-maps/proposal';
 import { deleteSavedArea, deleteSavedAreas } from '@/lib/offline-maps/saved-areas';
 import { overpass } from '@/lib/overpass/overpass';
-import { overpassRest } from '@/lib/overpass/turns';
 import { explain, Problem } from '@/lib/problems';
 import { useConnectivity } from '@/store/connectivity';
-import { queryClient, reread } from '../query-client';
+import { showSearched } from '../discover/area-search';
+import { queryClient } from '../query-client';
 
 interface Running {
   areaId: string;
@@ -59,7 +59,8 @@ async function run(area: SavedArea, isUpdate: boolean, stop: AbortController): P
       isUpdate,
       signal: stop.signal,
       onProgress: (progress) => useDownloads.setState({ progress }),
-      onStored: () => Promise.all([reread('cache'), recheckSavedAreas()]),
+      onPaths: showSearched,
+      onNoted: recheckSavedAreas,
     });
   } catch (error) {
     if (!stop.signal.aborted) cause = explain(error);
@@ -95,5 +96,3 @@ export async function eraseSavedAreas(): Promise<void> {
   useDownloads.setState(useDownloads.getInitialState());
   await deleteSavedAreas();
 }
-
-export const useRestSeconds = (): number => useStore(overpassRest, ({ seconds }) => seconds);

@@ -26,13 +26,15 @@ export function useSavedAreas(): {
   error: Error | null;
   now: number;
 } {
-  const { data, error } = useQuery(onDevice);
-  const searched = useSearchedAreas();
+  const device = useQuery(onDevice);
+  const cache = useSearchedAreas();
   const now = useNow();
+  // After a failed check, the last good answer is no longer known to be true.
+  const error = device.error ?? cache.error;
+  const [data, searched] = error ? [] : [device.data, cache.data];
   const states = useMemo(
-    () =>
-      searched && !error ? data?.map((found) => areaStateOf(found, searched, now)) : undefined,
-    [data, error, searched, now],
+    () => searched && data?.map((found) => areaStateOf(found, searched, now)),
+    [data, searched, now],
   );
   return { states, error, now };
 }

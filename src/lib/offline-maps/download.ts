@@ -20,8 +20,10 @@ export interface Job {
   /** Fetch a new map and newer paths although the area has them. */
   isUpdate: boolean;
   onProgress: (progress: Progress) => void;
-  /** Called when the record or the area cache has changed. */
-  onStored: () => Promise<unknown>;
+  /** Called when a piece is in the area cache. */
+  onPaths: () => Promise<unknown>;
+  /** Called when the area's record has changed. */
+  onNoted: () => Promise<unknown>;
 }
 
 async function fetchPaths(area: SavedArea, isUpdate: boolean, job: Job): Promise<void> {
@@ -30,7 +32,7 @@ async function fetchPaths(area: SavedArea, isUpdate: boolean, job: Job): Promise
     for (const [done, piece] of pieces.entries()) {
       job.onProgress({ part: 'paths', done, total: pieces.length });
       await fetchArea(job.overpass, piece, 'close', job.signal);
-      await job.onStored();
+      await job.onPaths();
     }
   } catch (error) {
     if (job.signal.aborted || !(error instanceof SearchFailure)) throw error;
@@ -48,7 +50,7 @@ export async function downloadArea(saved: SavedArea, job: Job): Promise<void> {
   async function note(change: Partial<SavedArea>): Promise<void> {
     area = { ...area, ...change };
     await writeSavedArea(area);
-    await job.onStored();
+    await job.onNoted();
   }
 
   const now = Date.now();
