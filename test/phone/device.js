@@ -20,7 +20,14 @@ export const device = {
   sendFix: (lat, lon, { timestamp = Date.now(), ...coords } = {}) =>
     device.watchers.forEach((watcher) =>
       watcher({
-        coords: { latitude: lat, longitude: lon, accuracy: 8, altitude: 0, altitudeAccuracy: 0, ...coords },
+        coords: {
+          latitude: lat,
+          longitude: lon,
+          accuracy: 8,
+          altitude: 0,
+          altitudeAccuracy: 0,
+          ...coords,
+        },
         timestamp,
       }),
     ),

@@ -73,7 +73,8 @@ function MapLibreMap(props: MapLibreMapProps): ReactNode {
     fly(map, command);
   }, [map, command, flownRef]);
 
-  if (map === 'failed') return <NoMap covered={covered} reason="This browser has WebGL turned off." />;
+  if (map === 'failed')
+    return <NoMap covered={covered} reason="This browser has WebGL turned off." />;
   return (
     <View className="flex-1">
       <div ref={container} data-testid="map" style={{ position: 'absolute', inset: 0 }} />

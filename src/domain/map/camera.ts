@@ -93,7 +93,10 @@ const shifted = (from: LatLon, east: number, north: number): LatLon => ({
 export function groundInView(view: MapView, reachM = 0): Box {
   const corners = [-0.5, 0.5].flatMap((x) =>
     [-0.5, 0.5].map((y) =>
-      shifted(view, ...groundOffset(view, x * view.width, y * view.height - (view.lift ?? 0), reachM)),
+      shifted(
+        view,
+        ...groundOffset(view, x * view.width, y * view.height - (view.lift ?? 0), reachM),
+      ),
     ),
   );
   return boundsOf([...corners, { lat: view.lat, lon: wrapLon(view.lon) }]);

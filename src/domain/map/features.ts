@@ -122,6 +122,7 @@ export function veilFeatures(areas: CellRange[], window: CellRange): FeatureColl
   const gaps = unsearchedGround(areas.filter((area) => overlaps(area, window)));
   const coordinates = gaps.map((gap) => [ringAround(gap)]);
   return collect([
-feature({ type: 'MultiPolygon', coordinates }, {}),
-feature({ type: 'MultiLineString', coordinates: edgeOf(gaps) }, { edge: true })]);
+    feature({ type: 'MultiPolygon', coordinates }, {}),
+    feature({ type: 'MultiLineString', coordinates: edgeOf(gaps) }, { edge: true }),
+  ]);
 }

@@ -58,6 +58,9 @@ export function frameOf(view: MapView, fix: Fix | null, drawn: ViewWindows, held
       ? { range: rangeAround(ground), window: drawn.peaks }
       : everyPeakIn(box, held?.peaks.window),
     aroundUser: around && everyPeakIn(around, held?.aroundUser?.window),
-    trails: trails && { range: trails, window: trailWindowFor(trails, origin, held?.trails?.window) },
+    trails: trails && {
+      range: trails,
+      window: trailWindowFor(trails, origin, held?.trails?.window),
+    },
   };
 }

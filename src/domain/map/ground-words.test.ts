@@ -8,8 +8,18 @@ const area = (kind, more = {}) => ({ ...box, kind, searchedAt: NOW, ...more });
 
 test.each([
   [[], {}, /^Nothing saved here yet/, true],
-  [[area('close', { top: 101 })], {}, /^Only partly searched · The veiled ground is unknown$/, true],
-  [[area('wide')], { kind: 'wide' }, /^Peaks and named trails saved · Searched today · zoom in/, false],
+  [
+    [area('close', { top: 101 })],
+    {},
+    /^Only partly searched · The veiled ground is unknown$/,
+    true,
+  ],
+  [
+    [area('wide')],
+    { kind: 'wide' },
+    /^Peaks and named trails saved · Searched today · zoom in/,
+    false,
+  ],
   [[area('wide')], {}, /^Peaks and named trails saved · Searched today · search for every/, true],
   [[area('wide'), area('close', { top: 105 })], {}, /^Peaks and named trails saved/, true],
   [[area('close')], {}, /^Peaks and paths saved · Searched today · map needs signal$/, false],

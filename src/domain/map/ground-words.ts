@@ -23,7 +23,11 @@ export interface GroundWords {
 
 export function describeGround(ground: Ground, now: number): GroundWords {
   const { extent, oldest } = ground.searched;
-  if (oldest === null) return { headline: 'Nothing saved here yet', details: ['One search finds the peaks and paths, and keeps them'] };
+  if (oldest === null)
+    return {
+      headline: 'Nothing saved here yet',
+      details: ['One search finds the peaks and paths, and keeps them'],
+    };
   if (extent === 'part') {
     return { headline: 'Only partly searched', details: ['The veiled ground is unknown'] };
   }

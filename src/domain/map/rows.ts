@@ -24,7 +24,9 @@ export function peaksOfFrame(frame: Frame, inView: Peak[], aroundUser: Peak[]): 
   const listed = within(frame.peaks.range, inView);
   if (!frame.aroundUser) return listed;
   const keys = new Set(listed.map(({ key }) => key));
-  return listed.concat(within(frame.aroundUser.range, aroundUser).filter(({ key }) => !keys.has(key)));
+  return listed.concat(
+    within(frame.aroundUser.range, aroundUser).filter(({ key }) => !keys.has(key)),
+  );
 }
 
 export function peakRows(peaks: Peak[], origin: LatLon, order: PeakOrder): Row[] {

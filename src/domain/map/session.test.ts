@@ -26,7 +26,11 @@ const picked = (selection, from, y) => ({
   from,
   tap: y && { y, ground: { lat: 46.49, lon: 8.01 } },
 });
-const fix = (lat, lon, at = NOW) => ({ type: 'fix', fix: { lat, lon, at, accuracyM: 5 }, now: NOW });
+const fix = (lat, lon, at = NOW) => ({
+  type: 'fix',
+  fix: { lat, lon, at, accuracyM: 5 },
+  now: NOW,
+});
 const heading = (degrees) => ({ type: 'heading', heading: degrees });
 const rested = (lat, lon, zoom = 12) => ({
   type: 'rested',
@@ -34,9 +38,8 @@ const rested = (lat, lon, zoom = 12) => ({
 });
 const went = (to) => ({ type: 'went', to });
 const typed = (text) => ({ type: 'typed', text });
-const [GESTURE, STAYED, BACK, CLOSED, LOCATE, NORTH] = 'gesture stayed back closed locate facedNorth'
-  .split(' ')
-  .map((type) => ({ type }));
+const [GESTURE, STAYED, BACK, CLOSED, LOCATE, NORTH] =
+  'gesture stayed back closed locate facedNorth'.split(' ').map((type) => ({ type }));
 
 const run = (events, place = HOME) =>
   events.reduce(({ session }, event) => nextStep(session, event), {
@@ -85,11 +88,21 @@ test.each([
 });
 
 test('the map opens with paths drawn and a close search, at any latitude and size', () => {
-  const size = fc.record({ width: fc.integer({ min: 300, max: 900 }), height: fc.integer({ min: 500, max: 1300 }) });
+  const size = fc.record({
+    width: fc.integer({ min: 300, max: 900 }),
+    height: fc.integer({ min: 500, max: 1300 }),
+  });
   fc.assert(
     fc.property(fc.integer({ min: -8000, max: 8000 }), size, (lat, screen) => {
-      const { frame, drawn } = startSession({ ...SCREEN, ...screen }, { lat: lat / 100, lon: 8.013 });
-      expect([frame.kind, drawn.paths !== null, frame.view.zoom < 13.5]).toEqual(['close', true, true]);
+      const { frame, drawn } = startSession(
+        { ...SCREEN, ...screen },
+        { lat: lat / 100, lon: 8.013 },
+      );
+      expect([frame.kind, drawn.paths !== null, frame.view.zoom < 13.5]).toEqual([
+        'close',
+        true,
+        true,
+      ]);
     }),
   );
 });
@@ -103,11 +116,30 @@ test.each([15, 9, 3])('at zoom %d the peak nearest to the user leads the list', 
 
 test('whatever happens, the list, its origin and the status line speak of the ground in view', () => {
   const degrees = (middle) => fc.integer({ min: -100, max: 100 }).map((n) => middle + n / 100);
-  const place = fc.record({ lat: degrees(46.5), lon: degrees(8), zoom: fc.integer({ min: 3, max: 17 }) });
+  const place = fc.record({
+    lat: degrees(46.5),
+    lon: degrees(8),
+    zoom: fc.integer({ min: 3, max: 17 }),
+  });
   const event = fc.oneof(
-    fc.constantFrom(GESTURE, STAYED, BACK, CLOSED, LOCATE, NORTH, typed('a'), typed(''), heading(90), heading(null)),
+    fc.constantFrom(
+      GESTURE,
+      STAYED,
+      BACK,
+      CLOSED,
+      LOCATE,
+      NORTH,
+      typed('a'),
+      typed(''),
+      heading(90),
+      heading(null),
+    ),
     fc
-      .tuple(fc.constantFrom(HORN, FAR, PATH), fc.constantFrom('map', 'list', 'card', 'elsewhere'), fc.constantFrom(100, 700))
+      .tuple(
+        fc.constantFrom(HORN, FAR, PATH),
+        fc.constantFrom('map', 'list', 'card', 'elsewhere'),
+        fc.constantFrom(100, 700),
+      )
       .map((how) => picked(...how)),
     place.map(({ lat, lon, zoom }) => rested(lat, lon, zoom)),
     place.map(({ lat, lon }) => fix(lat, lon)),
@@ -116,7 +148,9 @@ test('whatever happens, the list, its origin and the status line speak of the gr
     place.map((lastPlace) => ({ type: 'measured', screen: { ...SCREEN, height: 600 }, lastPlace })),
     fc.constant({ type: 'framed', box: PATH.trail.bounds }),
   );
-  const everywhere = Array.from({ length: 400 }, (_, i) => peakAt(`p${i}`, 45.5 + (i % 20) / 10, 7 + i / 200));
+  const everywhere = Array.from({ length: 400 }, (_, i) =>
+    peakAt(`p${i}`, 45.5 + (i % 20) / 10, 7 + i / 200),
+  );
   fc.assert(
     fc.property(fc.array(event, { maxLength: 30 }), (events) => {
       let session = startSession(SCREEN, HOME);

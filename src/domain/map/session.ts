@@ -193,7 +193,9 @@ function act(session: State, event: MapEvent): Step {
       );
     case 'framed':
       return move(
-{ ...session, steering: 'user', framed: { ...event.box } }, aimAtBox(view, screen, event.box));
+        { ...session, steering: 'user', framed: { ...event.box } },
+        aimAtBox(view, screen, event.box),
+      );
     case 'facedNorth': {
       const steering = isFollowing(session) ? 'position' : 'user';
       return move({ ...session, steering, listView: null }, { ...view, bearing: 0 });

@@ -36,7 +36,9 @@ export function readTap({ markers, dots, labelKeys }: MapTap): { key?: string; p
   const under = nearest(markers.filter(({ pointsAway }) => pointsAway <= MARKER_RADIUS));
   const key = under?.key ?? labelKeys[0];
   if (key !== undefined) return { key, pathReach: 0 };
-  const near = nearest([...markers, ...dots].filter(({ pointsAway }) => pointsAway <= FINGER_REACH));
+  const near = nearest(
+    [...markers, ...dots].filter(({ pointsAway }) => pointsAway <= FINGER_REACH),
+  );
   if (!near) return { pathReach: PATH_REACH };
   // Paths lead to summits, so a marker is measured from its edge and counts double.
   return { key: near.key, pathReach: Math.max(0, near.pointsAway - MARKER_RADIUS) / 2 };

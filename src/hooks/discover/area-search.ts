@@ -55,7 +55,9 @@ async function search(
   refresh: boolean,
   signal: AbortSignal,
 ): Promise<void> {
-  const range = refresh ? box : coverageOf(box, await readSearchedAreas(), Date.now(), kind).toFetch;
+  const range = refresh
+    ? box
+    : coverageOf(box, await readSearchedAreas(), Date.now(), kind).toFetch;
   if (!range) return;
   if (useConnectivity.getState().disconnected) throw new SearchFailure('offline');
   await fetchArea(overpass, range, kind, signal);

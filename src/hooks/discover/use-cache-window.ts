@@ -1,9 +1,4 @@
-import {
-  keepPreviousData,
-  skipToken,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { SearchedArea } from '@/domain/geo/coverage';
 import { boxOf } from '@/domain/geo/grid';

@@ -17,7 +17,13 @@ import { useOutline } from '../offline/use-saved-areas';
 import { useNow } from '../use-clock';
 import { useUnits } from '../use-units';
 import { useWayUpSource } from '../ways-up/use-chosen-way';
-import { NOTHING, usePeaksIn, usePlacesInView, useSearchedAreas, useWindow } from './use-cache-window';
+import {
+  NOTHING,
+  usePeaksIn,
+  usePlacesInView,
+  useSearchedAreas,
+  useWindow,
+} from './use-cache-window';
 
 function useChosenSources(selection: Selection | null): MapSources {
   const units = useUnits();

@@ -1,7 +1,14 @@
 import { useMemo } from 'react';
 import type { Frame } from '@/domain/map/frame';
 import type { Ground } from '@/domain/map/ground-words';
-import { peakRows, peaksOfFrame, trailRow, trailRows, type PeakOrder, type Row } from '@/domain/map/rows';
+import {
+  peakRows,
+  peaksOfFrame,
+  trailRow,
+  trailRows,
+  type PeakOrder,
+  type Row,
+} from '@/domain/map/rows';
 import { passesFilter, type PathFilter } from '@/domain/trails/ways-up/grades';
 import { findByName } from '@/lib/area-cache/find-by-name';
 import { readTrails } from '@/lib/area-cache/read-trails';

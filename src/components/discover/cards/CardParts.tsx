@@ -14,7 +14,11 @@ export function CardButtons(): ReactNode {
   return (
     <>
       {hasCardUnder && (
-        <IconButton name="Previous card" icon="corner-up-left" onPress={() => dispatch({ type: 'back' })} />
+        <IconButton
+          name="Previous card"
+          icon="corner-up-left"
+          onPress={() => dispatch({ type: 'back' })}
+        />
       )}
       <IconButton name="Close" icon="x" onPress={closeCards} />
     </>
@@ -34,7 +38,10 @@ export const CardTitle = ({ children }: { children: string }): ReactNode => (
 
 /** Where a place lies from the user. From the map's centre that would say nothing: the map shows it. */
 export function FromUser({ place }: { place: LatLon }): ReactNode {
-  const origin = originFor(place, useMapSession((session) => session.fix));
+  const origin = originFor(
+    place,
+    useMapSession((session) => session.fix),
+  );
   const units = useUnits();
   const from = nameOfOrigin(origin, useNow());
   if (!origin.fix) return null;

@@ -23,7 +23,11 @@ function FixFacts({ fix }: { fix: Fix }): ReactNode {
       {isOld(fix, now) && (
         <StyledText tone="danger">{`This is where you were ${ageOfFix(fix, now)}.`}</StyledText>
       )}
-      <CoordinatesLine label={isRough(fix) ? 'Approximate coordinates' : 'Coordinates'} of="your" place={fix} />
+      <CoordinatesLine
+        label={isRough(fix) ? 'Approximate coordinates' : 'Coordinates'}
+        of="your"
+        place={fix}
+      />
       <Readings
         of={[
           ['Accuracy', fix.accuracyM ? `±${formatSpan(fix.accuracyM, units)}` : 'unknown'],

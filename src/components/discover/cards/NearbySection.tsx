@@ -27,7 +27,9 @@ interface NearbySectionProps<T> {
 }
 
 /** The trails that pass a place, or the peaks that a trail passes, nearest first. */
-export function NearbySection<T extends Measured<unknown>>(props: NearbySectionProps<T>): ReactNode {
+export function NearbySection<T extends Measured<unknown>>(
+  props: NearbySectionProps<T>,
+): ReactNode {
   const units = useUnits();
   const [shown, setShown] = useState(PAGE);
   return (

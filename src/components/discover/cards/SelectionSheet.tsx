@@ -57,7 +57,14 @@ export function SelectionSheet(props: OverMapProps & { selection: Selection }): 
     </MapControls>
   );
   return (
-    <Sheet ref={sheet} name="card" layout={layout} opensAt={STOPS.half} above={controls} onCover={onCover}>
+    <Sheet
+      ref={sheet}
+      name="card"
+      layout={layout}
+      opensAt={STOPS.half}
+      above={controls}
+      onCover={onCover}
+    >
       {() => (
         <>
           <NoticesInView />

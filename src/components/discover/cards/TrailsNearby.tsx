@@ -17,6 +17,11 @@ export function TrailsNearby({ place }: { place: LatLon }): ReactNode {
       ? 'No named trail nearby; unnamed paths may exist'
       : 'No named trail or marked route nearby';
   return (
-    <NearbySection title="Trails nearby" found={useTrailsPassing(place)} toRow={trailRow} whenNone={whenNone} />
+    <NearbySection
+      title="Trails nearby"
+      found={useTrailsPassing(place)}
+      toRow={trailRow}
+      whenNone={whenNone}
+    />
   );
 }

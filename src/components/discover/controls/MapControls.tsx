@@ -40,7 +40,10 @@ export function MapControls(props: { locate: () => void; children?: ReactNode })
         isOn={isOn}
         onPress={() => props.locate()}
       >
-        <Icon name={steering === 'compass' ? 'navigation-2' : 'crosshair'} tone={isOn ? 'card' : 'ink'} />
+        <Icon
+          name={steering === 'compass' ? 'navigation-2' : 'crosshair'}
+          tone={isOn ? 'card' : 'ink'}
+        />
       </RoundButton>
     </View>
   );

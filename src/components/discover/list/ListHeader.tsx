@@ -37,7 +37,10 @@ export function ListHeader({ content, tab, listing, onList }: ListHeaderProps): 
             onPress={() => onList({ ...listing, unclimbedOnly: !listing.unclimbedOnly })}
           />
           {(knowsPaths || listing.path) && (
-            <PathFilterChips value={listing.path} onChange={(path) => onList({ ...listing, path })} />
+            <PathFilterChips
+              value={listing.path}
+              onChange={(path) => onList({ ...listing, path })}
+            />
           )}
         </View>
       )}

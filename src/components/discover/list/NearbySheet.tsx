@@ -32,10 +32,13 @@ export function NearbySheet(props: OverMapProps & { isHidden: boolean }): ReactN
   }, [text]);
 
   const hasRows = (tab: SheetTab): boolean => tabs[tab].rows.length > 0;
-  const offered: SheetTab[] = hasRows('places') ? ['peaks', 'trails', 'places'] : ['peaks', 'trails'];
+  const offered: SheetTab[] = hasRows('places')
+    ? ['peaks', 'trails', 'places']
+    : ['peaks', 'trails'];
   const chosen = offered.includes(choice.tab) ? choice.tab : 'peaks';
   // A newly typed name shows the tab that has its matches.
-  const tab = isByName && choice.text !== text ? ([chosen, ...offered].find(hasRows) ?? chosen) : chosen;
+  const tab =
+    isByName && choice.text !== text ? ([chosen, ...offered].find(hasRows) ?? chosen) : chosen;
   // A count is a claim about the ground, which takes a search and a read to make.
   const isKnown = isByName || (ground !== null && ground.searched.extent !== 'none');
   const titleOf = (each: SheetTab): string => {
@@ -93,7 +96,9 @@ export function NearbySheet(props: OverMapProps & { isHidden: boolean }): ReactN
             tab={tab}
             listing={listing}
             subject={JSON.stringify([tab, text, listing, !isByName && frame.box])}
-            header={<ListHeader content={content} tab={tab} listing={listing} onList={setListing} />}
+            header={
+              <ListHeader content={content} tab={tab} listing={listing} onList={setListing} />
+            }
             outOfSight={outOfSight}
           />
         )}

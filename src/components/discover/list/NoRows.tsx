@@ -49,7 +49,10 @@ export function NoRows(props: NoRowsProps): ReactNode {
     return (
       <View>
         <ListNote>{explain(error)}</ListNote>
-        <Button label="Try again" onPress={() => Promise.all([reread('cache'), reread('journal')])} />
+        <Button
+          label="Try again"
+          onPress={() => Promise.all([reread('cache'), reread('journal')])}
+        />
       </View>
     );
   }

@@ -34,7 +34,13 @@ export function PlaceMark({ kind }: { kind: PlaceKind }): ReactNode {
   return (
     <View aria-hidden>
       <Svg width={26} height={26} viewBox="3 3 18 18">
-        <Path d={placeShapes[kind]} fill="none" stroke={muted} strokeWidth={1.5} strokeLinejoin="round" />
+        <Path
+          d={placeShapes[kind]}
+          fill="none"
+          stroke={muted}
+          strokeWidth={1.5}
+          strokeLinejoin="round"
+        />
       </Svg>
     </View>
   );

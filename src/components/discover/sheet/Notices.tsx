@@ -30,7 +30,10 @@ function Notice({ icon, title, detail, isBad, onDismiss, children }: NoticeProps
     AccessibilityInfo.announceForAccessibility(`${title}. ${detail ?? ''}`);
   }, [title, detail]);
   return (
-    <View role="alert" className="mx-4 mb-2 flex-row items-center gap-2 rounded-button bg-quiet pl-3">
+    <View
+      role="alert"
+      className="mx-4 mb-2 flex-row items-center gap-2 rounded-button bg-quiet pl-3"
+    >
       <Icon name={icon} size={16} tone={isBad ? 'danger' : 'accent'} />
       <View className="flex-1 items-start py-1.5">
         <StyledText as="label" tone={isBad ? 'danger' : 'ink'}>

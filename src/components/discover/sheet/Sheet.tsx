@@ -11,7 +11,11 @@ import {
   type Ref,
 } from 'react';
 import { Pressable, View } from 'react-native';
-import Animated, { useAnimatedReaction, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { usePalette } from '@/hooks/use-palette';
 import { whenMeasured } from '../../ui/when-measured';
