@@ -2,9 +2,8 @@ import { test as base, expect } from '@playwright/test';
 import { PNG } from 'pngjs';
 import { valley } from '../test/osm';
 import { hasShared, NO_SHARED, SHARED } from '../test/shared-data';
-import { madeUpRegion, regionIn } from '../tools/demo/region';
+import { flatRegion, madeUpRegion, regionIn } from '../tools/demo/region';
 import { startDemo } from '../tools/demo/server';
-import { terrainTile } from '../tools/demo/terrain-tile';
 
 export { expect };
 export const BANNER = 'Offline – showing saved summits';
@@ -12,13 +11,7 @@ export const BANNER = 'Offline – showing saved summits';
 function regionNamed(name) {
   if (name === 'made-up') return madeUpRegion();
   if (name !== 'valley') return regionIn(`${SHARED}/${name}`);
-  const flat = terrainTile(0, 0, 0, () => 0);
-  return {
-    ...madeUpRegion(),
-    opening: { lat: 46.5, lon: 8, zoom: 12 },
-    elements: valley(),
-    tile: () => flat,
-  };
+  return flatRegion({ lat: 46.5, lon: 8, zoom: 12 }, valley());
 }
 
 export const picture = (name, width, height) => ({
