@@ -33,7 +33,7 @@ function driver(page) {
     named,
     onMap,
     card: page.getByTestId('card'),
-    rows: page.getByTestId('nearby-rows').getByRole('button'),
+    rows: page.getByTestId('nearby-row').getByRole('button'),
     button: (name) => named('button', name),
     press: (name) => named('button', name).click(),
     choose: (name) => named('radio', name).click(),
@@ -59,8 +59,9 @@ function driver(page) {
         source,
       ),
     onScreen: (lat, lon) => onMap((map, at) => ({ ...map.project(at) }), [lon, lat]),
-    async tapMap(lat, lon) {
-      await onMap(
+    /** Waits until labels are placed. */
+    settle: () =>
+      onMap(
         (map) =>
           new Promise((done) =>
             map
@@ -68,7 +69,9 @@ function driver(page) {
               .once('error', () => done(0))
               .triggerRepaint(),
           ),
-      );
+      ),
+    async tapMap(lat, lon) {
+      await app.settle();
       await canvas.click({ position: await app.onScreen(lat, lon) });
     },
     async search(url = '/') {

@@ -3,13 +3,14 @@ import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sirv from 'sirv';
+import { queryFor } from '../src/lib/overpass/queries';
 import { WEB_BUILD } from '../tools/demo/build';
 import { expect, test } from './app';
 import { tour } from './tour';
 
 const MARKER = 'Xylophon';
-const ONLY_A_BOX =
-  /^\[out:json]\[timeout:20]\[bbox:[\d.,-]+];\(node\["natural"="peak"];node\["natural"="volcano"];\);out qt;way\["highway"="path"]\["name"];out tags geom qt;$/;
+const withoutBox = (query) => query.replaceAll(/(-?[\d.]+,){3}-?[\d.]+/g, '');
+const CLOSE_QUERY = withoutBox(queryFor({ south: 0, west: 0, north: 1, east: 1 }, 'close'));
 
 test('a full tour asks only for the app’s files, map tiles and one box', async ({
   page,
@@ -29,7 +30,7 @@ test('a full tour asks only for the app’s files, map tiles and one box', async
     if (request.method() === 'POST') {
       const { data, ...rest } = request.postDataJSON();
       return pathname === '/api/interpreter' &&
-        ONLY_A_BOX.test(data) &&
+        withoutBox(data) === CLOSE_QUERY &&
         Object.keys(rest).length === 0
         ? 'box'
         : request.postData();
@@ -55,7 +56,7 @@ test('the web build works copied elsewhere, with no demo and no health store', a
   try {
     await page.setViewportSize({ width: 1200, height: 800 });
     await page.goto(`http://localhost:${server.address().port}/`);
-    await expect(app.text('Not searched yet')).toBeVisible();
+    await expect(app.text('Nothing saved here yet')).toBeVisible();
     expect(await page.getByTestId('discover').boundingBox()).toMatchObject({ x: 385, width: 430 });
     await app.addSummit('Testhorn');
     await page.reload();

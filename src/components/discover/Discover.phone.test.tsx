@@ -116,7 +116,9 @@ test('a tap opens what is under the finger: a label, a trail, a shared way, a ba
   await find('heading', 'Hornweg');
   expect(screen.getByText('2.25 km')).toBeOnTheScreen();
   await waitFor(() =>
-    expect(new Set(drawnLines('chosen-trail').map((it) => it.line))).toEqual(new Set(['walk', 'alpine'])),
+    expect(new Set(drawnLines('chosen-trail').map((it) => it.line))).toEqual(
+      new Set(['walk', 'alpine']),
+    ),
   );
   await press('Map key');
   await find('heading', 'Map key');

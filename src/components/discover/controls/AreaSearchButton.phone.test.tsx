@@ -125,7 +125,9 @@ test('wide ground asks for a closer look, and a close search that is too big off
 
   await drag(40, 8, 12);
   world.overpass.respond = (response) =>
-    response.end(JSON.stringify({ elements: [], remark: 'runtime error: Query run out of memory' }));
+    response.end(
+      JSON.stringify({ elements: [], remark: 'runtime error: Query run out of memory' }),
+    );
   await press('Search this area');
   await screen.findByText(FAILED);
   expect(screen.getByText(NOTHING_SAVED)).toBeOnTheScreen();

@@ -34,7 +34,7 @@ export function NearbyRows({ subject, header, outOfSight, ...listed }: NearbyRow
       renderItem={({ item }) => {
         const way = item.kind === 'peak' && bestWays.get(item.peak.key);
         return (
-          <View className="pb-2">
+          <View testID="nearby-row" className="pb-2">
             <RowEntry
               row={item}
               from="list"
