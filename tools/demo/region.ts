@@ -3,7 +3,8 @@ import { basename, join, resolve } from 'node:path';
 import type { Feature } from 'geojson';
 import { OPENING_ZOOM, type MapPlace } from '@/domain/map/camera';
 import { messageOf } from '@/lib/problems';
-import { heightAt, madeUpElements, RANGE_CENTRE } from './made-up-range';
+import { OPENING } from './made-up/grid';
+import { makeUpRange } from './made-up/range';
 import type { OsmElement } from './stand-in';
 import { terrainTile } from './terrain-tile';
 import { cached, type Tiles } from './tile-cache';
@@ -32,12 +33,13 @@ export const flatRegion = (opening: MapPlace, elements: OsmElement[]): Region =>
 });
 
 export function madeUpRegion(): Region {
+  const { heightAt, elements, base } = makeUpRange();
   return {
     label: 'Demo · made-up mountains',
-    opening: { ...RANGE_CENTRE, zoom: OPENING_ZOOM },
-    elements: madeUpElements,
+    opening: { ...OPENING, zoom: OPENING_ZOOM },
+    elements,
     terrain: { maxzoom: 12, credit: '' },
-    base: [],
+    base,
     tile: cached((z, x, y) => terrainTile(z, x, y, heightAt)),
   };
 }

@@ -1,0 +1,119 @@
+import type { OsmElement } from '../stand-in';
+import { curveThrough, placeAt, xyOf } from './grid';
+import type { Landform } from './landform';
+import { nameOf } from './names';
+import type { Line, Network } from './network';
+
+type Tags = Record<string, string>;
+
+/** The height up to which each grade holds. */
+const GRADES: [number, string][] = [
+  [1450, 'hiking'],
+  [2250, 'mountain_hiking'],
+  [2750, 'demanding_mountain_hiking'],
+  [Infinity, 'alpine_hiking'],
+];
+const ROUTE_CROSSINGS = 4;
+
+interface Stretch {
+  cells: Line;
+  /** The lines that run along it, by index. */
+  lines: number[];
+}
+
+/** Cuts lines wherever they meet, part or change grade, and keeps what they share once. */
+function stretchesOf(lines: Line[], gradeAt: (cell: number) => string): Stretch[] {
+  const neighbours = new Map<number, Set<number>>();
+  for (const line of lines) {
+    line.forEach((cell, i) => {
+      // An end counts as a neighbour of its own, so that a line passing there is cut too.
+      const around = [line[i - 1] ?? -1, line[i + 1] ?? -1];
+      neighbours.set(cell, new Set([...(neighbours.get(cell) ?? []), ...around]));
+    });
+  }
+  const isCut = (cell: number): boolean => {
+    const around = [...neighbours.get(cell)!];
+    return around.length !== 2 || around.some((other) => other < 0 || gradeAt(other) < gradeAt(cell));
+  };
+  const stretches = new Map<string, Stretch>();
+  lines.forEach((line, index) => {
+    const cuts = line.flatMap((cell, i) => (isCut(cell) ? i : []));
+    cuts.slice(1).forEach((end, i) => {
+      const cells = line.slice(cuts[i], end + 1);
+      const key = String([...cells].sort());
+      stretches.set(key, { cells, lines: [...(stretches.get(key)?.lines ?? []), index] });
+    });
+  });
+  return [...stretches.values()];
+}
+
+/** Crossings that follow on from each other, starting with the highest. */
+function chainOf(crossings: Line[], heightOf: (index: number) => number): number[] {
+  const left = crossings.map((_, index) => index).sort((a, b) => heightOf(b) - heightOf(a));
+  const chain: number[] = [];
+  const visited = [crossings[left[0]!]![0]!];
+  while (chain.length < ROUTE_CROSSINGS) {
+    const endsOf = (index: number): number[] => [crossings[index]![0]!, crossings[index]!.at(-1)!];
+    const onward = (index: number): number | undefined => endsOf(index).find((end) => !visited.includes(end));
+    const next = left.find((index) => endsOf(index).includes(visited.at(-1)!) && onward(index) !== undefined)!;
+    chain.push(next);
+    visited.push(onward(next)!);
+  }
+  return chain;
+}
+
+/** The island as OpenStreetMap would hold it. */
+export function elementsOf({ height, peaks }: Landform, network: Network): OsmElement[] {
+  const { crossings, descents, ridges, carParks, huts, villages } = network;
+  let lastId = 0;
+  const node = (cell: number, tags?: Tags): OsmElement => ({ type: 'node', id: ++lastId, ...placeAt(xyOf(cell)), tags });
+  const ele = (cell: number): string => String(Math.round(height[cell]!));
+  const peakName = (rank: number): string | undefined => (rank > 20 && rank % 9 === 1 ? undefined : nameOf('peak', rank));
+  const peakNodes = peaks.map((cell, rank) => {
+    const name = peakName(rank);
+    return node(cell, { natural: rank % 40 === 17 ? 'volcano' : 'peak', ...(name && { name }), ele: ele(cell) });
+  });
+
+  const gradeAt = (cell: number): string => GRADES.find(([top]) => height[cell]! < top)![1];
+  const lines = [...crossings.map(({ line }) => line), ...descents, ...ridges];
+  /** A stretch takes its tags from the first line along it. Most lines have no name, and some no grade. */
+  const tagsOf = ({ cells, lines: [first] }: Stretch): Tags => {
+    const rank = peaks.indexOf(lines[first!]![0]!);
+    const isRidge = first! >= lines.length - ridges.length;
+    const name = !isRidge && rank % 4 === 0 && peakName(rank);
+    return {
+      highway: 'path',
+      ...(name && { name: `${name} Trail` }),
+      ...((rank < 12 || first! % 3 !== 0) && { sac_scale: gradeAt(cells[cells.length >> 1]!) }),
+      ...(isRidge && first! % 2 === 0 && { trail_visibility: 'bad' }),
+    };
+  };
+  const stretches = stretchesOf(lines, gradeAt);
+  const ways = stretches.map((stretch): OsmElement => ({
+    type: 'way',
+    id: ++lastId,
+    tags: tagsOf(stretch),
+    geometry: curveThrough(stretch.cells).map(placeAt),
+  }));
+
+  const chain = chainOf(lines.slice(0, crossings.length), (index) => height[crossings[index]!.pass]!);
+  const route: OsmElement = {
+    type: 'relation',
+    id: ++lastId,
+    tags: { type: 'route', route: 'hiking', name: 'Tall Tale High Route', ref: 'TT 1' },
+    members: ways
+      .filter((_, i) => stretches[i]!.lines.some((line) => chain.includes(line)))
+      .map(({ id }) => ({ type: 'way', ref: id, role: '' })),
+  };
+
+  const passes = [...new Set(crossings.map(({ pass }) => pass))];
+  return [
+    ...peakNodes,
+    ...ways,
+    route,
+    ...carParks.flatMap((cell) => [node(cell), node(cell, { amenity: 'parking' })]),
+    ...huts.filter((_, i) => i % 2 === 0).map((cell, i) => node(cell, { tourism: 'alpine_hut', name: nameOf('hut', i), ele: ele(cell) })),
+    ...passes.map((cell, i) => node(cell, { mountain_pass: 'yes', name: nameOf('pass', i), ele: ele(cell) })),
+    ...villages.map((cell, i) => node(cell, { place: 'village', name: nameOf('village', i) })),
+  ];
+}
