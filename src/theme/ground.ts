@@ -72,6 +72,7 @@ const dark: GroundColours = {
 /** The colours of the land itself: a survey map by day, and the same under the moon. */
 export const groundColours: Record<Scheme, GroundColours> = { light, dark };
 
-export const VEIL_OPACITY = 0.36;
+export const BASE_PATH_DASHES = [3, 3];
+export const VEIL_OPACITY = 0.26;
 export const VEIL_DASHES = [4, 2];
 export const WAYMARK_OPACITY = 0.6;

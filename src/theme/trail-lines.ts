@@ -10,7 +10,7 @@ interface TrailLineLook {
 
 /** Only a path known to be easy, open and visible is a solid line. The map, its key and the rows draw these. */
 export const trailLines: Record<
-  'closed' | 'bikeRun' | 'ungraded' | 'walk' | 'demanding' | 'faint' | 'alpine',
+  'closed' | 'bikeRun' | 'ungraded' | 'walk' | 'demanding' | 'faint' | 'caution' | 'alpine',
   TrailLineLook
 > = {
   closed: { colour: 'peak', dashes: [0.8, 1.6], isQuiet: true },
@@ -19,6 +19,7 @@ export const trailLines: Record<
   walk: { colour: 'path' },
   demanding: { colour: 'path', dashes: [2.6, 1.2] },
   faint: { colour: 'path', dashes: [1, 1.6] },
+  caution: { colour: 'danger', dashes: [4, 1.2, 1, 1.2] },
   alpine: { colour: 'alpine', dashes: [1.5, 0.9] },
 };
 

@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { basename, join, resolve } from 'node:path';
 import type { Feature } from 'geojson';
-import { OPENING_ZOOM, type MapPlace } from '@/domain/map/camera';
+import type { Destination } from '@/domain/map/camera';
 import { messageOf } from '@/lib/problems';
 import { OPENING } from './made-up/grid';
 import { makeUpRange } from './made-up/range';
@@ -12,8 +12,10 @@ import { cached, type Tiles } from './tile-cache';
 /** What the demo serves. */
 export interface Region {
   label: string;
-  opening: MapPlace;
+  opening: Destination;
   elements: OsmElement[];
+  /** What close searches are answered from, where that is not `elements`. */
+  closeElements?: OsmElement[];
   /** The base map, but for its contours. */
   base: Feature[];
   terrain: { maxzoom: number; credit: string };
@@ -23,7 +25,7 @@ export interface Region {
 const FLAT = terrainTile(0, 0, 0, () => 0);
 
 /** Level ground with no base map, for tests and the benchmark. */
-export const flatRegion = (opening: MapPlace, elements: OsmElement[]): Region => ({
+export const flatRegion = (opening: Destination, elements: OsmElement[]): Region => ({
   label: 'Demo · flat ground',
   opening,
   elements,
@@ -36,7 +38,7 @@ export function madeUpRegion(): Region {
   const { heightAt, elements, base } = makeUpRange();
   return {
     label: 'Demo · made-up mountains',
-    opening: { ...OPENING, zoom: OPENING_ZOOM },
+    opening: OPENING,
     elements,
     terrain: { maxzoom: 12, credit: '' },
     base,
@@ -56,12 +58,12 @@ function readJson<T>(path: string): T {
 
 const readIfThere = <T>(path: string): Partial<T> => (existsSync(path) ? readJson<T>(path) : {});
 
-/** DIR/overpass.json, DIR/base.geojson and DIR/terrain/{z}/{x}/{y}.png. Ground without a tile is flat. */
+/** A folder's overpass.json and, where it has them, paths.json, base.geojson and terrain/{z}/{x}/{y}.png. */
 export function regionIn(folder: string): Region {
   const replyPath = join(folder, 'overpass.json');
   const { elements } = readJson<{ elements?: OsmElement[] }>(replyPath);
   const places = (Array.isArray(elements) ? elements : []).flatMap((element) =>
-    element.type === 'node' ? element : (element.geometry?.[0] ?? []),
+    element.type === 'node' ? element : 'geometry' in element ? element.geometry.slice(0, 1) : [],
   );
   if (!elements || places.length === 0)
     throw new Error(`${replyPath} holds no Overpass nodes or ways.`);
@@ -73,9 +75,9 @@ export function regionIn(folder: string): Region {
     opening: {
       lat: median(places.map(({ lat }) => lat)),
       lon: median(places.map(({ lon }) => lon)),
-      zoom: OPENING_ZOOM,
     },
     elements,
+    closeElements: readIfThere<{ elements: OsmElement[] }>(join(folder, 'paths.json')).elements,
     base: readIfThere<{ features: Feature[] }>(join(folder, 'base.geojson')).features ?? [],
     terrain: { maxzoom, credit: attribution },
     tile(z, x, y) {

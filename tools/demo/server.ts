@@ -45,7 +45,7 @@ function pageFor({ label, opening, terrain }: Region): string {
 
 /** Serves the web build, map tiles and a stand-in Overpass, to this machine only. */
 export async function startDemo(region: Region, port = 0): Promise<Demo> {
-  const standIn = createStandIn(region.elements);
+  const standIn = createStandIn(region.elements, region.closeElements);
   const base = baseTiles(region.base, region.tile, region.terrain.maxzoom);
   const files = sirv(WEB_BUILD, { extensions: [], dev: true });
   const server = createServer((request, response) => {

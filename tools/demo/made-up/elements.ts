@@ -33,7 +33,9 @@ function stretchesOf(lines: Line[], gradeAt: (cell: number) => string): Stretch[
   }
   const isCut = (cell: number): boolean => {
     const around = [...neighbours.get(cell)!];
-    return around.length !== 2 || around.some((other) => other < 0 || gradeAt(other) < gradeAt(cell));
+    return (
+      around.length !== 2 || around.some((other) => other < 0 || gradeAt(other) < gradeAt(cell))
+    );
   };
   const stretches = new Map<string, Stretch>();
   lines.forEach((line, index) => {
@@ -54,8 +56,11 @@ function chainOf(crossings: Line[], heightOf: (index: number) => number): number
   const visited = [crossings[left[0]!]![0]!];
   while (chain.length < ROUTE_CROSSINGS) {
     const endsOf = (index: number): number[] => [crossings[index]![0]!, crossings[index]!.at(-1)!];
-    const onward = (index: number): number | undefined => endsOf(index).find((end) => !visited.includes(end));
-    const next = left.find((index) => endsOf(index).includes(visited.at(-1)!) && onward(index) !== undefined)!;
+    const onward = (index: number): number | undefined =>
+      endsOf(index).find((end) => !visited.includes(end));
+    const next = left.find(
+      (index) => endsOf(index).includes(visited.at(-1)!) && onward(index) !== undefined,
+    )!;
     chain.push(next);
     visited.push(onward(next)!);
   }
@@ -66,12 +71,22 @@ function chainOf(crossings: Line[], heightOf: (index: number) => number): number
 export function elementsOf({ height, peaks }: Landform, network: Network): OsmElement[] {
   const { crossings, descents, ridges, carParks, huts, villages } = network;
   let lastId = 0;
-  const node = (cell: number, tags?: Tags): OsmElement => ({ type: 'node', id: ++lastId, ...placeAt(xyOf(cell)), tags });
+  const node = (cell: number, tags?: Tags): OsmElement => ({
+    type: 'node',
+    id: ++lastId,
+    ...placeAt(xyOf(cell)),
+    tags,
+  });
   const ele = (cell: number): string => String(Math.round(height[cell]!));
-  const peakName = (rank: number): string | undefined => (rank > 20 && rank % 9 === 1 ? undefined : nameOf('peak', rank));
+  const peakName = (rank: number): string | undefined =>
+    rank > 20 && rank % 9 === 1 ? undefined : nameOf('peak', rank);
   const peakNodes = peaks.map((cell, rank) => {
     const name = peakName(rank);
-    return node(cell, { natural: rank % 40 === 17 ? 'volcano' : 'peak', ...(name && { name }), ele: ele(cell) });
+    return node(cell, {
+      natural: rank % 40 === 17 ? 'volcano' : 'peak',
+      ...(name && { name }),
+      ele: ele(cell),
+    });
   });
 
   const gradeAt = (cell: number): string => GRADES.find(([top]) => height[cell]! < top)![1];
@@ -96,7 +111,10 @@ export function elementsOf({ height, peaks }: Landform, network: Network): OsmEl
     geometry: curveThrough(stretch.cells).map(placeAt),
   }));
 
-  const chain = chainOf(lines.slice(0, crossings.length), (index) => height[crossings[index]!.pass]!);
+  const chain = chainOf(
+    lines.slice(0, crossings.length),
+    (index) => height[crossings[index]!.pass]!,
+  );
   const route: OsmElement = {
     type: 'relation',
     id: ++lastId,
@@ -112,8 +130,14 @@ export function elementsOf({ height, peaks }: Landform, network: Network): OsmEl
     ...ways,
     route,
     ...carParks.flatMap((cell) => [node(cell), node(cell, { amenity: 'parking' })]),
-    ...huts.filter((_, i) => i % 2 === 0).map((cell, i) => node(cell, { tourism: 'alpine_hut', name: nameOf('hut', i), ele: ele(cell) })),
-    ...passes.map((cell, i) => node(cell, { mountain_pass: 'yes', name: nameOf('pass', i), ele: ele(cell) })),
+    ...huts
+      .filter((_, i) => i % 2 === 0)
+      .map((cell, i) =>
+        node(cell, { tourism: 'alpine_hut', name: nameOf('hut', i), ele: ele(cell) }),
+      ),
+    ...passes.map((cell, i) =>
+      node(cell, { mountain_pass: 'yes', name: nameOf('pass', i), ele: ele(cell) }),
+    ),
     ...villages.map((cell, i) => node(cell, { place: 'village', name: nameOf('village', i) })),
   ];
 }

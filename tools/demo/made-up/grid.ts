@@ -6,7 +6,7 @@ import { degreeSize, type LatLon } from '@/domain/geo/geo';
 export const OPENING: LatLon = { lat: 45, lon: -30 };
 
 export const SIDE = 480;
-export const CELL_M = 70;
+export const CELL_M = 80;
 
 /** A number for each cell, row by row from the south-west. */
 export type Field = Float32Array;
@@ -14,7 +14,9 @@ export type Field = Float32Array;
 export const xyOf = (cell: number): [number, number] => [cell % SIDE, Math.floor(cell / SIDE)];
 
 export const fieldOf = (valueAt: (cell: number, x: number, y: number) => number): Field =>
-  new Float32Array(SIDE * SIDE).map((_, cell) => valueAt(cell, cell % SIDE, Math.floor(cell / SIDE)));
+  new Float32Array(SIDE * SIDE).map((_, cell) =>
+    valueAt(cell, cell % SIDE, Math.floor(cell / SIDE)),
+  );
 
 export const CELLS = Array.from({ length: SIDE * SIDE }, (_, cell) => cell);
 
@@ -61,12 +63,14 @@ export function spacedOut(cells: number[], apartM: number): number[] {
 export function curveThrough(cells: number[]): Position[] {
   const cut = (line: Position[]): Position[] => [
     line[0]!,
-    ...line.slice(1).flatMap(([x, y], i) =>
-      [0.25, 0.75].map((share) => [
-        line[i]![0]! + share * (x! - line[i]![0]!),
-        line[i]![1]! + share * (y! - line[i]![1]!),
-      ]),
-    ),
+    ...line
+      .slice(1)
+      .flatMap(([x, y], i) =>
+        [0.25, 0.75].map((share) => [
+          line[i]![0]! + share * (x! - line[i]![0]!),
+          line[i]![1]! + share * (y! - line[i]![1]!),
+        ]),
+      ),
     line.at(-1)!,
   ];
   return cut(cells.map(xyOf));

@@ -1,7 +1,18 @@
 import { createNoise2D } from 'simplex-noise';
 import { clamp } from '@/domain/geo/geo';
 import { seededRandom } from '../../random';
-import { blurred, CELL_M, CELLS, fieldOf, SIDE, spacedOut, spread, xyOf, type Field, type Spread } from './grid';
+import {
+  blurred,
+  CELL_M,
+  CELLS,
+  fieldOf,
+  SIDE,
+  spacedOut,
+  spread,
+  xyOf,
+  type Field,
+  type Spread,
+} from './grid';
 
 const SEA_BED_M = -60;
 const HIGHEST_M = 3240;
@@ -26,7 +37,9 @@ const noise = createNoise2D(seededRandom(3));
 export const patches = (metres: number): Field => {
   const scale = CELL_M / metres;
   return fieldOf(
-    (_, x, y) => 0.75 * noise(x * scale + metres, y * scale) + 0.3 * noise(x * scale * 2.7, y * scale * 2.7 + metres),
+    (_, x, y) =>
+      0.75 * noise(x * scale + metres, y * scale) +
+      0.3 * noise(x * scale * 2.7, y * scale * 2.7 + metres),
   );
 };
 
@@ -44,25 +57,37 @@ function catchmentOf({ from, order }: Spread): Field {
  * A few rounds of that deepen the valleys, and leave sharp ridges where two slopes meet.
  */
 function erode(): Pick<Landform, 'height' | 'drainage' | 'catchment'> {
-  const [broad, middling, fine] = [patches(9000), patches(1500), patches(420)];
-  const inward = fieldOf((_, x, y) => 0.98 - Math.hypot(x - SIDE / 2, y - SIDE / 2) / (SIDE / 2));
+  const [broad, middling, fine] = [patches(10_000), patches(1700), patches(480)];
+  const inward = fieldOf(
+    (cell, x, y) => 0.88 + 0.1 * broad[cell]! - Math.hypot(x - SIDE / 2, y - SIDE / 2) / (SIDE / 2),
+  );
   const rim = CELLS.filter((cell) => inward[cell]! <= 0);
-  const uplift = inward.map((share, cell) => clamp(share * 2.6, 0.02, 1) * (1 + 0.3 * broad[cell]!));
+  const uplift = inward.map(
+    (share, cell) => clamp(share * 2.6, 0.02, 1) * (1 + 0.3 * broad[cell]!),
+  );
   const rise = (slope: Field): Spread =>
     spread(rim, (from, to, metres) => (metres * (slope[from]! + slope[to]!)) / 2);
-  let drainage = rise(broad.map((value, cell) => 0.05 + Math.abs(value) + 0.2 * (1 + middling[cell]!) ** 2));
+  let drainage = rise(
+    broad.map((value, cell) => 0.05 + Math.abs(value) + 0.2 * (1 + middling[cell]!) ** 2),
+  );
   for (let round = 0; round < 3; round++) {
     const water = blurred(catchmentOf(drainage));
     drainage = rise(
       water.map(
         (km2, cell) =>
-          uplift[cell]! * Math.min(0.8, 0.22 / km2 ** 0.5) * (1 + 0.35 * middling[cell]! + 0.45 * fine[cell]!),
+          uplift[cell]! *
+          Math.min(0.8, 0.3 / km2 ** 0.5) *
+          (1 + 0.35 * middling[cell]! + 0.45 * fine[cell]!),
       ),
     );
   }
   const risen = blurred(Float32Array.from(drainage.cost));
   const scale = (HIGHEST_M - SEA_BED_M) / risen.reduce((a, b) => Math.max(a, b));
-  return { height: risen.map((metres) => SEA_BED_M + scale * metres), drainage, catchment: catchmentOf(drainage) };
+  return {
+    height: risen.map((metres) => SEA_BED_M + scale * metres),
+    drainage,
+    catchment: catchmentOf(drainage),
+  };
 }
 
 function* cellsAround(centre: number, reach: number): Generator<[cell: number, away: number]> {
@@ -79,7 +104,8 @@ function sinkLakes(height: Field, lakes: number[]): Field {
     for (const [cell, away] of cellsAround(lake, 16)) {
       const [x, y] = xyOf(cell);
       // The shore keeps to the valley, and so is no circle.
-      const out = away / radius + Math.max(0, height[cell]! - level) / 170 + 0.25 * noise(x / 5, y / 5) - 1.3;
+      const out =
+        away / radius + Math.max(0, height[cell]! - level) / 170 + 0.25 * noise(x / 5, y / 5) - 1.3;
       wetness[cell] = Math.max(wetness[cell]!, -out);
       height[cell] = level + (height[cell]! - level) * clamp(out / 1.5, 0, 1);
     }
@@ -89,11 +115,17 @@ function sinkLakes(height: Field, lakes: number[]): Field {
 
 export function shapeLand(): Landform {
   const { height, drainage, catchment } = erode();
-  const highestFirst = CELLS.filter((cell) => height[cell]! > 900).sort((a, b) => height[b]! - height[a]!);
-  const lakes = spacedOut(highestFirst.filter((cell) => catchment[cell]! > 0.9 && height[cell]! > 1000), 2600);
+  const highestFirst = CELLS.filter((cell) => height[cell]! > 900).sort(
+    (a, b) => height[b]! - height[a]!,
+  );
+  const lakes = spacedOut(
+    highestFirst.filter((cell) => catchment[cell]! > 0.9 && height[cell]! > 1000),
+    2600,
+  );
   const wetness = sinkLakes(height, lakes);
   const isTop = (cell: number, reach: number): boolean => {
-    for (const [other] of cellsAround(cell, reach)) if (height[other]! > height[cell]!) return false;
+    for (const [other] of cellsAround(cell, reach))
+      if (height[other]! > height[cell]!) return false;
     return wetness[cell]! <= -1;
   };
   const peaks = highestFirst.filter((cell) => isTop(cell, 1) && isTop(cell, 7));

@@ -1,8 +1,23 @@
 const FIRST =
-  'Fable Riddle Daydream Moonshine Fiction Mirage Whimsy Legend Pretend Figment Folly Rumour Fancy'.split(' ');
+  'Fable Riddle Daydream Moonshine Fiction Mirage Whimsy Legend Pretend Figment Folly Rumour Fancy'.split(
+    ' ',
+  );
 
 const ENDINGS = {
-  peak: [' Peak', ' Horn', ' Crag', ' Dome', ' Pike', ' Spire', ' Knoll', ' Tor', ' Fell', ' Ridge', ' Tooth', ' Head'],
+  peak: [
+    ' Peak',
+    ' Horn',
+    ' Crag',
+    ' Dome',
+    ' Pike',
+    ' Spire',
+    ' Knoll',
+    ' Tor',
+    ' Fell',
+    ' Ridge',
+    ' Tooth',
+    ' Head',
+  ],
   village: ['ford', ' Bridge', 'dale'],
   pass: [' Pass', ' Saddle', ' Gap'],
   lake: [' Tarn', ' Water'],

@@ -24,7 +24,9 @@ type Cost = (from: number, to: number, metres: number) => number;
 function travelling({ height, wetness, catchment }: Landform, easyGradient: number): Cost {
   const rough = patches(330);
   const going = fieldOf((cell) =>
-    wetness[cell]! > -0.25 || height[cell]! < 5 ? 200 : 1 + 0.45 * rough[cell]! + (catchment[cell]! > 0.5 ? 3 : 0),
+    wetness[cell]! > -0.25 || height[cell]! < 5
+      ? 200
+      : 1 + 0.45 * rough[cell]! + (catchment[cell]! > 0.5 ? 3 : 0),
   );
   return (from, to, metres) => {
     const strain = (height[to]! - height[from]!) / metres / easyGradient;
@@ -35,7 +37,8 @@ function travelling({ height, wetness, catchment }: Landform, easyGradient: numb
 /** Between each two car parks whose valleys touch, the easiest walk. */
 function crossingsOf({ height }: Landform, walk: Spread): Network['crossings'] {
   const start = new Int32Array(walk.from.length);
-  for (const cell of walk.order) start[cell] = walk.from[cell]! < 0 ? cell : start[walk.from[cell]!]!;
+  for (const cell of walk.order)
+    start[cell] = walk.from[cell]! < 0 ? cell : start[walk.from[cell]!]!;
   const easiest = new Map<string, number>();
   for (const cell of walk.order) {
     const pair = [start[cell]!, start[cell + 1] ?? 0];
@@ -56,18 +59,27 @@ export function layNetwork(land: Landform): Network {
   const floors = highestFirst(CELLS.filter((cell) => isOnFloor(cell) && height[cell]! > 350));
   const carParks = spacedOut(floors, 4200);
 
-  const drive = spread(CELLS.filter((cell) => height[cell]! > 5 && height[cell]! < 8), travelling(land, 0.1));
+  const drive = spread(
+    CELLS.filter((cell) => height[cell]! > 5 && height[cell]! < 8),
+    travelling(land, 0.1),
+  );
   const paved = new Set<number>();
-  const roads = carParks.map((cell) => traceBack(drive, cell, paved)).filter((line) => line.length > 1);
+  const roads = carParks
+    .map((cell) => traceBack(drive, cell, paved))
+    .filter((line) => line.length > 1);
   const villages = spacedOut(
-    highestFirst([...paved]).filter((cell) => carParks.every((park) => metresApart(cell, park) > 700)),
+    highestFirst([...paved]).filter((cell) =>
+      carParks.every((park) => metresApart(cell, park) > 700),
+    ),
     4500,
   );
 
   const onFoot = travelling(land, 0.2);
   const walk = spread(carParks, onFoot);
   // A hut stands on the shore that a walker reaches first.
-  const huts = lakes.map((lake) => traceBack(walk, lake).find((cell) => land.wetness[cell]! < -0.4)!);
+  const huts = lakes.map((lake) =>
+    traceBack(walk, lake).find((cell) => land.wetness[cell]! < -0.4)!,
+  );
   const climbed = peaks.filter((_, rank) => rank < 12 || rank % 2 === 0);
   const descents = [...huts, ...climbed].map((cell) => traceBack(walk, cell));
   const ridges = climbed.slice(0, 30).flatMap((peak, rank) => {

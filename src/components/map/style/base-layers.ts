@@ -1,4 +1,4 @@
-import { groundColours } from '@/theme/ground';
+import { BASE_PATH_DASHES, groundColours } from '@/theme/ground';
 import { palettes } from '@/theme/tokens';
 import { byZoom, isAmong, ROUND, type Expression, type Layer, type Look } from './layer';
 
@@ -160,10 +160,9 @@ function built({ scheme }: Look): Layer[] {
         IS_ABOVE_GROUND,
       ],
       paint: {
-        'line-color': palettes[scheme].muted,
-        'line-opacity': 0.55,
+        'line-color': palettes[scheme].edge,
         'line-width': 0.8,
-        'line-dasharray': [3, 3],
+        'line-dasharray': BASE_PATH_DASHES,
       },
     },
     road('road-edges', ground.roadEdge, 1.3, 0.65),

@@ -35,5 +35,4 @@ export const TAPPABLE = {
   ],
   labels: ['peak-labels', 'chosen-label', 'place-labels', 'village-labels', 'chosen-place-label'],
   dots: ['peak-dots'],
-  trails: ['trail-casing', 'trails-closed', 'trails-bikeRun', 'chosen-trail-glow'],
 };
