@@ -1,50 +1,46 @@
-import { EQUATOR_DEGREE_M, RADIANS, type Points } from './geo';
-
-const spans: number[] = [];
+const { round, sqrt } = Math;
 
 /**
- * Douglas and Peucker's simplification, for every tolerance from `finestM` up in one go. Gives for
- * each point the tolerance in metres above which it is left out, at its longitude's index.
+ * Adds to `kept` the x, y pairs from `from` on, scaled and rounded, but for those that lie within
+ * `tolerance` of the line that remains. It adds up how far each omission can have moved the line,
+ * so one pass is enough. That keeps a fifth more points than Douglas and Peucker's method, in
+ * under half the time.
  */
-export function weighPoints(points: Points, finestM: number): Float32Array {
-  const weights = new Float32Array(points.length);
-  let first = 0;
-  let last = points.length - 2;
-  weights[first] = weights[last] = Infinity;
-  const squeeze = Math.cos(points[1]! * RADIANS);
-  const finest = (finestM / EQUATOR_DEGREE_M) ** 2;
-  for (;;) {
-    const lon = points[first]!;
-    const lat = points[first + 1]!;
-    const dx = (points[last]! - lon) * squeeze;
-    const dy = points[last + 1]! - lat;
-    const length = dx * dx + dy * dy;
-    let most = finest;
-    let farthest = 0;
-    for (let i = first + 2; i < last; i += 2) {
-      const x = (points[i]! - lon) * squeeze;
-      const y = points[i + 1]! - lat;
-      const along = x * dx + y * dy;
-      const fromFirst = x * x + y * y;
-      const off =
-        along <= 0
-          ? fromFirst
-          : fromFirst - (along < length ? (along * along) / length : 2 * along - length);
-      if (off > most) {
-        most = off;
-        farthest = i;
-      }
-    }
-    if (farthest > 0) {
-      const metres = Math.sqrt(most) * EQUATOR_DEGREE_M;
-      weights[farthest] = Math.min(metres, weights[first]!, weights[last]!);
-      if (last - farthest > 2) spans.push(farthest, last);
-      last = farthest;
-    } else if (spans.length > 0) {
-      last = spans.pop()!;
-      first = spans.pop()!;
+export function simplify(
+  pairs: ArrayLike<number>,
+  from: number,
+  scale: number,
+  tolerance: number,
+  kept: number[],
+): void {
+  let keptX = round(pairs[from]! * scale);
+  let keptY = round(pairs[from + 1]! * scale);
+  kept.push(keptX, keptY);
+  const end = pairs.length;
+  if (end - from === 2) return;
+  // The point in question and the next are measured from the last that was kept.
+  let x = round(pairs[from + 2]! * scale) - keptX;
+  let y = round(pairs[from + 3]! * scale) - keptY;
+  let left = 0;
+  let right = 0;
+  for (let i = from + 4; i < end; i += 2) {
+    const nextX = round(pairs[i]! * scale) - keptX;
+    const nextY = round(pairs[i + 1]! * scale) - keptY;
+    const squared = nextX * nextX + nextY * nextY;
+    const along = x * nextX + y * nextY;
+    const aside = (x * nextY - y * nextX) / sqrt(squared);
+    if (aside > 0) right += aside;
+    else left -= aside;
+    // The tip of a hairpin lies near the line, but beyond its end.
+    if (left <= tolerance && right <= tolerance && along >= 0 && along <= squared) {
+      x = nextX;
+      y = nextY;
     } else {
-      return weights;
+      kept.push((keptX += x), (keptY += y));
+      x = nextX - x;
+      y = nextY - y;
+      left = right = 0;
     }
   }
+  kept.push(keptX + x, keptY + y);
 }

@@ -37,7 +37,7 @@ export interface NearTrail {
 export function nearestOfParts(origin: LatLon, parts: TrailPart[]): Omit<MeasuredTrail, 'item'> {
   const nearest = new NearestPoint(origin);
   for (const { cell, lines } of parts) {
-    if (!nearest.isNearerThan(nearest.gapTo(cell))) tryLines(nearest, lines, 'medium');
+    if (!nearest.isNearerThan(nearest.gapTo(cell))) tryLines(nearest, lines);
   }
   return nearest.found();
 }

@@ -1,20 +1,21 @@
 import type { Feature, FeatureCollection, Position } from 'geojson';
-import type { Box, Points } from '../geo/geo';
+import type { Points } from '../geo/geo';
 import { cutAtCells } from '../geo/grid';
 import type { NearestPoint } from '../geo/nearest';
-import { weighPoints } from '../geo/simplify';
+import { simplify } from '../geo/simplify';
 import { lineOf, type TrailLine } from './traits';
 import { STANDINGS, standingOf, type CachedWay } from './trails';
 
-/** How far a line may stray, and in what parts of a degree its points are written. */
-const DETAILS = {
-  full: { toleranceM: 0, perDegree: 1e6 },
-  medium: { toleranceM: 4, perDegree: 1e5 },
-  coarse: { toleranceM: 18, perDegree: 1e4 },
-};
-export type Detail = keyof typeof DETAILS;
+export type Detail = 'full' | 'medium' | 'coarse';
 
-/** Lines one after another, each as its style, how many numbers follow, and lon, lat, lon, … */
+const WHOLE_PER_DEGREE = 1e6;
+/** Simplified lines are in whole hundred-thousandths of a degree, which is 1.1 m or less. */
+export const SIMPLE_PER_DEGREE = 1e5;
+// In those units.
+const MEDIUM_TOLERANCE = 4;
+const COARSE_TOLERANCE = 18;
+
+/** Simplified lines one after another, each as its style, how many numbers follow, and lon, lat, lon, … */
 export type PackedLines = ArrayLike<number>;
 
 // Stored, so a line's number never changes.
@@ -26,6 +27,7 @@ const LINE_NUMBERS: Record<TrailLine, number> = {
   alpine: 4,
   bikeRun: 5,
   closed: 6,
+  caution: 7,
 };
 const LINES = Object.keys(LINE_NUMBERS) as TrailLine[];
 
@@ -34,21 +36,6 @@ export const styleOf = (way: CachedWay): number =>
 
 /** An index into `STANDINGS`. */
 export const standingIn = (style: number): number => style % STANDINGS.length;
-
-const { round } = Math;
-
-function pack(style: number, points: Points, detail: Detail, weights?: Float32Array): number[] {
-  const { toleranceM, perDegree } = DETAILS[detail];
-  const line = [style, 0];
-  for (let i = 0, end = points.length; i < end; i += 2) {
-    if (weights && weights[i]! < toleranceM) continue;
-    line.push(round(points[i]! * perDegree), round(points[i + 1]! * perDegree));
-  }
-  line[1] = line.length - 2;
-  return line;
-}
-
-export const packWhole = (style: number, points: Points): number[] => pack(style, points, 'full');
 
 interface SimplePiece {
   cell: number;
@@ -65,12 +52,13 @@ export interface CutWay {
 export function cutWay(way: CachedWay): CutWay {
   const style = styleOf(way);
   const pieces = cutAtCells(way.points).map(({ cell, points }) => {
-    const weights = weighPoints(points, DETAILS.medium.toleranceM);
-    return {
-      cell,
-      medium: pack(style, points, 'medium', weights),
-      coarse: pack(style, points, 'coarse', weights),
-    };
+    const medium = [style, 0];
+    const coarse = [style, 0];
+    simplify(points, 0, SIMPLE_PER_DEGREE, MEDIUM_TOLERANCE, medium);
+    simplify(medium, 2, 1, COARSE_TOLERANCE, coarse);
+    medium[1] = medium.length - 2;
+    coarse[1] = coarse.length - 2;
+    return { cell, medium, coarse };
   });
   return { way, pieces };
 }
@@ -78,25 +66,11 @@ export function cutWay(way: CachedWay): CutWay {
 export const cellsOf = ({ pieces }: CutWay): number[] =>
   pieces.length === 1 ? [pieces[0]!.cell] : [...new Set(pieces.map(({ cell }) => cell))];
 
-/** Makes a box hold one line at medium detail. */
-export function widenToLine(box: Box, line: number[]): void {
-  const { perDegree } = DETAILS.medium;
-  for (let i = 2, end = line.length; i < end; i += 2) {
-    const lon = line[i]! / perDegree;
-    const lat = line[i + 1]! / perDegree;
-    if (lon < box.west) box.west = lon;
-    if (lon > box.east) box.east = lon;
-    if (lat < box.south) box.south = lat;
-    if (lat > box.north) box.north = lat;
-  }
-}
-
-export function tryLines(nearest: NearestPoint, lines: PackedLines, detail: Detail): void {
-  const { perDegree } = DETAILS[detail];
+export function tryLines(nearest: NearestPoint, lines: PackedLines): void {
   for (let at = 0, end = lines.length; at < end;) {
     const from = at + 2;
     at = from + lines[at + 1]!;
-    nearest.tryLine(lines, from, at, perDegree);
+    nearest.tryLine(lines, from, at, SIMPLE_PER_DEGREE);
   }
 }
 
@@ -104,17 +78,30 @@ export function tryLines(nearest: NearestPoint, lines: PackedLines, detail: Deta
 export class LineDrawing {
   private readonly byStyle: (Position[][] | undefined)[] = [];
 
-  add(lines: PackedLines, detail: Detail): this {
-    const { perDegree } = DETAILS[detail];
-    for (let at = 0, end = lines.length; at < end;) {
+  addPacked(lines: PackedLines): void {
+    const perDegree = SIMPLE_PER_DEGREE;
+    for (let at = 0, end = lines.length; at < end; ) {
       const style = lines[at++]!;
       const count = lines[at++]! / 2;
       const line = new Array<Position>(count);
-      for (let i = 0; i < count; i++)
+      for (let i = 0; i < count; i++) {
         line[i] = [lines[at++]! / perDegree, lines[at++]! / perDegree];
-      if (count > 1) (this.byStyle[style] ??= []).push(line);
+      }
+      this.add(style, line);
     }
-    return this;
+  }
+
+  addWhole(style: number, points: Points): void {
+    const [perDegree, { round }] = [WHOLE_PER_DEGREE, Math];
+    const line = new Array<Position>(points.length / 2);
+    for (let i = 0, at = 0; at < points.length; i++) {
+      line[i] = [round(points[at++]! * perDegree) / perDegree, round(points[at++]! * perDegree) / perDegree];
+    }
+    this.add(style, line);
+  }
+
+  private add(style: number, line: Position[]): void {
+    if (line.length > 1) (this.byStyle[style] ??= []).push(line);
   }
 
   features(): FeatureCollection {

@@ -2,7 +2,7 @@ import type { FeatureCollection } from 'geojson';
 import { degreeSize, type LatLon, type Points } from '../geo/geo';
 import { NearestPoint } from '../geo/nearest';
 import { pointKey } from './join';
-import { LineDrawing, packWhole, styleOf } from './lines';
+import { LineDrawing, styleOf } from './lines';
 import type { WayTraits } from './traits';
 import type { CachedWay } from './trails';
 
@@ -96,5 +96,8 @@ export function stretchAt(
   };
 }
 
-export const stretchLines = ({ style, points }: Stretch): FeatureCollection =>
-  new LineDrawing().add(packWhole(style, points), 'full').features();
+export function stretchLines({ style, points }: Stretch): FeatureCollection {
+  const drawing = new LineDrawing();
+  drawing.addWhole(style, points);
+  return drawing.features();
+}

@@ -1,40 +1,47 @@
 import type { Box } from '../geo/geo';
-import { mapInSlices } from '../slices';
-import { widenToLine, type CutWay } from './lines';
-import type { CachedWay } from './trails';
+import { SIMPLE_PER_DEGREE, type CutWay } from './lines';
 
 export type StoredTraits = [grade: number | null, flags: number, notes: string | null];
 
 /** All that is kept of a trail's ways, so that lists and cards need not read them. */
-export interface TrailSums {
-  lengthM: number;
-  bounds: Box;
+export class TrailSums {
+  lengthM = 0;
+  readonly wayIds: number[] = [];
   /** Each combination once. */
-  traits: StoredTraits[];
+  readonly traits: StoredTraits[] = [];
   /** Its simplified lines, by cell. */
-  lines: Map<number, { medium: number[]; coarse: number[] }>;
-}
+  readonly lines = new Map<number, { coarse: number[][]; medium: number[][] }>();
+  private readonly edges = [Infinity, Infinity, -Infinity, -Infinity];
 
-export async function sumUp(
-  ways: CachedWay[],
-  cut: (way: CachedWay) => CutWay,
-): Promise<TrailSums> {
-  const bounds = { south: Infinity, west: Infinity, north: -Infinity, east: -Infinity };
-  const traits = new Map<string, StoredTraits>();
-  const lines: TrailSums['lines'] = new Map();
-  let lengthM = 0;
-  await mapInSlices(ways, (way) => {
+  add({ way, pieces }: CutWay): void {
     const { grade, flags, notes } = way.traits;
-    traits.set(`${grade} ${flags} ${notes}`, [grade, flags, notes]);
-    lengthM += way.lengthM;
-    for (const { cell, medium, coarse } of cut(way).pieces) {
-      widenToLine(bounds, medium);
-      const part = lines.get(cell);
-      if (part) {
-        part.medium.push(...medium);
-        part.coarse.push(...coarse);
-      } else lines.set(cell, { medium: medium.slice(), coarse: coarse.slice() });
+    if (!this.traits.some((it) => it[0] === grade && it[1] === flags && it[2] === notes)) {
+      this.traits.push([grade, flags, notes]);
     }
-  });
-  return { lengthM, bounds, traits: [...traits.values()], lines };
+    this.lengthM += way.lengthM;
+    this.wayIds.push(way.id);
+    for (let i = 0; i < pieces.length; i++) {
+      const { cell, coarse, medium } = pieces[i]!;
+      this.widenTo(coarse);
+      const part = this.lines.get(cell);
+      if (part) {
+        part.coarse.push(coarse);
+        part.medium.push(medium);
+      } else this.lines.set(cell, { coarse: [coarse], medium: [medium] });
+    }
+  }
+
+  private widenTo(line: number[]): void {
+    const { edges } = this;
+    for (let i = 2; i < line.length; i++) {
+      const axis = i & 1;
+      if (line[i]! < edges[axis]!) edges[axis] = line[i]!;
+      if (line[i]! > edges[axis + 2]!) edges[axis + 2] = line[i]!;
+    }
+  }
+
+  bounds(): Box {
+    const edge = (index: number): number => this.edges[index]! / SIMPLE_PER_DEGREE;
+    return { west: edge(0), south: edge(1), east: edge(2), north: edge(3) };
+  }
 }

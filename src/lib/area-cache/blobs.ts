@@ -1,21 +1,69 @@
+import { mapInSlices } from '@/domain/slices';
 import type { PackedLines } from '@/domain/trails/lines';
 import { DamagedError, type Sql, type SqlValue } from '../sqlite/database';
 
-export const blobOfLines = (lines: number[]): Uint8Array =>
-  new Uint8Array(new Int32Array(lines).buffer);
+const ROWS_PER_CALL = 1000;
+
+/** A row's plain columns, and then each of its blobs as the runs of numbers that it is made of. */
+export type BlobRow = [facts: unknown[], ...blobs: ArrayLike<number>[][]];
 
 /**
- * The `facts` and the `blob` of many rows, fetched as one row. That is one crossing from native
+ * Inserts many rows as one text and one blob. Each bound value costs a phone a conversion in
+ * JavaScript and another in native code, and SQLite takes these two apart off the thread.
+ */
+export async function insertBlobs<T>(
+  sql: Sql,
+  table: string,
+  Numbers: Int32ArrayConstructor | Float64ArrayConstructor,
+  items: T[],
+  toRow: (item: T, index: number) => BlobRow,
+): Promise<void> {
+  const size = Numbers.BYTES_PER_ELEMENT;
+  for (let start = 0; start < items.length; start += ROWS_PER_CALL) {
+    const runs: ArrayLike<number>[] = [];
+    let count = 0;
+    let columns = '';
+    const rows = await mapInSlices(items.slice(start, start + ROWS_PER_CALL), (item, index) => {
+      const row = toRow(item, start + index);
+      const facts = row[0];
+      columns ||= columnsOf(facts.length, row.length - 1);
+      for (let i = 1; i < row.length; i++) {
+        const blob = row[i] as ArrayLike<number>[];
+        const from = count;
+        for (let run = 0; run < blob.length; run++) {
+          runs.push(blob[run]!);
+          count += blob[run]!.length;
+        }
+        facts.push(from * size + 1, (count - from) * size);
+      }
+      return facts;
+    });
+    const numbers = new Numbers(count);
+    for (let i = 0, at = 0; i < runs.length; at += runs[i++]!.length) numbers.set(runs[i]!, at);
+    await sql.run(`INSERT INTO ${table} SELECT ${columns} FROM json_each(?1) WHERE ?2 NOT NULL`, [
+      JSON.stringify(rows),
+      new Uint8Array(numbers.buffer),
+    ]);
+  }
+}
+
+const columnsOf = (facts: number, blobs: number): string =>
+  Array.from({ length: facts + blobs }, (_, i) =>
+    i < facts ? `value ->> ${i}` : `substr(?2, value ->> ${2 * i - facts}, value ->> ${2 * i - facts + 1})`,
+  ).join();
+
+/**
+ * The `facts`, which are numbers or JSON, and the `blob` of many rows, fetched as one row. That is one crossing from native
  * code, and the browser's SQLite hands out blobs as views of memory that its next row overwrites.
  */
 export async function selectBlobs<Facts extends unknown[], Item>(
   sql: Sql,
-  { facts, blob, from }: { facts: string; blob: string; from: string },
+  { facts, blob, from }: { facts: string[]; blob: string; from: string },
   params: SqlValue[],
   toItem: (facts: Facts, buffer: ArrayBuffer, offset: number, bytes: number) => Item,
 ): Promise<Item[]> {
-  const [row] = await sql.all<{ facts: string; blobs: Uint8Array | null }>(
-    `SELECT json_group_array(json_array(${facts}, length(${blob}))) AS facts,
+  const [row] = await sql.all<{ facts: string | null; blobs: Uint8Array | null }>(
+    `SELECT '[[' || group_concat(${[...facts, `length(${blob})`].join(` || ',' || `)}, '],[') || ']]' AS facts,
             CAST(group_concat(${blob}, '') AS BLOB) AS blobs
      FROM ${from}`,
     params,
@@ -23,7 +71,7 @@ export async function selectBlobs<Facts extends unknown[], Item>(
   // A copy, since numbers must start on a multiple of their size.
   const { buffer } = new Uint8Array(row!.blobs ?? []);
   let offset = 0;
-  return (JSON.parse(row!.facts) as Facts[]).map((one) => {
+  return (JSON.parse(row!.facts ?? '[]') as Facts[]).map((one) => {
     const bytes = one[one.length - 1] as number;
     if (bytes % 8 !== 0 || offset + bytes > buffer.byteLength) throw new DamagedError();
     offset += bytes;

@@ -4,7 +4,8 @@ import { SearchFailure } from '../overpass/failure';
 import type { Sql } from '../sqlite/database';
 import { newestDataIn } from './area-rows';
 import { inRange, rangeParams } from './in-range';
-import { waysAskedFor } from './store-ways';
+import { askedFor } from './store-ways';
+import { WAYS_IN_RANGE } from './way-rows';
 
 // The servers behind one address take in changes some minutes apart.
 const SERVERS_DIFFER_MS = 3600 * 1000;
@@ -20,7 +21,7 @@ export async function checkReply(sql: Sql, area: SearchedArea, found: FoundArea)
   const params = rangeParams(area);
   const [held] = await sql.all<{ peaks: number; ways: number }>(
     `SELECT (SELECT count(*) FROM ${inRange('peaks')}) AS peaks,
-            (SELECT count(*) FROM ${waysAskedFor(area)}) AS ways`,
+            (SELECT count(*) FROM ways WHERE id IN (${WAYS_IN_RANGE}) AND ${askedFor(area)}) AS ways`,
     [...params, ...params],
   );
   const { peaks, ways } = held!;

@@ -1,10 +1,10 @@
-import { blockOf, withNeighbours } from '@/domain/geo/grid';
+import { blockOf } from '@/domain/geo/grid';
 import { groupBy } from '@/domain/group-by';
-import { giveWay, mapInSlices } from '@/domain/slices';
+import { mapInSlices } from '@/domain/slices';
 import { cutWay, standingIn, type CutWay } from '@/domain/trails/lines';
 import type { Sql } from '../sqlite/database';
 import { insertRows } from '../sqlite/insert-rows';
-import { blobOfLines } from './blobs';
+import { insertBlobs } from './blobs';
 import { LIST } from './in-range';
 import { rejoinTrails } from './store-trails';
 import { selectNumbers, selectWays, WAYS_IN_CELLS } from './way-rows';
@@ -14,8 +14,8 @@ const FILING_BLOCK = 20;
 interface CellContent {
   ways: number[];
   /** By standing. */
-  medium: number[][];
-  coarse: number[][];
+  medium: number[][][];
+  coarse: number[][][];
 }
 
 async function writeCells(sql: Sql, cells: number[], ways: CutWay[]): Promise<void> {
@@ -23,13 +23,14 @@ async function writeCells(sql: Sql, cells: number[], ways: CutWay[]): Promise<vo
     cells.map((cell) => [cell, { ways: [], medium: [], coarse: [] }]),
   );
   await mapInSlices(ways, ({ way, pieces }) => {
-    for (const { cell, medium, coarse } of pieces) {
+    for (let i = 0; i < pieces.length; i++) {
+      const { cell, medium, coarse } = pieces[i]!;
       const content = contents.get(cell);
       if (!content) continue;
       const standing = standingIn(medium[0]!);
       if (content.ways[content.ways.length - 1] !== way.id) content.ways.push(way.id);
-      (content.medium[standing] ??= []).push(...medium);
-      (content.coarse[standing] ??= []).push(...coarse);
+      (content.medium[standing] ??= []).push(medium);
+      (content.coarse[standing] ??= []).push(coarse);
     }
   });
   for (const table of ['cell_ways', 'cell_lines']) {
@@ -41,15 +42,12 @@ async function writeCells(sql: Sql, cells: number[], ways: CutWay[]): Promise<vo
     JSON.stringify(content.ways),
   ]);
   for (const detail of ['coarse', 'medium'] as const) {
-    await giveWay();
     const rows = used.flatMap(([cell, content]) =>
       content[detail].map((lines, standing) => ({ cell, standing, lines })),
     );
-    await insertRows(sql, 'INSERT INTO cell_lines VALUES ?', rows, ({ cell, standing, lines }) => [
-      cell,
-      detail,
-      standing,
-      blobOfLines(lines),
+    await insertBlobs(sql, 'cell_lines', Int32Array, rows, ({ cell, standing, lines }) => [
+      [cell, detail, standing],
+      lines,
     ]);
   }
 }
@@ -64,7 +62,7 @@ export async function fileWays(sql: Sql, cells: number[], added: CutWay[]): Prom
   ]);
   const ways = (await mapInSlices(kept, cutWay)).concat(added);
   await writeCells(sql, cells, ways);
-  await rejoinTrails(sql, withNeighbours(cells), ways);
+  await rejoinTrails(sql, cells, ways);
 }
 
 /** The same for the whole cache, a part at a time. */

@@ -65,20 +65,15 @@ const FORMAT_2 = `
     osm_id INTEGER NOT NULL UNIQUE,
     is_close INTEGER NOT NULL,
     is_named_path INTEGER NOT NULL,
-    name TEXT,
-    other_names TEXT NOT NULL,
-    kind TEXT NOT NULL,
-    grade INTEGER,
-    flags INTEGER NOT NULL,
-    notes TEXT,
-    routes TEXT,
-    length_m REAL NOT NULL,
     cells TEXT NOT NULL,
+    facts TEXT NOT NULL,
     points BLOB NOT NULL
   );
   INSERT INTO ways
-  SELECT NULL, id, 0, 1, name, other_names, 'path', grade,
-         closed + 2 * ferrata + 4 * faint + 8 * bike_run, NULL, NULL, length_m, cells, points
+  SELECT NULL, id, 0, 1, cells,
+         json_array(name, other_names, 'path', grade, closed + 2 * ferrata + 4 * faint + 8 * bike_run,
+                    NULL, json_array(), length_m),
+         points
   FROM format_1_ways ORDER BY fetched_at;
   DROP TABLE format_1_ways;
 

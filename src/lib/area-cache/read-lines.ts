@@ -4,10 +4,10 @@ import type { PathWindow } from '@/domain/map/windows';
 import { mapInSlices } from '@/domain/slices';
 import {
   LineDrawing,
-  packWhole,
+  
   styleOf,
-  type Detail,
-  type PackedLines,
+  
+  
 } from '@/domain/trails/lines';
 import type { CachedWay } from '@/domain/trails/trails';
 import type { Sql, SqlValue } from '../sqlite/database';
@@ -31,30 +31,24 @@ async function drawWhole(
   await mapInSlices(ways, (way) => {
     for (const { cell, points } of cutAtCells(way.points)) {
       if (!wanted.has(cell)) continue;
-      drawing.add(packWhole(styleOf(way), points), 'full');
+      drawing.addWhole(styleOf(way), points);
       bytes += points.byteLength * 0.7;
     }
   });
   return bytes;
 }
 
-/** `from` gives rows of `detail` and `lines`. */
+/** `from` gives rows of `lines`. */
 async function drawStored(
   sql: Sql,
   drawing: LineDrawing,
   from: string,
   params: SqlValue[],
 ): Promise<FeatureCollection> {
-  const rows = await selectBlobs(
-    sql,
-    { facts: 'detail', blob: 'lines', from },
-    params,
-    ([detail]: [Detail], buffer, offset, bytes): [PackedLines, Detail] => [
-      linesIn(buffer, offset, bytes),
-      detail,
-    ],
+  const rows = await selectBlobs(sql, { facts: [], blob: 'lines', from }, params, (_, ...where) =>
+    linesIn(...where),
   );
-  await mapInSlices(rows, (row) => drawing.add(row[0], row[1]));
+  await mapInSlices(rows, (lines) => drawing.addPacked(lines));
   return drawing.features();
 }
 
@@ -90,11 +84,10 @@ export const readTrailLines = (
       [JSON.stringify(full), key],
     );
     await drawWhole(drawing, near, full);
-    const isMedium = 'cell IN (SELECT value FROM json_each(?1))';
     return drawStored(
       sql,
       drawing,
-      `(SELECT iif(${isMedium}, 'medium', 'coarse') AS detail, iif(${isMedium}, medium, coarse) AS lines
+      `(SELECT iif(cell IN (SELECT value FROM json_each(?1)), medium, coarse) AS lines
         FROM trails CROSS JOIN trail_lines ON trail = trails.id
         WHERE trails.key = ?2 AND cell NOT IN (SELECT value FROM json_each(?3)))`,
       [JSON.stringify(medium), key, JSON.stringify(full)],

@@ -1,17 +1,16 @@
 import { unsearchedCells } from '@/domain/geo/coverage';
-import { rangeOfCells } from '@/domain/geo/grid';
+import { rangeOfCells, withNeighbours } from '@/domain/geo/grid';
 import { nameKeys, type NameKeys } from '@/domain/names/name-search';
 import { giveWay, mapInSlices } from '@/domain/slices';
 import { joinWays } from '@/domain/trails/join';
 import { cutWay, type CutWay } from '@/domain/trails/lines';
-import { sumUp, type TrailSums } from '@/domain/trails/sums';
+import { TrailSums } from '@/domain/trails/sums';
 import { hasTrailName, namedTrailKey, routeKey, type CachedWay } from '@/domain/trails/trails';
 import type { Sql, SqlValue } from '../sqlite/database';
-import { insertRows } from '../sqlite/insert-rows';
 import { selectAreasIn } from './area-rows';
-import { blobOfLines } from './blobs';
+import { insertBlobs, type BlobRow } from './blobs';
 import { LIST } from './in-range';
-import { selectNumbers, selectWays, splitNames, WAYS_IN_CELLS } from './way-rows';
+import { CAN_BE_IN_TRAIL, selectNumbers, selectWays, splitNames, WAYS_IN_CELLS } from './way-rows';
 
 interface Route {
   osmId: number;
@@ -42,23 +41,27 @@ async function insertTrails(
 ): Promise<void> {
   const [last] = await sql.all<{ id: number | null }>('SELECT max(id) AS id FROM trails');
   const firstId = (last!.id ?? 0) + 1;
-  const sums: TrailSums[] = [];
-  for (const { ways } of trails) sums.push(await sumUp(ways, cut));
+  const sums = trails.map(() => new TrailSums());
+  const members = trails.flatMap(({ ways }, i) => ways.map((way) => ({ way, sum: sums[i]! })));
+  await mapInSlices(members, ({ way, sum }) => sum.add(cut(way)));
   const cells = [...new Set(sums.flatMap(({ lines }) => [...lines.keys()]))];
   const areas = await selectAreasIn(sql, rangeOfCells(cells));
   const unsearched = new Set(unsearchedCells(cells, areas, 'wide'));
   const keysByNames = new Map<string, NameKeys>();
 
-  const rows = await mapInSlices(trails, (trail, index): SqlValue[] => {
+  const parts: BlobRow[] = [];
+  await insertBlobs(sql, 'trails', Int32Array, trails, (trail, index) => {
     const { route, ways } = trail;
-    const { bounds, lengthM, traits, lines } = sums[index]!;
+    const { lengthM, traits, lines, wayIds } = sums[index]!;
+    const bounds = sums[index]!.bounds();
     const [name, others] = namesOf(trail);
     const names = route?.ref ? [name, route.ref, ...others] : [name, ...others];
     const allNames = names.join('\n');
     let keys = keysByNames.get(allNames);
     if (!keys) keysByNames.set(allNames, (keys = nameKeys(names)));
     const ownCells = [...lines.keys()];
-    return [
+    lines.forEach(({ coarse, medium }, cell) => parts.push([[firstId + index, cell], coarse, medium]));
+    const facts = [
       firstId + index,
       route ? routeKey(route.osmId) : namedTrailKey(ways[0]!.osmId),
       keys.letters,
@@ -75,55 +78,51 @@ async function insertTrails(
       bounds.west,
       bounds.north,
       bounds.east,
-      JSON.stringify(traits),
-      JSON.stringify(ownCells),
-      JSON.stringify(ways.map((way) => way.id)),
+      traits,
+      ownCells,
+      wayIds,
     ];
+    return [facts];
   });
-  await insertRows(sql, 'INSERT INTO trails VALUES ?', rows, (row) => row);
-  const parts: SqlValue[][] = [];
-  await mapInSlices(sums, ({ lines }, index) =>
-    lines.forEach(({ coarse, medium }, cell) =>
-      parts.push([firstId + index, cell, blobOfLines(coarse), blobOfLines(medium)]),
-    ),
-  );
-  await insertRows(sql, 'INSERT INTO trail_lines VALUES ?', parts, (row) => row);
+  await insertBlobs(sql, 'trail_lines', Int32Array, parts, (row) => row);
 }
 
+const canBeInTrail = ({ name, routeIds, traits }: CachedWay): boolean =>
+  name !== null || routeIds.length > 0 || traits.kind === 'steps';
+
 /**
- * Makes anew every trail that enters these cells, whole. `known` are ways of theirs that are in
- * memory already.
+ * Makes anew, whole, every trail that enters these cells or the ones around them, where it may
+ * end a few metres short of another. `theirWays` are all the ways of these cells.
  */
-export async function rejoinTrails(sql: Sql, cells: number[], known: CutWay[]): Promise<void> {
-  const cellList = JSON.stringify(cells);
-  const cuts = new Map<CachedWay, CutWay>();
-  const byId = new Map<number, CachedWay>();
-  for (const cut of known) {
-    const { way } = cut;
-    if (way.name === null && way.routeIds.length === 0 && way.traits.kind !== 'steps') continue;
-    cuts.set(way, cut);
-    byId.set(way.id, way);
-  }
-  /** The ways that a query names and that can be part of a trail. */
-  async function load(query: string, params: SqlValue[]): Promise<CachedWay[]> {
-    const ids = await selectNumbers(
+export async function rejoinTrails(sql: Sql, cells: number[], theirWays: CutWay[]): Promise<void> {
+  const cuts = new Map<number, CutWay>();
+  const loaded: CachedWay[] = [];
+  const seen = new Set<number>();
+  await mapInSlices(theirWays, (cut) => {
+    seen.add(cut.way.id);
+    if (!canBeInTrail(cut.way)) return;
+    cuts.set(cut.way.id, cut);
+    loaded.push(cut.way);
+  });
+  async function load(query: string, params: SqlValue[]): Promise<void> {
+    const unseen = (await selectNumbers(sql, query, params)).filter((id) => !seen.has(id));
+    unseen.forEach((id) => seen.add(id));
+    const ways = await selectWays(
       sql,
-      `SELECT id FROM ways WHERE id IN (${query})
-       AND (name IS NOT NULL OR routes IS NOT NULL OR kind = 'steps')`,
-      params,
+      `SELECT id FROM ways WHERE id IN ${LIST} AND ${CAN_BE_IN_TRAIL}`,
+      [JSON.stringify(unseen)],
     );
-    const missing = JSON.stringify(ids.filter((id) => !byId.has(id)));
-    for (const way of await selectWays(sql, 'SELECT value FROM json_each(?)', [missing])) {
-      byId.set(way.id, way);
-    }
-    return ids.map((id) => byId.get(id)!);
+    ways.forEach((way) => loaded.push(way));
   }
 
+  const wider = withNeighbours(cells);
+  const cellList = JSON.stringify(wider);
+  const own = new Set(cells);
   const entering = `SELECT trail FROM trail_lines WHERE cell IN ${LIST}`;
-  const around = await load(
-    `${WAYS_IN_CELLS} UNION ALL ${waysOfTrails(`route_id IS NULL AND trails.id IN (${entering})`)}`,
-    [cellList, cellList],
-  );
+  await load(WAYS_IN_CELLS, [JSON.stringify(wider.filter((cell) => !own.has(cell)))]);
+  const inWider = loaded.slice();
+  await load(waysOfTrails(`route_id IS NULL AND trails.id IN (${entering})`), [cellList]);
+  const around = loaded.slice();
   const routeIds = new Set(
     await selectNumbers(
       sql,
@@ -131,17 +130,17 @@ export async function rejoinTrails(sql: Sql, cells: number[], known: CutWay[]): 
       [cellList],
     ),
   );
-  for (const way of around) for (const id of way.routeIds) routeIds.add(id);
+  inWider.forEach((way) => way.routeIds.forEach((id) => routeIds.add(id)));
   const routeKeys = JSON.stringify([...routeIds].map(routeKey));
   await load(waysOfTrails(`trails.key IN ${LIST}`), [routeKeys]);
   const routes = await sql.all<Route>(
     `SELECT osm_id AS osmId, name, ref, other_names AS otherNames, way_count AS wayCount
      FROM routes WHERE osm_id IN ${LIST}`,
-    [JSON.stringify([...routeIds])],
+    [JSON.stringify([...new Set(around.flatMap((way) => way.routeIds).concat([...routeIds]))])],
   );
 
   const ofRoute = new Map(routes.map((route) => [route.osmId, { route, ways: [] as CachedWay[] }]));
-  byId.forEach((way) => way.routeIds.forEach((id) => ofRoute.get(id)?.ways.push(way)));
+  loaded.forEach((way) => way.routeIds.forEach((id) => ofRoute.get(id)?.ways.push(way)));
   // A way that is named after its route would be listed twice.
   const isOwnTrail = (way: CachedWay): boolean =>
     hasTrailName(way) && !way.routeIds.some((id) => ofRoute.get(id)?.route.name === way.name);
@@ -161,7 +160,9 @@ export async function rejoinTrails(sql: Sql, cells: number[], known: CutWay[]): 
   await sql.run(`DELETE FROM trail_lines WHERE trail IN ${LIST}`, [replaced]);
   await insertTrails(
     sql,
-    [...ofRoute.values(), ...named.map((ways) => ({ ways }))].filter(({ ways }) => ways.length > 0),
-    (way) => cuts.get(way) ?? cutWay(way),
+    [...[...ofRoute.values()].filter(({ route, ways }) => routeIds.has(route.osmId) && ways.length > 0), ...named.map((ways) => ({ ways }))],
+    (way) => {
+ if (!cuts.has(way.id)) cuts.set(way.id, cutWay(way));
+ return cuts.get(way.id)!; },
   );
 }

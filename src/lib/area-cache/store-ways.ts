@@ -4,18 +4,18 @@ import { boxOf, cellsIn } from '@/domain/geo/grid';
 import { mapInSlices } from '@/domain/slices';
 import { cellsOf, cutWay } from '@/domain/trails/lines';
 import type { FoundArea } from '../overpass/decode';
-import type { FoundRoute } from '../overpass/elements';
+import type { FoundRoute, FoundWay } from '../overpass/elements';
 import type { Sql } from '../sqlite/database';
 import { insertRows } from '../sqlite/insert-rows';
+import { insertBlobs } from './blobs';
 import { fileWays } from './file-ways';
 import { LIST, rangeParams } from './in-range';
-import { selectNumbers, selectWays, WAYS_IN_RANGE } from './way-rows';
+import { factsOf, ROUTES, selectNumbers, selectWays, WAYS_IN_RANGE, WITHOUT_NAMES } from './way-rows';
 
 const NO_ROUTES: number[] = [];
 
-/** The stored ways of an area that a search of its kind would bring. */
-export const waysAskedFor = ({ kind }: SearchedArea): string =>
-  `ways WHERE id IN (${WAYS_IN_RANGE}) ${kind === 'wide' ? 'AND is_named_path' : ''}`;
+/** Which stored ways a search of this kind would bring. */
+export const askedFor = ({ kind }: SearchedArea): string => (kind === 'wide' ? 'is_named_path' : 'TRUE');
 
 /** The routes of each way, by its id in OpenStreetMap. */
 type RoutesByWay = Map<number, number[]>;
@@ -39,59 +39,66 @@ async function storeRoutes(sql: Sql, routes: FoundRoute[]): Promise<RoutesByWay>
   return byWay;
 }
 
-/** Those of the ways that a close search has brought, with what it said of their routes. */
-async function selectClose(sql: Sql, osmIds: string): Promise<RoutesByWay> {
+/** Those of the stored ways that a close search has brought, with what it said of their routes. */
+async function selectClose(sql: Sql, ids: number[]): Promise<RoutesByWay> {
   const [row] = await sql.all<{ pairs: string }>(
-    `SELECT json_group_array(json_array(osm_id, json(coalesce(routes, '[]')))) AS pairs
-     FROM ways WHERE osm_id IN ${LIST} AND is_close`,
-    [osmIds],
+    `SELECT json_group_array(json_array(osm_id, ${ROUTES})) AS pairs
+     FROM ways WHERE id IN ${LIST} AND is_close`,
+    [JSON.stringify(ids)],
   );
   return new Map(JSON.parse(row!.pairs) as [number, number[]][]);
 }
 
-/** Removes the ways that are brought anew or are gone, and gives the cells that they were in. */
-async function removeWays(sql: Sql, area: SearchedArea, brought: string): Promise<number[]> {
-  const missed = await selectWays(
-    sql,
-    `SELECT id FROM ${waysAskedFor(area)} AND osm_id NOT IN ${LIST}`,
-    [...rangeParams(area), brought],
-  );
+/** The stored ways that the reply should have had, and does not. */
+async function selectGone(sql: Sql, area: SearchedArea, renewed: number[]): Promise<number[]> {
+  const isRenewed = new Set(renewed);
+  const held = await selectNumbers(sql, WAYS_IN_RANGE, rangeParams(area));
+  const missed = await selectWays(sql, `SELECT id FROM ways WHERE id IN ${LIST} AND ${askedFor(area)}`, [
+    JSON.stringify(held.filter((id) => !isRenewed.has(id))),
+  ]);
   // A way that only grazes the box need not be in the reply.
   const box = boxOf(area);
-  const gone = JSON.stringify(
-    (
-      await mapInSlices(missed, ({ osmId, points }) =>
-        placesOf(points).some((place) => boxHolds(box, place)) ? osmId : null,
-      )
-    ).filter((osmId) => osmId !== null),
+  const isInside = await mapInSlices(missed, ({ points }) =>
+    placesOf(points).some((place) => boxHolds(box, place)),
   );
+  return missed.filter((_, i) => isInside[i]).map(({ id }) => id);
+}
+
+/** Removes the ways that are brought anew or are gone, and gives the cells that they were in. */
+async function removeWays(sql: Sql, area: SearchedArea, renewed: number[]): Promise<number[]> {
+  const gone = await selectGone(sql, area, renewed);
+  const both = [JSON.stringify(renewed.concat(gone))];
   const cells = await selectNumbers(
     sql,
-    `SELECT cell.value FROM ways CROSS JOIN json_each(ways.cells) AS cell
-     WHERE osm_id IN (SELECT value FROM json_each(?) UNION ALL SELECT value FROM json_each(?))`,
-    [brought, gone],
+    `SELECT cell.value FROM ways CROSS JOIN json_each(ways.cells) AS cell WHERE ways.id IN ${LIST}`,
+    both,
   );
-  await sql.run(`DELETE FROM ways WHERE osm_id IN ${LIST}`, [brought]);
-  const isKept = area.kind === 'wide' ? 'is_close' : 'FALSE';
-  await sql.run(`DELETE FROM ways WHERE osm_id IN ${LIST} AND NOT ${isKept}`, [gone]);
   // A wide search cannot tell a deleted path from one that has only lost its name.
-  await sql.run(
-    `UPDATE ways SET name = NULL, other_names = '', is_named_path = 0 WHERE osm_id IN ${LIST}`,
-    [gone],
+  const unnamed = await sql.all<{ id: number }>(
+    `UPDATE ways SET facts = ${WITHOUT_NAMES}, is_named_path = 0
+     WHERE id IN ${LIST} AND is_close RETURNING id`,
+    [JSON.stringify(area.kind === 'wide' ? gone : [])],
   );
+  await sql.run(`DELETE FROM ways WHERE id IN ${LIST} AND id NOT IN ${LIST}`, [
+    ...both,
+    JSON.stringify(unnamed.map(({ id }) => id)),
+  ]);
   return cells;
 }
 
 export async function replaceWays(sql: Sql, area: SearchedArea, found: FoundArea): Promise<void> {
-  const unique = new Map(found.ways.map((way) => [way.osmId, way]));
+  const unique = new Map<number, FoundWay>();
+  await mapInSlices(found.ways, (way) => unique.set(way.osmId, way));
   const ways = [...unique.values()];
-  const brought = JSON.stringify([...unique.keys()]);
+  const renewed = await selectNumbers(sql, `SELECT id FROM ways WHERE osm_id IN ${LIST}`, [
+    JSON.stringify([...unique.keys()]),
+  ]);
   const isClose = area.kind === 'close';
-  const routes = await (isClose ? storeRoutes(sql, found.routes) : selectClose(sql, brought));
+  const routes = await (isClose ? storeRoutes(sql, found.routes) : selectClose(sql, renewed));
   // Ids are taken before any is freed, since the cells' lists still hold the old ones.
   const [last] = await sql.all<{ id: number | null }>('SELECT max(id) AS id FROM ways');
   const firstId = (last!.id ?? 0) + 1;
-  const changed = new Set([...cellsIn(area), ...(await removeWays(sql, area, brought))]);
+  const changed = new Set([...cellsIn(area), ...(await removeWays(sql, area, renewed))]);
 
   const added = await mapInSlices(
     ways,
@@ -109,26 +116,12 @@ export async function replaceWays(sql: Sql, area: SearchedArea, found: FoundArea
       });
     },
   );
-  await insertRows(sql, 'INSERT INTO ways VALUES ?', added, (cut, i) => {
-    const { id, osmId, name, otherNames, traits, routeIds, lengthM, points } = cut.way;
+  await insertBlobs(sql, 'ways', Float64Array, added, (cut, i) => {
+    const { way } = cut;
     const cells = cellsOf(cut);
-    for (const cell of cells) changed.add(cell);
-    return [
-      id,
-      osmId,
-      +(isClose || routes.has(osmId)),
-      +ways[i]!.isNamedPath,
-      name,
-      otherNames.join('\n'),
-      traits.kind,
-      traits.grade,
-      traits.flags,
-      traits.notes,
-      routeIds.length > 0 ? JSON.stringify(routeIds) : null,
-      lengthM,
-      JSON.stringify(cells),
-      new Uint8Array(points.buffer, points.byteOffset, points.byteLength),
-    ];
+    for (let at = 0; at < cells.length; at++) changed.add(cells[at]!);
+    const isFromClose = isClose || routes.has(way.osmId);
+    return [[way.id, way.osmId, +isFromClose, +ways[i]!.isNamedPath, cells, factsOf(way)], [way.points]];
   });
   await fileWays(sql, [...changed], added);
 }

@@ -66,7 +66,7 @@ export async function withLines(
   await selectBlobs(
     sql,
     {
-      facts: 'trail, cell',
+      facts: ['trail', 'cell'],
       blob: 'medium',
       from: `json_each(?) AS wanted CROSS JOIN json_each(wanted.value) AS spot CROSS JOIN trail_lines
              ON trail = CAST(wanted.key AS INTEGER) AND cell = spot.value`,

@@ -18,35 +18,53 @@ export const WAYS_IN_CELLS = waysOf(
 
 export const splitNames = (names: string): string[] => (names === '' ? [] : names.split('\n'));
 
+/** One JSON value, since SQLite takes longer over each column than over the whole of this. */
 type WayFacts = [
-  id: number,
-  osmId: number,
   name: string | null,
   otherNames: string,
   kind: WayKind,
   grade: number | null,
   flags: number,
   notes: string | null,
-  routeIds: number[] | null,
+  routeIds: number[],
   lengthM: number,
 ];
 
-const WAY_ROWS = {
-  facts: 'id, osm_id, name, other_names, kind, grade, flags, notes, json(routes), length_m',
-  blob: 'points',
-  from: `ways WHERE id IN ${LIST}`,
-};
+export const factsOf = ({ name, otherNames, traits, routeIds, lengthM }: CachedWay): WayFacts => [
+  name,
+  otherNames.join('\n'),
+  traits.kind,
+  traits.grade,
+  traits.flags,
+  traits.notes,
+  routeIds,
+  lengthM,
+];
 
-const toWay = (facts: WayFacts, buffer: ArrayBuffer, offset: number, bytes: number): CachedWay => ({
-  id: facts[0],
-  osmId: facts[1],
-  name: facts[2],
-  otherNames: splitNames(facts[3]),
-  traits: { kind: facts[4], grade: facts[5], flags: facts[6], notes: facts[7] },
-  routeIds: facts[8] ?? [],
-  lengthM: facts[9],
-  points: new Float64Array(buffer, offset, bytes / Float64Array.BYTES_PER_ELEMENT),
-});
+export const ROUTES = 'facts -> 6';
+export const WITHOUT_NAMES = `json_replace(facts, '$[0]', NULL, '$[1]', '')`;
+export const CAN_BE_IN_TRAIL = `(facts ->> 0 NOT NULL OR facts ->> 2 = 'steps' OR ${ROUTES} != '[]')`;
+
+const WAY_ROWS = { facts: ['id', 'osm_id', 'facts'], blob: 'points', from: `ways WHERE id IN ${LIST}` };
+
+function toWay(
+  row: [id: number, osmId: number, facts: WayFacts],
+  buffer: ArrayBuffer,
+  offset: number,
+  bytes: number,
+): CachedWay {
+  const facts = row[2];
+  return {
+    id: row[0],
+    osmId: row[1],
+    name: facts[0],
+    otherNames: splitNames(facts[1]),
+    traits: { kind: facts[2], grade: facts[3], flags: facts[4], notes: facts[5] },
+    routeIds: facts[6],
+    lengthM: facts[7],
+    points: new Float64Array(buffer, offset, bytes / Float64Array.BYTES_PER_ELEMENT),
+  };
+}
 
 /** The numbers that a query gives, each once. */
 export async function selectNumbers(
