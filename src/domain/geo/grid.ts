@@ -157,12 +157,9 @@ export function cutAtCells(points: Points): Piece[] {
     const north = points[i + 1]! - lat;
     const toRow = rowOf(points[i + 1]!);
     const toColumn = columnOf(points[i]!);
-    if (Math.max(Math.abs(toRow - row), Math.abs(toColumn - column)) > LONGEST_STEP_CELLS) {
-      finish(i, []);
-      row = toRow;
-      column = toColumn;
-    }
-    while (row !== toRow || column !== toColumn) {
+    const steps = Math.abs(toRow - row) + Math.abs(toColumn - column);
+    if (steps > LONGEST_STEP_CELLS) finish(i, []);
+    for (let step = 0; step < steps && steps <= LONGEST_STEP_CELLS; step++) {
       // The share of the step at which it meets the next edge of each kind.
       const atRow = row === toRow ? Infinity : (latOf(north > 0 ? row + 1 : row) - lat) / north;
       const atColumn =
@@ -172,6 +169,8 @@ export function cutAtCells(points: Points): Piece[] {
       if (atRow < atColumn) row += Math.sign(north);
       else column += Math.sign(east);
     }
+    row = toRow;
+    column = toColumn;
     i = leavesCellAt(points, i + 2, row, column);
   }
   if (pieces.length === 0) return [{ cell: row * COLUMNS + column, points }];

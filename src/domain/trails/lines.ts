@@ -1,6 +1,6 @@
 import type { Feature, FeatureCollection, Position } from 'geojson';
 import type { Points } from '../geo/geo';
-import { cutAtCells } from '../geo/grid';
+import { CELL_DEGREES, cutAtCells } from '../geo/grid';
 import type { NearestPoint } from '../geo/nearest';
 import { simplify } from '../geo/simplify';
 import { lineOf, type TrailLine } from './traits';
@@ -66,6 +66,22 @@ export function cutWay(way: CachedWay): CutWay {
 export const cellsOf = ({ pieces }: CutWay): number[] =>
   pieces.length === 1 ? [pieces[0]!.cell] : [...new Set(pieces.map(({ cell }) => cell))];
 
+const CELL_SIDE = CELL_DEGREES * SIMPLE_PER_DEGREE + 1;
+
+/** Whether each line has a known style, ends within a cell's side of its start, and leads to the next. */
+export function areSound(lines: PackedLines): boolean {
+  const styles = LINES.length * STANDINGS.length;
+  for (let at = 0, end = lines.length; at < end; ) {
+    const from = at + 2;
+    const count = lines[at + 1]!;
+    if (lines[at]! >>> 0 >= styles || count < 2 || count % 2 === 1) return false;
+    at = from + count;
+    const north = lines[at - 1]! - lines[from + 1]!;
+    if (!(north <= CELL_SIDE && north >= -CELL_SIDE)) return false;
+  }
+  return true;
+}
+
 export function tryLines(nearest: NearestPoint, lines: PackedLines): void {
   for (let at = 0, end = lines.length; at < end;) {
     const from = at + 2;
@@ -80,7 +96,7 @@ export class LineDrawing {
 
   addPacked(lines: PackedLines): void {
     const perDegree = SIMPLE_PER_DEGREE;
-    for (let at = 0, end = lines.length; at < end; ) {
+    for (let at = 0, end = lines.length; at < end;) {
       const style = lines[at++]!;
       const count = lines[at++]! / 2;
       const line = new Array<Position>(count);
@@ -92,10 +108,13 @@ export class LineDrawing {
   }
 
   addWhole(style: number, points: Points): void {
-    const [perDegree, { round }] = [WHOLE_PER_DEGREE, Math];
+    const perDegree = WHOLE_PER_DEGREE;
     const line = new Array<Position>(points.length / 2);
     for (let i = 0, at = 0; at < points.length; i++) {
-      line[i] = [round(points[at++]! * perDegree) / perDegree, round(points[at++]! * perDegree) / perDegree];
+      line[i] = [
+        Math.round(points[at++]! * perDegree) / perDegree,
+        Math.round(points[at++]! * perDegree) / perDegree,
+      ];
     }
     this.add(style, line);
   }

@@ -1,5 +1,5 @@
 import { mapInSlices } from '@/domain/slices';
-import type { PackedLines } from '@/domain/trails/lines';
+import { areSound, type PackedLines } from '@/domain/trails/lines';
 import { DamagedError, type Sql, type SqlValue } from '../sqlite/database';
 
 const ROWS_PER_CALL = 1000;
@@ -49,7 +49,9 @@ export async function insertBlobs<T>(
 
 const columnsOf = (facts: number, blobs: number): string =>
   Array.from({ length: facts + blobs }, (_, i) =>
-    i < facts ? `value ->> ${i}` : `substr(?2, value ->> ${2 * i - facts}, value ->> ${2 * i - facts + 1})`,
+    i < facts
+      ? `value ->> ${i}`
+      : `substr(?2, value ->> ${2 * i - facts}, value ->> ${2 * i - facts + 1})`,
   ).join();
 
 /**
@@ -73,11 +75,14 @@ export async function selectBlobs<Facts extends unknown[], Item>(
   let offset = 0;
   return (JSON.parse(row!.facts ?? '[]') as Facts[]).map((one) => {
     const bytes = one[one.length - 1] as number;
-    if (bytes % 8 !== 0 || offset + bytes > buffer.byteLength) throw new DamagedError();
+    if (bytes % 8 !== 0 || offset + bytes > buffer.byteLength) throw new DamagedError('A blob is cut short');
     offset += bytes;
     return toItem(one, buffer, offset - bytes, bytes);
   });
 }
 
-export const linesIn = (buffer: ArrayBuffer, offset: number, bytes: number): PackedLines =>
-  new Int32Array(buffer, offset, bytes / Int32Array.BYTES_PER_ELEMENT);
+export function linesIn(buffer: ArrayBuffer, offset: number, bytes: number): PackedLines {
+  const lines = new Int32Array(buffer, offset, bytes / Int32Array.BYTES_PER_ELEMENT);
+  if (!areSound(lines)) throw new DamagedError('Lines do not add up');
+  return lines;
+}

@@ -66,14 +66,14 @@ const FORMAT_2 = `
     is_close INTEGER NOT NULL,
     is_named_path INTEGER NOT NULL,
     cells TEXT NOT NULL,
-    facts TEXT NOT NULL,
-    points BLOB NOT NULL
+    points BLOB NOT NULL,
+    -- Last, so that damage to the end of a long row shows.
+    facts TEXT NOT NULL
   );
   INSERT INTO ways
-  SELECT NULL, id, 0, 1, cells,
+  SELECT NULL, id, 0, 1, cells, points,
          json_array(name, other_names, 'path', grade, closed + 2 * ferrata + 4 * faint + 8 * bike_run,
-                    NULL, json_array(), length_m),
-         points
+                    NULL, json_array(), length_m)
   FROM format_1_ways ORDER BY fetched_at;
   DROP TABLE format_1_ways;
 

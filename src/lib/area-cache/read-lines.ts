@@ -2,13 +2,7 @@ import type { FeatureCollection } from 'geojson';
 import { cutAtCells } from '@/domain/geo/grid';
 import type { PathWindow } from '@/domain/map/windows';
 import { mapInSlices } from '@/domain/slices';
-import {
-  LineDrawing,
-  
-  styleOf,
-  
-  
-} from '@/domain/trails/lines';
+import { LineDrawing, styleOf } from '@/domain/trails/lines';
 import type { CachedWay } from '@/domain/trails/trails';
 import type { Sql, SqlValue } from '../sqlite/database';
 import { linesIn, selectBlobs } from './blobs';

@@ -60,7 +60,9 @@ async function insertTrails(
     let keys = keysByNames.get(allNames);
     if (!keys) keysByNames.set(allNames, (keys = nameKeys(names)));
     const ownCells = [...lines.keys()];
-    lines.forEach(({ coarse, medium }, cell) => parts.push([[firstId + index, cell], coarse, medium]));
+    lines.forEach(({ coarse, medium }, cell) =>
+      parts.push([[firstId + index, cell], coarse, medium]),
+    );
     const facts = [
       firstId + index,
       route ? routeKey(route.osmId) : namedTrailKey(ways[0]!.osmId),
@@ -160,9 +162,15 @@ export async function rejoinTrails(sql: Sql, cells: number[], theirWays: CutWay[
   await sql.run(`DELETE FROM trail_lines WHERE trail IN ${LIST}`, [replaced]);
   await insertTrails(
     sql,
-    [...[...ofRoute.values()].filter(({ route, ways }) => routeIds.has(route.osmId) && ways.length > 0), ...named.map((ways) => ({ ways }))],
+    [
+      ...[...ofRoute.values()].filter(
+        ({ route, ways }) => routeIds.has(route.osmId) && ways.length > 0,
+      ),
+      ...named.map((ways) => ({ ways })),
+    ],
     (way) => {
- if (!cuts.has(way.id)) cuts.set(way.id, cutWay(way));
- return cuts.get(way.id)!; },
+      if (!cuts.has(way.id)) cuts.set(way.id, cutWay(way));
+      return cuts.get(way.id)!;
+    },
   );
 }

@@ -10,12 +10,21 @@ import { insertRows } from '../sqlite/insert-rows';
 import { insertBlobs } from './blobs';
 import { fileWays } from './file-ways';
 import { LIST, rangeParams } from './in-range';
-import { factsOf, ROUTES, selectNumbers, selectWays, WAYS_IN_RANGE, WITHOUT_NAMES } from './way-rows';
+import {
+  factsOf,
+  ROUTES,
+  selectNumbers,
+  selectWays,
+  WAYS_IN_RANGE,
+  WITHOUT_NAMES,
+} from './way-rows';
 
+const WAY_COLUMNS = 'ways (id, osm_id, is_close, is_named_path, cells, facts, points)';
 const NO_ROUTES: number[] = [];
 
 /** Which stored ways a search of this kind would bring. */
-export const askedFor = ({ kind }: SearchedArea): string => (kind === 'wide' ? 'is_named_path' : 'TRUE');
+export const askedFor = ({ kind }: SearchedArea): string =>
+  kind === 'wide' ? 'is_named_path' : 'TRUE';
 
 /** The routes of each way, by its id in OpenStreetMap. */
 type RoutesByWay = Map<number, number[]>;
@@ -53,9 +62,11 @@ async function selectClose(sql: Sql, ids: number[]): Promise<RoutesByWay> {
 async function selectGone(sql: Sql, area: SearchedArea, renewed: number[]): Promise<number[]> {
   const isRenewed = new Set(renewed);
   const held = await selectNumbers(sql, WAYS_IN_RANGE, rangeParams(area));
-  const missed = await selectWays(sql, `SELECT id FROM ways WHERE id IN ${LIST} AND ${askedFor(area)}`, [
-    JSON.stringify(held.filter((id) => !isRenewed.has(id))),
-  ]);
+  const missed = await selectWays(
+    sql,
+    `SELECT id FROM ways WHERE id IN ${LIST} AND ${askedFor(area)}`,
+    [JSON.stringify(held.filter((id) => !isRenewed.has(id)))],
+  );
   // A way that only grazes the box need not be in the reply.
   const box = boxOf(area);
   const isInside = await mapInSlices(missed, ({ points }) =>
@@ -116,12 +127,15 @@ export async function replaceWays(sql: Sql, area: SearchedArea, found: FoundArea
       });
     },
   );
-  await insertBlobs(sql, 'ways', Float64Array, added, (cut, i) => {
+  await insertBlobs(sql, WAY_COLUMNS, Float64Array, added, (cut, i) => {
     const { way } = cut;
     const cells = cellsOf(cut);
     for (let at = 0; at < cells.length; at++) changed.add(cells[at]!);
     const isFromClose = isClose || routes.has(way.osmId);
-    return [[way.id, way.osmId, +isFromClose, +ways[i]!.isNamedPath, cells, factsOf(way)], [way.points]];
+    return [
+      [way.id, way.osmId, +isFromClose, +ways[i]!.isNamedPath, cells, factsOf(way)],
+      [way.points],
+    ];
   });
   await fileWays(sql, [...changed], added);
 }

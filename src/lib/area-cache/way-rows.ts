@@ -45,7 +45,11 @@ export const ROUTES = 'facts -> 6';
 export const WITHOUT_NAMES = `json_replace(facts, '$[0]', NULL, '$[1]', '')`;
 export const CAN_BE_IN_TRAIL = `(facts ->> 0 NOT NULL OR facts ->> 2 = 'steps' OR ${ROUTES} != '[]')`;
 
-const WAY_ROWS = { facts: ['id', 'osm_id', 'facts'], blob: 'points', from: `ways WHERE id IN ${LIST}` };
+const WAY_ROWS = {
+  facts: ['id', 'osm_id', 'facts'],
+  blob: 'points',
+  from: `ways WHERE id IN ${LIST}`,
+};
 
 function toWay(
   row: [id: number, osmId: number, facts: WayFacts],
