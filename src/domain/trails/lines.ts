@@ -71,7 +71,7 @@ const CELL_SIDE = CELL_DEGREES * SIMPLE_PER_DEGREE + 1;
 /** Whether each line has a known style, ends within a cell's side of its start, and leads to the next. */
 export function areSound(lines: PackedLines): boolean {
   const styles = LINES.length * STANDINGS.length;
-  for (let at = 0, end = lines.length; at < end; ) {
+  for (let at = 0, end = lines.length; at < end;) {
     const from = at + 2;
     const count = lines[at + 1]!;
     if (lines[at]! >>> 0 >= styles || count < 2 || count % 2 === 1) return false;

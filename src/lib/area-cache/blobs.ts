@@ -75,7 +75,8 @@ export async function selectBlobs<Facts extends unknown[], Item>(
   let offset = 0;
   return (JSON.parse(row!.facts ?? '[]') as Facts[]).map((one) => {
     const bytes = one[one.length - 1] as number;
-    if (bytes % 8 !== 0 || offset + bytes > buffer.byteLength) throw new DamagedError('A blob is cut short');
+    if (bytes % 8 !== 0 || offset + bytes > buffer.byteLength)
+      throw new DamagedError('A blob is cut short');
     offset += bytes;
     return toItem(one, buffer, offset - bytes, bytes);
   });
