@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { usePalette } from '@/hooks/use-palette';
 import { Motion, type Movement } from './Motion';
 
 const SWEEPING: Movement = {
@@ -30,7 +31,8 @@ export function ProgressBar({ name, share = null }: ProgressBarProps): ReactNode
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className="self-stretch overflow-hidden rounded-full bg-quiet"
+      className="self-stretch overflow-hidden rounded-full"
+ style={{ backgroundColor: `${usePalette().edge}4D` }}
     >
       {percent === undefined ? (
         <Motion animation={SWEEPING} style={{ width: '33%', alignSelf: 'center' }}>
