@@ -32,7 +32,7 @@ export function ProgressBar({ name, share = null }: ProgressBarProps): ReactNode
       aria-valuemax={100}
       aria-valuenow={percent}
       className="self-stretch overflow-hidden rounded-full"
- style={{ backgroundColor: `${usePalette().edge}4D` }}
+      style={{ backgroundColor: `${usePalette().edge}4D` }}
     >
       {percent === undefined ? (
         <Motion animation={SWEEPING} style={{ width: '33%', alignSelf: 'center' }}>

@@ -25,6 +25,7 @@ test.each([
   '32°39’00’’ S',
   "32o39'S",
   '32d39m00sS',
+  `32d39'00"S`,
   '32 deg 39\' 0.00" S',
   "32°39'.0 S",
   'Lat: -32.65',
@@ -39,7 +40,7 @@ test.each([
   ['W003 42,5', -(3 + 42.5 / 60)],
   ['-0°30′', -0.5],
   ['3,7º', 3.7],
-  ['7d50m06s', 7.835],
+  ['7d50m06sE', 7.835],
 ])('%j is the longitude %d', (typed, degrees) => {
   expect(readCoordinate(typed, 'lon').value).toBeCloseTo(degrees, 9);
 });
@@ -54,6 +55,7 @@ test.each([
   ['N 46.5', 'lon', 'Longitude takes E or W, not N.'],
   ['-32 S', 'lat', 'Latitude takes a minus sign or a letter, not both.'],
   ['46°61′', 'lat', 'Minutes and seconds must be under 60.'],
+  ['32d39m00S', 'lat', 'Latitude must be in degrees, such as 46.5586.'],
   ['46 33', 'lat', 'Latitude must be in degrees, such as 46.5586.'],
   ['46.5°30′', 'lat', 'Latitude must be in degrees, such as 46.5586.'],
   ['46°30″', 'lat', 'Latitude must be in degrees, such as 46.5586.'],

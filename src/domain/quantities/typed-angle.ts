@@ -24,7 +24,7 @@ const respell = (tidy: string): string =>
       (_, last: string, minutes: string, seconds = '') => `${last}°${minutes}'${seconds}`,
     )
     // An o at the end is left alone: it may be a hemisphere.
-    .replace(/(\d) ?(?:deg(?:rees?)?|o(?= ?[\dnsew]))/, '$1°')
+    .replace(/(\d) ?(?:deg(?:rees?)?|[do](?= ?[\dnsew]))/, '$1°')
     .replace("''", '"')
     // Charts put the mark before the decimals.
     .replace(/(\d)[°'"](\.\d+)/, '$1$2');
@@ -37,7 +37,9 @@ export function readAngle(tidy: string): Angle | null {
   const hasEarlyFraction = parts.slice(0, -1).some((part) => part.includes('.'));
   // "46 33" may have lost its decimal mark.
   const isBare = /^[-+]?\d+[ -]\d+$/.test(text);
-  if (parts.length === 0 || hasEarlyFraction || isBare || (before && after)) return null;
+  // In "32d39m00s" the s may be seconds or south.
+  const isSideUnclear = before ? after !== '' : !sign && /m ?[\d.,]+s$/.test(tidy);
+  if (parts.length === 0 || hasEarlyFraction || isBare || isSideUnclear) return null;
   return {
     hasMinus: sign === '-',
     side: before || after,

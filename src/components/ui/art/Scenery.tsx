@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { usePalette } from '@/hooks/use-palette';
-import { CONTOURS, drawContours, drawSkyline, SKYLINE } from './drawings';
+import { drawContours, drawSkyline, SKYLINE } from './drawings';
 
 const UNITS_PER_POINT = 4;
 
@@ -14,22 +14,28 @@ export const Backdrop = ({ children }: { children: ReactNode }): ReactNode => (
 );
 
 export const Contours = memo(function Contours({ seed, rings }: { seed: string; rings: number }) {
-  const { width, height } = CONTOURS;
+  const { path, width, height } = drawContours(seed, rings);
+  // No larger than what shows: Android keeps a bitmap of each drawing's whole size.
   return (
-    <Svg
-      width={width / UNITS_PER_POINT}
-      height={height / UNITS_PER_POINT}
-      viewBox={`0 0 ${width} ${height}`}
-      style={{ position: 'absolute', top: 0, right: 0 }}
+    <View
+      className="absolute right-0 top-0 h-full"
+      style={{ width: width / UNITS_PER_POINT, maxHeight: height / UNITS_PER_POINT }}
     >
-      <Path
-        d={drawContours(seed, rings)}
-        fill="none"
-        stroke={usePalette().edge}
-        strokeOpacity={0.2}
-        strokeWidth={UNITS_PER_POINT}
-      />
-    </Svg>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`${-width} 0 ${width} ${height}`}
+        preserveAspectRatio="xMaxYMin slice"
+      >
+        <Path
+          d={path}
+          fill="none"
+          stroke={usePalette().edge}
+          strokeOpacity={0.2}
+          strokeWidth={UNITS_PER_POINT}
+        />
+      </Svg>
+    </View>
   );
 });
 

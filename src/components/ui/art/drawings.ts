@@ -91,13 +91,15 @@ export function drawSkyline(seed: string): string[] {
   ];
 }
 
-export const CONTOURS = { width: 1200, height: 680 };
 const CORNERS = 16;
 
-/** Rings round a top near the upper right corner, with spurs and a steep side. */
-export function drawContours(seed: string, rings: number): string {
+/** Rings with spurs and a steep side, and how far they reach left of and below the corner at 0, 0. */
+export function drawContours(
+  seed: string,
+  rings: number,
+): { path: string; width: number; height: number } {
   const dice = diceFor(seed);
-  const [x, y] = [CONTOURS.width - dice(40, 240), dice(10, 130)];
+  const [x, y] = [-dice(40, 240), dice(10, 130)];
   const [step, stretch] = [dice(32, 44), dice(1.05, 1.6)];
   const waves = [1, 2, 3, 5].map((count) => ({
     count,
@@ -114,7 +116,7 @@ export function drawContours(seed: string, rings: number): string {
     return [stretch * reach * Math.cos(turn), reach * Math.sin(turn)];
   });
   let radius = 0;
-  return Array.from({ length: rings }, () => {
+  const path = Array.from({ length: rings }, () => {
     radius += step * dice(0.7, 1.3);
     const ring = spokes.map(([across, down]): Point => [x + radius * across, y + radius * down]);
     const halfway = ring.map(([fromX, fromY], corner) => {
@@ -124,4 +126,9 @@ export function drawContours(seed: string, rings: number): string {
     const curves = ring.map((point, corner) => `Q${pair(point)} ${halfway[corner]}`);
     return `M${halfway[CORNERS - 1]}${curves.join('')}`;
   }).join('');
+  return {
+    path,
+    width: Math.ceil(-x - radius * Math.min(...spokes.map(([across]) => across))),
+    height: Math.ceil(y + radius * Math.max(...spokes.map(([, down]) => down))),
+  };
 }
