@@ -42,7 +42,7 @@ module.exports = {
       displayName: 'node',
       testMatch: ['**/*.test.ts', '!**/*.(phone|ios|android).test.ts'],
       transform: {
-        '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
+        '\\.m?[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
       },
       transformIgnorePatterns: [`/node_modules/(?!${ESM_ONLY})`],
       moduleNameMapper: {

@@ -11,10 +11,9 @@ import {
   VEIL_OPACITY,
   WAYMARK_OPACITY,
 } from '@/theme/ground';
-import { placeShapes } from '@/theme/marker-shapes';
+import { markerShapes, placeShapes } from '@/theme/marker-shapes';
 import { gradeColours, trailLines } from '@/theme/trail-lines';
 import { PlaceMark } from '../discover/list/marks';
-import { PeakMark } from '../';
 import { StyledText } from '../ui/StyledText';
 
 const LINE_WORDS: Record<keyof typeof trailLines, string> = {
@@ -66,6 +65,19 @@ function Stroke(props: {
       strokeOpacity={opacity}
       strokeDasharray={dashes?.map((length) => length * width)}
     />
+  );
+}
+
+function Marker({ state }: { state: PeakState }): ReactNode {
+  const colours = usePalette();
+  const { outline, fill, tick } = markerShapes[state];
+  return (
+    <View aria-hidden>
+      <Svg width={26} height={26} viewBox="0 0 24 24">
+        <Path d={outline} fill={colours[fill]} />
+        {tick && <Path d={tick} fill="none" stroke={colours.onAction} strokeWidth={2} />}
+      </Svg>
+    </View>
   );
 }
 
@@ -137,7 +149,7 @@ export function MapKey(): ReactNode {
       <Group title="Markers">
         {keysOf(PEAK_WORDS).map((state) => (
           <Entry key={state} words={PEAK_WORDS[state]} isHalf>
-            <PeakMark state={state} />
+            <Marker state={state} />
           </Entry>
         ))}
         {keysOf(placeShapes).map((kind) => (

@@ -128,6 +128,6 @@ export function shapeLand(): Landform {
       if (height[other]! > height[cell]!) return false;
     return wetness[cell]! <= -1;
   };
-  const peaks = highestFirst.filter((cell) => isTop(cell, 1) && isTop(cell, 7));
+  const peaks = highestFirst.filter((cell) => isTop(cell, 1) && isTop(cell, 5));
   return { height, drainage, catchment, lakes, wetness, peaks };
 }
