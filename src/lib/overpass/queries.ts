@@ -27,7 +27,7 @@ node(w.offroad)(w.open);out skel qt;
 };
 
 export const queryFor = ({ south, west, north, east }: Box, kind: SearchKind): string =>
-  `${kind === 'wide' ? SETTINGS.replace(/\[maxsize:\d+\]/, '') : SETTINGS}\n${PEAKS}\n${PATHS[kind]}`.replaceAll(
+  `${SETTINGS}\n${PEAKS}\n${PATHS[kind]}`.replaceAll(
     'BOX',
     `${south},${west},${north},${east}`,
   );
