@@ -71,10 +71,12 @@ const CAUTION_WORDS: Record<CautionName, string> = {
 const CAUTION_NAMES = Object.keys(CAUTION_WORDS) as CautionName[];
 // These lie at one spot, so "in part" would say nothing.
 const AT_A_SPOT = CAUTION.aided | CAUTION.hazard | CAUTION.ford;
+// These make a way no harder, but it must not look like an easy, open one.
+const READ_FIRST = CAUTION.closedAtTimes | CAUTION.permit | CAUTION.military | CAUTION.hazard;
 const MAX_WORDINGS = 3;
 
 export type TrailLine =
-  'closed' | 'bikeRun' | 'alpine' | 'faint' | 'demanding' | 'ungraded' | 'walk';
+  'closed' | 'bikeRun' | 'alpine' | 'faint' | 'demanding' | 'caution' | 'ungraded' | 'walk';
 
 export function lineOf({ grade, flags }: Pick<WayTraits, 'grade' | 'flags'>): TrailLine {
   if (flags & CAUTION.closed) return 'closed';
@@ -82,6 +84,7 @@ export function lineOf({ grade, flags }: Pick<WayTraits, 'grade' | 'flags'>): Tr
   if (flags & (CAUTION.ferrata | CAUTION.climbing) || (grade ?? 0) >= ALPINE) return 'alpine';
   if (flags & (CAUTION.faint | CAUTION.abandoned)) return 'faint';
   if (flags & CAUTION.aided || grade === DEMANDING) return 'demanding';
+  if (flags & READ_FIRST) return 'caution';
   return grade === null ? 'ungraded' : 'walk';
 }
 

@@ -47,6 +47,7 @@ const isNo = oneOf('no', 'none', 'false');
 const isShut = oneOf('no', 'private', 'military', 'closed');
 const isPermit = oneOf('permit', 'license', 'licence');
 const isOpen = oneOf('yes', 'designated', 'permissive', 'destination', 'official');
+const isYes = oneOf('yes', 'designated', 'permissive');
 const isMilitary = oneOf('military');
 const isFaint = oneOf('bad', 'very_bad', 'horrible', 'no', 'none');
 const isOneWay = oneOf('yes', '1', '-1', 'true');
@@ -96,7 +97,10 @@ const readConditions: Rule = (raise, value, tags) => {
     if (FOR_VEHICLES.test(when)) continue;
     if (isShut(access)) raise('closedAtTimes', when);
     else if (isPermit(access)) raise('permit', when);
-    else if (isOpen(access) && isShut(tags.foot ?? tags.access)) raise('closed', `open ${when}`);
+    else if (access!.trim() === 'discouraged') raise('closedAtTimes', `discouraged ${when}`);
+    else if (isYes(access)) {
+      raise(isShut(tags.foot ?? tags.access) ? 'closed' : 'closedAtTimes', `open ${when}`);
+    }
   }
 };
 
@@ -152,11 +156,15 @@ const RULES = new Map<string, Rule>([
   ['ladder', marks('aided')],
   ['rungs', marks('aided')],
   ['safety_rope', marks('aided')],
+  ['safety_rope:left', marks('aided')],
+  ['safety_rope:right', marks('aided')],
   ['assisted_trail', marks('aided')],
   ['climbing:grade:uiaa', climbing('UIAA')],
   ['climbing:grade:uiaa:max', climbing('UIAA')],
   ['uiaa_scale', climbing('UIAA')],
   ['climbing:grade:french', climbing('French')],
+  ['climbing:grade:norwegian', climbing('Norwegian')],
+  ['climbing:grade:polish', climbing('Polish')],
   ['climbing:grade:saxon', climbing('Saxon')],
   ['climbing:grade:yds_class', climbing('YDS')],
   ['climbing', marks('climbing')],
@@ -176,7 +184,7 @@ const RULES = new Map<string, Rule>([
     (raise, value, tags) => {
       const isForBikes =
         isDesignated(tags.bicycle) || 'mtb:scale' in tags || 'mtb:scale:imba' in tags;
-      if (isOneWay(value) && isForBikes && !isOpen(tags.foot)) raise('bikeRun');
+      if (isOneWay(value) && isForBikes && !isOpen(tags.foot) && !ROAD.test(String(tags.highway))) raise('bikeRun');
     },
   ],
 ]);
