@@ -1,5 +1,6 @@
 import type { LatLon } from '@/domain/geo/geo';
 import { mergeDoubles } from '@/domain/peaks/doubles';
+import { mapInSlices } from '@/domain/slices';
 import {
   isObject,
   readPeak,
@@ -7,7 +8,6 @@ import {
   readPoint,
   readRoute,
   readWay,
-  type Element,
   type FoundPeak,
   type FoundPlace,
   type FoundRoute,
@@ -28,15 +28,14 @@ export interface FoundArea {
 
 const MAX_STRAY_MISTAKES = 3;
 const ISO_DAY = /^\d{4}-\d\d-\d\d/;
-const SLICE_MS = 12;
-const ELEMENTS_PER_CLOCK_READ = 32;
-
-const letScreenDraw = (): Promise<void> => new Promise((resume) => setTimeout(resume, 0));
+// A reply this short is cleaned in less time than one pause for the screen takes.
+const SHORT_REPLY = 1_000_000;
 
 function parseReply(text: string): { elements: unknown[]; dataAt: number | null } {
   let reply: unknown;
   try {
-    reply = JSON.parse(text);
+    // Android's decoder leaves a byte order mark in.
+    reply = JSON.parse(text.startsWith('\ufeff') ? text.slice(1) : text);
   } catch {
     if (/^\s*(?:\{|$)/.test(text)) throw new SearchFailure('cutShort');
     throw new SearchFailure(text.includes('runtime error') ? 'busy' : 'notOverpass');
@@ -62,7 +61,8 @@ function keep<T>(list: T[], item: T | null): void {
   if (item) list.push(item);
 }
 
-function clean(element: Element, area: FoundArea): void {
+function cleanInto(area: FoundArea, element: unknown): void {
+  if (!isObject(element)) return;
   const { type, tags } = element;
   if (!isObject(tags)) {
     if (type === 'node') keep(area.roadJunctions, readPoint(element));
@@ -78,19 +78,8 @@ function clean(element: Element, area: FoundArea): void {
   }
 }
 
-/** Cleans elements from `start` until the slice of time is up, and gives the next index. */
-function cleanSlice(elements: unknown[], start: number, area: FoundArea, until: number): number {
-  for (let i = start; i < elements.length; i++) {
-    if (i % ELEMENTS_PER_CLOCK_READ === 0 && performance.now() > until) return i;
-    const element = elements[i];
-    if (isObject(element)) clean(element, area);
-  }
-  return elements.length;
-}
-
 /** Turns a reply to either search into typed values, skipping malformed elements. */
 export async function decodeReply(text: string): Promise<FoundArea> {
-  const started = performance.now();
   const { elements, dataAt } = parseReply(text);
   const area: FoundArea = {
     peaks: [],
@@ -100,11 +89,9 @@ export async function decodeReply(text: string): Promise<FoundArea> {
     places: [],
     dataAt,
   };
-  let next = cleanSlice(elements, 0, area, started + SLICE_MS);
-  while (next < elements.length) {
-    await letScreenDraw();
-    next = cleanSlice(elements, next, area, performance.now() + SLICE_MS);
-  }
+  const clean = (element: unknown): void => cleanInto(area, element);
+  if (text.length < SHORT_REPLY) elements.forEach(clean);
+  else await mapInSlices(elements, clean);
   const isEmpty = area.peaks.length + area.ways.length + area.places.length === 0;
   if (isEmpty && !isStrayMistakes(elements)) throw new SearchFailure('notOverpass');
   return { ...area, peaks: mergeDoubles(area.peaks) };

@@ -1,7 +1,8 @@
 import { cachedIn, search, VALLEY } from '@test/cache';
 import { startOverpass } from '@test/http';
 import { node, valley } from '@test/osm';
-import { describeWithShared, sharedText } from '@test/shared-data';
+import { describeWithShared, sharedJson, sharedText } from '@test/shared-data';
+import { createStandIn } from '@tools/demo/stand-in';
 import { fetchArea } from '../area-cache/fetch-area';
 import { readSearchedAreas } from '../area-cache/searched-areas';
 import { overpassAt } from './request';
@@ -10,8 +11,9 @@ let overpass;
 beforeEach(async () => (overpass = await startOverpass(valley())));
 afterEach(() => overpass.close());
 
-const ask = (signal = new AbortController().signal, timeoutMs = undefined) =>
-  fetchArea(overpassAt(overpass.url, timeoutMs), VALLEY, signal);
+const ask = (signal = new AbortController().signal, timeoutMs = undefined, kind = 'wide') =>
+  fetchArea(overpassAt(overpass.url, timeoutMs), VALLEY, kind, signal);
+const askClose = () => ask(undefined, undefined, 'close');
 const answer = (status, body) => (response) => response.writeHead(status).end(body);
 
 async function expectNothingLost(respond, reason, timeoutMs = undefined) {
@@ -30,22 +32,43 @@ test('one POST holds the box and nothing else', async () => {
   expect([...new URLSearchParams(body)]).toEqual([
     [
       'data',
-      '[out:json][timeout:20][bbox:46.4,7.9,46.6,8.1];(node["natural"="peak"];node["natural"="volcano"];);out qt;way["highway"="path"]["name"];out tags geom qt;',
+      '[out:json][timeout:20][maxsize:134217728][bbox:46.4,7.9,46.6,8.1];\n(node["natural"="peak"];node["natural"="volcano"];);out qt;\nway["highway"="path"]["name"];out tags geom qt;',
     ],
   ]);
-  expect(headers['user-agent']).toMatch(/^HikingSummitJournal\//);
+  expect(headers['user-agent']).toMatch(/^HikingSummitJournal\/[\d.]+$/);
   expect((await cachedIn()).peaks).toHaveLength(4);
+});
+
+test('the publisher’s contact goes into the User-Agent, in characters that a header can hold', () => {
+  process.env.EXPO_PUBLIC_OVERPASS_CONTACT = ' (jörg@example.org)\n';
+  jest.isolateModules(() => {
+    expect(require('./identity').IDENTITY['User-Agent']).toMatch(/\d \(j%C3%B6rg@example\.org\)$/);
+  });
+  delete process.env.EXPO_PUBLIC_OVERPASS_CONTACT;
+});
+
+test.each([
+  ['tooMuch', true],
+  ['timedOut', true],
+  ['busy', false],
+  ['rateLimited', false],
+])('after a close search fails as %s, that a wide one may work is %s', async (reason, isTooHeavy) => {
+  overpass.standIn.closeFailure = reason;
+  const failure = await askClose().catch((error) => error);
+  expect([failure.reason, failure.isTooHeavy]).toEqual([reason, isTooHeavy]);
+  await ask();
+  expect(overpass.requests.map(({ kind }) => kind)).toEqual(['close', 'wide']);
 });
 
 const remarked = (remark, elements) =>
   JSON.stringify({ elements, remark: `runtime error: ${remark}` });
 
 test.each([
-  ['a timeout remark', answer(200, remarked('Query timed out', [])), 'busy'],
+  ['a timeout remark', answer(200, remarked('Query timed out', [])), 'timedOut'],
   [
     'a timeout remark with elements',
     answer(200, remarked('Query timed out', [node(9, 46.5, 8)])),
-    'busy',
+    'timedOut',
   ],
   ['an out-of-memory remark', answer(200, remarked('Query ran out of memory', [])), 'tooMuch'],
   ['a hotel’s login page', answer(200, '<html>Welcome</html>'), 'notOverpass'],
@@ -95,6 +118,13 @@ test('the time limit covers a body that trickles', () =>
     500,
   ));
 
+test('a read that never settles, as on iOS after a dropped connection, ends at the time limit', async () => {
+  const deaf = new Response(new ReadableStream());
+  const fetching = jest.spyOn(globalThis, 'fetch').mockResolvedValue(deaf);
+  await expect(ask(undefined, 50)).rejects.toMatchObject({ reason: 'slow' });
+  fetching.mockRestore();
+});
+
 test('a letter split between two chunks stays whole', async () => {
   const bytes = Buffer.from(JSON.stringify({ elements: [node(1, 46.5, 8, { name: '富士山' })] }));
   const middle = bytes.indexOf('富') + 1;
@@ -119,16 +149,34 @@ test('cancelling closes the connection and stores nothing', async () => {
   expect(await readSearchedAreas()).toEqual([]);
 });
 
-describeWithShared('the engine’s own failures', () => {
+describeWithShared('the real engine', () => {
+  test('ran the very query that a close search sends', async () => {
+    await askClose();
+    const ran = sharedText('andorra-2025/paths.overpassql').trim();
+    expect([...new URLSearchParams(overpass.requests[0].body)]).toEqual([
+      ['data', ran.replaceAll('BOX', '46.4,7.9,46.6,8.1')],
+    ]);
+  });
+
+  test.each([
+    ['wide', 'overpass'],
+    ['close', 'paths'],
+  ])('answers a %s search as the stand-in does', async (kind, file) => {
+    const standIn = createStandIn(sharedJson('andorra-2025/paths.json').elements);
+    const reply = await standIn.answer(sharedJson('andorra-2025/expected.json').box, kind);
+    const idsIn = ({ elements }) => elements.map(({ type, id }) => type + id).sort();
+    expect(idsIn(JSON.parse(reply))).toEqual(idsIn(sharedJson(`andorra-2025/${file}.json`)));
+  });
+
   test.each([
     ['duplicate-query.html', 200, 'busy'],
     ['out-of-memory-partial.json', 200, 'tooMuch'],
-    ['timeout-empty.json', 200, 'busy'],
-    ['timeout-partial.json', 200, 'busy'],
+    ['timeout-empty.json', 200, 'timedOut'],
+    ['timeout-partial.json', 200, 'timedOut'],
     ['rate-limited-429.html', 429, 'rateLimited'],
     ['syntax-error-400.html', 400, 'refused'],
     ['too-busy-504.html', 504, 'busy'],
-  ])('%s', (file, status, reason) =>
+  ])('fails with %s', (file, status, reason) =>
     expectNothingLost(answer(status, sharedText(`failures/${file}`)), reason),
   );
 });
