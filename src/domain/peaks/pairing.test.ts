@@ -45,11 +45,14 @@ test.each([
   [2, 3, 1990, ['Pic Mittelhorn Süd']],
   [1, 1, null, []],
   [2, 3, null, []],
-])('%d marker(s) once its id is gone, with a node %d m off, %j m high, named %j', (count, metres, height, names) => {
-  for (const summit of [saved, manual]) {
-    expect(keys([cached(9, metres, height, ...names)], [summit])).toHaveLength(count);
-  }
-});
+])(
+  '%d marker(s) once its id is gone, with a node %d m off, %j m high, named %j',
+  (count, metres, height, names) => {
+    for (const summit of [saved, manual]) {
+      expect(keys([cached(9, metres, height, ...names)], [summit])).toHaveLength(count);
+    }
+  },
+);
 
 test('twin towers pair off one to one, the nearest first', () => {
   const tower = (osmId, metres) => cached(osmId, metres, 2000, 'Pic Mittelhorn');
@@ -70,7 +73,9 @@ describeWithShared('on real ground', () => {
   test('summits climbed in 2013 are still one each in 2021', async () => {
     const now = await peaksOf('andorra');
     const shown = showCached(now, climbed(await peaksOf('andorra-2013')));
-    const madeAnew = shown.flatMap(({ osmId, name }, i) => Number(osmId) === now[i].osmId ? [] : `${name} → ${now[i].name}`);
+    const madeAnew = shown.flatMap(({ osmId, name }, i) =>
+      Number(osmId) === now[i].osmId ? [] : `${name} → ${now[i].name}`,
+    );
     expect(madeAnew.sort()).toEqual([
       "Pic d'Enclar → Bony de la Pica",
       'Pic de Montestaure → Pic de Montestaure',
@@ -92,6 +97,10 @@ describeWithShared('on real ground', () => {
       return twin ? `${summit.name} → ${twin.name}` : [];
     });
     // Two towers are mapped twice, each node with the other's name among its own.
-    expect(taken.sort()).toEqual(['Andesit → Andezit', 'Grenzwächter → Strážce hranic', 'Strážce hranic → Grenzwächter']);
+    expect(taken.sort()).toEqual([
+      'Andesit → Andezit',
+      'Grenzwächter → Strážce hranic',
+      'Strážce hranic → Grenzwächter',
+    ]);
   });
 });

@@ -23,4 +23,3 @@ test('labels rank saved over named over higher, then by id, in the chosen unit',
     ['peak-6', 'other', '13,123 ft'],
   ]);
 });
-

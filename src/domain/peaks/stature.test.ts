@@ -2,7 +2,8 @@ import { peak } from '@test/records';
 import { statureAmong } from './stature';
 
 const KM = 1 / 111.2;
-const at = (kmNorth, elevationM, more = {}) => peak({ lat: 46.5 + kmNorth * KM, elevationM, ...more });
+const at = (kmNorth, elevationM, more = {}) =>
+  peak({ lat: 46.5 + kmNorth * KM, elevationM, ...more });
 const statures = (peaks, step) => peaks.map(statureAmong(peaks, step));
 
 test('the highest for kilometres around is major, however low', () => {
@@ -21,5 +22,8 @@ test('a nameless bump is minor, even alone', () => {
 
 test('from far away, a major peak tops more ground', () => {
   const peaks = [at(0, 3000), at(20, 2900)];
-  expect([statures(peaks), statures(peaks, 16)]).toEqual([['major', 'major'], ['major', 'usual']]);
+  expect([statures(peaks), statures(peaks, 16)]).toEqual([
+    ['major', 'major'],
+    ['major', 'usual'],
+  ]);
 });

@@ -15,13 +15,26 @@ describe.each([
   ['horn', ['Horn', 'Grosses Horn', 'Hornspitze', 'Matterhorn']],
   [
     'pic negre',
-    ['Pic Negre', 'Pic Negre d’Urgell', 'Pic Negrell', 'Negre Pic', 'Pica de Negret', 'Negre', 'Tossal Negre', 'Roc Negrell', 'Montnegre'],
+    [
+      'Pic Negre',
+      'Pic Negre d’Urgell',
+      'Pic Negrell',
+      'Negre Pic',
+      'Pica de Negret',
+      'Negre',
+      'Tossal Negre',
+      'Roc Negrell',
+      'Montnegre',
+    ],
   ],
 ])('closer matches to %j come first', (text, names) => {
   const latOf = (i) => 46.59 - i / 100;
 
   test('among cached peaks', async () => {
-    await search([node(99, 46.5, 8, { name: 'Pic Blanc' }), ...names.map((name, i) => node(i + 1, latOf(i), 8, { name }))]);
+    await search([
+      node(99, 46.5, 8, { name: 'Pic Blanc' }),
+      ...names.map((name, i) => node(i + 1, latOf(i), 8, { name })),
+    ]);
     expect(await peaksFor(text)).toEqual(names);
   });
 
@@ -60,7 +73,10 @@ test('a neighbour of the same height stands for a saved summit only once its own
 test('trails, routes by their ref, and places are found too', async () => {
   await searchClose([
     ...valley(),
-    way(9, null, [[46.51, 8], [46.52, 8]]),
+    way(9, null, [
+      [46.51, 8],
+      [46.52, 8],
+    ]),
     route(1, [9], { name: 'Senda Pirenaica', ref: 'GR 11' }),
     place(1, 46.55, 8, { tourism: 'alpine_hut', name: 'Refugi de Coma', 'name:de': 'Komahütte' }),
     place(2, 46.5, 8, { amenity: 'parking' }),
@@ -82,7 +98,9 @@ test('a long list of matches holds the nearest, and says that there are more', a
 });
 
 test('nearness goes the short way round the earth', async () => {
-  const towers = Array.from({ length: 110 }, (_, i) => node(i + 2, 0.01, 170 + i / 1e4, { name: 'Tower' }));
+  const towers = Array.from({ length: 110 }, (_, i) =>
+    node(i + 2, 0.01, 170 + i / 1e4, { name: 'Tower' }),
+  );
   await search(towers, range(0, 170, 0.02, 170.02));
   await search([node(1, 0.01, -179.99, { name: 'Tower' })], range(0, -180, 0.02, -179.98));
   const { peaks } = await findByName('tower', { lat: 0, lon: 179.9 }, []);
@@ -111,7 +129,9 @@ describeWithShared('on real ground', () => {
 
   test('every peak of Andorra is found without its de, del and la, and backwards', async () => {
     await storeRegion('andorra');
-    const named = sharedJson('andorra/overpass.json').elements.filter((it) => it.type === 'node' && it.tags.name);
+    const named = sharedJson('andorra/overpass.json').elements.filter(
+      (it) => it.type === 'node' && it.tags.name,
+    );
     expect(named).toHaveLength(158);
     for (const { id, tags, lat, lon } of named) {
       const words = tags.name.split(' ').filter((word) => !/^(de|del|la)$/.test(word));

@@ -5,10 +5,15 @@ import { completeSummits } from './complete-summits';
 import { listSavedSummits, setFavourite } from './summits';
 
 const saved = async () =>
-  (await listSavedSummits()).map(({ osmId, name, elevationM, lat }) => [osmId, name, elevationM, lat]).sort();
+  (await listSavedSummits())
+    .map(({ osmId, name, elevationM, lat }) => [osmId, name, elevationM, lat])
+    .sort();
 
 test('a saved summit takes a name or height that it lacks, and keeps those it has', async () => {
-  await setFavourite(peak({ osmId: '1', name: 'Unnamed peak', elevationM: 1000, lat: 46.41 }), true);
+  await setFavourite(
+    peak({ osmId: '1', name: 'Unnamed peak', elevationM: 1000, lat: 46.41 }),
+    true,
+  );
   await setFavourite(peak({ osmId: '2', name: 'Old name', elevationM: null, lat: 46.44 }), true);
   await setFavourite(peak({ osmId: '3', name: 'Made anew', elevationM: null, lat: 46.47 }), true);
   await setFavourite(peak({ osmId: '4', name: 'Unnamed peak', elevationM: null, lat: 46.5 }), true);

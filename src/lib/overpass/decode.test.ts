@@ -118,7 +118,12 @@ test('a way needs no name, and is one that the wide search brings only as a path
 test('a route has each of its ways once, and is called by its ref if it has no name', async () => {
   const loop = route(1, [7, 8, 7], { name: 'Loop', ref: 'GR 1', 'name:fr': 'Boucle' });
   loop.members.push({ type: 'node', ref: 9, role: 'guidepost' }, null);
-  const { routes } = await decode(way(7, null, LINE), loop, route(2, [7], { ref: '12A' }), route(3, [7], {}));
+  const { routes } = await decode(
+    way(7, null, LINE),
+    loop,
+    route(2, [7], { ref: '12A' }),
+    route(3, [7], {}),
+  );
   expect(routes).toEqual([
     { osmId: 1, name: 'Loop', ref: 'GR 1', otherNames: ['Boucle'], wayIds: [7, 8] },
     { osmId: 2, name: '12A', ref: '12A', otherNames: [], wayIds: [7] },
@@ -137,7 +142,9 @@ test('a node can be a road junction and a pass, and a way a path and a car park'
     { type: 'way', id: 1, center: { lat: 46.1, lon: 8.1 }, tags: carPark },
   );
   expect([found.ways.length, found.roadJunctions]).toEqual([1, [{ lat: 46, lon: 8 }]]);
-  expect(found.places.map(({ key, kind, name, lat, elevationM }) => [key, kind, name, lat, elevationM])).toEqual([
+  expect(
+    found.places.map(({ key, kind, name, lat, elevationM }) => [key, kind, name, lat, elevationM]),
+  ).toEqual([
     ['place-n1', 'pass', 'Joch', 46, null],
     ['place-n2', 'hut', null, 46, 2300],
     ['place-n3', 'trailhead', null, 46, null],

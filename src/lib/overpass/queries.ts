@@ -27,7 +27,4 @@ node(w.offroad)(w.open);out skel qt;
 };
 
 export const queryFor = ({ south, west, north, east }: Box, kind: SearchKind): string =>
-  `${SETTINGS}\n${PEAKS}\n${PATHS[kind]}`.replaceAll(
-    'BOX',
-    `${south},${west},${north},${east}`,
-  );
+  `${SETTINGS}\n${PEAKS}\n${PATHS[kind]}`.replaceAll('BOX', `${south},${west},${north},${east}`);

@@ -52,13 +52,16 @@ test.each([
   ['timedOut', true],
   ['busy', false],
   ['rateLimited', false],
-])('after a close search fails as %s, that a wide one may work is %s', async (reason, isTooHeavy) => {
-  overpass.standIn.closeFailure = reason;
-  const failure = await askClose().catch((error) => error);
-  expect([failure.reason, failure.isTooHeavy]).toEqual([reason, isTooHeavy]);
-  await ask();
-  expect(overpass.requests.map(({ kind }) => kind)).toEqual(['close', 'wide']);
-});
+])(
+  'after a close search fails as %s, that a wide one may work is %s',
+  async (reason, isTooHeavy) => {
+    overpass.standIn.closeFailure = reason;
+    const failure = await askClose().catch((error) => error);
+    expect([failure.reason, failure.isTooHeavy]).toEqual([reason, isTooHeavy]);
+    await ask();
+    expect(overpass.requests.map(({ kind }) => kind)).toEqual(['close', 'wide']);
+  },
+);
 
 const remarked = (remark, elements) =>
   JSON.stringify({ elements, remark: `runtime error: ${remark}` });

@@ -37,8 +37,16 @@ test.each([
   ['access=no | foot:conditional=yes @ (Jul-Sep)', 'closed', 'Closed to walkers: open Jul-Sep'],
   ['access:conditional=no @ (Dec 15-Apr 15)', 'caution', 'Closed at times: Dec 15-Apr 15'],
   ['foot:conditional=no@Feb 01-Jul 31', 'caution', 'Closed at times: Feb 01-Jul 31'],
-  ['foot:conditional=no @ (Mo-Fr 08:00-17:00; PH off); no @ snow', 'caution', 'Closed at times: Mo-Fr 08:00-17:00; PH off; snow'],
-  ['foot:conditional=private @ ((sunset-01:00)-sunrise)', 'caution', 'Closed at times: (sunset-01:00)-sunrise'],
+  [
+    'foot:conditional=no @ (Mo-Fr 08:00-17:00; PH off); no @ snow',
+    'caution',
+    'Closed at times: Mo-Fr 08:00-17:00; PH off; snow',
+  ],
+  [
+    'foot:conditional=private @ ((sunset-01:00)-sunrise)',
+    'caution',
+    'Closed at times: (sunset-01:00)-sunrise',
+  ],
   ['access:conditional=Wintersperre', 'caution', 'Closed at times: Wintersperre'],
   ['foot:conditional=yes @ (May-Oct)', 'caution', 'Closed at times: open May-Oct'],
   ['foot:conditional=discouraged @ (Dec-Mar)', 'caution', 'Closed at times: discouraged Dec-Mar'],
@@ -84,7 +92,11 @@ test.each([
   ['ford=stepping_stones', 'walk', 'Ford'],
 ])('an easy path with %s is drawn as %s', (tags, line, ...cautions) => {
   const traits = traitsOf(`sac_scale=hiking | ${tags}`);
-  expect(describeWays([traits])).toEqual({ line: lineOf(traits), difficulty: 'Easy hike (T1)', cautions });
+  expect(describeWays([traits])).toEqual({
+    line: lineOf(traits),
+    difficulty: 'Easy hike (T1)',
+    cautions,
+  });
   expect(lineOf(traits)).toBe(line);
 });
 
@@ -129,7 +141,11 @@ describe('a trail', () => {
 
   test('is as hard as its hardest way, wherever that lies', () => {
     const [easy, hard] = ['sac_scale=hiking', 'sac_scale=alpine_hiking'];
-    for (const ways of [[hard, easy], [easy, hard], [easy, hard, easy]]) {
+    for (const ways of [
+      [hard, easy],
+      [easy, hard],
+      [easy, hard, easy],
+    ]) {
       expect(trail(...ways)).toMatchObject({ difficulty: 'Alpine route (T4)', line: 'alpine' });
     }
   });
@@ -143,14 +159,24 @@ describe('a trail', () => {
 
   test('tells its cautions most serious first, each wording once', () => {
     const winter = 'access:conditional=no @ (Dec-Apr)';
-    expect(trail(`${winter} | ford=yes`, `${winter} | trail_visibility=bad`, `${winter} | foot=no`)).toMatchObject({
+    expect(
+      trail(`${winter} | ford=yes`, `${winter} | trail_visibility=bad`, `${winter} | foot=no`),
+    ).toMatchObject({
       line: 'closed',
-      cautions: ['Closed to walkers in part', 'Closed at times: Dec-Apr', 'Hard to follow in part', 'Ford'],
+      cautions: [
+        'Closed to walkers in part',
+        'Closed at times: Dec-Apr',
+        'Hard to follow in part',
+        'Ford',
+      ],
     });
   });
 
   test('keeps a long list of wordings short, and a wording cannot pose as another caution’s', () => {
     expect(trail('hazard=a;b', 'hazard=c;d').cautions).toEqual(['Hazard: a; b; c; and more']);
-    expect(trail('foot=no | hazard=ice\nclosed=never').cautions).toEqual(['Closed to walkers', 'Hazard: ice closed=never']);
+    expect(trail('foot=no | hazard=ice\nclosed=never').cautions).toEqual([
+      'Closed to walkers',
+      'Hazard: ice closed=never',
+    ]);
   });
 });

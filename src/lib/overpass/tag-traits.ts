@@ -184,7 +184,8 @@ const RULES = new Map<string, Rule>([
     (raise, value, tags) => {
       const isForBikes =
         isDesignated(tags.bicycle) || 'mtb:scale' in tags || 'mtb:scale:imba' in tags;
-      if (isOneWay(value) && isForBikes && !isOpen(tags.foot) && !ROAD.test(String(tags.highway))) raise('bikeRun');
+      if (isOneWay(value) && isForBikes && !isOpen(tags.foot) && !ROAD.test(String(tags.highway)))
+        raise('bikeRun');
     },
   ],
 ]);

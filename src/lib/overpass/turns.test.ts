@@ -35,17 +35,20 @@ test('calls go out one at a time, in order', async () => {
   expect(await Promise.all(asked)).toEqual(['unreachable', 'reply']);
 });
 
-test.each(['rateLimited', 'busy', 'slow', 'timedOut'])('after %s nothing is sent for 30 s', async (reason) => {
-  const first = ask('a');
-  await sentAfter(0);
-  calls[0].fail(reason);
-  expect([await first, secondsLeft()]).toEqual([reason, 30]);
-  const second = ask('b');
-  expect([await sentAfter(29_500), secondsLeft()]).toEqual([['a'], 1]);
-  expect([await sentAfter(500), secondsLeft()]).toEqual([['a', 'b'], 0]);
-  calls[1].answer('reply');
-  await second;
-});
+test.each(['rateLimited', 'busy', 'slow', 'timedOut'])(
+  'after %s nothing is sent for 30 s',
+  async (reason) => {
+    const first = ask('a');
+    await sentAfter(0);
+    calls[0].fail(reason);
+    expect([await first, secondsLeft()]).toEqual([reason, 30]);
+    const second = ask('b');
+    expect([await sentAfter(29_500), secondsLeft()]).toEqual([['a'], 1]);
+    expect([await sentAfter(500), secondsLeft()]).toEqual([['a', 'b'], 0]);
+    calls[1].answer('reply');
+    await second;
+  },
+);
 
 test('a call that is cancelled in the queue fails at once, sends nothing and lets none overtake', async () => {
   const cancel = new AbortController();
