@@ -5,7 +5,7 @@ export const messageOf = (error: unknown): string =>
   error instanceof Error ? error.message : String(error);
 
 export const isOutOfSpace = (error: unknown): boolean =>
-  /disk is full|no space|not enough space|ENOSPC|quota/i.test(messageOf(error));
+  /disk is full|no space|enough space|out of space|ENOSPC|quota/i.test(messageOf(error));
 
 export const OUT_OF_SPACE = 'The phone is out of storage. Free some space and try again.';
 

@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import type { MapPlace } from '@/domain/map/camera';
+import { MAX_ZOOM, type MapPlace } from '@/domain/map/camera';
 import type { ListSort, SortDir } from '@/domain/journal/summit-list';
 import type { Units } from '@/domain/quantities/units';
+import { latLonShape, momentShape } from '@/lib/journal/shapes';
 
 export interface Settings {
   units: Units;
@@ -11,32 +13,40 @@ export interface Settings {
   listSort: ListSort;
   sortDir: SortDir;
   lastMapCenter: MapPlace | null;
+  lastBackupAt: number | null;
 }
 
-const DEFAULTS: Settings = {
-  units: 'metric',
-  healthEnabled: false,
-  listSort: 'height',
-  sortDir: 'desc',
-  lastMapCenter: null,
-};
+// Each setting falls back by itself, so that one bad value costs no other.
+const SHAPE: z.ZodType<Settings> = z.object({
+  units: z.enum(['metric', 'imperial']).catch('metric'),
+  healthEnabled: z.boolean().catch(false),
+  listSort: z.enum(['height', 'name', 'count']).catch('height'),
+  sortDir: z.enum(['asc', 'desc']).catch('desc'),
+  lastMapCenter: latLonShape
+    .extend({ zoom: z.number().min(0).max(MAX_ZOOM) })
+    .nullable()
+    .catch(null),
+  lastBackupAt: momentShape.nullable().catch(null),
+});
+
+const DEFAULTS = SHAPE.parse({});
 
 export const useSettings = create<Settings>()(
   persist(() => DEFAULTS, {
     name: 'settings',
-    version: 1,
+    version: 2,
     storage: createJSONStorage(() => AsyncStorage),
+    migrate: (stored) => stored,
+    merge: (stored) => SHAPE.safeParse(stored).data ?? DEFAULTS,
     skipHydration: true,
   }),
 );
 
+/** On a full disk the change holds until the app ends. */
 export const changeSettings = (change: Partial<Settings>): void =>
-  void useSettings.setState(change);
+  void Promise.resolve(useSettings.setState(change)).catch(() => undefined);
 
 /** Unreadable settings leave the defaults in place. */
 export const loadSettings = async (): Promise<void> => useSettings.persist.rehydrate();
 
-export async function eraseSettings(): Promise<void> {
-  changeSettings(DEFAULTS);
-  await AsyncStorage.removeItem('settings');
-}
+export const resetSettings = (): void => changeSettings(DEFAULTS);

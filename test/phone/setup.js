@@ -1,5 +1,6 @@
 // Stands in for the native side of each library. The app's own code, and the libraries' JavaScript where it can, run for real.
 import '../setup';
+import './storage';
 import { device } from './device';
 import { EndingAbortController } from './memory';
 
@@ -7,9 +8,6 @@ Object.assign(global, global.nodeNetworking, { AbortController: EndingAbortContr
 
 jest.mock('zustand/vanilla', () => require('./memory').zustand);
 jest.mock('@/lib/build-settings', () => require('./device').buildSettings);
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -18,9 +16,7 @@ jest.mock('@react-native-community/netinfo', () => require('./device').netInfo);
 // expo-router's test library swaps in Reanimated's mock, which the real sheet cannot run on.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 jest.mock('expo-location', () => require('./device').location);
-jest.mock('expo-file-system', () => require('./file-system'));
 jest.mock('expo-image-picker', () => require('./photos').picker);
-jest.mock('expo-image-manipulator', () => require('./photos').manipulator);
 jest.mock('@kingstinct/react-native-healthkit', () => require('./health').healthKitModule);
 jest.mock('expo', () => {
   const expo = jest.requireActual('expo');
@@ -47,10 +43,9 @@ require('./offline-packs');
 const { warn } = console;
 console.warn = (...parts) => /scrollable node handle/.test(parts[0]) || warn(...parts);
 
-beforeEach(async () => {
+beforeEach(() => {
   jest.clearAllMocks();
   device.reset();
   require('./health').health.reset();
   require('./photos').camera.reset();
-  await require('@react-native-async-storage/async-storage').clear();
 });

@@ -3,17 +3,18 @@ import type { Day } from '@/domain/journal/day';
 import type { Peak } from '@/domain/peaks/peaks';
 import type { Ascent, WholeAscent } from '@/domain/journal/records';
 import type { Sql } from '../sqlite/database';
-import { journal } from './database';
+import { journal, later } from './database';
 import { listPhotos, replacePhotos } from './photos';
 import { copyIntoJournal, dropIfUnused } from './summits';
 import { getSnapshot, replaceSnapshot } from './workouts';
 
+export const ASCENT_COLUMNS = `id, summit_id AS summitId, date, duration_min AS durationMin,
+  distance_m AS distanceM, gain_m AS gainM, notes, created_at AS createdAt, updated_at AS updatedAt,
+  (SELECT workout_id FROM workouts WHERE ascent_id = ascents.id) AS workoutId`;
+
 const selectAscents = (sql: Sql, column: 'id' | 'summit_id', value: string): Promise<Ascent[]> =>
   sql.all(
-    `SELECT id, summit_id AS summitId, date, duration_min AS durationMin, distance_m AS distanceM,
-            gain_m AS gainM, notes, created_at AS createdAt, updated_at AS updatedAt,
-            (SELECT workout_id FROM workouts WHERE ascent_id = ascents.id) AS workoutId
-     FROM ascents WHERE ${column} = ? ORDER BY date DESC, created_at DESC`,
+    `SELECT ${ASCENT_COLUMNS} FROM ascents WHERE ${column} = ? ORDER BY date DESC, created_at DESC`,
     [value],
   );
 
@@ -51,7 +52,7 @@ export const upsertAscent = (ascent: AscentToSave): Promise<string[]> =>
        VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
        ON CONFLICT (id) DO UPDATE SET summit_id = excluded.summit_id, date = excluded.date,
          duration_min = excluded.duration_min, distance_m = excluded.distance_m,
-         gain_m = excluded.gain_m, notes = excluded.notes, updated_at = excluded.updated_at`,
+         gain_m = excluded.gain_m, notes = excluded.notes, updated_at = ${later('excluded.updated_at')}`,
       [id, summitId, date, durationMin, distanceM, gainM, notes, now, now],
     );
     await replaceSnapshot(sql, id, ascent.workout);

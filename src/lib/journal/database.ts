@@ -52,13 +52,21 @@ const MIGRATIONS = [
     route TEXT NOT NULL,
     heart_rate TEXT NOT NULL
   )`,
+  `CREATE TABLE loose_photos (file_uri TEXT PRIMARY KEY, is_spared INTEGER NOT NULL DEFAULT 0) WITHOUT ROWID;
+  CREATE TRIGGER photo_added AFTER INSERT ON photos BEGIN
+    DELETE FROM loose_photos WHERE file_uri = new.file_uri;
+  END;
+  CREATE TRIGGER photo_removed AFTER DELETE ON photos BEGIN
+    INSERT INTO loose_photos (file_uri) VALUES (old.file_uri) ON CONFLICT DO NOTHING;
+  END`,
 ];
 
 function whyClosed(error: unknown): string {
   if (error instanceof NewerFormatError) {
     return 'It was saved by a newer version of this app. Update the app to open it.';
   }
-  if (isDamaged(error)) return 'Its file is damaged.';
+  if (isDamaged(error))
+    return 'Its file is damaged. To start afresh or restore a backup, first delete all data in Settings.';
   if (/Access ?Handle|Invalid VFS state/i.test(messageOf(error))) {
     return 'It is open in another tab. Close that tab and reload this one.';
   }
@@ -72,4 +80,5 @@ export const journal = createDatabase({
     new Problem(`Your journal could not be opened. ${whyClosed(error)} Nothing in it was changed.`),
 });
 
-export const eraseJournal = (): Promise<void> => journal.erase();
+/** An edit's `updated_at`. It is later than the edit before, even if a clock was wrong. */
+export const later = (now: string): string => `max(${now}, updated_at + 1)`;

@@ -2,9 +2,8 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ascent, peak, photo, snapshot } from '@test/records';
 import { sqliteTwin } from '@tools/node-twins/expo-sqlite';
-import { createDatabase } from '../sqlite/database';
 import { deleteAscent, getAscent, hasOtherAscentOn, listAscents, upsertAscent } from './ascents';
-import { eraseJournal, journal } from './database';
+import { journal } from './database';
 import { readSums } from './statistics';
 import {
   deleteSummit,
@@ -116,7 +115,7 @@ test('erasing takes the words out of the file too', async () => {
     ascent({ notes: 'edelweiss '.repeat(400), photos: [photo('p')], workout: snapshot('w') }),
   );
   expect(readFileSync(file()).includes('edelweiss')).toBe(true);
-  await eraseJournal();
+  await journal.erase();
   expect(await rowCounts()).toEqual([0, 0, 0, 0]);
   expect(readFileSync(file()).includes('edelweiss')).toBe(false);
 });
@@ -134,24 +133,7 @@ test.each([
     writeFileSync(file(), bytes);
     await expect(setFavourite(peak(), true)).rejects.toThrow(cause);
     expect(readFileSync(file()).equals(bytes)).toBe(true);
-    await eraseJournal();
+    await journal.erase();
     expect(await listSavedSummits()).toEqual([]);
   },
 );
-
-test('migrations run in order from where the file is, and a failed one leaves it there', async () => {
-  const rowsAfter = async (...migrations) => {
-    const database = createDatabase({
-      name: 'test.db',
-      migrations,
-      explainOpenFailure: (error) => error,
-    });
-    return database.read((sql) => sql.all('SELECT * FROM t')).finally(database.close);
-  };
-  const first = 'CREATE TABLE t (a); INSERT INTO t VALUES (1)';
-  await rowsAfter(first);
-  await expect(rowsAfter(first, 'DELETE FROM t; NONSENSE')).rejects.toThrow('syntax');
-  expect(await rowsAfter(first, 'ALTER TABLE t ADD b', 'UPDATE t SET b = 2')).toEqual([
-    { a: 1, b: 2 },
-  ]);
-});

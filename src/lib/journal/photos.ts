@@ -1,7 +1,8 @@
 import type { Photo } from '@/domain/journal/records';
 import type { Sql, SqlValue } from '../sqlite/database';
 import { insertRows } from '../sqlite/insert-rows';
-import { journal } from './database';
+
+export const photoFileName = (photoId: string): string => `${photoId}.jpg`;
 
 export async function photoFilesWhere(
   sql: Sql,
@@ -15,23 +16,12 @@ export async function photoFilesWhere(
   return rows.map((row) => row.file_uri);
 }
 
-/** Those of the files that no photo record names. */
-export async function unrecordedFiles(files: string[]): Promise<string[]> {
-  const rows = await journal.read((sql) =>
-    sql.all<{ value: string }>(
-      'SELECT value FROM json_each(?) WHERE value NOT IN (SELECT file_uri FROM photos)',
-      [JSON.stringify(files)],
-    ),
-  );
-  return rows.map((row) => row.value);
-}
+export const PHOTO_COLUMNS = 'id, file_uri AS fileUri, width, height, taken_at AS takenAt';
 
 export const listPhotos = (sql: Sql, ascentId: string): Promise<Photo[]> =>
-  sql.all(
-    `SELECT id, file_uri AS fileUri, width, height, taken_at AS takenAt
-     FROM photos WHERE ascent_id = ? ORDER BY sort_index`,
-    [ascentId],
-  );
+  sql.all(`SELECT ${PHOTO_COLUMNS} FROM photos WHERE ascent_id = ? ORDER BY sort_index`, [
+    ascentId,
+  ]);
 
 /** Gives the files that the ascent no longer names. */
 export async function replacePhotos(

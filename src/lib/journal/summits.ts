@@ -3,7 +3,7 @@ import { osmIdInKey, peakOfSummit, type Peak } from '@/domain/peaks/peaks';
 import type { SavedSummit } from '@/domain/journal/records';
 import type { SummitValues } from '@/domain/journal/summit-form';
 import type { Sql, SqlValue } from '../sqlite/database';
-import { journal } from './database';
+import { journal, later } from './database';
 import { photoFilesWhere } from './photos';
 
 async function selectSummits(where: string, params: SqlValue[]): Promise<Peak[]> {
@@ -38,7 +38,7 @@ async function insertSummit(
     `INSERT INTO summits (id, osm_id, name, elevation_m, lat, lon, is_favourite, source, created_at, updated_at)
      VALUES (?, ?, ?, ?, ?, ?, 0, ?, ?, ?)
      ON CONFLICT (id) DO UPDATE SET name = excluded.name, elevation_m = excluded.elevation_m,
-       lat = excluded.lat, lon = excluded.lon, updated_at = excluded.updated_at`,
+       lat = excluded.lat, lon = excluded.lon, updated_at = ${later('excluded.updated_at')}`,
     [id, osmId, name, elevationM, lat, lon, osmId === null ? 'manual' : 'osm', now, now],
   );
 }
@@ -56,17 +56,16 @@ export async function copyIntoJournal(sql: Sql, peak: Peak): Promise<string> {
 }
 
 /** An OpenStreetMap summit stays in the journal only while it is a favourite or climbed. */
+export const IS_UNUSED = `source = 'osm' AND NOT is_favourite
+  AND NOT EXISTS (SELECT 1 FROM ascents WHERE summit_id = summits.id)`;
+
 export const dropIfUnused = (sql: Sql, summitId: string): Promise<void> =>
-  sql.run(
-    `DELETE FROM summits WHERE id = ? AND source = 'osm' AND NOT is_favourite
-     AND NOT EXISTS (SELECT 1 FROM ascents WHERE summit_id = summits.id)`,
-    [summitId],
-  );
+  sql.run(`DELETE FROM summits WHERE id = ? AND ${IS_UNUSED}`, [summitId]);
 
 export const setFavourite = (peak: Peak, isFavourite: boolean): Promise<void> =>
   journal.write(async (sql) => {
     const id = await copyIntoJournal(sql, peak);
-    await sql.run('UPDATE summits SET is_favourite = ?, updated_at = ? WHERE id = ?', [
+    await sql.run(`UPDATE summits SET is_favourite = ?, updated_at = ${later('?')} WHERE id = ?`, [
       +isFavourite,
       Date.now(),
       id,

@@ -1,7 +1,7 @@
 import type { PulsePoint, RoutePoint, WorkoutSnapshot } from '@/domain/journal/records';
 import { messageOf, Problem } from '../problems';
 import type { Sql } from '../sqlite/database';
-import { journal } from './database';
+import { journal, later } from './database';
 
 type SnapshotRow = Omit<WorkoutSnapshot, 'route' | 'heartRate'> & {
   route: string;
@@ -57,7 +57,13 @@ export async function replaceSnapshot(
 }
 
 export const unlinkWorkout = (ascentId: string): Promise<void> =>
-  journal.write((sql) => replaceSnapshot(sql, ascentId, null));
+  journal.write(async (sql) => {
+    await replaceSnapshot(sql, ascentId, null);
+    await sql.run(`UPDATE ascents SET updated_at = ${later('?')} WHERE id = ?`, [
+      Date.now(),
+      ascentId,
+    ]);
+  });
 
 export async function workoutsLinkedElsewhere(ascentId: string): Promise<Set<string>> {
   const rows = await journal.read((sql) =>

@@ -9,9 +9,16 @@ const readFile = async (name: string): Promise<File> =>
 
 const shownUris = new Map<string, string>();
 
-export async function keepPhotoFile(temporaryUri: string, name: string): Promise<void> {
+export const readPhotoFile = async (name: string): Promise<Uint8Array> =>
+  new Uint8Array(await (await readFile(name)).arrayBuffer());
+
+export async function writePhotoFile(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
   const handle = await (await folder()).getFileHandle(name, { create: true });
-  await (await fetch(temporaryUri)).body!.pipeTo(await handle.createWritable());
+  await new Blob([bytes]).stream().pipeTo(await handle.createWritable());
+}
+
+export async function keepPhotoFile(temporaryUri: string, name: string): Promise<void> {
+  await writePhotoFile(name, new Uint8Array(await (await fetch(temporaryUri)).arrayBuffer()));
   URL.revokeObjectURL(temporaryUri);
 }
 
@@ -34,9 +41,15 @@ export async function photoBytes(): Promise<number> {
 }
 
 export async function deletePhotoFile(name: string): Promise<void> {
-  await (await folder()).removeEntry(name);
+  await (await folder()).removeEntry(name).catch((error: DOMException) => {
+    if (error.name !== 'NotFoundError') throw error;
+  });
   URL.revokeObjectURL(shownUris.get(name) ?? '');
   shownUris.delete(name);
+}
+
+export async function deleteAllPhotoFiles(): Promise<void> {
+  for (const name of await listPhotoFiles()) await deletePhotoFile(name);
 }
 
 /** A browser's temporary copies live in memory only. */

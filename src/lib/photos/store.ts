@@ -3,21 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import type { ImagePickerAsset } from 'expo-image-picker';
 import type { Photo } from '@/domain/journal/records';
-import { loadDraft } from '../journal/draft';
-import { unrecordedFiles } from '../journal/photos';
-import {
-  deletePhotoFile,
-  deleteTemporaryFiles,
-  discardTemporaryFile,
-  keepPhotoFile,
-  listPhotoFiles,
-} from './files';
+import { photoFileName } from '../journal/photos';
+import { forgetLoose, looseAmong, markLoose } from '../journal/loose-photos';
+import { deletePhotoFile, discardTemporaryFile, keepPhotoFile } from './files';
 
 const LONG_EDGE = 2560;
 const JPEG_QUALITY = 0.85;
-
-// A file is written before any draft or row names it, and the sweep must not take it meanwhile.
-const writtenSinceStart = new Set<string>();
 
 function takenAt(exif: ImagePickerAsset['exif']): number | null {
   const moment = parse(String(exif?.DateTimeOriginal), 'yyyy:MM:dd HH:mm:ss', 0);
@@ -46,38 +37,28 @@ async function downsize(uri: string): Promise<ImageResult> {
 export async function importPhoto(asset: ImagePickerAsset): Promise<Photo> {
   const { uri, width, height } = await downsize(asset.uri);
   const id = randomUUID();
-  const fileUri = `${id}.jpg`;
-  writtenSinceStart.add(fileUri);
+  const fileUri = photoFileName(id);
+  await markLoose([fileUri]);
   await keepPhotoFile(uri, fileUri);
   return { id, fileUri, width, height, takenAt: takenAt(asset.exif) };
 }
 
-/** Tidying up never fails the work before it: what stays is a stray, and the next start sweeps it. */
-export async function deletePhotoFiles(names: string[]): Promise<void> {
-  await Promise.allSettled(names.map(deletePhotoFile));
+async function deleteLoose(names: string[]): Promise<void> {
+  const loose = await looseAmong(names);
+  for (const name of loose) await deletePhotoFile(name);
+  if (loose.length > 0) await forgetLoose(loose);
 }
+
+/**
+ * Deletes those of the files that the journal lists as loose. Tidying up never fails the work
+ * before it: what stays is still listed, and the next start sweeps it.
+ */
+export async function deletePhotoFiles(names: string[]): Promise<void> {
+  await deleteLoose(names).catch(() => undefined);
+}
+
+export const deleteIfUnrecorded = deletePhotoFiles;
 
 export async function discardPicked(assets: ImagePickerAsset[]): Promise<void> {
   await Promise.allSettled(assets.map(({ uri }) => discardTemporaryFile(uri)));
-}
-
-/** Deletes those of the files that the journal does not name. */
-export const deleteIfUnrecorded = async (names: string[]): Promise<void> =>
-  deletePhotoFiles(await unrecordedFiles(names));
-
-/** Rejects, and so deletes no stored photo, when the journal or the draft cannot be read. */
-export async function sweepStrayPhotos(): Promise<void> {
-  const files = await listPhotoFiles();
-  const draft = await loadDraft();
-  // A draft is stored before any picker opens, so without one no temporary copy is in use.
-  if (!draft) await deleteTemporaryFiles();
-  const drafted = new Set(draft?.photos.map(({ fileUri }) => fileUri));
-  await deleteIfUnrecorded(
-    files.filter((name) => !drafted.has(name) && !writtenSinceStart.has(name)),
-  );
-}
-
-export async function deleteAllPhotos(): Promise<void> {
-  await Promise.all((await listPhotoFiles()).map(deletePhotoFile));
-  await deleteTemporaryFiles();
 }

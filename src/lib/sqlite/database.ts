@@ -20,7 +20,7 @@ export interface Database {
   /** Runs a task that deletes rows, and gives their space back. It works on a full disk. */
   shrink(task: (sql: Sql) => Promise<void>): Promise<void>;
   /** Deletes the file, which needs no free space and leaves nothing readable. */
-  erase(tables?: string[]): Promise<void>;
+  erase(): Promise<void>;
   /** Reads the whole file, for damage that drops rows without an error. Reads go on meanwhile. */
   check(): Promise<void>;
   bytes(): Promise<number>;
