@@ -9,8 +9,8 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Every query key starts with the database that it reads. */
-export const reread = (database: 'journal' | 'cache'): Promise<void> =>
-  queryClient.invalidateQueries({ queryKey: [database] });
+/** Every query key starts with what it reads. */
+export const reread = (source: 'journal' | 'cache' | 'photo' | 'storage'): Promise<void> =>
+  queryClient.invalidateQueries({ queryKey: [source] });
 
 onCacheRebuilt(() => void reread('cache'));

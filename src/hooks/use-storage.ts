@@ -1,33 +1,34 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { areaCache, eraseAreaCache } from '@/lib/area-cache/database';
+import { areaCache } from '@/lib/area-cache/database';
+import { eraseAreaCache } from '@/lib/area-cache/erase';
 import { ask } from '@/lib/device/ask';
-import { clearTileCache } from '@/lib/device/mapbox';
-import { eraseJournal, journal } from '@/lib/journal/database';
-import { forgetDraft } from '@/lib/journal/draft';
+import { journal } from '@/lib/journal/database';
+import { readOfflineMapBytes, readRangesToKeep } from '@/lib/offline-maps/saved-areas';
 import { photoBytes } from '@/lib/photos/files';
-import { deleteAllPhotos } from '@/lib/photos/store';
-import { eraseSettings } from '@/store/settings';
-import { resetViewport, select } from '@/store/viewport';
+import { closeCards, resetMap } from '@/store/map-session';
+import { showToast } from '@/store/toast';
 import { dropSearch } from './discover/area-search';
 import { queryClient, reread } from './query-client';
 import { useAction, type Action } from './use-action';
+import { cancelBackupWork, forgetBackupOutcome } from './use-backup';
+import { wipe } from './wipe';
 
 export interface StorageUsed {
   journal: number;
   photos: number;
   cache: number;
+  offlineMaps: number;
 }
-
-const STORAGE = { queryKey: ['storage'] };
 
 export const useStorageUsed = (): UseQueryResult<StorageUsed> =>
   useQuery({
-    ...STORAGE,
+    queryKey: ['storage'],
     queryFn: async () => ({
       journal: await journal.bytes(),
       photos: await photoBytes(),
       cache: await areaCache.bytes(),
+      offlineMaps: await readOfflineMapBytes(),
     }),
     staleTime: 0,
     enabled: useIsFocused(),
@@ -38,31 +39,27 @@ export const useClearCache = (): Action<void> =>
     const isSure = await ask({
       title: 'Clear searched areas?',
       message:
-        'Their peaks and trails will need signal to load again. Your journal stays as it is.',
+        'Their peaks and trails will need signal to load again. Areas saved for offline stay, and so does your journal.',
       confirm: 'Clear',
       destructive: true,
     });
     if (!isSure) return;
     dropSearch();
-    select(null);
-    await eraseAreaCache();
-    await Promise.all([reread('cache'), queryClient.invalidateQueries(STORAGE)]);
+    closeCards();
+    await eraseAreaCache({ keep: await readRangesToKeep() });
+    await Promise.all([reread('cache'), reread('storage')]);
   });
 
 export const useDeleteAllData = (onDeleted: () => void): Action<void> =>
   useAction('Not everything was deleted', async () => {
-    dropSearch();
+    cancelBackupWork();
     try {
-      // Rows first: were the app ended here, no record would name a missing photo.
-      await eraseJournal();
-      await forgetDraft();
-      await deleteAllPhotos();
-      await eraseAreaCache();
-      await eraseSettings();
-      resetViewport();
-      await clearTileCache();
+      await wipe();
     } finally {
+      forgetBackupOutcome();
+      resetMap();
       await queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'start-up' });
     }
     onDeleted();
+    showToast('All data was deleted.');
   });

@@ -6,20 +6,21 @@ import { Panel } from '../ui/Panel';
 import { StyledText } from '../ui/StyledText';
 
 export function DeleteAllPanel(): ReactNode {
-  const [step, setStep] = useState<'closed' | 'asking' | 'done'>('closed');
+  const [isAsking, setAsking] = useState(false);
   const [typed, setTyped] = useState('');
-  const deleteAll = useDeleteAllData(() => setStep('done'));
+  const deleteAll = useDeleteAllData(() => setAsking(false));
   const begin = (): void => {
     setTyped('');
-    setStep('asking');
+    setAsking(true);
   };
   return (
     <Panel>
       <StyledText as="heading">Start afresh</StyledText>
       <StyledText as="small" tone="muted">
-        Removes every summit, ascent, photo, searched area and setting. There is no copy to restore.
+        Removes every summit, ascent, photo, searched area, offline map and setting. Backups that
+        you saved stay where you put them.
       </StyledText>
-      {step === 'asking' ? (
+      {isAsking ? (
         <>
           <Field
             label="Type DELETE to confirm"
@@ -35,12 +36,11 @@ export function DeleteAllPanel(): ReactNode {
             disabled={typed.trim().toUpperCase() !== 'DELETE' || deleteAll.isRunning}
             onPress={() => deleteAll.run()}
           />
-          <Button label="Cancel" onPress={() => setStep('closed')} />
+          <Button label="Cancel" onPress={() => setAsking(false)} />
         </>
       ) : (
         <Button label="Delete all data" kind="danger" icon="trash-2" onPress={begin} />
       )}
-      {step === 'done' && <StyledText role="alert">All data was deleted.</StyledText>}
     </Panel>
   );
 }

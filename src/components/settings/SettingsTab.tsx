@@ -7,11 +7,13 @@ import { useUnits } from '@/hooks/use-units';
 import { changeSettings } from '@/store/settings';
 import { palettes } from '@/theme/tokens';
 import { OSM_COPYRIGHT } from '../map/Credits';
+import { SavedAreasPanel } from '../offline/SavedAreasPanel';
 import { Button } from '../ui/Button';
 import { Chips } from '../ui/Choices';
 import { Page, Scroll } from '../ui/Page';
 import { Panel } from '../ui/Panel';
 import { StyledText } from '../ui/StyledText';
+import { BackupPanel } from './BackupPanel';
 import { DeleteAllPanel } from './DeleteAllPanel';
 import { StoragePanel } from './StoragePanel';
 
@@ -63,6 +65,8 @@ export function SettingsTab(): ReactNode {
           />
         </Panel>
         <HealthPanel />
+        <BackupPanel />
+        <SavedAreasPanel />
         <StoragePanel />
         <Panel>
           <StyledText as="heading">Privacy</StyledText>
@@ -72,8 +76,8 @@ export function SettingsTab(): ReactNode {
           </StyledText>
           <StyledText as="small" tone="muted">
             Overpass sees the box that you search. Mapbox sees which map tiles are asked for, and a
-            billing ping. There is no cloud copy, so losing the phone or removing the app loses the
-            journal.
+            billing ping. There is no cloud copy, so losing the phone or removing the app loses all
+            that is not in a backup.
           </StyledText>
         </Panel>
         <DeleteAllPanel />

@@ -13,13 +13,14 @@ export function StoragePanel(): ReactNode {
     <Panel>
       <StyledText as="heading">Storage used</StyledText>
       <Loaded query={useStorageUsed()}>
-        {({ journal, photos, cache }) => (
+        {({ journal, photos, cache, offlineMaps }) => (
           <Readings
             of={[
-              ['Total', formatBytes(journal + photos + cache)],
+              ['Total', formatBytes(journal + photos + cache + offlineMaps)],
               ['Journal', formatBytes(journal)],
               ['Photos', formatBytes(photos)],
               ['Searched areas', formatBytes(cache)],
+              ['Offline maps', formatBytes(offlineMaps)],
             ]}
           />
         )}

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { queryClient } from '@/hooks/query-client';
 import { usePalette } from '@/hooks/use-palette';
 import { useStartUp } from '@/hooks/use-start-up';
+import { ToastHost } from '../ui/ToastHost';
 import { Themed } from './Themed';
 
 void SplashScreen.preventAutoHideAsync();
@@ -34,6 +35,7 @@ export function AppRoot(): ReactNode {
         <Themed>
           <StatusBar style="auto" />
           <Screens />
+          <ToastHost />
         </Themed>
       </QueryClientProvider>
     </GestureHandlerRootView>

@@ -1,0 +1,55 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { areaCache } from '@/lib/area-cache/database';
+import { deleteWorkingCopy } from '@/lib/backup/dialogs';
+import { keepOutOfBackups } from '@/lib/device/backup';
+import { clearTileCache } from '@/lib/device/mapbox';
+import { journal } from '@/lib/journal/database';
+import { deleteAllPhotoFiles, deleteTemporaryFiles } from '@/lib/photos/files';
+import { inTurn } from '@/lib/photos/turns';
+import { resetSettings } from '@/store/settings';
+import { closeWay } from '@/store/way-up';
+import { dropSearch } from './discover/area-search';
+import { eraseSavedAreas } from './offline/download';
+
+// Holds the name of the step under way, so that no step is done again on what was recorded since.
+const KEY = 'wipe';
+
+const STEPS: Record<string, () => Promise<void>> = {
+  // First, since a download would fill the cache again.
+  savedAreas: eraseSavedAreas,
+  // On a full disk this makes room to note the steps that follow.
+  async cache() {
+    dropSearch();
+    await areaCache.erase();
+  },
+  // Rows before files, so that no record names a missing photo.
+  journal: () => journal.erase(),
+  // The mark that keeps photos out of iCloud goes with their folder.
+  photos: () => deleteAllPhotoFiles().then(keepOutOfBackups),
+  copies: () => deleteTemporaryFiles().then(deleteWorkingCopy),
+  way: closeWay,
+  async settings() {
+    resetSettings();
+    await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => key !== KEY));
+  },
+  tiles: clearTileCache,
+};
+
+async function runSteps(from: number): Promise<void> {
+  const failures: unknown[] = [];
+  for (const [name, step] of Object.entries(STEPS).slice(from)) {
+    await AsyncStorage.setItem(KEY, name).catch(() => undefined);
+    await step().catch((error: unknown) => failures.push(error));
+  }
+  await AsyncStorage.removeItem(KEY);
+  if (failures.length > 0) throw failures[0];
+}
+
+/** Deletes all that the app stores. It needs no free space, and a step that fails stops no other. */
+export const wipe = (): Promise<void> => inTurn(() => runSteps(0));
+
+/** Goes on with a wipe during which the app was ended. */
+export async function finishWipe(): Promise<void> {
+  const reached = Object.keys(STEPS).indexOf((await AsyncStorage.getItem(KEY)) ?? '');
+  if (reached >= 0) await runSteps(reached);
+}

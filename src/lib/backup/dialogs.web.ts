@@ -1,0 +1,39 @@
+import type { Destination, Source } from './types';
+
+// Nothing tells when a download has read its address.
+const DOWNLOAD_STARTS_WITHIN_MS = 60_000;
+
+/** A download that starts once the file is whole. The browser holds the parts, outside the page. */
+export async function chooseDestination(name: string): Promise<Destination | null> {
+  const parts: Blob[] = [];
+  return {
+    append: (bytes) => void parts.push(new Blob([bytes])),
+    async finish() {
+      const href = URL.createObjectURL(new Blob(parts, { type: 'application/zip' }));
+      Object.assign(document.createElement('a'), { href, download: name }).click();
+      setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_STARTS_WITHIN_MS);
+    },
+    discard: async () => undefined,
+  };
+}
+
+export async function chooseSource(): Promise<Source | null> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
+  await new Promise((closed) => {
+    input.onchange = input.oncancel = closed;
+    document.body.appendChild(input).click();
+  });
+  input.remove();
+  const file = input.files?.[0];
+  if (!file) return null;
+  return {
+    size: file.size,
+    read: async (offset, length) =>
+      new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+    close: async () => undefined,
+  };
+}
+
+// A browser leaves nothing behind.
+export const discardUnfinished = async (): Promise<boolean> => false;
+export const deleteWorkingCopy = async (): Promise<void> => undefined;

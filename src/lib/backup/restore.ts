@@ -1,0 +1,65 @@
+import { mapInSlices } from '@/domain/slices';
+import { listLoose, markLoose } from '../journal/loose-photos';
+import { mergeRecords, type Merged } from '../journal/merge';
+import { photoFileName } from '../journal/photos';
+import { listPhotoFiles, writePhotoFile } from '../photos/files';
+import { deletePhotoFiles } from '../photos/store';
+import { openBackup, type OpenBackup } from './open';
+import type { OnProgress, Source } from './types';
+
+export interface Restored extends Merged {
+  photosAdded: number;
+}
+
+/** The names in the zip of the photos that are not here, by the name that each gets here. */
+async function photosToCopy({ ascents }: OpenBackup): Promise<Map<string, string>> {
+  const here = new Set(await listPhotoFiles());
+  // A loose file may be half written.
+  for (const name of await listLoose()) here.delete(name);
+  const wanted = new Map<string, string>();
+  await mapInSlices(ascents, ({ photos }) => {
+    for (const { id, file } of photos) {
+      if (file !== null && !here.has(photoFileName(id))) wanted.set(photoFileName(id), file);
+    }
+  });
+  return wanted;
+}
+
+async function restore(backup: OpenBackup, onProgress: OnProgress): Promise<Restored> {
+  const toCopy = await photosToCopy(backup);
+  const names = [...toCopy.keys()];
+  const workouts = new Map(
+    backup.ascents.flatMap(({ id, workout }) => (workout ? [[id, workout.file]] : [])),
+  );
+  const ascents = await mapInSlices(backup.ascents, ({ photos, workout, ...ascent }) => ({
+    ...ascent,
+    workoutId: workout?.id ?? null,
+    photos: photos.map((photo) => ({ ...photo, fileUri: photoFileName(photo.id) })),
+  }));
+  let done = 0;
+  const step = (): void => onProgress(done++, toCopy.size + workouts.size + 1);
+
+  // Files come before the rows that name them. Until then they are loose, and so are swept if the app is ended.
+  await markLoose(names);
+  try {
+    for (const [name, file] of toCopy) {
+      step();
+      await writePhotoFile(name, await backup.readPhoto(file));
+    }
+    step();
+    const merged = await mergeRecords({ summits: backup.summits, ascents }, (ascentId) => {
+      step();
+      return backup.readWorkout(workouts.get(ascentId)!);
+    });
+    return { ...merged, photosAdded: toCopy.size };
+  } catch (error) {
+    await deletePhotoFiles(names);
+    throw error;
+  }
+}
+
+/** Adds a backup's records and photos. If it fails or is cancelled, the journal is as it was. */
+export const restoreBackup = (source: Source, onProgress: OnProgress): Promise<Restored> =>
+  openBackup(source)
+    .then((backup) => restore(backup, onProgress))
+    .finally(() => source.close().catch(() => undefined));
