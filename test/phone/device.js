@@ -36,6 +36,7 @@ export const device = {
 };
 
 export const buildSettings = {
+  OVERPASS_CONTACT: '',
   get MAPBOX_TOKEN() {
     return device.token;
   },
