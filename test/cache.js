@@ -1,12 +1,17 @@
-import { rangeAround } from '@/domain/geo/grid';
+import { join } from 'node:path';
+import { cellsIn, rangeAround } from '@/domain/geo/grid';
 import { trailWindowFor } from '@/domain/map/windows';
 import { areaCache } from '@/lib/area-cache/database';
 import { fetchArea } from '@/lib/area-cache/fetch-area';
 import { rangeParams } from '@/lib/area-cache/in-range';
+import { readPlaces } from '@/lib/area-cache/places';
+import { readPathLines, readTrailLines } from '@/lib/area-cache/read-lines';
 import { readPeaks } from '@/lib/area-cache/read-peaks';
 import { readTrails } from '@/lib/area-cache/read-trails';
 import { selectWays, WAYS_IN_RANGE } from '@/lib/area-cache/way-rows';
 import { createStandIn } from '@tools/demo/stand-in';
+import { sqliteTwin } from '@tools/node-twins/expo-sqlite';
+import { node } from './osm';
 import { sharedJson, sharedText } from './shared-data';
 
 export const range = (south, west, north, east) => rangeAround({ south, west, north, east });
@@ -38,3 +43,34 @@ export async function cachedIn(cells = range(46, 7.5, 47, 8.5)) {
       .sort((a, b) => a.key.localeCompare(b.key, 'en', { numeric: true })),
   };
 }
+
+const drawn = ({ features }) =>
+  features
+    .flatMap(({ properties: { line, standing }, geometry }) =>
+      geometry.coordinates.map((points) => `${line} ${standing} ${points}`),
+    )
+    .sort();
+
+/** All that can be read of a range, in an order that does not depend on how it was stored. */
+export async function wholeCache(cells = range(46.32, 7.84, 46.72, 8.16)) {
+  const { peaks, ways, trails } = await cachedIn(cells);
+  const window = (detail) => ({ full: [], medium: [], coarse: [], [detail]: cellsIn(cells) });
+  const trailLines = [];
+  for (const { key } of trails) trailLines.push(drawn(await readTrailLines(key, null)));
+  return {
+    peaks,
+    ways: ways.map((way) => ({ ...way, routeIds: [...way.routeIds].sort() })),
+    trails: trails.map((trail) => ({ ...trail, lengthM: Math.round(trail.lengthM) })),
+    trailLines,
+    lines: drawn(await readPathLines(window('coarse'))),
+    finerLines: drawn(await readPathLines(window('medium'))),
+    tops: await readPeaks({ ...cells, step: 4 }),
+    places: await readPlaces(cells),
+    junctions: await areaCache.read((sql) => sql.all('SELECT * FROM road_junctions')),
+  };
+}
+
+export const cacheFile = () => join(sqliteTwin.folder, 'area-cache.db');
+
+export const crowd = (count) =>
+  Array.from({ length: count }, (_, i) => node(100 + i, 46.41 + i / 1e5, 8, { name: `Tower ${i}` }));

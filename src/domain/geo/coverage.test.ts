@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
-import { coverageOf, unsearchedGround } from './coverage';
-import { COLUMNS, overlaps, ROWS } from './grid';
+import { coverageOf, leavesSearchedGround, searchKindFor, unsearchedGround } from './coverage';
+import { COLUMNS, overlaps, rangeAround, ROWS } from './grid';
 
 const DAY = 86_400_000;
 const NOW = 1000 * DAY;
 const cells = (bottom, left, top, right) => ({ bottom, left, top, right });
-const searched = (daysAgo, ...edges) => ({ ...cells(...edges), searchedAt: NOW - daysAgo * DAY });
+const searched = (daysAgo, ...edges) => ({ ...cells(...edges), kind: 'wide', searchedAt: NOW - daysAgo * DAY });
+const close = (area) => ({ ...area, kind: 'close' });
 const box = cells(10, 10, 20, 20);
 
 test.each([
@@ -23,9 +24,23 @@ test.each([
     cells(17, 10, 20, 20),
   ],
   ['all of it under a clock set years ahead', [searched(-900, 0, 0, 30, 30)], 'whole', -900, box],
+  ['all of it under that clock, and again once it is right', [searched(-900, 0, 0, 30, 30), searched(1, 10, 10, 20, 20)], 'whole', 1, null],
 ])('after searching %s', (_, areas, extent, daysAgo, toFetch) => {
   const oldest = daysAgo === null ? null : NOW - daysAgo * DAY;
-  expect(coverageOf(box, areas, NOW)).toEqual({ extent, oldest, toFetch });
+  expect(coverageOf(box, areas, NOW, 'wide')).toEqual({ extent, oldest, toFetch });
+});
+
+test('close ground is covered for both kinds of search, and wide ground only for its own', () => {
+  const areas = [searched(1, 0, 0, 30, 30), close(searched(5, 0, 0, 30, 16))];
+  expect(coverageOf(box, areas, NOW, 'close')).toEqual({ extent: 'part', oldest: NOW - 5 * DAY, toFetch: cells(10, 16, 20, 20) });
+  expect(coverageOf(cells(10, 10, 20, 16), areas.slice(1), NOW, 'wide').toFetch).toBeNull();
+  const leaves = (row, column, kind) => leavesSearchedGround([5, row * COLUMNS + column], areas, kind);
+  expect([leaves(29, 29, 'wide'), leaves(30, 29, 'wide'), leaves(29, 15, 'close'), leaves(29, 16, 'close')]).toEqual([false, true, false, true]);
+});
+
+test('a box of up to 450 km² gets the close search, at any latitude', () => {
+  const kindOf = (south, degreesEast) => searchKindFor(rangeAround({ south, north: south + 0.2, west: 0, east: degreesEast }));
+  expect([kindOf(0, 0.18), kindOf(0, 0.2), kindOf(-70.2, 0.52), kindOf(-70.2, 0.56)]).toEqual(['close', 'wide', 'close', 'wide']);
 });
 
 const small = (max) => fc.integer({ min: 1, max });
@@ -41,9 +56,9 @@ const anyAreas = fc.array(
 test('fetching what is missing leaves the whole box covered', () => {
   fc.assert(
     fc.property(anyAreas, (areas) => {
-      const { toFetch } = coverageOf(box, areas, NOW);
-      const after = toFetch ? [...areas, { ...toFetch, searchedAt: NOW }] : areas;
-      expect(coverageOf(box, after, NOW)).toMatchObject({ extent: 'whole', toFetch: null });
+      const { toFetch } = coverageOf(box, areas, NOW, 'wide');
+      const after = toFetch ? [...areas, { ...toFetch, kind: 'wide', searchedAt: NOW }] : areas;
+      expect(coverageOf(box, after, NOW, 'wide')).toMatchObject({ extent: 'whole', toFetch: null });
     }),
   );
 });

@@ -1,4 +1,4 @@
-import { degreeSize, type Points } from '../geo/geo';
+import { degreeSize, distanceM, type LatLon, type Points } from '../geo/geo';
 import { groupBy } from '../group-by';
 import { mapInSlices } from '../slices';
 import type { CachedWay } from './trails';
@@ -23,23 +23,25 @@ function createSets(count: number): { rootOf: (i: number) => number; unite: Unit
 }
 type Unite = (a: number, b: number) => void;
 
+// Tiles are a gap high, and at least a gap wide up to 84° of latitude.
+const TILE_LAT = GAP_M / degreeSize(0).north;
+const TILE_LON = 10 * TILE_LAT;
+const TILES_PER_ROW = 2 ** 20;
+const TILES_AROUND = [-1, 0, 1].flatMap((row) => [-1, 0, 1].map((column) => row * TILES_PER_ROW + column));
+
 async function uniteAcrossGaps(ways: CachedWay[], unite: Unite): Promise<void> {
-  const ends = ways.flatMap((way, index) =>
-    endsOf(way).map((at) => ({ index, lon: way.points[at]!, lat: way.points[at + 1]! })),
-  );
-  // Strips of latitude a gap high: an end's partners are in its own strip or the ones beside it.
-  const { north } = degreeSize(0);
-  const strips = new Map<number, typeof ends>();
-  await mapInSlices(ends, (end) => {
-    const { east } = degreeSize(end.lat);
-    const strip = Math.floor((end.lat * north) / GAP_M);
-    for (let near = strip - 1; near <= strip + 1; near++) {
-      for (const other of strips.get(near) ?? []) {
-        const metres = Math.hypot((other.lon - end.lon) * east, (other.lat - end.lat) * north);
-        if (metres <= GAP_M) unite(end.index, other.index);
+  const tiles = new Map<number, (LatLon & { index: number })[]>();
+  await mapInSlices(ways, (way, index) => {
+    for (const at of endsOf(way)) {
+      const end = { index, lon: way.points[at]!, lat: way.points[at + 1]! };
+      const tile = Math.floor(end.lat / TILE_LAT) * TILES_PER_ROW + Math.floor(end.lon / TILE_LON);
+      for (let i = 0; i < TILES_AROUND.length; i++) {
+        tiles.get(tile + TILES_AROUND[i]!)?.forEach((other) => {
+          if (distanceM(end, other) <= GAP_M) unite(index, other.index);
+        });
       }
+      if (!tiles.get(tile)?.push(end)) tiles.set(tile, [end]);
     }
-    if (!strips.get(strip)?.push(end)) strips.set(strip, [end]);
   });
 }
 
@@ -69,7 +71,7 @@ async function joinNamesakes(
     }
   }
   links.forEach(({ from, to }) => unite(from, to));
-  await uniteAcrossGaps(ways, unite);
+  if (ways.some((_, index) => rootOf(index) !== rootOf(0))) await uniteAcrossGaps(ways, unite);
   const groups = groupBy(ways, (_, index) => rootOf(index));
   links.forEach(({ steps, from }) => groups.get(rootOf(from))!.push(steps));
   return [...groups.values()];

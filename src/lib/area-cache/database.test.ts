@@ -1,0 +1,107 @@
+import { cpSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { CAUTION } from '@/domain/trails/traits';
+import { cachedIn, cacheFile, crowd, search, searchClose, wholeCache } from '@test/cache';
+import { junction, place, route, valley, way } from '@test/osm';
+import { peak } from '@test/records';
+import { sqliteTwin } from '@tools/node-twins/expo-sqlite';
+import { setFavourite } from '../journal/summits';
+import { areaCache } from './database';
+import { readSearchedAreas } from './searched-areas';
+
+const NOTHING = [{ peaks: [], ways: [], trails: [] }, []];
+const everything = async () => [await cachedIn(), await readSearchedAreas()];
+
+test.each([
+  ['its header', 0],
+  ['its tables', 8192],
+])('a cache with garbage from %s on is rebuilt, and the journal is untouched', async (_, from) => {
+  await search(valley());
+  await setFavourite(peak(), true);
+  await areaCache.close();
+  const journalBytes = readFileSync(join(sqliteTwin.folder, 'journal.db'));
+  writeFileSync(cacheFile(), readFileSync(cacheFile()).fill(7, from));
+
+  expect(await everything()).toEqual(NOTHING);
+  await search(valley());
+  expect((await cachedIn()).peaks).toHaveLength(4);
+  expect(readFileSync(join(sqliteTwin.folder, 'journal.db'))).toEqual(journalBytes);
+});
+
+test('a cache that is only locked is kept', async () => {
+  await search(valley());
+  await areaCache.close();
+  sqliteTwin.around = () => {
+    throw new Error('database is locked');
+  };
+  await expect(readSearchedAreas()).rejects.toThrow('locked');
+  expect(existsSync(cacheFile())).toBe(true);
+  sqliteTwin.around = (_, call) => call();
+  expect(await readSearchedAreas()).toHaveLength(1);
+});
+
+test('whichever page is lost, the cache is whole or else calls no ground searched', async () => {
+  const PAGE = 4096;
+  // Long enough for rows that run over several pages.
+  const winding = (id, name) =>
+    way(id, name, Array.from({ length: 600 }, (_, i) => [46.45 + id / 500 + (i % 2) / 2000, 8 + i / 4e4]));
+  await searchClose([
+    ...valley(),
+    ...crowd(100),
+    winding(10, 'Zigzag'),
+    winding(11, null),
+    route(1, [10, 11], { name: 'Round' }),
+    junction(20, 46.47, 8),
+    place(21, 46.5, 8.01, { amenity: 'parking' }),
+  ]);
+  const whole = await wholeCache();
+  await areaCache.close();
+  const sound = readFileSync(cacheFile());
+  let rebuilt = 0;
+  for (let start = 0; start < sound.length; start += PAGE) {
+    for (const filling of [0, 7]) {
+      await areaCache.close();
+      writeFileSync(cacheFile(), Buffer.from(sound).fill(filling, start, start + PAGE));
+      await areaCache.check();
+      const found = await wholeCache();
+      if ((await readSearchedAreas()).length === 0) rebuilt++;
+      else expect([start, found]).toEqual([start, whole]);
+    }
+  }
+  expect(rebuilt).toBeGreaterThan(50);
+}, 60_000);
+
+test.each([
+  ['ways', 'DELETE FROM ways WHERE osm_id = 2'],
+  ['a trail’s lines', 'DELETE FROM trail_lines WHERE rowid = 1'],
+])('a cache that lacks %s is rebuilt when they are read', async (_, loss) => {
+  await search(valley());
+  await areaCache.write((sql) => sql.run(loss));
+  await wholeCache();
+  expect(await everything()).toEqual(NOTHING);
+});
+
+describe('a cache written by a released version opens whole', () => {
+  const open = (format) => cpSync(`test/fixtures/format-${format}/area-cache.db`, cacheFile());
+
+  test('format 1, as wide ground', async () => {
+    open(1);
+    const migrated = await wholeCache();
+    expect(migrated.peaks.map(({ name }) => name)).toEqual(['Mittelhorn', 'Große Zinne', 'Feuerberg', null]);
+    expect(migrated.ways.map(({ name, traits }) => [name, traits.grade])).toEqual([['Hornweg', 1], ['Hornweg', 4], ['Talweg', null]]);
+    expect([...migrated.ways[2].points]).toEqual([7.97, 46.47, 7.99, 46.47]);
+    expect(await readSearchedAreas()).toMatchObject([{ kind: 'wide' }]);
+    await search(valley());
+    expect(await wholeCache()).toEqual(migrated);
+  });
+
+  test('format 1, with each of its cautions', async () => {
+    open(1);
+    const old = new Sqlite(cacheFile());
+    old.exec('UPDATE ways SET closed = id = 1, ferrata = id < 3, faint = id = 2, bike_run = id = 3');
+    old.close();
+    const { closed, ferrata, faint, bikeRun } = CAUTION;
+    expect((await cachedIn()).ways.map(({ traits }) => traits.flags)).toEqual([closed | ferrata, ferrata | faint, bikeRun]);
+  });
+});
