@@ -73,4 +73,6 @@ export async function wholeCache(cells = range(46.32, 7.84, 46.72, 8.16)) {
 export const cacheFile = () => join(sqliteTwin.folder, 'area-cache.db');
 
 export const crowd = (count) =>
-  Array.from({ length: count }, (_, i) => node(100 + i, 46.41 + i / 1e5, 8, { name: `Tower ${i}` }));
+  Array.from({ length: count }, (_, i) =>
+    node(100 + i, 46.41 + i / 1e5, 8, { name: `Tower ${i}` }),
+  );

@@ -5,7 +5,11 @@ import { COLUMNS, overlaps, rangeAround, ROWS } from './grid';
 const DAY = 86_400_000;
 const NOW = 1000 * DAY;
 const cells = (bottom, left, top, right) => ({ bottom, left, top, right });
-const searched = (daysAgo, ...edges) => ({ ...cells(...edges), kind: 'wide', searchedAt: NOW - daysAgo * DAY });
+const searched = (daysAgo, ...edges) => ({
+  ...cells(...edges),
+  kind: 'wide',
+  searchedAt: NOW - daysAgo * DAY,
+});
 const close = (area) => ({ ...area, kind: 'close' });
 const box = cells(10, 10, 20, 20);
 
@@ -24,7 +28,13 @@ test.each([
     cells(17, 10, 20, 20),
   ],
   ['all of it under a clock set years ahead', [searched(-900, 0, 0, 30, 30)], 'whole', -900, box],
-  ['all of it under that clock, and again once it is right', [searched(-900, 0, 0, 30, 30), searched(1, 10, 10, 20, 20)], 'whole', 1, null],
+  [
+    'all of it under that clock, and again once it is right',
+    [searched(-900, 0, 0, 30, 30), searched(1, 10, 10, 20, 20)],
+    'whole',
+    1,
+    null,
+  ],
 ])('after searching %s', (_, areas, extent, daysAgo, toFetch) => {
   const oldest = daysAgo === null ? null : NOW - daysAgo * DAY;
   expect(coverageOf(box, areas, NOW, 'wide')).toEqual({ extent, oldest, toFetch });
@@ -32,15 +42,31 @@ test.each([
 
 test('close ground is covered for both kinds of search, and wide ground only for its own', () => {
   const areas = [searched(1, 0, 0, 30, 30), close(searched(5, 0, 0, 30, 16))];
-  expect(coverageOf(box, areas, NOW, 'close')).toEqual({ extent: 'part', oldest: NOW - 5 * DAY, toFetch: cells(10, 16, 20, 20) });
+  expect(coverageOf(box, areas, NOW, 'close')).toEqual({
+    extent: 'part',
+    oldest: NOW - 5 * DAY,
+    toFetch: cells(10, 16, 20, 20),
+  });
   expect(coverageOf(cells(10, 10, 20, 16), areas.slice(1), NOW, 'wide').toFetch).toBeNull();
-  const leaves = (row, column, kind) => leavesSearchedGround([5, row * COLUMNS + column], areas, kind);
-  expect([leaves(29, 29, 'wide'), leaves(30, 29, 'wide'), leaves(29, 15, 'close'), leaves(29, 16, 'close')]).toEqual([false, true, false, true]);
+  const leaves = (row, column, kind) =>
+    leavesSearchedGround([5, row * COLUMNS + column], areas, kind);
+  expect([
+    leaves(29, 29, 'wide'),
+    leaves(30, 29, 'wide'),
+    leaves(29, 15, 'close'),
+    leaves(29, 16, 'close'),
+  ]).toEqual([false, true, false, true]);
 });
 
 test('a box of up to 450 km² gets the close search, at any latitude', () => {
-  const kindOf = (south, degreesEast) => searchKindFor(rangeAround({ south, north: south + 0.2, west: 0, east: degreesEast }));
-  expect([kindOf(0, 0.18), kindOf(0, 0.2), kindOf(-70.2, 0.52), kindOf(-70.2, 0.56)]).toEqual(['close', 'wide', 'close', 'wide']);
+  const kindOf = (south, degreesEast) =>
+    searchKindFor(rangeAround({ south, north: south + 0.2, west: 0, east: degreesEast }));
+  expect([kindOf(0, 0.18), kindOf(0, 0.2), kindOf(-70.2, 0.52), kindOf(-70.2, 0.56)]).toEqual([
+    'close',
+    'wide',
+    'close',
+    'wide',
+  ]);
 });
 
 const small = (max) => fc.integer({ min: 1, max });

@@ -2,7 +2,10 @@ import { distanceM, headingTo } from './geo';
 import { distanceToLineM, NearestPoint } from './nearest';
 
 test('distance and heading from Mont Blanc to the Matterhorn', () => {
-  const [from, to] = [{ lat: 45.8326, lon: 6.8652 }, { lat: 45.9764, lon: 7.6586 }];
+  const [from, to] = [
+    { lat: 45.8326, lon: 6.8652 },
+    { lat: 45.9764, lon: 7.6586 },
+  ];
   expect(distanceM(from, to) / 1000).toBeCloseTo(63.4, 0);
   expect(headingTo(from, to)).toBeCloseTo(75, 0);
 });

@@ -24,7 +24,9 @@ test('no point ends up farther from the line than the tolerance', () => {
       const points = [[0, 0]];
       for (const [x, y] of steps) points.push([points.at(-1)[0] + x, points.at(-1)[1] + y]);
       const line = Float64Array.from(simplified(points.flat(), 6), inDegrees);
-      return points.every(([x, y]) => distanceToLineM({ lon: inDegrees(x), lat: inDegrees(y) }, line) <= 6);
+      return points.every(
+        ([x, y]) => distanceToLineM({ lon: inDegrees(x), lat: inDegrees(y) }, line) <= 6,
+      );
     }),
   );
 });

@@ -28,6 +28,10 @@ test.each([
 
 test('steps belong to a trail only where they link two of its parts', async () => {
   const named = [way(5, 'A', 8, 46, 8, 46.1), way(6, 'A', 8, 46.101, 8, 46.2)];
-  const steps = [way(1, null, 8, 46.101, 8, 46.1), way(2, null, 8, 46.2, 8, 46.201), way(3, null, 8, 46, 8, 46.1)];
+  const steps = [
+    way(1, null, 8, 46.101, 8, 46.1),
+    way(2, null, 8, 46.2, 8, 46.201),
+    way(3, null, 8, 46, 8, 46.1),
+  ];
   expect(await joined(named, steps)).toEqual([[5, 6, 1]]);
 });

@@ -27,7 +27,9 @@ type Unite = (a: number, b: number) => void;
 const TILE_LAT = GAP_M / degreeSize(0).north;
 const TILE_LON = 10 * TILE_LAT;
 const TILES_PER_ROW = 2 ** 20;
-const TILES_AROUND = [-1, 0, 1].flatMap((row) => [-1, 0, 1].map((column) => row * TILES_PER_ROW + column));
+const TILES_AROUND = [-1, 0, 1].flatMap((row) =>
+  [-1, 0, 1].map((column) => row * TILES_PER_ROW + column),
+);
 
 async function uniteAcrossGaps(ways: CachedWay[], unite: Unite): Promise<void> {
   const tiles = new Map<number, (LatLon & { index: number })[]>();

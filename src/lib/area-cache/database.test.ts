@@ -45,7 +45,11 @@ test('whichever page is lost, the cache is whole or else calls no ground searche
   const PAGE = 4096;
   // Long enough for rows that run over several pages.
   const winding = (id, name) =>
-    way(id, name, Array.from({ length: 600 }, (_, i) => [46.45 + id / 500 + (i % 2) / 2000, 8 + i / 4e4]));
+    way(
+      id,
+      name,
+      Array.from({ length: 600 }, (_, i) => [46.45 + id / 500 + (i % 2) / 2000, 8 + i / 4e4]),
+    );
   await searchClose([
     ...valley(),
     ...crowd(100),
@@ -74,7 +78,7 @@ test('whichever page is lost, the cache is whole or else calls no ground searche
 
 test.each([
   ['ways', 'DELETE FROM ways WHERE osm_id = 2'],
-  ['a trail’s lines', 'DELETE FROM trail_lines WHERE rowid = 1'],
+  ['a trail’s lines', 'DELETE FROM trail_lines WHERE rowid = (SELECT max(rowid) FROM trail_lines)'],
 ])('a cache that lacks %s is rebuilt when they are read', async (_, loss) => {
   await search(valley());
   await areaCache.write((sql) => sql.run(loss));
@@ -88,8 +92,17 @@ describe('a cache written by a released version opens whole', () => {
   test('format 1, as wide ground', async () => {
     open(1);
     const migrated = await wholeCache();
-    expect(migrated.peaks.map(({ name }) => name)).toEqual(['Mittelhorn', 'Große Zinne', 'Feuerberg', null]);
-    expect(migrated.ways.map(({ name, traits }) => [name, traits.grade])).toEqual([['Hornweg', 1], ['Hornweg', 4], ['Talweg', null]]);
+    expect(migrated.peaks.map(({ name }) => name)).toEqual([
+      'Mittelhorn',
+      'Große Zinne',
+      'Feuerberg',
+      null,
+    ]);
+    expect(migrated.ways.map(({ name, traits }) => [name, traits.grade])).toEqual([
+      ['Hornweg', 1],
+      ['Hornweg', 4],
+      ['Talweg', null],
+    ]);
     expect([...migrated.ways[2].points]).toEqual([7.97, 46.47, 7.99, 46.47]);
     expect(await readSearchedAreas()).toMatchObject([{ kind: 'wide' }]);
     await search(valley());
@@ -99,9 +112,15 @@ describe('a cache written by a released version opens whole', () => {
   test('format 1, with each of its cautions', async () => {
     open(1);
     const old = new Sqlite(cacheFile());
-    old.exec('UPDATE ways SET closed = id = 1, ferrata = id < 3, faint = id = 2, bike_run = id = 3');
+    old.exec(
+      'UPDATE ways SET closed = id = 1, ferrata = id < 3, faint = id = 2, bike_run = id = 3',
+    );
     old.close();
     const { closed, ferrata, faint, bikeRun } = CAUTION;
-    expect((await cachedIn()).ways.map(({ traits }) => traits.flags)).toEqual([closed | ferrata, ferrata | faint, bikeRun]);
+    expect((await cachedIn()).ways.map(({ traits }) => traits.flags)).toEqual([
+      closed | ferrata,
+      ferrata | faint,
+      bikeRun,
+    ]);
   });
 });

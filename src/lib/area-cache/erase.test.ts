@@ -17,14 +17,17 @@ test('clearing all but some ground leaves what a search of that ground alone wou
   const elements = [
     ...valley(),
     node(9, 46.41, 7.91, { name: 'Secret peak' }),
-    way(9, 'Secret path', [[46.41, 7.91], [46.41, 7.93]]),
+    way(9, 'Secret path', [
+      [46.41, 7.91],
+      [46.41, 7.93],
+    ]),
     route(1, [1, 9], { name: 'Round' }),
     route(2, [9], { name: 'Secret route' }),
     junction(20, 46.41, 7.91),
     place(21, 46.41, 7.91, { tourism: 'alpine_hut', name: 'Secret hut' }),
     place(22, 46.49, 8.01, { amenity: 'parking' }),
   ];
-  const kept = range(46.46, 7.98, 46.52, 8.02);
+  const kept = range(46.46, 7.98, 46.54, 8.02);
   await searchClose(elements, kept);
   const alone = await wholeCache();
   await searchClose(elements);

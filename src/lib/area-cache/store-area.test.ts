@@ -1,7 +1,16 @@
 import { cpSync, readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { CAUTION, describeWays } from '@/domain/trails/traits';
-import { cachedIn, cacheFile, crowd, range, search, searchClose, VALLEY, wholeCache } from '@test/cache';
+import {
+  cachedIn,
+  cacheFile,
+  crowd,
+  range,
+  search,
+  searchClose,
+  VALLEY,
+  wholeCache,
+} from '@test/cache';
 import { junction, node, place, route, valley, way } from '@test/osm';
 import { peak } from '@test/records';
 import { createStandIn, replyText } from '@tools/demo/stand-in';
@@ -17,7 +26,9 @@ const everything = async () => [await wholeCache(), await readSearchedAreas()];
 
 test('an empty area is searched all the same', async () => {
   await search([]);
-  expect(await readSearchedAreas()).toEqual([{ ...VALLEY, kind: 'wide', searchedAt: expect.any(Number) }]);
+  expect(await readSearchedAreas()).toEqual([
+    { ...VALLEY, kind: 'wide', searchedAt: expect.any(Number) },
+  ]);
 });
 
 test('a refresh replaces the area and nothing else', async () => {
@@ -61,8 +72,19 @@ test('a refresh replaces the area and nothing else', async () => {
 
 const NETWORK = [
   ...valley(),
-  way(10, null, [[46.499, 8], [46.5, 8.01]]),
-  way(11, 'Forststraße', [[46.47, 7.99], [46.47, 8.01]], { highway: 'track' }),
+  way(10, null, [
+    [46.499, 8],
+    [46.5, 8.01],
+  ]),
+  way(
+    11,
+    'Forststraße',
+    [
+      [46.47, 7.99],
+      [46.47, 8.01],
+    ],
+    { highway: 'track' },
+  ),
   route(1, [2, 10], { name: 'Höhenweg' }),
   junction(20, 46.47, 8.01),
   place(21, 46.5, 8.01, { tourism: 'alpine_hut', name: 'Hornhütte' }),
@@ -72,7 +94,11 @@ const namesOf = ({ trails }) => trails.map(({ name }) => name);
 test('a wide refresh keeps all that only a close search brings', async () => {
   await searchClose(NETWORK);
   const before = await wholeCache();
-  expect([before.places.length, before.junctions.length, namesOf(before)]).toEqual([1, 1, ['Höhenweg', 'Hornweg', 'Talweg', 'Forststraße']]);
+  expect([before.places.length, before.junctions.length, namesOf(before)]).toEqual([
+    1,
+    1,
+    ['Höhenweg', 'Hornweg', 'Talweg', 'Forststraße'],
+  ]);
   await search(NETWORK);
   expect(await wholeCache()).toEqual(before);
   expect((await readSearchedAreas()).map(({ kind }) => kind)).toEqual(['close', 'wide']);
@@ -80,7 +106,9 @@ test('a wide refresh keeps all that only a close search brings', async () => {
 
 test('a path that a wide refresh lacks loses its name, and a close refresh removes it', async () => {
   await searchClose(NETWORK);
-  const left = NETWORK.filter(({ tags }) => !['Talweg', 'Höhenweg', 'Hornhütte'].includes(tags?.name));
+  const left = NETWORK.filter(
+    ({ tags }) => !['Talweg', 'Höhenweg', 'Hornhütte'].includes(tags?.name),
+  );
   await search(left);
   expect(namesOf(await cachedIn())).toEqual(['Höhenweg', 'Hornweg', 'Forststraße']);
   expect((await cachedIn()).ways[2]).toMatchObject({ osmId: 3, name: null });
@@ -92,39 +120,79 @@ test('a path that a wide refresh lacks loses its name, and a close refresh remov
 });
 
 test.each([
-  [{ sac_scale: 'alpine_hiking', access: 'private' }, { grade: 4, flags: CAUTION.closed }, 'closed'],
-  [{ via_ferrata_scale: '2' }, { flags: CAUTION.ferrata }, 'alpine'],
+  [
+    { sac_scale: 'alpine_hiking', access: 'private' },
+    { grade: 4, flags: CAUTION.closed },
+    'closed',
+  ],
+  [{ via_ferrata_scale: '2' }, { flags: CAUTION.ferrata, notes: 'ferrata=grade 2' }, 'alpine'],
   [{ trail_visibility: 'bad' }, { flags: CAUTION.faint }, 'faint'],
   [{ oneway: 'yes', bicycle: 'designated' }, { flags: CAUTION.bikeRun }, 'bikeRun'],
-  [{ highway: 'track', 'access:conditional': 'no @ (Dec 15-Apr 15)' }, { kind: 'track', flags: CAUTION.closedAtTimes, notes: expect.stringContaining('Dec 15') }, 'caution'],
-])('a way tagged %j keeps its traits, in its trail and its line too', async (tags, traits, line) => {
-  await searchClose([way(1, 'A', [[46.5, 8], [46.51, 8]], tags)]);
-  const { ways, trails, lines } = await wholeCache();
-  expect(ways[0].traits).toEqual({ kind: 'path', grade: null, notes: null, ...traits });
-  expect(trails[0].description).toEqual(describeWays([ways[0].traits]));
-  expect(lines).toEqual([expect.stringContaining(`${line} named`)]);
-});
+  [
+    { highway: 'track', 'access:conditional': 'no @ (Dec 15-Apr 15)' },
+    { kind: 'track', flags: CAUTION.closedAtTimes, notes: expect.stringContaining('Dec 15') },
+    'caution',
+  ],
+])(
+  'a way tagged %j keeps its traits, in its trail and its line too',
+  async (tags, traits, line) => {
+    await searchClose([
+      way(
+        1,
+        'A',
+        [
+          [46.5, 8],
+          [46.51, 8],
+        ],
+        tags,
+      ),
+    ]);
+    const { ways, trails, lines } = await wholeCache();
+    expect(ways[0].traits).toEqual({ kind: 'path', grade: null, notes: null, ...traits });
+    expect(trails[0].description).toEqual(describeWays([ways[0].traits]));
+    expect(lines).toEqual([expect.stringContaining(`${line} named`)]);
+  },
+);
 
 test('names stay text, a node and a way may share an id, and ids may pass 2³²', async () => {
   const name = `"],[0 \\ '); -- 🏔`;
   const id = 2 ** 40 + 1;
-  const twice = [node(id, 46.5, 8), way(id, name, [[46.5, 8], [46.51, 8]])];
+  const twice = [
+    node(id, 46.5, 8),
+    way(id, name, [
+      [46.5, 8],
+      [46.51, 8],
+    ]),
+  ];
   await search([...twice, ...twice]);
-  expect(await cachedIn()).toMatchObject({ peaks: [{ osmId: id }], ways: [{ osmId: id, name }], trails: [{ key: `way-${id}`, name }] });
+  expect(await cachedIn()).toMatchObject({
+    peaks: [{ osmId: id }],
+    ways: [{ osmId: id, name }],
+    trails: [{ key: `way-${id}`, name }],
+  });
 });
 
 describe('overlapping searches of both kinds, in any order', () => {
-  const degrees = (from) => fc.integer({ min: 0, max: 40 }).map((n) => (from * 1000 + n * 5) / 1000);
+  const degrees = (from) =>
+    fc.integer({ min: 0, max: 40 }).map((n) => (from * 1000 + n * 5) / 1000);
   // Few places, so that ways meet; some a few metres off, across a cell's edge too.
   const anywhere = fc.tuple(degrees(46.4), degrees(7.9));
   const world = fc.array(anywhere, { minLength: 12, maxLength: 12 }).chain((spots) => {
-    const point = fc.tuple(fc.constantFrom(...spots), fc.constantFrom(0, 0, -0.00005)).map(([[lat, lon], off]) => [Math.max(46.4, +(lat + off).toFixed(7)), lon]);
-    const anyWay = fc.tuple(fc.constantFrom('A', 'A', 'B', null), fc.array(point, { minLength: 2, maxLength: 3 }), fc.constantFrom('path', 'path', 'steps', 'track'));
+    const point = fc
+      .tuple(fc.constantFrom(...spots), fc.constantFrom(0, 0, -0.00005))
+      .map(([[lat, lon], off]) => [Math.max(46.4, +(lat + off).toFixed(7)), lon]);
+    const anyWay = fc.tuple(
+      fc.constantFrom('A', 'A', 'B', null),
+      fc.array(point, { minLength: 2, maxLength: 3 }),
+      fc.constantFrom('path', 'path', 'steps', 'track'),
+    );
     return fc
       .tuple(
         fc.array(fc.tuple(anywhere, fc.nat(5)), { maxLength: 15 }),
         fc.array(anyWay, { minLength: 4, maxLength: 15 }),
-        fc.array(fc.uniqueArray(fc.integer({ min: 1, max: 15 }), { minLength: 1 }), { maxLength: 3 }),
+        fc.array(fc.uniqueArray(fc.integer({ min: 1, max: 15 }), { minLength: 1 }), {
+          maxLength: 3,
+        }),
       )
       .map(([peaks, ways, routes]) => [
         ...peaks.map(([at, ele], i) => node(i + 1, ...at, { ele: `${ele}00` })),
@@ -167,8 +235,18 @@ describe('overlapping searches of both kinds, in any order', () => {
 
 describe('a reply that must not replace what is stored', () => {
   const dated = (elements, dataAt) =>
-    fetchArea(async () => replyText(elements, dataAt), VALLEY, 'close', new AbortController().signal);
-  const paths = Array.from({ length: 20 }, (_, i) => way(100 + i, null, [[46.5, 8], [46.51, 8 + i / 1000]]));
+    fetchArea(
+      async () => replyText(elements, dataAt),
+      VALLEY,
+      'close',
+      new AbortController().signal,
+    );
+  const paths = Array.from({ length: 20 }, (_, i) =>
+    way(100 + i, null, [
+      [46.5, 8],
+      [46.51, 8 + i / 1000],
+    ]),
+  );
 
   test.each([
     ['no elements', [], '2025-02-01', 'removesMost'],
@@ -228,7 +306,11 @@ test('a search cancelled while it is stored leaves nothing', async () => {
     if (source.includes('INSERT INTO ways')) cancel.abort();
     return call();
   };
-  await expect(fetchArea(createStandIn(valley()).answer, VALLEY, 'wide', cancel.signal)).rejects.toThrow();
-  expect([await cachedIn(), await readSearchedAreas()]).toEqual([{ peaks: [], ways: [], trails: [] }, []]);
+  await expect(
+    fetchArea(createStandIn(valley()).answer, VALLEY, 'wide', cancel.signal),
+  ).rejects.toThrow();
+  expect([await cachedIn(), await readSearchedAreas()]).toEqual([
+    { peaks: [], ways: [], trails: [] },
+    [],
+  ]);
 });
-
