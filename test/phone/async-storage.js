@@ -6,6 +6,7 @@ const items = new Map();
 const storage = {
   getItem: async (key) => items.get(key) ?? null,
   getAllKeys: async () => [...items.keys()],
+  multiGet: async (keys) => keys.map((key) => [key, items.get(key) ?? null]),
   async multiSet(pairs) {
     disk.change(1);
     pairs.forEach(([key, value]) => items.set(key, value));
