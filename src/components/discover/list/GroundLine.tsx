@@ -1,9 +1,8 @@
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { describeGround, type GroundWords } from '@/domain/map/ground-words';
-import { searchArea, useAreaSearch, useRestSeconds } from '@/hooks/discover/area-search';
+import { useAreaSearch } from '@/hooks/discover/area-search';
 import type { SheetContent } from '@/hooks/discover/use-sheet';
-import { IconButton } from '../../ui/Button';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { StyledText } from '../../ui/StyledText';
 
@@ -16,13 +15,10 @@ function wordsFor({ frame, ground, error, isByName, now }: SheetContent): Ground
 
 /** The sheet's first line: what the hiker has of the ground in view. */
 export function GroundLine({ content }: { content: SheetContent }): ReactNode {
-  const { frame, ground, isByName } = content;
   const isSearching = useAreaSearch(({ running }) => running !== null);
-  const isResting = useRestSeconds() > 0;
   const { headline, details } = isSearching
     ? { headline: 'Searching…', details: [] }
     : wordsFor(content);
-  const offersRefresh = ground?.searched.extent === 'whole' && !frame.isTooWide && !isByName;
   return (
     <View className="min-h-11 flex-row items-center gap-2 pb-1.5 pl-1">
       <View className="flex-1 gap-0.5" aria-live="polite">
@@ -43,15 +39,6 @@ export function GroundLine({ content }: { content: SheetContent }): ReactNode {
           </StyledText>
         )}
       </View>
-      {offersRefresh && (
-        <IconButton
-          name="Refresh"
-          icon="refresh-cw"
-          className="-my-1"
-          disabled={isSearching || isResting}
-          onPress={() => searchArea(frame.box, { refresh: true })}
-        />
-      )}
     </View>
   );
 }

@@ -17,20 +17,12 @@ interface ListHeaderProps {
 export function ListHeader({ content, tab, listing, onList }: ListHeaderProps): ReactNode {
   const { frame, ground, isByName, hasPeaks, tabs, now } = content;
   const knowsPaths = ground !== null && ground.closelySearched.extent !== 'none';
+  const hasChoices = tab === 'peaks' && !isByName && hasPeaks;
   return (
-    <View className="pb-1.5">
+    <View className="pb-1">
       {!isByName && <SaveForOffline box={frame.isTooWide ? null : frame.box} />}
-      {tab === 'peaks' && !isByName && hasPeaks && (
+      {hasChoices && (
         <View className="flex-row flex-wrap gap-x-2">
-          <Chips
-            name="Order"
-            options={[
-              ['nearest', 'Nearest'],
-              ['highest', 'Highest'],
-            ]}
-            value={listing.order}
-            onChange={(order) => onList({ ...listing, order })}
-          />
           <Chip
             label="Not yet climbed"
             isOn={listing.unclimbedOnly}
@@ -44,11 +36,24 @@ export function ListHeader({ content, tab, listing, onList }: ListHeaderProps): 
           )}
         </View>
       )}
-      {tabs[tab].rows.length > 0 && (
-        <StyledText as="caption" tone="muted" className="px-1">
-          Distances from {nameOfOrigin(frame.origin, now)}
-        </StyledText>
-      )}
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        {hasChoices && (
+          <Chips
+            name="Order"
+            options={[
+              ['nearest', 'Nearest'],
+              ['highest', 'Highest'],
+            ]}
+            value={listing.order}
+            onChange={(order) => onList({ ...listing, order })}
+          />
+        )}
+        {tabs[tab].rows.length > 0 && (
+          <StyledText as="caption" tone="muted" className="grow basis-28 px-1 text-right">
+            Distances from {nameOfOrigin(frame.origin, now)}
+          </StyledText>
+        )}
+      </View>
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { useMapSession } from '@/store/map-session';
 import { Segments } from '../../ui/Choices';
 import { AreaSearchButton } from '../controls/AreaSearchButton';
 import { MapControls } from '../controls/MapControls';
+import { RefreshButton } from '../controls/RefreshButton';
 import { Notices } from '../sheet/Notices';
 import { Sheet, STOPS, type OverMapProps, type SheetHandle } from '../sheet/Sheet';
 import { GroundLine } from './GroundLine';
@@ -49,21 +50,28 @@ export function NearbySheet(props: OverMapProps & { isHidden: boolean }): ReactN
   };
   const isSearchable = frame.isTooWide || (ground ? wouldFetch(ground) : error !== null);
 
+  const offersRefresh = ground?.searched.extent === 'whole' && !frame.isTooWide && !isByName;
+
   const head = (
     <>
       {!isHidden && <Notices box={frame.box} />}
       <View className="px-4 pb-2">
         <GroundLine content={content} />
         {(isKnown || content.hasPeaks || offered.some(hasRows)) && (
-          <Segments
-            name="What to list"
-            options={offered.map((each) => [each, titleOf(each)])}
-            value={tab}
-            onChange={(next) => {
-              setChoice({ tab: next, text });
-              sheet.current?.openUp();
-            }}
-          />
+          <View className="flex-row items-center gap-1">
+            <View className="flex-1">
+              <Segments
+                name="What to list"
+                options={offered.map((each) => [each, titleOf(each)])}
+                value={tab}
+                onChange={(next) => {
+                  setChoice({ tab: next, text });
+                  sheet.current?.openUp();
+                }}
+              />
+            </View>
+            {offersRefresh && <RefreshButton box={frame.box} />}
+          </View>
         )}
       </View>
     </>
