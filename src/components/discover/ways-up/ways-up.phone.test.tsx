@@ -5,13 +5,14 @@ import { changeSettings } from '@/store/settings';
 import { junction, node, place, route, way } from '@test/osm';
 import {
   act,
-  cameraMoves,
+  camera,
   drag,
   drawn,
   endApp,
   find,
   launch,
   mapEvent,
+  pass,
   press,
   screen,
   waitFor,
@@ -44,10 +45,8 @@ const HORN = [
 ];
 
 /** With no data Android rejects, and iOS answers with nothing, on which the library throws. */
-function showTerrain(zoom, isInView) {
-  const native = NativeModules.RNMBXMapViewModule;
-  native.getZoom = jest.fn(async () => ({ zoom }));
-  native.queryTerrainElevation = jest.fn(async (_, [, lat]) => {
+function showTerrain(isInView) {
+  NativeModules.RNMBXMapViewModule.queryTerrainElevation = jest.fn(async (_, [, lat]) => {
     if (isInView(lat)) return { data: 2900 - (46.5 - lat) * 30_000 };
     if (process.env.EXPO_OS === 'android') throw new Error('no elevation data');
   });
@@ -58,7 +57,7 @@ const chosenGrades = () =>
 test('from a wide search to a way up, which is walked after a restart with no signal', async () => {
   world.overpass.standIn.elements = HORN;
   device.access = 'granted';
-  showTerrain(12, () => false);
+  showTerrain(() => false);
   await launch('/?lat=46.5&lon=8&zoom=10.2');
   await press('Search this area');
   await press(/^Mittelhorn/);
@@ -69,19 +68,19 @@ test('from a wide search to a way up, which is walked after a restart with no si
   await press('Find ways up');
   await find('button', 'From Tal, 3.3 km, climb and time unknown, T3, 33% ungraded');
   expect(world.overpass.requests.map(({ kind }) => kind)).toEqual(['wide', 'close']);
-  await waitFor(() => expect(cameraMoves().at(-1).centre[1]).toBeCloseTo(46.485, 3));
+  await waitFor(() => expect(camera().lat).toBeCloseTo(46.485, 3));
 
   // Terrain that is coarse, and then terrain that ends halfway, give no figure.
   for (const [zoom, south] of [
     [8, 46],
     [12, 46.485],
   ]) {
-    showTerrain(zoom, (lat) => lat > south);
+    showTerrain((lat) => lat > south);
     await drag(46.485, 8, zoom);
-    await waitFor(() => expect(NativeModules.RNMBXMapViewModule.getZoom).toHaveBeenCalled());
+    await pass(1000);
     await find('button', /climb and time unknown/);
   }
-  showTerrain(12, (lat) => lat <= 46.485);
+  showTerrain((lat) => lat <= 46.485);
   mapEvent('MapIdle');
   await press('From Tal, 3.3 km, 940 m up, about 3:30 h, T3, 33% ungraded');
   await find(
@@ -98,7 +97,7 @@ test('from a wide search to a way up, which is walked after a restart with no si
 
   await endApp();
   device.connected = false;
-  showTerrain(12, () => false);
+  showTerrain(() => false);
   await launch();
   await find('button', 'Way up Mittelhorn, From Tal, 2.1 mi, 3,080 ft up, about 3:30 h');
   expect(chosenGrades()).toEqual([-1, 3]);
