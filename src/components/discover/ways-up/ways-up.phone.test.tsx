@@ -105,7 +105,7 @@ test('from a wide search to a way up, which is walked after a restart with no si
   await find('button', /^Wildhorn/);
   await press('With a path', 'checkbox');
   await find('tab', 'Peaks (1)');
-  await press('Up to T2', 'radio');
+  await press('T2', 'checkbox');
   await find('tab', 'Peaks (0)');
 
   act(() => device.sendFix(46.49, 8.0003));

@@ -73,5 +73,8 @@ test('what remains is told to someone on the way, and to nobody else', () => {
     ['To the top', ['1.9 mi', '2,950 ft up', 'about 3:20 h']],
     ['Back to the start', ['0.6 mi', '980 ft down', 'about 0:45 h']],
   ]);
+  const told = (x) =>
+    wordsOfProgress(progressAlong(line, profile, at(x)), 'metric').map(([to]) => to);
+  expect([told(-30), told(3990)]).toEqual([['To the top'], ['Back to the start']]);
   expect(progressAlong(line, profile, at(1000, 120))).toBeNull();
 });

@@ -52,13 +52,18 @@ export function wordsOfWalk(
   ];
 }
 
-export const wordsOfProgress = (
+// A fix cannot tell this from being there.
+const ARRIVED_M = 25;
+
+export function wordsOfProgress(
   { toTop, toStart }: Progress,
   units: Units,
-): [label: string, figures: string[]][] => [
-  ['To the top', wordsOfWalk(toTop, units)],
-  ['Back to the start', wordsOfWalk(toStart, units, 'down')],
-];
+): [label: string, figures: string[]][] {
+  const up: [string, string[]] = ['To the top', wordsOfWalk(toTop, units)];
+  const down: [string, string[]] = ['Back to the start', wordsOfWalk(toStart, units, 'down')];
+  if (toStart.lengthM < ARRIVED_M) return [up];
+  return toTop.lengthM < ARRIVED_M ? [down] : [up, down];
+}
 
 function nameOfSeverity({ flags, grade }: WayTraits): string {
   if (flags & CAUTION.ferrata) return 'Via ferrata';
