@@ -17,6 +17,7 @@ const ANGLE = new RegExp(
 const respell = (tidy: string): string =>
   tidy
     .replace(/^(?:lat(?:itude)?|lon(?:g|gitude)?|lng)\b[ .:=]*/, '')
+    .replace(/ ?[.,;]$/, '')
     .replace(/north|south|east|west/, (word) => word[0]!)
     .replace(/ ?[.,] ?/g, '.')
     .replace(
