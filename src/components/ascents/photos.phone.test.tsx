@@ -1,10 +1,8 @@
-import { writeFileSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking, Modal, Platform } from 'react-native';
 import { getAscent, upsertAscent } from '@/lib/journal/ascents';
-import { photoFolder } from '@/lib/photos/files';
 import {
   act,
   answer,
@@ -19,23 +17,18 @@ import {
   waitFor,
 } from '@test/phone/app';
 import { openEditor, saved } from '@test/phone/editor';
-import { File, filesIn, Paths } from '@test/phone/file-system';
+import { filesIn, Paths } from '@test/phone/file-system';
+import { logAscent, photoFiles, storePhotoFile } from '@test/phone/journal';
 import { camera, picker } from '@test/phone/photos';
 import { ascent, photo } from '@test/records';
 import { sqliteTwin } from '@tools/node-twins/expo-sqlite';
 
-const stored = () => filesIn(photoFolder()).sort();
 const leftInCache = () => [
   ...filesIn(Paths.cache, 'ImagePicker'),
   ...filesIn(Paths.cache, 'ImageManipulator'),
 ];
 
 if (Platform.OS === 'android') jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
-
-function storeFiles(...names) {
-  photoFolder().create({ idempotent: true });
-  for (const name of names) writeFileSync(new File(photoFolder(), name).path, 'picture');
-}
 
 async function add(button, ...pictures) {
   camera.next = pictures;
@@ -61,7 +54,7 @@ test('photos are downsized, never enlarged, and an unreadable one does not cost 
     { width: 1280, height: 2560, takenAt: null },
     { width: 800, height: 600 },
   ]);
-  expect(stored()).toEqual(photos.map(({ fileUri }) => fileUri).sort());
+  expect(photoFiles()).toEqual(photos.map(({ fileUri }) => fileUri).sort());
   expect([leftInCache(), camera.unreleased]).toEqual([[], 0]);
 });
 
@@ -73,14 +66,14 @@ test('the 21st photo is refused until one is removed, and a double tap on × rem
   ).toBeOnTheScreen();
   await add('Camera');
   expect(screen.getByText(/Remove one to add another/)).toBeOnTheScreen();
-  expect([stored().length, picker.launchCameraAsync.mock.calls]).toEqual([20, []]);
+  expect([photoFiles().length, picker.launchCameraAsync.mock.calls]).toEqual([20, []]);
   await press('Remove photo 1');
   await press('Remove photo 1');
   expect(screen.getByText(/19 of 20/)).toBeOnTheScreen();
   expect(screen.queryByText(/Remove one to add another/)).toBeNull();
   await pass(600);
   await press('Remove photo 1');
-  await waitFor(() => expect(stored()).toHaveLength(18));
+  await waitFor(() => expect(photoFiles()).toHaveLength(18));
 });
 
 test('a denied camera explains itself and offers the settings', async () => {
@@ -93,34 +86,32 @@ test('a denied camera explains itself and offers the settings', async () => {
 });
 
 test('going back from a changed editor asks, and discarding restores the photos', async () => {
-  storeFiles('old.jpg');
-  await upsertAscent(ascent({ photos: [photo('old')] }));
+  await logAscent({ photos: [photo('old')] });
   await launch('/log-ascent?ascent=a1');
   await press('Remove photo 1');
   await add('Camera', camera.picture(10, 10));
   act(() => router.back());
   await answer('Discard your changes?', 'Keep editing');
-  expect(stored()).toHaveLength(2);
+  expect(photoFiles()).toHaveLength(2);
   await press('Cancel');
   await answer('Discard your changes?', 'Discard');
   await waitFor(() => expect(screen).toHavePathname('/'));
-  expect([stored(), (await getAscent('a1')).photos]).toEqual([['old.jpg'], [photo('old')]]);
+  expect([photoFiles(), (await getAscent('a1')).photos]).toEqual([['old.jpg'], [photo('old')]]);
   expect(await AsyncStorage.getItem('ascent-draft')).toBeNull();
 });
 
 test('a photo that is added and removed again leaves no file', async () => {
   await openEditor();
   await add('Library', camera.picture(10, 10));
-  expect(stored()).toHaveLength(1);
+  expect(photoFiles()).toHaveLength(1);
   await press('Remove photo 1');
   await press('Cancel');
   await waitFor(() => expect(screen).toHavePathname('/'));
-  expect(stored()).toEqual([]);
+  expect(photoFiles()).toEqual([]);
 });
 
 test('a failed save keeps the form and every file', async () => {
-  storeFiles('old.jpg');
-  await upsertAscent(ascent({ photos: [photo('old')] }));
+  await logAscent({ photos: [photo('old')] });
   await launch('/log-ascent?ascent=a1');
   await press('Remove photo 1');
   await type('Notes', 'still here');
@@ -130,10 +121,10 @@ test('a failed save keeps the form and every file', async () => {
   };
   await press('Save');
   expect(await answer('The ascent was not saved', 'OK')).toMatch('out of storage');
-  expect(stored()).toEqual(['old.jpg']);
+  expect(photoFiles()).toEqual(['old.jpg']);
   sqliteTwin.around = (_, call) => call();
   await press('Save');
-  expect([(await saved()).notes, stored()]).toEqual(['still here', []]);
+  expect([(await saved()).notes, photoFiles()]).toEqual(['still here', []]);
 });
 
 test('the draft and its photos survive the app being ended behind the camera', async () => {
@@ -149,7 +140,7 @@ test('the draft and its photos survive the app being ended behind the camera', a
     'ascent-draft',
     JSON.stringify({ ...draft, photos: [photo('drafted')] }),
   );
-  storeFiles('drafted.jpg');
+  storePhotoFile('drafted.jpg');
   camera.pending = [camera.picture(20, 20)];
 
   await launch('/summits');
@@ -160,11 +151,11 @@ test('the draft and its photos survive the app being ended behind the camera', a
     durationMin: 210,
     photos: [photo('drafted'), { width: 20 }],
   });
-  expect(stored()).toHaveLength(2);
+  expect(photoFiles()).toHaveLength(2);
 });
 
 test('a tap opens a photo full screen until Back is pressed, and a missing file says so', async () => {
-  storeFiles('second.jpg');
+  storePhotoFile('second.jpg');
   await upsertAscent(ascent({ photos: [photo('gone'), photo('second')] }));
   await launch('/log-ascent?ascent=a1');
   fireEvent(await screen.findByLabelText('Photo 1'), 'error');

@@ -5,7 +5,7 @@ import { MAX_PHOTOS, type Photo } from '@/domain/journal/records';
 import { explainDenied } from '@/lib/device/denied';
 import { storeDraft } from '@/lib/journal/draft';
 import { pickPhotos, recoverPicked, type PhotoOrigin, type Picked } from '@/lib/photos/picker';
-import { deleteIfUnrecorded, discardPicked, importPhoto } from '@/lib/photos/store';
+import { deletePhotoFiles, discardPicked, importPhoto } from '@/lib/photos/store';
 import { isOutOfSpace, OUT_OF_SPACE } from '@/lib/problems';
 import { useAction } from '../use-action';
 
@@ -15,10 +15,6 @@ const DENIED: Record<PhotoOrigin, [title: string, message: string]> = {
   camera: ['Camera access is off', 'To take a photo for this ascent, allow camera access.'],
   library: ['Photo access is off', 'To add photos to this ascent, allow access to your photos.'],
 };
-
-// What stays is swept at the next start.
-const discard = (files: string[]): Promise<void> =>
-  deleteIfUnrecorded(files).catch(() => undefined);
 
 export interface DraftPhotos {
   add: (origin: PhotoOrigin) => void;
@@ -42,7 +38,7 @@ export function useDraftPhotos(
 
   async function tidyUp(): Promise<void> {
     isClosed.current = true;
-    await discard(files.current);
+    await deletePhotoFiles(files.current);
   }
 
   // Its file goes at once if it was never saved: the form may be unchanged again, and close unasked.
@@ -52,14 +48,14 @@ export function useDraftPhotos(
     removedAt.current = Date.now();
     setProblem(null);
     changePhotos((photos) => photos.filter((photo) => photo.id !== id));
-    void discard([fileUri]);
+    void deletePhotoFiles([fileUri]);
   }
 
   async function importAll(picked: Picked): Promise<void> {
     const failures: unknown[] = [];
     let added = 0;
     for (const [index, asset] of picked.entries()) {
-      if (added === room || isClosed.current) break;
+      if (added >= room || isClosed.current) break;
       setProgress(`Adding photo ${index + 1} of ${picked.length}…`);
       try {
         const photo = await importPhoto(asset);

@@ -57,8 +57,6 @@ export async function deletePhotoFiles(names: string[]): Promise<void> {
   await deleteLoose(names).catch(() => undefined);
 }
 
-export const deleteIfUnrecorded = deletePhotoFiles;
-
 export async function discardPicked(assets: ImagePickerAsset[]): Promise<void> {
   await Promise.allSettled(assets.map(({ uri }) => discardTemporaryFile(uri)));
 }
