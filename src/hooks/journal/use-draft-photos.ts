@@ -34,6 +34,7 @@ export function useDraftPhotos(
   const files = useRef(draft.photos.map(({ fileUri }) => fileUri));
   const isClosed = useRef(false);
   const removedAt = useRef(0);
+  // Below 0 after a restore, which keeps the photos of both phones.
   const room = MAX_PHOTOS - draft.photos.length;
 
   async function tidyUp(): Promise<void> {
@@ -80,7 +81,7 @@ export function useDraftPhotos(
 
   const adding = useAction('No photo was added', async (from: PhotoOrigin | Picked) => {
     if (Array.isArray(from)) return importAll(from);
-    if (room <= 0) return setProblem(`${FULL} Remove one to add another.`);
+    if (room <= 0) return setProblem(`${FULL} Remove ${room === 0 ? 'one' : 1 - room} to add another.`);
     // Android may end the app while the camera is open.
     await storeDraft(draft);
     const picked = await pickPhotos(from, room);
