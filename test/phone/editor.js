@@ -8,6 +8,9 @@ import { find, fireEvent, launch, pass, press, screen } from './app';
 export async function openEditor() {
   await setFavourite(peak(), true);
   await launch('/log-ascent?summit=peak-1');
+  // The start-up sweep empties the picker's folder, so pictures are made only after it.
+  await find('button', 'Save');
+  await pass(50);
 }
 
 export async function saved() {

@@ -81,7 +81,8 @@ export function useDraftPhotos(
 
   const adding = useAction('No photo was added', async (from: PhotoOrigin | Picked) => {
     if (Array.isArray(from)) return importAll(from);
-    if (room <= 0) return setProblem(`${FULL} Remove ${room === 0 ? 'one' : 1 - room} to add another.`);
+    if (room <= 0)
+      return setProblem(`${FULL} Remove ${room === 0 ? 'one' : 1 - room} to add another.`);
     // Android may end the app while the camera is open.
     await storeDraft(draft);
     const picked = await pickPhotos(from, room);
