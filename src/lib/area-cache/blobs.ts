@@ -47,11 +47,11 @@ export async function insertBlobs<T>(
   }
 }
 
+const fact = (index: number): string => `json_extract(value, '$[${index}]')`;
+
 const columnsOf = (facts: number, blobs: number): string =>
   Array.from({ length: facts + blobs }, (_, i) =>
-    i < facts
-      ? `value ->> ${i}`
-      : `substr(?2, value ->> ${2 * i - facts}, value ->> ${2 * i - facts + 1})`,
+    i < facts ? fact(i) : `substr(?2, ${fact(2 * i - facts)}, ${fact(2 * i - facts + 1)})`,
   ).join();
 
 /**
