@@ -3,11 +3,7 @@ import { EQUATOR_DEGREE_M } from './geo';
 import { distanceToLineM } from './nearest';
 import { simplify } from './simplify';
 
-function simplified(pairs, tolerance) {
-  const kept = [];
-  simplify(pairs, 0, 1, tolerance, kept);
-  return kept;
-}
+const simplified = (pairs, tolerance) => simplify(pairs, 0, 1, tolerance).slice(2);
 
 test('a nearly straight line keeps its ends, and a hairpin its tip', () => {
   expect(simplified([0, 0, 10, 1, 20, -1, 30, 0], 4)).toEqual([0, 0, 30, 0]);

@@ -1,8 +1,11 @@
 const { round, sqrt } = Math;
+// Used again for each line, since an array that grows makes twice the garbage.
+const kept = [0, 0];
 
 /**
- * Adds to `kept` the x, y pairs from `from` on, scaled and rounded, but for those that lie within
- * `tolerance` of the line that remains. It adds up how far each omission can have moved the line,
+ * The x, y pairs from `from` on, scaled and rounded, but for those that lie within `tolerance` of
+ * the line that remains, after two free places for a header.
+ * It adds up how far each omission can have moved the line,
  * so one pass is enough. That keeps a fifth more points than Douglas and Peucker's method, in
  * under half the time.
  */
@@ -11,13 +14,14 @@ export function simplify(
   from: number,
   scale: number,
   tolerance: number,
-  kept: number[],
-): void {
+): number[] {
   let keptX = round(pairs[from]! * scale);
   let keptY = round(pairs[from + 1]! * scale);
-  kept.push(keptX, keptY);
+  kept[2] = keptX;
+  kept[3] = keptY;
+  let count = 4;
   const end = pairs.length;
-  if (end - from === 2) return;
+  if (end - from === 2) return kept.slice(0, count);
   // The point in question and the next are measured from the last that was kept.
   let x = round(pairs[from + 2]! * scale) - keptX;
   let y = round(pairs[from + 3]! * scale) - keptY;
@@ -36,11 +40,14 @@ export function simplify(
       x = nextX;
       y = nextY;
     } else {
-      kept.push((keptX += x), (keptY += y));
+      kept[count++] = keptX += x;
+      kept[count++] = keptY += y;
       x = nextX - x;
       y = nextY - y;
       left = right = 0;
     }
   }
-  kept.push(keptX + x, keptY + y);
+  kept[count++] = keptX + x;
+  kept[count++] = keptY + y;
+  return kept.slice(0, count);
 }

@@ -15,6 +15,8 @@ const FARTHEST_M = 40_000;
 const RELIEF_M = 500;
 const MARGIN = 0.15;
 const ZOOM_MARGIN = 0.3;
+// Where not all can be drawn, the margin gives way to the far side of the screen.
+const OFF_SCREEN_WEIGHT = 8;
 
 /** The cells whose paths are drawn, by detail, each list nearest first. */
 export interface PathWindow extends Record<Detail, number[]> {
@@ -49,12 +51,13 @@ function windowOf(view: MapView, hasMargin: boolean): PathWindow {
     const x = (middle.lon - lon) * east;
     const y = (middle.lat - view.lat) * north;
     const ahead = x * sin + y * cos;
-    if (ahead - cellAhead > front + margin || ahead + cellAhead < back - margin) continue;
-    if (Math.abs(x * cos - y * sin) - cellAcross > halfWidth(ahead + cellAhead) + margin) continue;
+    const aside = Math.abs(x * cos - y * sin) - cellAcross - halfWidth(ahead + cellAhead);
+    const offScreen = Math.max(0, aside, ahead - cellAhead - front, back - ahead - cellAhead);
+    if (offScreen > margin) continue;
     const shrinking = Math.log2(widening(view, clamp(ahead - cellAhead, back, front)));
     const seenAt = zoom - shrinking + (hasMargin ? ZOOM_MARGIN : 0);
     const detail = seenAt >= FULL_ZOOM ? 'full' : seenAt >= MEDIUM_ZOOM ? 'medium' : 'coarse';
-    found.push({ cell, detail, away: x * x + y * y });
+    found.push({ cell, detail, away: Math.hypot(x, y) + OFF_SCREEN_WEIGHT * offScreen });
   }
   const window: PathWindow = { zoom, full: [], medium: [], coarse: [] };
   for (const { cell, detail } of found.sort((a, b) => a.away - b.away)) window[detail].push(cell);

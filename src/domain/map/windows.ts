@@ -1,4 +1,4 @@
-import { clamp, distanceM, type LatLon } from '../geo/geo';
+import { boxAround, clamp, distanceM, wrapLon, type LatLon } from '../geo/geo';
 import {
   boxOf,
   COLUMNS,
@@ -6,6 +6,7 @@ import {
   rangeAround,
   rangeOfBoth,
   ROWS,
+  sharedRange,
   type CellRange,
 } from '../geo/grid';
 import { groundInView, isTooWideToSearch, searchBox, type MapView } from './camera';
@@ -14,12 +15,14 @@ import { pathWindowFor, type PathWindow } from './path-window';
 export { TRAIL_ZOOM, type PathWindow } from './path-window';
 
 const EVERY_PEAK_ZOOM = 10;
-const MARGIN = 0.15;
+const MARGIN = 0.1;
 // A pan onto lower ground lowers the zoom a little, which must not take away what is drawn.
 const ZOOM_DRIFT = 0.08;
 // A steep, close view has the peaks of its skyline.
 const SKYLINE_M = 30_000;
-const SKYLINE_STEP = 2;
+// Beyond this and the search box, it has only the highest.
+const FOREGROUND_M = 8000;
+const FAR_SKYLINE_ZOOM = 13;
 
 /** A part of the cache held in memory. With `step` over 1, only the highest peak of each step × step cells. */
 export interface CacheWindow extends CellRange {
@@ -70,13 +73,20 @@ function peakWindowFor(view: MapView, held?: CacheWindow): CacheWindow {
     const step = held?.step === stepAt(view.zoom + ZOOM_DRIFT) ? held.step : stepAt(view.zoom);
     return windowFor(ground, step, [held]);
   }
-  // Every peak that could be searched for is drawn. A tilt shows more ground, with its highest peaks.
-  const near = searchBox(view);
+  // Every peak that could be searched for is drawn.
+  const near = rangeOfBoth(
+    searchBox(view),
+    sharedRange(
+      ground,
+      rangeAround(boxAround({ lat: view.lat, lon: wrapLon(view.lon) }, FOREGROUND_M)),
+    ),
+  );
   if (held && holdsRange(held, ground) && hasEveryPeakIn(held, near)) return held;
-  const isFarOff = view.zoom < EVERY_PEAK_ZOOM + 1 && !holdsRange(near, ground);
-  if (!isFarOff) return { ...withMargin(rangeOfBoth(ground, near)), step: 1 };
-  const step = SKYLINE_STEP * stepAt(view.zoom - 1);
-  return { ...withMargin(rangeOfBoth(ground, near), step), step, near: withMargin(near) };
+  const all = rangeOfBoth(ground, near);
+  const roomy = withMargin(near);
+  if (holdsRange(roomy, ground)) return { ...withMargin(all), step: 1 };
+  const step = view.zoom < FAR_SKYLINE_ZOOM ? 4 : 2;
+  return { ...withMargin(all, step), step, near: roomy };
 }
 
 export const windowsForMap = (view: MapView, held?: ViewWindows): ViewWindows => ({

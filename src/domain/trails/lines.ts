@@ -14,6 +14,8 @@ export const SIMPLE_PER_DEGREE = 1e5;
 // In those units.
 const MEDIUM_TOLERANCE = 4;
 const COARSE_TOLERANCE = 18;
+// A decimal less makes the largest views a tenth smaller.
+const COARSE_UNIT = 10;
 
 /** Simplified lines one after another, each as its style, how many numbers follow, and lon, lat, lon, … */
 export type PackedLines = ArrayLike<number>;
@@ -52,10 +54,10 @@ export interface CutWay {
 export function cutWay(way: CachedWay): CutWay {
   const style = styleOf(way);
   const pieces = cutAtCells(way.points).map(({ cell, points }) => {
-    const medium = [style, 0];
-    const coarse = [style, 0];
-    simplify(points, 0, SIMPLE_PER_DEGREE, MEDIUM_TOLERANCE, medium);
-    simplify(medium, 2, 1, COARSE_TOLERANCE, coarse);
+    const medium = simplify(points, 0, SIMPLE_PER_DEGREE, MEDIUM_TOLERANCE);
+    const coarse = simplify(medium, 2, 1 / COARSE_UNIT, COARSE_TOLERANCE / COARSE_UNIT);
+    for (let i = 2; i < coarse.length; i++) coarse[i]! *= COARSE_UNIT;
+    medium[0] = coarse[0] = style;
     medium[1] = medium.length - 2;
     coarse[1] = coarse.length - 2;
     return { cell, medium, coarse };

@@ -1,4 +1,5 @@
 import type { CellRange } from '@/domain/geo/grid';
+import type { PathWindow } from '@/domain/map/windows';
 import type { Place } from '@/domain/places/places';
 import { areaCache } from './database';
 import { inRange, rangeParams } from './in-range';
@@ -8,4 +9,16 @@ export const PLACE_COLUMNS = 'places.key, kind, name, lat, lon, elevation_m AS e
 export const readPlaces = (range: CellRange): Promise<Place[]> =>
   areaCache.read((sql) =>
     sql.all(`SELECT ${PLACE_COLUMNS} FROM ${inRange('places')}`, rangeParams(range)),
+  );
+
+const MOST_DRAWN = 400;
+
+/** The places among a view's paths. Of too many, far car parks go first. */
+export const readDrawnPlaces = ({ full, medium, coarse }: PathWindow): Promise<Place[]> =>
+  areaCache.read((sql) =>
+    sql.all(
+      `SELECT ${PLACE_COLUMNS} FROM json_each(?) AS wanted CROSS JOIN places ON cell = wanted.value
+       ORDER BY (wanted.key + 1) * iif(kind = 'parking', 8, 1) LIMIT ${MOST_DRAWN}`,
+      [JSON.stringify([...full, ...medium, ...coarse])],
+    ),
   );

@@ -3,16 +3,20 @@ import { cutAtCells } from '@/domain/geo/grid';
 import type { PathWindow } from '@/domain/map/windows';
 import { mapInSlices } from '@/domain/slices';
 import { LineDrawing, styleOf } from '@/domain/trails/lines';
-import type { CachedWay } from '@/domain/trails/trails';
+import { STANDINGS, type CachedWay } from '@/domain/trails/trails';
 import type { Sql, SqlValue } from '../sqlite/database';
 import { linesIn, selectBlobs } from './blobs';
 import { areaCache } from './database';
 import { selectWays, selectWaysIn, WAYS_IN_CELLS } from './way-rows';
 
-/** What a view may hold, in bytes of packed lines. As GeoJSON it is a little over twice that. */
-const VIEW_BYTES = 600_000;
-/** By standing. Where not all fits, tracks are the first to go and routes the last, farthest first. */
-const DISTANCE_WEIGHTS = '[1, 1, 4, 16]';
+/** What a view may hold, in bytes of packed lines. As GeoJSON it is under twice that. */
+const VIEW_BYTES = 540_000;
+/** A packed number takes four bytes, and one at full detail has a quarter more digits. */
+const WHOLE_NUMBER_BYTES = 5;
+
+/** Where not all fits, coarse tracks go first, and paths end nearer than trails and routes. */
+const PRIORITY = `detail = 'coarse' AND standing = ${STANDINGS.indexOf('track')},
+  (wanted.key + 1) * iif(standing < ${STANDINGS.indexOf('path')}, 1, 2)`;
 
 /** Adds the ways' parts in these cells, and gives their size as packed lines. */
 async function drawWhole(
@@ -26,7 +30,7 @@ async function drawWhole(
     for (const { cell, points } of cutAtCells(way.points)) {
       if (!wanted.has(cell)) continue;
       drawing.addWhole(styleOf(way), points);
-      bytes += points.byteLength * 0.7;
+      bytes += points.length * WHOLE_NUMBER_BYTES;
     }
   });
   return bytes;
@@ -54,7 +58,7 @@ export const readPathLines = ({ full, medium, coarse }: PathWindow): Promise<Fea
       sql,
       drawing,
       `(SELECT cell_lines.rowid AS id, sum(length(lines)) OVER (
-          ORDER BY (wanted.key + 1) * ('${DISTANCE_WEIGHTS}' ->> standing) ROWS UNBOUNDED PRECEDING
+          ORDER BY ${PRIORITY} ROWS UNBOUNDED PRECEDING
         ) AS total
         FROM json_each(?1) AS wanted CROSS JOIN cell_lines
           ON cell = wanted.value AND detail = iif(wanted.key < ?2, 'medium', 'coarse')
