@@ -1,16 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { holdsRange, type CellRange } from '@/domain/geo/grid';
+import type { CellRange } from '@/domain/geo/grid';
 import { areasToMind } from '@/domain/offline/saved-area';
 import { formatRoughBytes } from '@/domain/offline/words';
 import { useDownloads } from '@/hooks/offline/download';
-import {
-  canSaveAreas,
-  putAway,
-  useAcceptProposal,
-  useProposeArea,
-} from '@/hooks/offline/use-area-actions';
-import { useOfflineCover, useSavedAreas } from '@/hooks/offline/use-saved-areas';
+import { putAway, useAcceptProposal } from '@/hooks/offline/use-area-actions';
+import { useSavedAreas } from '@/hooks/offline/use-saved-areas';
 import type { Proposal } from '@/lib/offline-maps/proposal';
 import { Button, IconButton } from '../ui/Button';
 import { Panel } from '../ui/Panel';
@@ -23,7 +18,7 @@ import { SavedAreaEntry } from './SavedAreaEntry';
 function Confirmation({ proposal }: { proposal: Proposal }): ReactNode {
   const accept = useAcceptProposal();
   return (
-    <Panel>
+    <Panel className="mb-2">
       <AreaHeading area={proposal} size={formatRoughBytes(proposal.bytes)} />
       <StyledText as="small" tone="muted">
         Keeps the paths, terrain and base map inside the outline.
@@ -48,52 +43,30 @@ function Confirmation({ proposal }: { proposal: Proposal }): ReactNode {
   );
 }
 
-function Offer({ box }: { box: CellRange | null }): ReactNode {
+function AreasHere({ box }: { box: CellRange | null }): ReactNode {
   const { states = [], error, now } = useSavedAreas();
   const shownId = useDownloads((state) => state.shownId);
   const runningId = useDownloads(({ running }) => running?.areaId);
-  const isReady = useOfflineCover(box) === 'ready';
-  const offer = useProposeArea();
   const toMind = box ? areasToMind(box, states, now) : [];
-  const listed = states.filter(
-    (state) => [shownId, runningId].includes(state.area.id) || toMind.includes(state),
-  );
-  // Ground inside an area that is listed here needs that area's button, not a second area.
-  const isNew = box && !isReady && !toMind.some(({ area }) => holdsRange(area.range, box));
-  return (
-    <>
-      {error && (
-        <Panel>
-          <CheckFailure error={error} />
-        </Panel>
-      )}
-      {listed.map((state) => (
-        <Panel key={state.area.id}>
-          <SavedAreaEntry
-            state={state}
-            now={now}
-            corner={
-              state.area.id === shownId ? (
-                <IconButton name="Hide the outline" icon="x" onPress={putAway} />
-              ) : undefined
-            }
-          />
-        </Panel>
-      ))}
-      {isNew && !runningId && (
-        <Button label="Save for offline" icon="download" onPress={() => offer.run(box)} />
-      )}
-    </>
-  );
+  if (error) {
+    return (
+      <Panel className="mb-2">
+        <CheckFailure error={error} />
+      </Panel>
+    );
+  }
+  const hide = <IconButton name="Hide the outline" icon="x" onPress={putAway} />;
+  return states
+    .filter((state) => [shownId, runningId].includes(state.area.id) || toMind.includes(state))
+    .map((state) => (
+      <Panel key={state.area.id} className="mb-2">
+        <SavedAreaEntry state={state} now={now} corner={state.area.id === shownId && hide} />
+      </Panel>
+    ));
 }
 
-/** `box` is the search box, or null when the view is too wide for one. */
+/** Tops the list. `box` is the search box, or null when the view is too wide for one. */
 export function SaveForOffline({ box }: { box: CellRange | null }): ReactNode {
   const proposal = useDownloads((state) => state.proposal);
-  if (!canSaveAreas()) return null;
-  return (
-    <View className="gap-2">
-      {proposal ? <Confirmation proposal={proposal} /> : <Offer box={box} />}
-    </View>
-  );
+  return proposal ? <Confirmation proposal={proposal} /> : <AreasHere box={box} />;
 }

@@ -55,7 +55,7 @@ export function SavedAreaEntry({ state, now, corner }: SavedAreaEntryProps): Rea
   return (
     <View role="group" aria-label={`Saved area ${titleOfArea(area)}`} className="gap-2">
       <AreaHeading area={area} size={bytes > 0 && !isRunning ? formatBytes(bytes) : null}>
-        {corner ?? <Button label="Show" kind="plain" icon="map" onPress={() => showArea(area)} />}
+        {corner || <Button label="Show" kind="plain" icon="map" onPress={() => showArea(area)} />}
       </AreaHeading>
       {isRunning ? (
         <>

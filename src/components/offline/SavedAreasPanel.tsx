@@ -16,8 +16,8 @@ export function SavedAreasPanel(): ReactNode {
       {error && <CheckFailure error={error} />}
       {states?.length === 0 && (
         <StyledText as="small" tone="muted">
-          None yet. On the map, open the list and choose “Save for offline” to keep terrain, base
-          map and every path for where there is no signal.
+          None yet. On the map, choose “Save for offline” to keep terrain, base map and every path
+          for where there is no signal.
         </StyledText>
       )}
       {!!states?.length && (

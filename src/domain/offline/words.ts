@@ -20,7 +20,7 @@ export const formatRoughBytes = (bytes: number): string =>
 const formatDate = (moment: number): string => formatDay(dayOf(moment));
 
 export const describeDates = (pack: MapPack): string =>
-  `Saved ${formatDate(pack.startedAt)}. Its map is kept until ${formatDate(keptUntil(pack))}.`;
+  `Saved ${formatDate(pack.startedAt)}, map kept until ${formatDate(keptUntil(pack))}.`;
 
 const PATHS = {
   whole: null,

@@ -8,6 +8,7 @@ import { deleteSavedArea, deleteSavedAreas } from '@/lib/offline-maps/saved-area
 import { overpass } from '@/lib/overpass/overpass';
 import { explain, Problem } from '@/lib/problems';
 import { useConnectivity } from '@/store/connectivity';
+import { showToast } from '@/store/toast';
 import { showSearched } from '../discover/area-search';
 import { queryClient } from '../query-client';
 
@@ -62,6 +63,8 @@ async function run(area: SavedArea, isUpdate: boolean, stop: AbortController): P
       onPaths: showSearched,
       onNoted: recheckSavedAreas,
     });
+    // The hiker may be on another screen by now.
+    if (!stop.signal.aborted) showToast('The download has finished.');
   } catch (error) {
     if (!stop.signal.aborted) cause = explain(error);
   }

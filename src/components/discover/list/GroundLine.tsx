@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { describeGround, type GroundWords } from '@/domain/map/ground-words';
 import { useAreaSearch } from '@/hooks/discover/area-search';
 import type { SheetContent } from '@/hooks/discover/use-sheet';
+import { SaveForOfflineButton } from '../../offline/SaveForOfflineButton';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { StyledText } from '../../ui/StyledText';
 
@@ -39,6 +40,9 @@ export function GroundLine({ content }: { content: SheetContent }): ReactNode {
           </StyledText>
         )}
       </View>
+      {!content.isByName && (
+        <SaveForOfflineButton box={content.frame.isTooWide ? null : content.frame.box} />
+      )}
     </View>
   );
 }
