@@ -1,4 +1,6 @@
+import { groundColours } from './ground';
 import { palettes } from './tokens';
+import { gradeColours, trailLines } from './trail-lines';
 
 function luminance(hex) {
   const [red, green, blue] = [1, 3, 5]
@@ -7,12 +9,16 @@ function luminance(hex) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue + 0.05;
 }
 
-describe.each(Object.entries(palettes))('%s', (_, colours) => {
+describe.each(Object.entries(palettes))('%s', (scheme, palette) => {
+  const { heights, ...ground } = groundColours[scheme];
+  const tints = heights.map(([, tint]) => tint);
+  const colours = { ...ground, ...palette };
+  /** Takes roles or colours. */
   const tooFaint = (fronts, backs, least) =>
     fronts.flatMap((front) =>
       backs.flatMap((back) => {
-        const ratio = luminance(colours[front]) / luminance(colours[back]);
-        return Math.max(ratio, 1 / ratio) < least ? `${front} on ${back}` : [];
+        const ratio = luminance(colours[front] ?? front) / luminance(colours[back] ?? back);
+        return Math.max(ratio, 1 / ratio) >= least ? [] : `${front} on ${back}`;
       }),
     );
 
@@ -21,9 +27,16 @@ describe.each(Object.entries(palettes))('%s', (_, colours) => {
       tooFaint(['ink', 'muted', 'action', 'accent', 'danger'], ['ground', 'card', 'quiet'], 4.5),
     ).toEqual([]);
     expect(tooFaint(['onAction'], ['action', 'danger'], 4.5)).toEqual([]);
+    expect(tooFaint(['ink', 'muted', 'contourName', 'waterName'], ['halo'], 4.5)).toEqual([]);
   });
 
   test('marks reach 3:1', () => {
-    expect(tooFaint(['star', 'peak', 'position', 'edge'], ['ground', 'card'], 3)).toEqual([]);
+    const marks = ['star', 'peak', 'position', 'edge', ...gradeColours[scheme]];
+    expect(tooFaint(marks, ['ground', 'card'], 3)).toEqual([]);
+  });
+
+  test('paths, and the veil’s edge, reach 3:1 on their casing and at every height', () => {
+    const lines = Object.values(trailLines).map(({ colour }) => colour);
+    expect(tooFaint([...lines, 'muted'], ['halo', ...tints], 3)).toEqual([]);
   });
 });

@@ -19,7 +19,7 @@ export const trailLines: Record<
   walk: { colour: 'path' },
   demanding: { colour: 'path', dashes: [2.6, 1.2] },
   faint: { colour: 'path', dashes: [1, 1.6] },
-  caution: { colour: 'danger', dashes: [4, 1.2, 1, 1.2] },
+  caution: { colour: 'alpine', dashes: [4, 1.2, 1, 1.2] },
   alpine: { colour: 'alpine', dashes: [1.5, 0.9] },
 };
 
