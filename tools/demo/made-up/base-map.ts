@@ -17,8 +17,8 @@ import { patches, type Landform } from './landform';
 import { nameOf } from './names';
 import type { Line, Network } from './network';
 
-const TREE_LINE_M = 1650;
-const SNOW_LINE_M = 2520;
+const TREE_LINE_M = 1950;
+const SNOW_LINE_M = 2560;
 const STREAM_KM2 = 0.45;
 const RIVER_KM2 = 10;
 const WORLD = [
@@ -98,7 +98,7 @@ function landCover({ height }: Landform, { roads }: Network): Feature[] {
     ),
     ...areas(
       'landuse',
-      ragged.map((metres, cell) => Math.min(0.3, (metres - 2250) / 900) + steep[cell]! - 0.8),
+      ragged.map((metres, cell) => Math.min(0.3, (metres - 2350) / 900) + steep[cell]! - 0.65),
       { class: 'rock' },
     ),
     ...areas('landuse', ice, { class: 'glacier' }),

@@ -8,9 +8,9 @@ type Tags = Record<string, string>;
 
 /** The height up to which each grade holds. */
 const GRADES: [number, string][] = [
-  [1450, 'hiking'],
-  [2250, 'mountain_hiking'],
-  [2750, 'demanding_mountain_hiking'],
+  [1800, 'hiking'],
+  [2450, 'mountain_hiking'],
+  [2850, 'demanding_mountain_hiking'],
   [Infinity, 'alpine_hiking'],
 ];
 const ROUTE_CROSSINGS = 4;

@@ -26,7 +26,7 @@ export function metresApart(a: number, b: number): number {
 }
 
 // The cell at the opening, from where the view is up a valley to the highest peaks.
-const [CENTRE_X, CENTRE_Y] = [256, 178];
+const [CENTRE_X, CENTRE_Y] = [226, 212];
 const degree = degreeSize(OPENING.lat);
 
 export const placeAt = ([x, y]: Position): LatLon => ({
@@ -38,6 +38,15 @@ export const xyAt = ({ lat, lon }: LatLon): [number, number] => [
   CENTRE_X + ((lon - OPENING.lon) * degree.east) / CELL_M,
   CENTRE_Y + ((lat - OPENING.lat) * degree.north) / CELL_M,
 ];
+
+export function* cellsAround(
+  centre: number,
+  reach: number,
+): Generator<[cell: number, away: number]> {
+  for (let y = -reach; y <= reach; y++) {
+    for (let x = -reach; x <= reach; x++) yield [centre + y * SIDE + x, Math.hypot(x, y)];
+  }
+}
 
 export const blurred = (field: Field): Field =>
   field.map(

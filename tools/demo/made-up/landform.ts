@@ -5,6 +5,7 @@ import {
   blurred,
   CELL_M,
   CELLS,
+  cellsAround,
   fieldOf,
   SIDE,
   spacedOut,
@@ -14,8 +15,10 @@ import {
   type Spread,
 } from './grid';
 
-const SEA_BED_M = -60;
-const HIGHEST_M = 3240;
+const SEA_BED_M = -200;
+const RELIEF_M = 2250;
+// The whole island is arched by this much, which gains height without steeper slopes.
+const ARCH_M = 1500;
 const CELL_KM2 = (CELL_M / 1000) ** 2;
 
 export interface Landform {
@@ -71,29 +74,26 @@ function erode(): Pick<Landform, 'height' | 'drainage' | 'catchment'> {
     broad.map((value, cell) => 0.05 + Math.abs(value) + 0.2 * (1 + middling[cell]!) ** 2),
   );
   for (let round = 0; round < 3; round++) {
-    const water = blurred(catchmentOf(drainage));
+    // Blurring widens the valleys' floors.
+    const water = blurred(blurred(catchmentOf(drainage)));
     drainage = rise(
       water.map(
         (km2, cell) =>
           uplift[cell]! *
-          Math.min(0.8, 0.3 / km2 ** 0.5) *
-          (1 + 0.35 * middling[cell]! + 0.45 * fine[cell]!),
+          Math.min(0.8, 0.34 / km2 ** 0.55) *
+          Math.exp(0.6 * middling[cell]! + 0.65 * fine[cell]!),
       ),
     );
   }
   const risen = blurred(Float32Array.from(drainage.cost));
-  const scale = (HIGHEST_M - SEA_BED_M) / risen.reduce((a, b) => Math.max(a, b));
+  const scale = RELIEF_M / risen.reduce((a, b) => Math.max(a, b));
   return {
-    height: risen.map((metres) => SEA_BED_M + scale * metres),
+    height: risen.map(
+      (metres, cell) => SEA_BED_M + scale * metres + ARCH_M * clamp(inward[cell]!, 0, 0.7),
+    ),
     drainage,
     catchment: catchmentOf(drainage),
   };
-}
-
-function* cellsAround(centre: number, reach: number): Generator<[cell: number, away: number]> {
-  for (let y = -reach; y <= reach; y++) {
-    for (let x = -reach; x <= reach; x++) yield [centre + y * SIDE + x, Math.hypot(x, y)];
-  }
 }
 
 /** Levels a basin around each lake, and returns where the water stands. */
@@ -115,11 +115,11 @@ function sinkLakes(height: Field, lakes: number[]): Field {
 
 export function shapeLand(): Landform {
   const { height, drainage, catchment } = erode();
-  const highestFirst = CELLS.filter((cell) => height[cell]! > 900).sort(
+  const highestFirst = CELLS.filter((cell) => height[cell]! > 1100).sort(
     (a, b) => height[b]! - height[a]!,
   );
   const lakes = spacedOut(
-    highestFirst.filter((cell) => catchment[cell]! > 0.9 && height[cell]! > 1000),
+    highestFirst.filter((cell) => catchment[cell]! > 0.9 && height[cell]! > 1400),
     2600,
   );
   const wetness = sinkLakes(height, lakes);
@@ -128,6 +128,6 @@ export function shapeLand(): Landform {
       if (height[other]! > height[cell]!) return false;
     return wetness[cell]! <= -1;
   };
-  const peaks = highestFirst.filter((cell) => isTop(cell, 1) && isTop(cell, 5));
+  const peaks = highestFirst.filter((cell) => isTop(cell, 1) && isTop(cell, 4));
   return { height, drainage, catchment, lakes, wetness, peaks };
 }

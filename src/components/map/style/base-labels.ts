@@ -22,13 +22,13 @@ export const villageLettering = ({
   layout: {
     'text-field': ['get', 'name'],
     'text-font': fonts.plain,
-    'text-size': byZoom(9, 9, 14, 11.5),
+    'text-size': byZoom(9, 9, 14, 11),
     'text-transform': 'uppercase',
     'text-letter-spacing': 0.12,
     'text-max-width': 8,
-    'text-padding': 10,
+    'text-padding': 2,
   },
-  paint: lettering(palettes[scheme].muted, groundColours[scheme].halo),
+  paint: lettering(palettes[scheme].ink, groundColours[scheme].halo),
 });
 
 /** Lowest in priority first. */

@@ -133,6 +133,8 @@ function places(look: Look): Layer[] {
     ['>=', ['zoom'], ['case', isAmong('kind', 'hut', 'pass'), hutsAndPasses, others]],
   ];
   return [
+    symbol('place-markers', 'places', fromZoom(11, 12), placeSign(look)),
+    placeLabel(look, 'place-labels', 'place-labels', fromZoom(12, 14)),
     {
       id: 'village-labels',
       type: 'symbol',
@@ -141,8 +143,6 @@ function places(look: Look): Layer[] {
       filter: isAmong('kind', 'village'),
       ...villageLettering(look),
     },
-    symbol('place-markers', 'places', fromZoom(11, 12), placeSign(look)),
-    placeLabel(look, 'place-labels', 'place-labels', fromZoom(12, 14)),
   ];
 }
 
