@@ -1,7 +1,8 @@
-import { distanceM, EQUATOR_DEGREE_M, type LatLon } from '../geo/geo';
-import { groupBy } from '../group-by';
+import { distanceM, type LatLon } from '../geo/geo';
 
 const DOUBLE_M = 3;
+// A reply is in order of place, so a double is among the last few of its name.
+const MAX_NAMESAKES = 16;
 
 interface PeakNode extends LatLon {
   osmId: number;
@@ -22,26 +23,21 @@ function merged<Node extends PeakNode>(a: Node, b: Node): Node {
   };
 }
 
-function findDouble(node: PeakNode, peaks: PeakNode[], first: number): number {
-  const south = node.lat - DOUBLE_M / EQUATOR_DEGREE_M;
-  for (let at = peaks.length - 1; at >= first && peaks[at]!.lat >= south; at--) {
-    if (distanceM(node, peaks[at]!) <= DOUBLE_M) return at;
-  }
-  return -1;
-}
-
 /** Two nodes of one name within 3 m are one peak that was mapped twice. */
 export function mergeDoubles<Node extends PeakNode>(nodes: Node[]): Node[] {
   const peaks: Node[] = [];
-  for (const [name, namesakes] of groupBy(nodes, (node) => node.name)) {
-    const first = peaks.length;
-    // From south to north, so that only the last few can be near enough.
-    if (name !== null && namesakes.length > 1) namesakes.sort((a, b) => a.lat - b.lat);
-    for (const node of namesakes) {
-      const twin = name === null ? -1 : findDouble(node, peaks, first);
-      if (twin < 0) peaks.push(node);
-      else peaks[twin] = merged(peaks[twin]!, node);
+  const namesakes = new Map<string | null, number[]>();
+  for (let i = 0; i < nodes.length; i++) {
+    const node = nodes[i]!;
+    const earlier = namesakes.get(node.name);
+    const twin = earlier?.find((at) => distanceM(node, peaks[at]!) <= DOUBLE_M);
+    if (twin !== undefined) {
+      peaks[twin] = merged(peaks[twin]!, node);
+      continue;
     }
+    const at = peaks.push(node) - 1;
+    if (earlier && earlier.push(at) > MAX_NAMESAKES) earlier.shift();
+    else if (!earlier && node.name !== null) namesakes.set(node.name, [at]);
   }
   return peaks;
 }

@@ -1,3 +1,4 @@
+import * as fc from 'fast-check';
 import { junction, node, place, route, way } from '@test/osm';
 import { describeWithShared, sharedJson, sharedText } from '@test/shared-data';
 import { decodeReply } from './decode';
@@ -41,6 +42,23 @@ test('each malformed element is skipped and the rest load', async () => {
   expect(peaks).toMatchObject([{ osmId: 2 ** 40, name: null, elevationM: null }]);
   expect(ways).toMatchObject([{ osmId: 2 ** 40, name: 'good' }]);
   expect([routes, roadJunctions, places]).toEqual([[], [], []]);
+});
+
+test('whatever a tag holds, its way and its peak load', () => {
+  const key = fc.constantFrom(
+    ...'name name:de ele prominence highway access hazard sac_scale foot:conditional'.split(' '),
+  );
+  const value = fc.oneof(
+    fc.jsonValue(),
+    fc.constantFrom({ toString: 1 }, '(@'.repeat(5000), 'a;'.repeat(5000)),
+  );
+  return fc.assert(
+    fc.asyncProperty(fc.dictionary(key, value), async (tags) => {
+      const { peaks, ways } = await decode(node(1, 46, 8, tags), way(1, null, LINE, tags));
+      expect([peaks.length, ways.length]).toEqual([1, 1]);
+      expect(ways[0].traits.notes?.length ?? 0).toBeLessThan(3000);
+    }),
+  );
 });
 
 test('ground whose only element is malformed is empty, not a failure', async () => {

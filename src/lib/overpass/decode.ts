@@ -14,6 +14,7 @@ import {
   type FoundWay,
 } from './elements';
 import { SearchFailure } from './failure';
+import { tagText } from './tag-names';
 
 export interface FoundArea {
   peaks: FoundPeak[];
@@ -31,7 +32,12 @@ const ISO_DAY = /^\d{4}-\d\d-\d\d/;
 // A reply this short is cleaned in less time than one pause for the screen takes.
 const SHORT_REPLY = 1_000_000;
 
-function parseReply(text: string): { elements: unknown[]; dataAt: number | null } {
+interface Reply {
+  elements: unknown[];
+  dataAt: number | null;
+}
+
+function parseReply(text: string): Reply {
   let reply: unknown;
   try {
     // Android's decoder leaves a byte order mark in.
@@ -46,7 +52,7 @@ function parseReply(text: string): { elements: unknown[]; dataAt: number | null 
   if (/out of memory/i.test(remark)) throw new SearchFailure('tooMuch');
   if (/timed out/i.test(remark)) throw new SearchFailure('timedOut');
   if (/error/i.test(remark)) throw new SearchFailure('busy');
-  const stamp = isObject(reply.osm3s) ? String(reply.osm3s.timestamp_osm_base) : '';
+  const stamp = isObject(reply.osm3s) ? tagText(reply.osm3s.timestamp_osm_base) : '';
   return { elements: reply.elements, dataAt: (ISO_DAY.test(stamp) && Date.parse(stamp)) || null };
 }
 
@@ -78,9 +84,7 @@ function cleanInto(area: FoundArea, element: unknown): void {
   }
 }
 
-/** Turns a reply to either search into typed values, skipping malformed elements. */
-export async function decodeReply(text: string): Promise<FoundArea> {
-  const { elements, dataAt } = parseReply(text);
+async function cleanAll({ elements, dataAt }: Reply, isShort: boolean): Promise<FoundArea> {
   const area: FoundArea = {
     peaks: [],
     ways: [],
@@ -89,10 +93,19 @@ export async function decodeReply(text: string): Promise<FoundArea> {
     places: [],
     dataAt,
   };
-  const clean = (element: unknown): void => cleanInto(area, element);
-  if (text.length < SHORT_REPLY) elements.forEach(clean);
+  const mayBeEmpty = isStrayMistakes(elements);
+  const clean = (element: unknown, index: number): void => {
+    cleanInto(area, element);
+    // The parsed points are most of a search's memory, so each way's are let go at once.
+    elements[index] = null;
+  };
+  if (isShort) elements.forEach(clean);
   else await mapInSlices(elements, clean);
   const isEmpty = area.peaks.length + area.ways.length + area.places.length === 0;
-  if (isEmpty && !isStrayMistakes(elements)) throw new SearchFailure('notOverpass');
+  if (isEmpty && !mayBeEmpty) throw new SearchFailure('notOverpass');
   return { ...area, peaks: mergeDoubles(area.peaks) };
 }
+
+/** Turns a reply to either search into typed values, skipping malformed elements. */
+export const decodeReply = async (text: string): Promise<FoundArea> =>
+  cleanAll(parseReply(text), text.length < SHORT_REPLY);

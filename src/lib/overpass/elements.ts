@@ -2,21 +2,17 @@ import { readElevationTag } from '@/domain/peaks/elevation';
 import { degreeSize, RADIANS, type LatLon, type Points } from '@/domain/geo/geo';
 import type { Place, PlaceKind } from '@/domain/places/places';
 import type { WayTraits } from '@/domain/trails/traits';
-import { cleanName, otherNames, shownName, type Tags } from './tag-names';
+import { cleanName, readNames, tagText, type Names, type Tags } from './tag-names';
 import { readWayTraits } from './tag-traits';
 
-export interface FoundPeak extends LatLon {
+export interface FoundPeak extends LatLon, Names {
   osmId: number;
-  name: string | null;
-  otherNames: string[];
   elevationM: number | null;
   prominenceM: number | null;
 }
 
-export interface FoundWay {
+export interface FoundWay extends Names {
   osmId: number;
-  name: string | null;
-  otherNames: string[];
   /** Whether the wide search brings it too. */
   isNamedPath: boolean;
   points: Points;
@@ -49,7 +45,7 @@ const isWithin = (degrees: unknown, limit: number): degrees is number =>
   typeof degrees === 'number' && degrees >= -limit && degrees <= limit;
 
 const readMetres = (tag: unknown): number | null =>
-  typeof tag === 'string' || typeof tag === 'number' ? readElevationTag(String(tag)) : null;
+  tag === undefined ? null : readElevationTag(tagText(tag));
 
 export const readPoint = ({ lat, lon }: Element): LatLon | null =>
   isWithin(lat, 90) && isWithin(lon, 180) ? { lat, lon } : null;
@@ -57,13 +53,13 @@ export const readPoint = ({ lat, lon }: Element): LatLon | null =>
 export function readPeak({ id, lat, lon }: Element, tags: Tags): FoundPeak | null {
   if (tags.natural !== 'peak' && tags.natural !== 'volcano') return null;
   if (!isId(id) || !isWithin(lat, 90) || !isWithin(lon, 180)) return null;
-  const name = shownName(tags);
+  const { name, otherNames } = readNames(tags);
   return {
     osmId: id,
     lat,
     lon,
     name,
-    otherNames: otherNames(tags, name),
+    otherNames,
     elevationM: readMetres(tags.ele),
     prominenceM: readMetres(tags.prominence),
   };
@@ -84,12 +80,12 @@ export function readPlace(element: Element, tags: Tags): FoundPlace | null {
   const kind = placeKindOf(tags);
   const point = kind && readPoint(isObject(center) ? center : element);
   if (!point || !isId(id)) return null;
-  const name = shownName(tags);
+  const { name, otherNames } = readNames(tags);
   return {
     key: `place-${type === 'node' ? 'n' : 'w'}${id}`,
     kind,
     name,
-    otherNames: otherNames(tags, name),
+    otherNames,
     lat: point.lat,
     lon: point.lon,
     elevationM: readMetres(tags.ele),
@@ -97,14 +93,15 @@ export function readPlace(element: Element, tags: Tags): FoundPlace | null {
 }
 
 export function readRoute({ id, members }: Element, tags: Tags): FoundRoute | null {
-  const ref = cleanName(tags.ref) || null;
-  const name = shownName(tags) ?? ref;
+  const ref = cleanName(tagText(tags.ref)) || null;
+  const { name: ownName, otherNames } = readNames(tags);
+  const name = ownName ?? ref;
   if (!isId(id) || name === null || !Array.isArray(members)) return null;
   const wayIds = new Set<number>();
   for (const member of members as (Element | null)[]) {
     if (member?.type === 'way' && isId(member.ref)) wayIds.add(member.ref);
   }
-  return { osmId: id, name, ref, otherNames: otherNames(tags, name), wayIds: [...wayIds] };
+  return { osmId: id, name, ref, otherNames, wayIds: [...wayIds] };
 }
 
 const { sqrt } = Math;
@@ -147,11 +144,11 @@ export function readWay({ id, geometry }: Element, tags: Tags): FoundWay | null 
   const points = new Float64Array(geometry.length * 2);
   const lengthM = packPoints(geometry, points);
   if (Number.isNaN(lengthM)) return null;
-  const name = shownName(tags);
+  const { name, otherNames } = readNames(tags);
   return {
     osmId: id,
     name,
-    otherNames: otherNames(tags, name),
+    otherNames,
     isNamedPath: tags.highway === 'path' && tags.name !== undefined,
     points,
     lengthM,

@@ -34,7 +34,7 @@ test.each([
   ['access=no | foot=unknown', 'closed', 'Closed to walkers'],
   ['access=yes | foot=no', 'closed', 'Closed to walkers'],
   ['highway=construction', 'closed', 'Closed to walkers: not built yet'],
-  ['access=no | foot:conditional=yes @ (Jul-Sep)', 'closed', 'Closed to walkers: open Jul-Sep'],
+  ['access=no | foot:conditional=yes @ (Jul-Sep)', 'closed', 'Closed to walkers: except Jul-Sep'],
   ['access:conditional=no @ (Dec 15-Apr 15)', 'caution', 'Closed at times: Dec 15-Apr 15'],
   ['foot:conditional=no@Feb 01-Jul 31', 'caution', 'Closed at times: Feb 01-Jul 31'],
   [

@@ -6,7 +6,7 @@ import {
   type WayKind,
   type WayTraits,
 } from '@/domain/trails/traits';
-import type { Tags } from './tag-names';
+import { tagText, type Tags } from './tag-names';
 
 const KIND_BY_HIGHWAY = new Map<unknown, WayKind>([
   ...(['path', 'footway', 'steps', 'bridleway', 'cycleway', 'track', 'service'] as const).map(
@@ -23,8 +23,8 @@ const NO_CARS = /^(?:no|private|permit|forestry|agricultural)/;
 function kindOf(tags: Tags): WayKind {
   const kind = KIND_BY_HIGHWAY.get(tags.highway);
   if (kind) return kind;
-  if (!ROAD.test(String(tags.highway))) return 'path';
-  const isBarred = CAR_ACCESS.some((key) => NO_CARS.test(String(tags[key])));
+  if (!ROAD.test(tagText(tags.highway))) return 'path';
+  const isBarred = CAR_ACCESS.some((key) => NO_CARS.test(tagText(tags[key])));
   return tags.highway === 'unclassified' && isBarred ? 'lane' : 'road';
 }
 
@@ -89,7 +89,7 @@ const CLAUSE = /([^;@]+)@\s*(?:\(((?:[^()]|\([^()]*\))*)\)|([^;]*))/g;
 const FOR_VEHICLES = /^(?:weight|length|width|height|axleload|wheels)\b/;
 
 const readConditions: Rule = (raise, value, tags) => {
-  const clauses = [...value.slice(0, 255).matchAll(CLAUSE)];
+  const clauses = [...value.matchAll(CLAUSE)];
   // Wording that breaks the syntax still says that the way is not always open.
   if (clauses.length === 0) raise('closedAtTimes', value);
   for (const [, access, bracketed, bare] of clauses) {
@@ -98,9 +98,8 @@ const readConditions: Rule = (raise, value, tags) => {
     if (isShut(access)) raise('closedAtTimes', when);
     else if (isPermit(access)) raise('permit', when);
     else if (access!.trim() === 'discouraged') raise('closedAtTimes', `discouraged ${when}`);
-    else if (isYes(access)) {
-      raise(isShut(tags.foot ?? tags.access) ? 'closed' : 'closedAtTimes', `open ${when}`);
-    }
+    else if (isYes(access) && isShut(tags.foot ?? tags.access)) raise('closed', `except ${when}`);
+    else if (isYes(access)) raise('closedAtTimes', `open ${when}`);
   }
 };
 
@@ -184,7 +183,7 @@ const RULES = new Map<string, Rule>([
     (raise, value, tags) => {
       const isForBikes =
         isDesignated(tags.bicycle) || 'mtb:scale' in tags || 'mtb:scale:imba' in tags;
-      if (isOneWay(value) && isForBikes && !isOpen(tags.foot) && !ROAD.test(String(tags.highway)))
+      if (isOneWay(value) && isForBikes && !isOpen(tags.foot) && !ROAD.test(tagText(tags.highway)))
         raise('bikeRun');
     },
   ],
@@ -203,7 +202,7 @@ export function readWayTraits(tags: Tags): WayTraits {
     const note = `${name}=${cutName(tidyName(wording))}`;
     traits.notes = traits.notes ? `${traits.notes}\n${note}` : note;
   };
-  if (tags.highway !== traits.kind) readHighway(raise, String(tags.highway), tags);
-  for (const key in tags) RULES.get(key)?.(raise, String(tags[key]), tags);
+  if (tags.highway !== traits.kind) readHighway(raise, tagText(tags.highway), tags);
+  for (const key in tags) RULES.get(key)?.(raise, tagText(tags[key]), tags);
   return traits;
 }
