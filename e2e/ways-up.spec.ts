@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { BANNER, expect, test } from './app';
 
 test.use({ region: 'andorra-2025' });
@@ -26,6 +26,7 @@ test('from a fresh start to the profile of Comapedrosa, and again offline', asyn
   await expect(ways).toHaveText([/^From Arinsal.* m up/, /Botella.* m up/, /Cabús.* m up/]);
   await app.press(ARINSAL);
   await expect(profile).toBeVisible();
+  await expect(app.reading(/^Follows: .*GR 11 for /)).toBeVisible();
   await expect(app.reading(/^Huts: Refugi de Comapedrosa after/)).toBeVisible();
   await expect.poll(chosenGrades).toEqual(new Set([-1, 2, 3]));
   const { violations } = await new AxeBuilder({ page })
