@@ -5,7 +5,7 @@ import { boxOf } from '@/domain/geo/grid';
 import type { CacheWindow } from '@/domain/map/windows';
 import { peaksInBox, type Peak } from '@/domain/peaks/peaks';
 import type { Place } from '@/domain/places/places';
-import { readPlaces } from '@/lib/area-cache/places';
+import { readDrawnPlaces } from '@/lib/area-cache/places';
 import { readPeaks } from '@/lib/area-cache/read-peaks';
 import { readSearchedAreas } from '@/lib/area-cache/searched-areas';
 import { useMapSession } from '@/store/map-session';
@@ -56,6 +56,6 @@ export const useSearchedAreas = (): UseQueryResult<SearchedArea[]> =>
 
 /** Huts, passes, car parks and villages come and go with the paths. */
 export function usePlacesInView(): Place[] {
-  const window = useMapSession(({ drawn }) => drawn.paths && drawn.peaks);
-  return useWindow('places', window?.near ?? window, readPlaces).data ?? NOTHING;
+  const window = useMapSession(({ drawn }) => drawn.paths);
+  return useWindow('places', window, readDrawnPlaces).data ?? NOTHING;
 }

@@ -40,9 +40,10 @@ export async function insertBlobs<T>(
     });
     const numbers = new Numbers(count);
     for (let i = 0, at = 0; i < runs.length; at += runs[i++]!.length) numbers.set(runs[i]!, at);
-    await sql.run(`INSERT INTO ${table} SELECT ${columns} FROM json_each(?1) WHERE ?2 NOT NULL`, [
+    const blob = count > 0 ? [new Uint8Array(numbers.buffer)] : [];
+    await sql.run(`INSERT INTO ${table} SELECT ${columns} FROM json_each(?1)`, [
       JSON.stringify(rows),
-      new Uint8Array(numbers.buffer),
+      ...blob,
     ]);
   }
 }
