@@ -47,6 +47,7 @@ export async function openDatabaseAsync(name: string): Promise<object> {
   const database = new Sqlite(join(disk.folder, name), { timeout: 0 });
   // As on a phone.
   database.pragma('foreign_keys = OFF');
+  database.pragma('cache_size = -2000');
 
   async function call<T>(source: string, run: () => T): Promise<T> {
     try {

@@ -12,14 +12,6 @@ export interface Sql {
 /** A script or code. Either runs in one transaction, with foreign keys off. */
 export type Migration = string | ((sql: Sql) => Promise<void>);
 
-export interface Schema {
-  name: string;
-  /** Migration N takes the file from version N − 1 to N. Released ones are never edited. */
-  migrations: Migration[];
-  /** Runs in a transaction at each opening, for what the migrations left to be worked out in code. */
-  afterOpening?: (sql: Sql) => Promise<void>;
-}
-
 export class NewerFormatError extends Error {}
 
 export function createQueue(): <T>(task: () => Promise<T>) => Promise<T> {
@@ -69,8 +61,7 @@ const oneOpeningAtATime = createQueue();
 export const connect = (name: string): Promise<SQLiteDatabase> =>
   oneOpeningAtATime(() => openDatabaseAsync(name, { useNewConnection: true }));
 
-export async function openAndMigrate(schema: Schema): Promise<SQLiteDatabase> {
-  const { name, migrations, afterOpening } = schema;
+export async function openAndMigrate(name: string, migrations: Migration[]): Promise<SQLiteDatabase> {
   const connection = await connect(name);
   try {
     const [found] = await sqlOn(connection).all<{ user_version: number }>('PRAGMA user_version');
@@ -83,7 +74,6 @@ export async function openAndMigrate(schema: Schema): Promise<SQLiteDatabase> {
       });
     }
     await connection.execAsync('PRAGMA foreign_keys = ON');
-    if (afterOpening) await inTransaction(connection, afterOpening);
     return connection;
   } catch (error) {
     await connection.closeAsync();

@@ -7,7 +7,7 @@ import {
   NewerFormatError,
   openAndMigrate,
   sqlOn,
-  type Schema,
+  type Migration,
   type Sql,
 } from './connection';
 
@@ -27,7 +27,10 @@ export interface Database {
   close(): Promise<void>;
 }
 
-interface DatabaseOptions extends Schema {
+interface DatabaseOptions {
+  name: string;
+  /** Migration N takes the file from version N − 1 to N. Released ones are never edited. */
+  migrations: Migration[];
   explainOpenFailure: (error: unknown) => Error;
   /** Given for data that can be fetched again: an unreadable file is then started afresh. */
   onRebuilt?: () => void;
@@ -73,7 +76,7 @@ async function checkIntegrity(name: string): Promise<void> {
 
 /** One connection behind a queue: a query that ran beside a transaction would become part of it. */
 export function createDatabase(options: DatabaseOptions): Database {
-  const { name, onRebuilt } = options;
+  const { name, migrations, onRebuilt } = options;
   const queue = createQueue();
   // A check holds a read lock, which would make a change fail, so they take turns outside the queue.
   const changeOrCheck = createQueue();
@@ -101,7 +104,7 @@ export function createDatabase(options: DatabaseOptions): Database {
   }
 
   function connected<T>(task: (open: SQLiteDatabase) => Promise<T>): Promise<T> {
-    const attempt = async (): Promise<T> => task((connection ??= await openAndMigrate(options)));
+    const attempt = async (): Promise<T> => task((connection ??= await openAndMigrate(name, migrations)));
     return queue(() => attempt().catch((error: unknown) => rebuildOrExplain(error).then(attempt)));
   }
 
