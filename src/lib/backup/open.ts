@@ -1,5 +1,6 @@
 // Reads a backup and checks it. A name in the zip is only ever a key to look up.
 import type { z } from 'zod';
+import { groupBy } from '@/domain/group-by';
 import type { Summit, WorkoutSnapshot } from '@/domain/journal/records';
 import { formatBytes } from '@/domain/quantities/format';
 import { giveWay, mapInSlices } from '@/domain/slices';
@@ -18,12 +19,16 @@ import {
   type BackedUpAscent,
 } from './format';
 import type { Source } from './types';
-import { listZip, type ZippedFile } from './zip';
+import { walkZip, type ZippedFile } from './zip';
 
 export interface OpenBackup {
   summits: Summit[];
   ascents: BackedUpAscent[];
-  readPhoto(file: string): Promise<Uint8Array<ArrayBuffer>>;
+  /** Hands over the wanted photos one at a time, in the zip's order. */
+  readPhotos(
+    wanted: (file: string) => boolean,
+    take: (file: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>,
+  ): Promise<void>;
   readWorkout(file: string): Promise<WorkoutSnapshot>;
 }
 
@@ -32,10 +37,19 @@ const FOREIGN = 'This zip file is not a Summit Journal backup.';
 
 const damaged = (detail: string): Problem => new Problem(`This backup is damaged: ${detail}.`);
 
-async function listFiles(source: Source): Promise<ZippedFile[]> {
+type Listed = Omit<ZippedFile, 'read'>;
+
+/** Only the JSON files stay ready to be read, which keeps memory from growing with the photos. */
+async function listFiles(source: Source): Promise<{ all: Listed[]; json: ZippedFile[] }> {
   if (source.size === 0) throw new Problem('This file is empty.');
   try {
-    return await listZip(source);
+    const all: Listed[] = [];
+    const json: ZippedFile[] = [];
+    await walkZip(source, ({ read, ...file }) => {
+      all.push(file);
+      if (file.name.endsWith('.json')) json.push({ ...file, read });
+    });
+    return { all, json };
   } catch {
     const startsAsZip = String.fromCharCode(...(await source.read(0, 2))) === 'PK';
     throw new Problem(
@@ -54,7 +68,7 @@ function findRecords(files: ZippedFile[]): ZippedFile {
   return found;
 }
 
-function checkReadable(file: ZippedFile, maxBytes: number): void {
+function checkReadable(file: Listed, maxBytes: number): void {
   if (file.isEncrypted)
     throw new Problem('This zip file has a password. Zip it again without one.');
   if (file.size > maxBytes)
@@ -93,11 +107,13 @@ function checked<T>(shape: z.ZodType<T>, value: unknown, where: string): T {
 }
 
 function checkLinks(summits: Summit[], ascents: BackedUpAscent[]): void {
+  const photos = ascents.flatMap((ascent) => ascent.photos);
   const keys = {
     summit: summits.map(({ id }) => id),
     peak: summits.flatMap(({ osmId }) => osmId ?? []),
     ascent: ascents.map(({ id }) => id),
-    photo: ascents.flatMap(({ photos }) => photos.map(({ id }) => id)),
+    photo: photos.map(({ id }) => id),
+    'photo file': photos.flatMap(({ file }) => file ?? []),
   };
   for (const [kind, ids] of Object.entries(keys)) {
     if (new Set(ids).size < ids.length) throw damaged(`it lists one ${kind} twice`);
@@ -127,26 +143,35 @@ async function readRecords(file: ZippedFile): Promise<Pick<OpenBackup, 'summits'
   return { summits, ascents };
 }
 
+function finder<File extends Listed>(files: File[], folder: string): (name: string) => File {
+  const byName = groupBy(files, ({ name }) => name);
+  return (name) => {
+    const [file, another] = byName.get(folder + name) ?? [];
+    if (!file || another) throw damaged(`${name} is ${file ? 'there twice' : 'missing'}`);
+    return file;
+  };
+}
+
 /** Rejects with a message for the hiker unless the records are sound and every file they name is there. */
 export async function openBackup(source: Source): Promise<OpenBackup> {
-  const files = await listFiles(source);
-  const recordsFile = findRecords(files);
+  const { all, json } = await listFiles(source);
+  const recordsFile = findRecords(json);
   const records = await readRecords(recordsFile);
   const folder = recordsFile.name.slice(0, -RECORDS_FILE.length);
-  const byName = new Map(files.map((file) => [file.name, file]));
-  function fileNamed(name: string): ZippedFile {
-    const file = byName.get(folder + name);
-    if (!file) throw damaged(`${name} is missing`);
-    return file;
-  }
+  const findPhoto = finder(all, folder);
+  const findWorkout = finder(json, folder);
   await mapInSlices(records.ascents, ({ photos, workout }) => {
     for (const { file } of photos)
-      if (file !== null) checkReadable(fileNamed(file), MAX_PHOTO_BYTES);
-    if (workout) checkReadable(fileNamed(workout.file), MAX_WORKOUT_BYTES);
+      if (file !== null) checkReadable(findPhoto(file), MAX_PHOTO_BYTES);
+    if (workout) checkReadable(findWorkout(workout.file), MAX_WORKOUT_BYTES);
   });
   return {
     ...records,
-    readWorkout: async (name) => checked(workoutShape, await readJson(fileNamed(name)), name),
-    readPhoto: (name) => readBytes(fileNamed(name)),
+    readWorkout: async (name) => checked(workoutShape, await readJson(findWorkout(name)), name),
+    readPhotos: (wanted, take) =>
+      walkZip(source, async (file) => {
+        const name = file.name.slice(folder.length);
+        if (file.name.startsWith(folder) && wanted(name)) await take(name, await readBytes(file));
+      }),
   };
 }

@@ -11,7 +11,7 @@ export interface Restored extends Merged {
   photosAdded: number;
 }
 
-/** The names in the zip of the photos that are not here, by the name that each gets here. */
+/** The name here for each photo that is missing, by its name in the zip. */
 async function photosToCopy({ ascents }: OpenBackup): Promise<Map<string, string>> {
   const here = new Set(await listPhotoFiles());
   // A loose file may be half written.
@@ -19,7 +19,7 @@ async function photosToCopy({ ascents }: OpenBackup): Promise<Map<string, string
   const wanted = new Map<string, string>();
   await mapInSlices(ascents, ({ photos }) => {
     for (const { id, file } of photos) {
-      if (file !== null && !here.has(photoFileName(id))) wanted.set(photoFileName(id), file);
+      if (file !== null && !here.has(photoFileName(id))) wanted.set(file, photoFileName(id));
     }
   });
   return wanted;
@@ -27,7 +27,7 @@ async function photosToCopy({ ascents }: OpenBackup): Promise<Map<string, string
 
 async function restore(backup: OpenBackup, onProgress: OnProgress): Promise<Restored> {
   const toCopy = await photosToCopy(backup);
-  const names = [...toCopy.keys()];
+  const names = [...toCopy.values()];
   const workouts = new Map(
     backup.ascents.flatMap(({ id, workout }) => (workout ? [[id, workout.file]] : [])),
   );
@@ -42,10 +42,13 @@ async function restore(backup: OpenBackup, onProgress: OnProgress): Promise<Rest
   // Files come before the rows that name them. Until then they are loose, and so are swept if the app is ended.
   await markLoose(names);
   try {
-    for (const [name, file] of toCopy) {
-      step();
-      await writePhotoFile(name, await backup.readPhoto(file));
-    }
+    await backup.readPhotos(
+      (file) => toCopy.has(file),
+      (file, bytes) => {
+        step();
+        return writePhotoFile(toCopy.get(file)!, bytes);
+      },
+    );
     step();
     const merged = await mergeRecords({ summits: backup.summits, ascents }, (ascentId) => {
       step();

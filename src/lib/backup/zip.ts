@@ -36,8 +36,14 @@ export function createZip(destination: Destination): NewZip {
     }
     await giveWay();
   }
-  // Photos do not compress, and without a JIT compressing the rest would take minutes.
-  const writer = new ZipWriter(new WritableStream({ write }), { ...ON_THIS_THREAD, level: 0 });
+  const writer = new ZipWriter(new WritableStream({ write }), {
+    ...ON_THIS_THREAD,
+    // Photos do not compress, and without a JIT compressing the rest would take minutes.
+    level: 0,
+    // Java's zip stream, which Android's file apps use, refuses stored files whose size follows them.
+    dataDescriptor: false,
+    extendedTimestamp: false,
+  });
   return {
     add: async (name, bytes) => void (await writer.add(name, new Uint8ArrayReader(bytes))),
     close: () => writer.close().then(flush),
@@ -49,7 +55,7 @@ export interface ZippedFile {
   size: number;
   isEncrypted: boolean;
   /** Rejects if the content does not match its checksum. */
-  read(): Promise<Uint8Array<ArrayBuffer>>;
+  read: () => Promise<Uint8Array<ArrayBuffer>>;
 }
 
 async function unpack(entry: ZipJs.FileEntry): Promise<Uint8Array<ArrayBuffer>> {
@@ -64,18 +70,18 @@ async function unpack(entry: ZipJs.FileEntry): Promise<Uint8Array<ArrayBuffer>> 
   return bytes;
 }
 
-export async function listZip(source: Source): Promise<ZippedFile[]> {
+/** The library's entry for a file takes 10 kB, so they are handed over one by one. */
+export async function walkZip(source: Source, visit: (file: ZippedFile) => unknown): Promise<void> {
   const { Reader, ZipReader } = library();
   const reader = Object.assign(new Reader(null), {
     size: source.size,
     readUint8Array: (offset: number, length: number) => source.read(offset, length),
   });
   const options = { ...ON_THIS_THREAD, checkCrc32: true, filenameValidation: 'tolerant' } as const;
-  const files: ZippedFile[] = [];
   for await (const entry of new ZipReader(reader, options).getEntriesGenerator()) {
     await giveWay();
     if (entry.directory) continue;
-    files.push({
+    await visit({
       // Some Windows tools write backslashes.
       name: entry.filename.replaceAll('\\', '/'),
       size: entry.uncompressedSize,
@@ -83,5 +89,4 @@ export async function listZip(source: Source): Promise<ZippedFile[]> {
       read: () => unpack(entry),
     });
   }
-  return files;
 }

@@ -61,7 +61,10 @@ const oneOpeningAtATime = createQueue();
 export const connect = (name: string): Promise<SQLiteDatabase> =>
   oneOpeningAtATime(() => openDatabaseAsync(name, { useNewConnection: true }));
 
-export async function openAndMigrate(name: string, migrations: Migration[]): Promise<SQLiteDatabase> {
+export async function openAndMigrate(
+  name: string,
+  migrations: Migration[],
+): Promise<SQLiteDatabase> {
   const connection = await connect(name);
   try {
     const [found] = await sqlOn(connection).all<{ user_version: number }>('PRAGMA user_version');

@@ -104,7 +104,8 @@ export function createDatabase(options: DatabaseOptions): Database {
   }
 
   function connected<T>(task: (open: SQLiteDatabase) => Promise<T>): Promise<T> {
-    const attempt = async (): Promise<T> => task((connection ??= await openAndMigrate(name, migrations)));
+    const attempt = async (): Promise<T> =>
+      task((connection ??= await openAndMigrate(name, migrations)));
     return queue(() => attempt().catch((error: unknown) => rebuildOrExplain(error).then(attempt)));
   }
 
