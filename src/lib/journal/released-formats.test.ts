@@ -1,13 +1,22 @@
 // The fixtures were written by released versions. They are never written again: add a folder.
+import { restore } from '@test/backup';
 import { cpSync } from 'node:fs';
-import { photo, snapshot } from '@test/records';
-import { sqliteTwin } from '@tools/node-twins/expo-sqlite';
+import { resolve } from 'node:path';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { loadSettings, useSettings } from '@/store/settings';
+import { everything } from '@test/phone/journal';
+import { peak, photo, snapshot } from '@test/records';
+import { disk } from '@tools/node-twins/disk';
 import { getAscent } from './ascents';
+import { loadDraft } from './draft';
+import { listLoose, unknownAmong } from './loose-photos';
 import { listSavedSummits } from './summits';
 
-beforeEach(() => cpSync('test/fixtures/format-1', sqliteTwin.folder, { recursive: true }));
+const fixture = (format, name) => resolve(`test/fixtures/format-${format}/${name}`);
+const installJournal = (format) =>
+  cpSync(fixture(format, 'journal.db'), `${disk.folder}/journal.db`);
 
-test('a journal in format 1 opens whole', async () => {
+async function expectWholeJournal() {
   expect(await listSavedSummits()).toMatchObject([
     {
       osmId: '1',
@@ -48,5 +57,47 @@ test('a journal in format 1 opens whole', async () => {
     notes: '',
     photos: [],
     workout: null,
+  });
+}
+
+test('a journal in format 1 opens whole', async () => {
+  installJournal(1);
+  await expectWholeJournal();
+});
+
+test('a journal in format 2 opens whole', async () => {
+  installJournal(2);
+  await expectWholeJournal();
+  expect([await listLoose(), await unknownAmong(['spared.jpg'])]).toEqual([['loose.jpg'], []]);
+});
+
+test('a backup in format 2 restores whole', async () => {
+  await restore({ path: fixture(2, 'backup.zip') });
+  await expectWholeJournal();
+  expect((await everything()).files).toEqual({
+    'first.jpg': 'picture first.jpg',
+    'second.jpg': 'picture second.jpg',
+  });
+});
+
+test.each([
+  [1, null, { photos: [], workout: null }],
+  [2, 1_721_030_400_000, { photos: [photo('loose')], workout: snapshot('w2') }],
+])('settings and a draft in format %i open whole', async (format, lastBackupAt, attached) => {
+  for (const [key, value] of Object.entries(require(fixture(format, 'async-storage.json')))) {
+    await AsyncStorage.setItem(key, JSON.stringify(value));
+  }
+  await loadSettings();
+  expect(useSettings.getState()).toMatchObject({
+    units: 'imperial',
+    listSort: 'name',
+    sortDir: 'asc',
+    lastMapCenter: { lat: 46.5, lon: 8, zoom: 12 },
+    lastBackupAt,
+  });
+  expect(await loadDraft()).toMatchObject({
+    summit: peak(),
+    text: { date: '2024-07-14', durationMin: '3h30', gainM: '3,609', notes: 'Half written' },
+    ...attached,
   });
 });
