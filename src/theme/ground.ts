@@ -63,7 +63,7 @@ const dark: GroundColours = {
   road: '#858580',
   roadEdge: '#12171A',
   halo: '#14191D',
-  waymark: '#C77A12',
+  waymark: '#A3640F',
   veil: '#0B0D12',
   sky: '#0C1630',
   haze: '#46566F',
@@ -74,5 +74,6 @@ export const groundColours: Record<Scheme, GroundColours> = { light, dark };
 
 export const BASE_PATH_DASHES = [3, 3];
 export const VEIL_OPACITY = 0.26;
-export const VEIL_DASHES = [4, 2];
+/** A soft band along the veil's edge, which no path could be taken for. */
+export const VEIL_BORDER = { width: 8, opacity: 0.25 };
 export const WAYMARK_OPACITY = 0.6;

@@ -7,7 +7,7 @@ import { usePalette, useScheme } from '@/hooks/use-palette';
 import {
   BASE_PATH_DASHES,
   groundColours,
-  VEIL_DASHES,
+  VEIL_BORDER,
   VEIL_OPACITY,
   WAYMARK_OPACITY,
 } from '@/theme/ground';
@@ -166,7 +166,8 @@ export function MapKey(): ReactNode {
               fill={ground.veil}
               fillOpacity={VEIL_OPACITY}
             />
-            <Stroke d="M22 0V24" colour={colours.muted} width={1.6} dashes={VEIL_DASHES} />
+            <Stroke d="M22 0V24" colour={colours.muted} {...VEIL_BORDER} />
+            <Stroke d="M22 0V24" colour={colours.muted} width={1.2} />
           </Scrap>
         </Entry>
         <Entry words="You, within the disc. Grey when the position is old">

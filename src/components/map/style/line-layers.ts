@@ -1,5 +1,5 @@
 import type { LineLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
-import { groundColours, VEIL_DASHES, VEIL_OPACITY, WAYMARK_OPACITY } from '@/theme/ground';
+import { groundColours, VEIL_BORDER, VEIL_OPACITY, WAYMARK_OPACITY } from '@/theme/ground';
 import { palettes } from '@/theme/tokens';
 import { gradeColour, trailLines } from '@/theme/trail-lines';
 import { byZoom, isAmong, isTrue, ROUND, type Expression, type Layer, type Look } from './layer';
@@ -74,11 +74,12 @@ function wayUp({ scheme }: Look): Layer[] {
   ] as unknown as Expression;
   const isOffered: Expression = ['==', ['get', 'chosen'], false];
   const offered = [
+    stroke('other-ways-edge', 'way-up', ink, 7.5, { 'line-opacity': 0.55 }),
     stroke('other-ways-casing', 'way-up', card, 5.5),
-    stroke('other-ways', 'way-up', byGrade, 2.8, { 'line-opacity': 0.8 }),
+    stroke('other-ways', 'way-up', byGrade, 2.8),
   ];
   const chosen = [
-    stroke('way-up-edge', 'way-up', ink, 10, { 'line-opacity': 0.55 }),
+    stroke('way-up-edge', 'way-up', ink, 10.5, { 'line-opacity': 0.85 }),
     stroke('way-up-casing', 'way-up', card, 8),
     stroke('way-up', 'way-up', byGrade, 4.6),
   ];
@@ -95,11 +96,13 @@ export function lineLayers(look: Look): Layer[] {
   return [
     wash('veil', veil, VEIL_OPACITY),
     {
-      ...stroke('veil-edge-casing', 'veil', halo, 4, { 'line-opacity': 0.7 }),
+      ...stroke('veil-border', 'veil', muted, VEIL_BORDER.width, {
+        'line-opacity': VEIL_BORDER.opacity,
+      }),
       filter: isTrue('edge'),
     },
     {
-      ...stroke('veil-edge', 'veil', muted, 1.6, { 'line-dasharray': VEIL_DASHES }),
+      ...stroke('veil-edge', 'veil', muted, 1.2),
       filter: isTrue('edge'),
     },
     {
