@@ -10,7 +10,11 @@ export const queryClient = new QueryClient({
 });
 
 /** Every query key starts with what it reads. */
-export const reread = (source: 'journal' | 'cache' | 'photo' | 'storage'): Promise<void> =>
-  queryClient.invalidateQueries({ queryKey: [source] });
+export async function reread(source: 'journal' | 'cache' | 'photo' | 'storage'): Promise<void> {
+  const queryKey = [source];
+  // Invalidating alone would let a first read that is under way finish with what it saw before.
+  await queryClient.cancelQueries({ queryKey, predicate: ({ state }) => state.data === undefined });
+  await queryClient.invalidateQueries({ queryKey });
+}
 
 onCacheRebuilt(() => void reread('cache'));

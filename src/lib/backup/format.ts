@@ -31,7 +31,10 @@ export const recordsShape = z.object({
 export const summitShape = latLonShape
   .extend({
     ...edits,
-    osmId: z.string().regex(/^\d+$/, 'Not a number').nullable(),
+    osmId: z
+      .string()
+      .regex(/^-?\d+$/)
+      .nullable(),
     name: z.string().min(1),
     elevationM: z.number().nullable(),
     isFavourite: z.boolean(),

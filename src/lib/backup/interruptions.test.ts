@@ -1,5 +1,5 @@
 import { restore, save } from '@test/backup';
-import { mkdirSync, readdirSync, statSync } from 'node:fs';
+import { mkdirSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { files } from '@test/phone/file-system';
 import {
   drive,
@@ -11,6 +11,7 @@ import {
 import { photo, snapshot } from '@test/records';
 import { disk } from '@tools/node-twins/disk';
 import { journal } from '../journal/database';
+import { photoFolder } from '../photos/files';
 import { sweepStrayPhotos } from '../photos/sweep';
 import { explain } from '../problems';
 import { discardUnfinished } from './dialogs';
@@ -60,6 +61,18 @@ test.each([0, 1.5])('a restore with room for %d backups changes nothing', async 
   disk.leaveFree(room * statSync(backup.path).size + 1e5);
   expect(await restore(backup).catch(explain)).toMatch('out of storage');
   expect(await everything()).toEqual(empty);
+});
+
+test('a photo that was being brought back when the restore was killed is not left half written', async () => {
+  const [whole, backup] = [await everything(), await save()];
+  for (let changes = 0; changes < 7; changes++) {
+    rmSync(`${photoFolder().path}/p.jpg`);
+    disk.killAfter(changes);
+    await restore(backup).catch(() => {});
+    disk.killAfter(Infinity);
+    await restore(backup);
+    expect(await everything()).toEqual(whole);
+  }
 });
 
 test('a backup that is killed part way cannot be restored, and the next start removes it', async () => {

@@ -1,5 +1,5 @@
 import { mapInSlices } from '@/domain/slices';
-import { listLoose, markLoose } from '../journal/loose-photos';
+import { markLoose } from '../journal/loose-photos';
 import { mergeRecords, type Merged } from '../journal/merge';
 import { photoFileName } from '../journal/photos';
 import { listPhotoFiles, writePhotoFile } from '../photos/files';
@@ -14,8 +14,6 @@ export interface Restored extends Merged {
 /** The name here for each photo that is missing, by its name in the zip. */
 async function photosToCopy({ ascents }: OpenBackup): Promise<Map<string, string>> {
   const here = new Set(await listPhotoFiles());
-  // A loose file may be half written.
-  for (const name of await listLoose()) here.delete(name);
   const wanted = new Map<string, string>();
   await mapInSlices(ascents, ({ photos }) => {
     for (const { id, file } of photos) {

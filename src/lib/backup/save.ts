@@ -63,6 +63,8 @@ async function photosWithoutAscent({ ascents }: AllRecords): Promise<string[]> {
 
 async function writeZip(zip: NewZip, onProgress: OnProgress): Promise<Saved> {
   const records = await readAllRecords();
+  // A journal past the limit is refused now, and not after its last photo.
+  await recordsAsJson(records.summits, records.ascents);
   const others = await photosWithoutAscent(records);
   const total = records.ascents.reduce((sum, it) => sum + 1 + it.photos.length, others.length);
   let done = 0;

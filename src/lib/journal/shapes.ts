@@ -5,7 +5,7 @@ import { isDay } from '@/domain/journal/day';
 // The range of a JavaScript Date.
 export const momentShape = z.number().min(-8.64e15).max(8.64e15);
 
-export const dayShape = z.string().refine(isDay, 'Not a day');
+export const dayShape = z.string().refine(isDay);
 
 const latitude = z.number().min(-90).max(90);
 const longitude = z.number().min(-180).max(180);
@@ -20,7 +20,7 @@ export const figuresShape = z.object({
 });
 
 /** A photo's id names its file, so no id can hold a dot or a slash. */
-export const idShape = z.string().regex(/^[\w-]{1,64}$/, 'Not an id');
+export const idShape = z.string().regex(/^[\w-]{1,64}$/);
 
 export const photoShape = z.object({
   id: idShape,

@@ -3,24 +3,30 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 import { appendTo } from '../device/append-to';
 
+const BEING_WRITTEN = 'restored-photo.jpg';
+
 export const photoFolder = (): Directory => new Directory(Paths.document, 'photos');
 
 const remove = ({ uri }: File | Directory): Promise<void> => deleteAsync(uri, { idempotent: true });
 
-function placeFor(name: string): File {
+/** Moves a temporary file into the photo folder. */
+export async function keepPhotoFile(temporaryUri: string, name: string): Promise<void> {
   const folder = photoFolder();
   folder.create({ idempotent: true, intermediates: true });
-  return new File(folder, name);
+  await new File(temporaryUri).move(new File(folder, name));
 }
 
-/** Moves a temporary file into the photo folder. */
-export const keepPhotoFile = (temporaryUri: string, name: string): Promise<void> =>
-  new File(temporaryUri).move(placeFor(name));
-
+/** Under another name first, so that the photo folder never holds half a photo. */
 export async function writePhotoFile(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
-  const file = placeFor(name);
+  const file = new File(Paths.cache, BEING_WRITTEN);
   file.create({ overwrite: true });
-  appendTo(file, bytes);
+  try {
+    appendTo(file, bytes);
+  } catch (error) {
+    file.delete();
+    throw error;
+  }
+  await keepPhotoFile(file.uri, name);
 }
 
 export const readPhotoFile = (name: string): Promise<Uint8Array> =>
@@ -46,8 +52,9 @@ export const deletePhotoFile = (name: string): Promise<void> =>
 
 export const deleteAllPhotoFiles = (): Promise<void> => remove(photoFolder());
 
-/** Copies that the picker and the manipulator leave when the app is ended part way. */
+/** Copies that are left when the app is ended part way. */
 export async function deleteTemporaryFiles(): Promise<void> {
+  await remove(new File(Paths.cache, BEING_WRITTEN));
   for (const name of ['ImagePicker', 'ImageManipulator'])
     await remove(new Directory(Paths.cache, name));
 }

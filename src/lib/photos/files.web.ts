@@ -14,7 +14,12 @@ export const readPhotoFile = async (name: string): Promise<Uint8Array> =>
 
 export async function writePhotoFile(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
   const handle = await (await folder()).getFileHandle(name, { create: true });
-  await new Blob([bytes]).stream().pipeTo(await handle.createWritable());
+  try {
+    await new Blob([bytes]).stream().pipeTo(await handle.createWritable());
+  } catch (error) {
+    await deletePhotoFile(name);
+    throw error;
+  }
 }
 
 export async function keepPhotoFile(temporaryUri: string, name: string): Promise<void> {
