@@ -4,7 +4,7 @@ import type { CellRange } from '@/domain/geo/grid';
 import { areasToMind } from '@/domain/offline/saved-area';
 import { formatRoughBytes } from '@/domain/offline/words';
 import { useDownloads } from '@/hooks/offline/download';
-import { putAway, useAcceptProposal } from '@/hooks/offline/use-area-actions';
+import { declineProposal, hideOutline, useAcceptProposal } from '@/hooks/offline/use-area-actions';
 import { useSavedAreas } from '@/hooks/offline/use-saved-areas';
 import type { Proposal } from '@/lib/offline-maps/proposal';
 import { Button, IconButton } from '../ui/Button';
@@ -20,16 +20,20 @@ function Confirmation({ proposal }: { proposal: Proposal }): ReactNode {
   return (
     <Panel className="mb-2">
       <AreaHeading area={proposal} size={formatRoughBytes(proposal.bytes)} />
-      <StyledText as="small" tone="muted">
-        Keeps the paths, terrain and base map inside the outline.
-      </StyledText>
+      {/* Warnings take its room, so that the buttons stay in sight under the outline. */}
+      {proposal.warnings.length === 0 && (
+        <StyledText as="small" tone="muted">
+          Keeps the paths, terrain and base map inside the outline.
+          {proposal.name === null && ' Its highest peak will give it a name.'}
+        </StyledText>
+      )}
       {proposal.warnings.map((warning) => (
         <Remark key={warning} kind="warning">
           {warning}
         </Remark>
       ))}
       <View className="flex-row flex-wrap gap-2">
-        <Button label="Not now" className="grow" onPress={putAway} />
+        <Button label="Not now" className="grow" onPress={declineProposal} />
         <Button
           label="Download"
           kind="primary"
@@ -55,7 +59,7 @@ function AreasHere({ box }: { box: CellRange | null }): ReactNode {
       </Panel>
     );
   }
-  const hide = <IconButton name="Hide the outline" icon="x" onPress={putAway} />;
+  const hide = <IconButton name="Hide the outline" icon="x" onPress={hideOutline} />;
   return states
     .filter((state) => [shownId, runningId].includes(state.area.id) || toMind.includes(state))
     .map((state) => (

@@ -9,7 +9,10 @@ import { Button } from '../ui/Button';
 /** In the sheet's head, in sight at every height: offers the search box, or leads to its area. */
 export function SaveForOfflineButton({ box }: { box: CellRange | null }): ReactNode {
   const { states, now } = useSavedAreas();
-  const isProposing = useDownloads(({ proposal }) => proposal !== null);
+  // A hiker who moves on without answering can propose other ground.
+  const isProposing = useDownloads(
+    ({ proposal }) => !!proposal && (!box || holdsRange(box, proposal.range)),
+  );
   const runningId = useDownloads(({ running }) => running?.areaId);
   const isReady = useOfflineCover(box) === 'ready';
   const offer = useProposeArea();

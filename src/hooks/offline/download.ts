@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { MapPlace } from '@/domain/map/camera';
 import type { SavedArea } from '@/domain/offline/saved-area';
 import { downloadArea, type Progress } from '@/lib/offline-maps/download';
 import { CAUSES } from '@/lib/offline-maps/failure';
@@ -19,8 +20,8 @@ interface Running {
 }
 
 interface Downloads {
-  /** Waiting for "Download". */
-  proposal: Proposal | null;
+  /** Waiting for "Download", with where the map was before it drew back to show the outline. */
+  proposal: (Proposal & { cameFrom: MapPlace }) | null;
   running: Running | null;
   progress: Progress | null;
   /** Why the last download ended early. */

@@ -7,7 +7,7 @@ import { ask } from '@/lib/device/ask';
 import { mapStore } from '@/lib/offline-maps/map-store';
 import { propose, type Proposal } from '@/lib/offline-maps/proposal';
 import { writeSavedArea } from '@/lib/offline-maps/records';
-import { showBox } from '@/store/map-session';
+import { dispatch, showBox, useMapSession } from '@/store/map-session';
 import { useAction, type Action } from '../use-action';
 import { eraseSavedArea, recheckSavedAreas, startDownload, useDownloads } from './download';
 
@@ -17,9 +17,17 @@ export const canSaveAreas = (): boolean => mapStore.isAvailable();
 
 export const useProposeArea = (): Action<CellRange> =>
   useAction(NOT_SAVED, async (range) => {
-    useDownloads.setState({ proposal: await propose(range), shownId: null });
+    const { lat, lon, zoom } = useMapSession.getState().view;
+    const proposal = { ...(await propose(range)), cameFrom: { lat, lon, zoom } };
+    useDownloads.setState({ proposal, shownId: null });
     showBox(boxOf(range));
   });
+
+export function declineProposal(): void {
+  const { proposal } = useDownloads.getState();
+  useDownloads.setState({ proposal: null });
+  if (proposal) dispatch({ type: 'went', to: proposal.cameFrom });
+}
 
 export const useAcceptProposal = (): Action<Proposal> =>
   useAction(NOT_SAVED, async ({ range, name }) => {
@@ -53,5 +61,4 @@ export function showArea({ id, range }: SavedArea): void {
   showBox(boxOf(range));
 }
 
-/** Takes the outline off the map, with the proposal or the area that it belongs to. */
-export const putAway = (): void => useDownloads.setState({ proposal: null, shownId: null });
+export const hideOutline = (): void => useDownloads.setState({ shownId: null });

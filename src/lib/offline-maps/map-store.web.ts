@@ -9,7 +9,8 @@ import type { MapStore } from './types';
 
 // Each pack is a cache of its own, so deleting one cannot take a tile from another.
 const PREFIX = 'saved-map ';
-const TILE_BYTES = 30_000;
+// The mean of the demo's tiles over Andorra.
+const TILE_BYTES = 70_000;
 const AT_ONCE = 4;
 const TILE_TIMEOUT_MS = 60_000;
 

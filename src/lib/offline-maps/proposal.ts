@@ -20,9 +20,9 @@ export async function propose(range: CellRange): Promise<Proposal> {
   const bytes = mapStore.estimateBytes([range]) + estimatePathBytes(pieces);
   const freeBytes = await mapStore.freeBytes();
   const warnings = [
-    (await isOnMobileData()) && 'You are on mobile data. Wi-Fi would spare your allowance.',
+    (await isOnMobileData()) && 'You are on mobile data, not Wi-Fi.',
     isShortOfSpace(bytes, freeBytes) &&
-      `The phone is short of space: ${formatBytes(freeBytes)} is free.`,
+      `You are short of space: ${formatBytes(freeBytes)} is free.`,
   ].filter((warning) => warning !== false);
   return { range, name: await readNameFor(range), bytes, warnings };
 }

@@ -1,0 +1,258 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { within } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
+import {
+  act,
+  answer,
+  AT_VALLEY,
+  drag,
+  drawn,
+  endApp,
+  find,
+  fireEvent,
+  launch,
+  openTab,
+  pass,
+  press,
+  screen,
+  type,
+  waitFor,
+  world,
+} from '@test/phone/app';
+import { device } from '@test/phone/device';
+import { packs } from '@test/phone/offline-packs';
+import { disk } from '@tools/node-twins/disk';
+
+const DAY = 86_400_000;
+const WHOLE_RANGE = '/?lat=46.5&lon=8&zoom=10';
+const sees = (words) => screen.findByText(words);
+const area = (name) => screen.findByLabelText(`Saved area ${name}`);
+const asked = () => world.overpass.requests.map(({ box }) => JSON.stringify(box));
+const isCalledReady = () => screen.queryAllByText('Ready offline').length > 0;
+
+/** Lets Mapbox's tiles arrive, while Overpass answers in real time. */
+async function untilStopped() {
+  await find('button', 'Cancel download');
+  while (screen.queryByRole('button', { name: 'Cancel download' })) {
+    await pass(packs.isLoading() ? 2000 : 50);
+    await act(() => new Promise(setImmediate));
+  }
+}
+
+async function save() {
+  await press('Save for offline');
+  await press('Download');
+  await untilStopped();
+}
+
+async function restart(url, daysLater = 0) {
+  const now = Date.now() + daysLater * DAY;
+  await endApp();
+  packs.endApp();
+  jest.useFakeTimers({ now });
+  await launch(url);
+}
+
+/** The tile sources and fonts that the map on screen draws with. */
+function needsOfMap() {
+  const props = screen.UNSAFE_root.findAll(({ type }) => /^RNMBX/.test(type)).map(
+    (node) => node.props,
+  );
+  const fonts = props.flatMap(({ reactStyle }) => {
+    const names = JSON.stringify(reactStyle?.textFont ?? '').match(/(?<=")[A-Z]\w* [^"]+/g) ?? [];
+    // Each stack is a font and its fallback.
+    return names.flatMap((name, i) => (i % 2 === 0 ? `${name},${names[i + 1]}` : []));
+  });
+  return { sources: props.flatMap(({ url }) => url ?? []), fonts };
+}
+
+test('a large area comes in pieces, stops and resumes only for a press, and ends ready', async () => {
+  device.network = 'cellular';
+  await launch(WHOLE_RANGE);
+  await press('Search this area');
+  await sees('Peaks and named trails saved');
+  disk.leaveFree(150e6);
+  await press('Save for offline');
+  await sees(/^\d\d × \d\d km · about \d+ MB$/);
+  await sees(/on mobile data/);
+  await sees(/short of space: 150 MB is free/);
+  expect(screen.getAllByText('Große Zinne').length).toBeGreaterThan(1);
+  expect(drawn('outline')).toHaveLength(1);
+  await press('Not now');
+  expect([drawn('outline'), asked().length, packs.regions.size]).toEqual([[], 1, 0]);
+  disk.leaveFree(Infinity);
+
+  // The second piece is never answered.
+  const { overpass } = world;
+  overpass.requests.length = 0;
+  const respond = { configurable: true, get: () => asked().length === 2 && (() => {}) };
+  Object.defineProperty(overpass, 'respond', respond);
+  await press('Save for offline');
+  await press('Download');
+  const total = Number((await sees(/piece 2 of/)).props.children.match(/\d+$/)[0]);
+  expect(total).toBeGreaterThan(2);
+  await waitFor(() => expect(asked()).toHaveLength(2));
+  await find('button', 'Saving…');
+  await openTab('Settings');
+  await press('Cancel download');
+  await sees('Not ready. Some peaks and paths are missing. Terrain and base map are missing.');
+
+  await restart(AT_VALLEY);
+  await find('button', 'Finish saving');
+  await pass(60_000);
+  expect([asked().length, packs.regions.size, isCalledReady()]).toEqual([2, 0, false]);
+  expect(screen.queryByRole('button', { name: 'Save for offline' })).toBeNull();
+
+  packs.silentAfter = 5;
+  await press('Resume');
+  expect(await answer('Download now?', 'Download')).toMatch(/mobile data/);
+  await sees(/^Terrain and base map, [1-9]\d? %$/);
+  expect([asked().length, new Set(asked()).size]).toEqual([total + 1, total]);
+  expect(overpass.requests.every(({ kind }) => kind === 'close')).toBe(true);
+
+  act(() => device.setConnected(false));
+  await sees('You have no connection. Resume when you have signal.');
+  Object.assign(device, { network: 'wifi' });
+  packs.silentAfter = Infinity;
+  act(() => device.setConnected(true));
+  await pass(60_000);
+  expect([packs.fetched, isCalledReady()]).toEqual([5, false]);
+  await sees('Peaks and paths saved');
+
+  await press('Resume');
+  await untilStopped();
+  expect([asked().length, packs.fetched]).toEqual([total + 1, packs.tiles.size]);
+
+  device.connected = false;
+  await restart(AT_VALLEY);
+  await sees('Ready offline');
+  const needs = needsOfMap();
+  expect([new Set(needs.sources).size, new Set(needs.fonts).size]).toEqual([2, 3]);
+  expect(packs.lackingAt(46.62, 8.1, needs)).toEqual([]);
+  await drag(47.5, 8);
+  await sees('Nothing saved here yet');
+});
+
+test('each failure is named and loses nothing; Settings shows, updates and deletes', async () => {
+  const { standIn } = world.overpass;
+  await launch(AT_VALLEY);
+  standIn.failure = 'tooMuch';
+  await save();
+  await sees(/too much to load at once. Resume to load them in smaller pieces/);
+  await area('Unnamed area');
+
+  standIn.failure = 'rateLimited';
+  await press('Resume');
+  await sees(/asked for a short rest/);
+  standIn.failure = null;
+  packs.roomFor = 3;
+  await press('Resume');
+  await sees(/^Letting the map server rest, \d+ s$/);
+  expect(asked()).toHaveLength(2);
+  await pass(30_000);
+  await untilStopped();
+  expect(asked()).toHaveLength(4);
+  await sees(/out of storage/);
+  packs.roomFor = Infinity;
+  await press('Resume');
+  await untilStopped();
+  await within(await area('Große Zinne')).findByText('Ready offline');
+  const ofValley = new Set(packs.tiles);
+
+  await drag(46.5, 8.3);
+  packs.limit = packs.tiles.size + 1;
+  await save();
+  await sees(/Mapbox allows 750 tile packs/);
+  packs.limit = 750;
+  await press('Resume');
+  await untilStopped();
+
+  await openTab('Settings');
+  const counted = (await find('group', /^Offline maps: /)).props['aria-label'];
+  // Each tile pack is 1 MB. What the two areas share is not counted twice, but only estimated.
+  const megabytes = parseFloat(counted.split(': ')[1]);
+  expect(megabytes).toBeGreaterThan(0.7 * packs.tiles.size);
+  expect(megabytes).toBeLessThan([...packs.regions.values()].flat().length - 2);
+  const second = within(await area('Unnamed area'));
+  await second.findByText(/km · \d+ MB$/);
+  await second.findByText(/^Saved \d+ \w+ \d+, map kept until/);
+  await act(async () => fireEvent.press(second.getByRole('button', { name: 'Delete' })));
+  await answer('Delete Unnamed area?', 'Delete');
+  await waitFor(() => expect(packs.tiles).toEqual(ofValley));
+
+  await press('Clear searched areas');
+  await answer('Clear searched areas?', 'Clear');
+  await press('Show');
+  await waitFor(() => expect(drawn('outline')).toHaveLength(1));
+  await drag(46.5, 8.3);
+  await sees('Nothing saved here yet');
+
+  // An update that fails leaves the area ready; one that works starts its 30 days again.
+  await restart(AT_VALLEY, 25);
+  await sees(/Update it before you set out/);
+  await find('button', 'Map expires soon');
+  await find('tab', 'Peaks (4)');
+  standIn.failure = 'busy';
+  await press('Update');
+  await sees(/server is busy. Resume in a moment/);
+  expect(isCalledReady()).toBe(true);
+  standIn.failure = null;
+  await pass(30_000);
+  await press('Resume update');
+  await untilStopped();
+  await sees('Searched today');
+  expect(packs.regions.size).toBe(2);
+  await restart(AT_VALLEY, 20);
+  await sees('Ready offline');
+
+  await openTab('Settings');
+  packs.silentAfter = 0;
+  packs.tiles.clear();
+  await press('Update');
+  await sees(/^Terrain and base map, 0 %$/);
+  await press('Delete all data');
+  await type(/DELETE/, 'DELETE');
+  await press('Delete all data');
+  await sees(/^None yet/);
+  expect([packs.regions.size, packs.isLoading()]).toEqual([0, false]);
+  expect((await AsyncStorage.getAllKeys()).join()).not.toMatch(/saved-area/);
+});
+
+test('an area is ready only while the device has it: not after damage, a loss or 30 days', async () => {
+  await launch(AT_VALLEY);
+  await save();
+  async function expectWanting(words, daysLater = 0) {
+    await restart(AT_VALLEY, daysLater);
+    await sees(words);
+    expect(isCalledReady()).toBe(false);
+  }
+  async function mend() {
+    await press('Fetch what is missing');
+    await waitFor(() => expect(screen.getAllByText('Ready offline')).toHaveLength(2));
+  }
+
+  await endApp();
+  writeFileSync(join(disk.folder, 'area-cache.db'), 'not a database, by any means'.repeat(200));
+  await expectWanting('Not ready. Peaks and paths are missing.');
+  const { fetched } = packs;
+  await mend();
+  expect([asked().length, packs.fetched]).toEqual([2, fetched]);
+
+  packs.tiles.delete([...packs.tiles].at(-1));
+  await expectWanting('Not ready. Terrain and base map are no longer on this device.');
+  await mend();
+  expect([asked().length, packs.fetched]).toEqual([2, fetched + 1]);
+
+  const getPacks = jest.spyOn(NativeModules.RNMBXOfflineModule, 'getPacks');
+  getPacks.mockRejectedValue(new Error('The tile store is locked'));
+  await expectWanting(/could not be checked.*locked/);
+  getPacks.mockRestore();
+  await press('Check again');
+  await sees('Ready offline');
+
+  await expectWanting(/Mapbox allows keeping them for 30 days/, 31);
+  expect(packs.tiles.size).toBe(0);
+  await find('tab', 'Peaks (4)');
+});

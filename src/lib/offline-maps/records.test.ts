@@ -1,0 +1,14 @@
+import '@test/phone/storage';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import released from '@test/fixtures/format-2/saved-areas.json';
+import { forgetSavedAreas, readSavedAreas } from './records';
+
+test('saved areas of format 2 open whole, beside damaged ones, and are forgotten alone', async () => {
+  const others = { 'saved-area/cut': '{"id":"cu', 'saved-area/odd': '{"id":1}', settings: '{}' };
+  for (const [key, text] of Object.entries({ ...others, ...released })) {
+    await AsyncStorage.setItem(key, text);
+  }
+  expect(await readSavedAreas()).toEqual(Object.values(released).map((text) => JSON.parse(text)));
+  await forgetSavedAreas();
+  expect(await AsyncStorage.getAllKeys()).toEqual(['settings']);
+});
