@@ -19,29 +19,31 @@ function Confirmation({ proposal }: { proposal: Proposal }): ReactNode {
   const accept = useAcceptProposal();
   return (
     <Panel className="mb-2">
-      <AreaHeading area={proposal} size={formatRoughBytes(proposal.bytes)} />
-      {/* Warnings take its room, so that the buttons stay in sight under the outline. */}
-      {proposal.warnings.length === 0 && (
-        <StyledText as="small" tone="muted">
-          Keeps the paths, terrain and base map inside the outline.
-          {proposal.name === null && ' Its highest peak will give it a name.'}
-        </StyledText>
-      )}
-      {proposal.warnings.map((warning) => (
-        <Remark key={warning} kind="warning">
-          {warning}
-        </Remark>
-      ))}
-      <View className="flex-row flex-wrap gap-2">
-        <Button label="Not now" className="grow" onPress={declineProposal} />
-        <Button
-          label="Download"
-          kind="primary"
-          icon="download"
-          className="grow"
-          disabled={accept.isRunning}
-          onPress={() => accept.run(proposal)}
-        />
+      <View className="gap-1">
+        <AreaHeading area={proposal} size={formatRoughBytes(proposal.bytes)} />
+        {/* Warnings take its room, so that the buttons stay in sight under the outline. */}
+        {proposal.warnings.length === 0 && (
+          <StyledText as="small" tone="muted">
+            Every path, the terrain and the base map.
+            {proposal.name === null && ' Its highest peak will give it a name.'}
+          </StyledText>
+        )}
+        {proposal.warnings.map((warning) => (
+          <Remark key={warning} kind="warning">
+            {warning}
+          </Remark>
+        ))}
+        <View className="mt-1 flex-row flex-wrap gap-2">
+          <Button label="Not now" className="grow" onPress={declineProposal} />
+          <Button
+            label="Download"
+            kind="primary"
+            icon="download"
+            className="grow"
+            disabled={accept.isRunning}
+            onPress={() => accept.run(proposal)}
+          />
+        </View>
       </View>
     </Panel>
   );

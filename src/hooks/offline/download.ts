@@ -11,7 +11,7 @@ import { explain, Problem } from '@/lib/problems';
 import { useConnectivity } from '@/store/connectivity';
 import { showToast } from '@/store/toast';
 import { showSearched } from '../discover/area-search';
-import { queryClient } from '../query-client';
+import { queryClient, reread } from '../query-client';
 
 interface Running {
   areaId: string;
@@ -41,9 +41,7 @@ export const useDownloads = create<Downloads>(() => ({
 export const SAVED_AREAS = ['saved-areas'];
 
 export const recheckSavedAreas = (): Promise<unknown> =>
-  Promise.all(
-    [SAVED_AREAS, ['storage']].map((queryKey) => queryClient.invalidateQueries({ queryKey })),
-  );
+  Promise.all([queryClient.invalidateQueries({ queryKey: SAVED_AREAS }), reread('storage')]);
 
 mapStore.onLoss(() => void recheckSavedAreas());
 

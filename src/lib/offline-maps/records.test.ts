@@ -3,6 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import released from '@test/fixtures/format-2/saved-areas.json';
 import { forgetSavedAreas, readSavedAreas } from './records';
 
+jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
+
 test('saved areas of format 2 open whole, beside damaged ones, and are forgotten alone', async () => {
   const others = { 'saved-area/cut': '{"id":"cu', 'saved-area/odd': '{"id":1}', settings: '{}' };
   for (const [key, text] of Object.entries({ ...others, ...released })) {
