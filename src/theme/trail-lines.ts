@@ -23,10 +23,10 @@ export const trailLines: Record<
   alpine: { colour: 'alpine', dashes: [1.5, 0.9] },
 };
 
-/** Not mapped, then T1 to T6. */
+/** Not mapped, then T1 to T6. None is amber, since a way up lies on paths and routes that are. */
 export const gradeColours: Record<Scheme, string[]> = {
-  light: ['#5F6672', '#1E7A3C', '#8F6A00', '#C2410C', '#B0184F', '#6D28A8', '#231942'],
-  dark: ['#AEB6C2', '#5BD47F', '#F2CE4B', '#FF9350', '#FF7CA3', '#C79BFF', '#EDE4FF'],
+  light: ['#5F6672', '#1E7A3C', '#0B62C4', '#CF2A1E', '#A3189A', '#5B2AB5', '#1B1530'],
+  dark: ['#AEB6C2', '#5BD47F', '#5DB1FF', '#FF6B61', '#F58AE6', '#B49AFF', '#F4F0FF'],
 };
 
 /** The colour of a way up. Grade 0, a stroll, looks like T1; null or -1 is not mapped. */

@@ -79,7 +79,7 @@ function wayUp({ scheme }: Look): Layer[] {
     stroke('other-ways', 'way-up', byGrade, 2.8),
   ];
   const chosen = [
-    stroke('way-up-edge', 'way-up', ink, 10.5, { 'line-opacity': 0.85 }),
+    stroke('way-up-edge', 'way-up', ink, 11),
     stroke('way-up-casing', 'way-up', card, 8),
     stroke('way-up', 'way-up', byGrade, 4.6),
   ];
