@@ -1,4 +1,4 @@
-import { messageOf, Problem } from '../problems';
+import { isOutOfSpace, messageOf, OUT_OF_SPACE, Problem } from '../problems';
 import { NewerFormatError } from '../sqlite/connection';
 import { createDatabase, isDamaged } from '../sqlite/database';
 
@@ -67,6 +67,7 @@ function whyClosed(error: unknown): string {
   }
   if (isDamaged(error))
     return 'Its file is damaged. To start afresh or restore a backup, first delete all data in Settings.';
+  if (isOutOfSpace(error)) return OUT_OF_SPACE;
   if (/Access ?Handle|Invalid VFS state/i.test(messageOf(error))) {
     return 'It is open in another tab. Close that tab and reload this one.';
   }

@@ -1,4 +1,5 @@
 import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
+import { isOutOfSpace } from '../problems';
 
 export type SqlValue = string | number | null | Uint8Array;
 
@@ -55,6 +56,38 @@ export async function inTransaction<T>(
   }
 }
 
+/** SQLite's working copies need room. In memory they are not safe from a crash, so that comes second. */
+export async function evenOnFullDisk(
+  connection: SQLiteDatabase,
+  work: () => Promise<void>,
+): Promise<void> {
+  try {
+    await work();
+  } catch (error) {
+    if (!isOutOfSpace(error)) throw error;
+    await connection.execAsync('PRAGMA journal_mode = MEMORY; PRAGMA temp_store = MEMORY');
+    await work().finally(() =>
+      connection.execAsync('PRAGMA journal_mode = DELETE; PRAGMA temp_store = DEFAULT'),
+    );
+  }
+}
+
+async function migrate(
+  connection: SQLiteDatabase,
+  migrations: Migration[],
+  from: number,
+): Promise<void> {
+  for (const [version, migration] of [...migrations.entries()].slice(from)) {
+    const step = (): Promise<void> =>
+      inTransaction(connection, async (sql) => {
+        await (typeof migration === 'string' ? sql.exec(migration) : migration(sql));
+        await sql.exec(`PRAGMA user_version = ${version + 1}`);
+      });
+    // A new file has nothing to lose, and must fit in the room that erasing the old one gave.
+    await (from === 0 ? evenOnFullDisk(connection, step) : step());
+  }
+}
+
 // The browser's SQLite fails when two files are opened at once.
 const oneOpeningAtATime = createQueue();
 
@@ -68,14 +101,9 @@ export async function openAndMigrate(
   const connection = await connect(name);
   try {
     const [found] = await sqlOn(connection).all<{ user_version: number }>('PRAGMA user_version');
-    let version = found!.user_version;
+    const version = found!.user_version;
     if (version > migrations.length) throw new NewerFormatError(`${name} has format ${version}`);
-    for (const migration of migrations.slice(version)) {
-      await inTransaction(connection, async (sql) => {
-        await (typeof migration === 'string' ? sql.exec(migration) : migration(sql));
-        await sql.exec(`PRAGMA user_version = ${++version}`);
-      });
-    }
+    await migrate(connection, migrations, version);
     await connection.execAsync('PRAGMA foreign_keys = ON');
     return connection;
   } catch (error) {

@@ -1,8 +1,9 @@
 import { deleteDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { isOutOfSpace, messageOf } from '../problems';
+import { messageOf } from '../problems';
 import {
   connect,
   createQueue,
+  evenOnFullDisk,
   inTransaction,
   NewerFormatError,
   openAndMigrate,
@@ -45,26 +46,11 @@ export const isDamaged = (error: unknown): boolean =>
   error instanceof SyntaxError ||
   /not a database|malformed/i.test(messageOf(error));
 
-async function deleteAndVacuum(
-  open: SQLiteDatabase,
-  task: (sql: Sql) => Promise<void>,
-): Promise<void> {
-  await inTransaction(open, task);
-  await open.execAsync('VACUUM');
-}
-
-/** SQLite's working copies need room. In memory they are not safe from a crash, so that comes second. */
-async function shrink(open: SQLiteDatabase, task: (sql: Sql) => Promise<void>): Promise<void> {
-  try {
-    await deleteAndVacuum(open, task);
-  } catch (error) {
-    if (!isOutOfSpace(error)) throw error;
-    await open.execAsync('PRAGMA journal_mode = MEMORY; PRAGMA temp_store = MEMORY');
-    await deleteAndVacuum(open, task).finally(() =>
-      open.execAsync('PRAGMA journal_mode = DELETE; PRAGMA temp_store = DEFAULT'),
-    );
-  }
-}
+const shrink = (open: SQLiteDatabase, task: (sql: Sql) => Promise<void>): Promise<void> =>
+  evenOnFullDisk(open, async () => {
+    await inTransaction(open, task);
+    await open.execAsync('VACUUM');
+  });
 
 async function checkIntegrity(name: string): Promise<void> {
   const second = await connect(name);
