@@ -59,7 +59,7 @@ function windowOf(view: MapView, hasMargin: boolean): PathWindow {
     const detail = seenAt >= FULL_ZOOM ? 'full' : seenAt >= MEDIUM_ZOOM ? 'medium' : 'coarse';
     found.push({ cell, detail, away: Math.hypot(x, y) + OFF_SCREEN_WEIGHT * offScreen });
   }
-  const window: PathWindow = { zoom, full: [], medium: [], coarse: [] };
+  const window: PathWindow = { zoom: view.zoom, full: [], medium: [], coarse: [] };
   for (const { cell, detail } of found.sort((a, b) => a.away - b.away)) window[detail].push(cell);
   return window;
 }

@@ -36,8 +36,9 @@ export interface ViewWindows {
   paths: PathWindow | null;
 }
 
-function withMargin(range: CellRange, step = 1): CellRange {
-  const margin = MARGIN * Math.min(range.top - range.bottom, range.right - range.left);
+function withMargin(range: CellRange, step = 1, mostCells = Infinity): CellRange {
+  const side = Math.min(range.top - range.bottom, range.right - range.left);
+  const margin = Math.min(mostCells, MARGIN * side);
   const before = (edge: number): number => Math.max(0, Math.floor((edge - margin) / step) * step);
   const after = (edge: number, last: number): number =>
     Math.min(last, Math.ceil((edge + margin) / step) * step);
@@ -83,8 +84,8 @@ function peakWindowFor(view: MapView, held?: CacheWindow): CacheWindow {
   );
   if (held && holdsRange(held, ground) && hasEveryPeakIn(held, near)) return held;
   const all = rangeOfBoth(ground, near);
-  const roomy = withMargin(near);
-  if (holdsRange(roomy, ground)) return { ...withMargin(all), step: 1 };
+  const roomy = withMargin(near, 1, 1);
+  if (holdsRange(roomy, ground)) return { ...withMargin(all, 1, 1), step: 1 };
   const step = view.zoom < FAR_SKYLINE_ZOOM ? 4 : 2;
   return { ...withMargin(all, step), step, near: roomy };
 }

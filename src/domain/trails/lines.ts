@@ -55,8 +55,10 @@ export function cutWay(way: CachedWay): CutWay {
   const style = styleOf(way);
   const pieces = cutAtCells(way.points).map(({ cell, points }) => {
     const medium = simplify(points, 0, SIMPLE_PER_DEGREE, MEDIUM_TOLERANCE);
-    const coarse = simplify(medium, 2, 1 / COARSE_UNIT, COARSE_TOLERANCE / COARSE_UNIT);
-    for (let i = 2; i < coarse.length; i++) coarse[i]! *= COARSE_UNIT;
+    const coarse = simplify(medium, 2, 1, COARSE_TOLERANCE);
+    for (let i = 2; i < coarse.length; i++) {
+ coarse[i] = Math.round(coarse[i]! / COARSE_UNIT) * COARSE_UNIT;
+}
     medium[0] = coarse[0] = style;
     medium[1] = medium.length - 2;
     coarse[1] = coarse.length - 2;

@@ -1,6 +1,6 @@
 import type { FeatureCollection } from 'geojson';
 import { cutAtCells } from '@/domain/geo/grid';
-import type { PathWindow } from '@/domain/map/windows';
+import { TRAIL_ZOOM, type PathWindow } from '@/domain/map/windows';
 import { mapInSlices } from '@/domain/slices';
 import { LineDrawing, styleOf } from '@/domain/trails/lines';
 import { STANDINGS, type CachedWay } from '@/domain/trails/trails';
@@ -10,7 +10,7 @@ import { areaCache } from './database';
 import { selectWays, selectWaysIn, WAYS_IN_CELLS } from './way-rows';
 
 /** What a view may hold, in bytes of packed lines. As GeoJSON it is under twice that. */
-const VIEW_BYTES = 540_000;
+const VIEW_BYTES = 500_000;
 /** A packed number takes four bytes, and one at full detail has a quarter more digits. */
 const WHOLE_NUMBER_BYTES = 5;
 
@@ -50,9 +50,11 @@ async function drawStored(
   return drawing.features();
 }
 
-export const readPathLines = ({ full, medium, coarse }: PathWindow): Promise<FeatureCollection> =>
+export const readPathLines = ({ zoom, full, medium, coarse }: PathWindow): Promise<FeatureCollection> =>
   areaCache.read(async (sql) => {
     const drawing = new LineDrawing();
+    // Farther out than paths are promised, there are more peaks to make room for.
+    const room = VIEW_BYTES * Math.min(1, 2 ** (zoom - TRAIL_ZOOM));
     const used = await drawWhole(drawing, await selectWaysIn(sql, full), full);
     return drawStored(
       sql,
@@ -63,7 +65,7 @@ export const readPathLines = ({ full, medium, coarse }: PathWindow): Promise<Fea
         FROM json_each(?1) AS wanted CROSS JOIN cell_lines
           ON cell = wanted.value AND detail = iif(wanted.key < ?2, 'medium', 'coarse')
        ) AS fitting CROSS JOIN cell_lines ON cell_lines.rowid = fitting.id WHERE total <= ?3`,
-      [JSON.stringify([...medium, ...coarse]), medium.length, VIEW_BYTES - used],
+      [JSON.stringify([...medium, ...coarse]), medium.length, room - used],
     );
   });
 

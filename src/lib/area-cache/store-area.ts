@@ -89,6 +89,8 @@ export const storeArea = (
   signal: AbortSignal,
 ): Promise<void> =>
   areaCache.write(async (sql) => {
+    // In SQLite's usual 2 MB, the indexes of a large cache would be written out many times over.
+    await sql.exec('PRAGMA cache_size = -8000');
     await checkReply(sql, area, found);
     await markSearched(sql, area, found.dataAt);
     await replacePeaks(sql, area, found.peaks);
