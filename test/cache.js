@@ -54,7 +54,13 @@ const drawn = ({ features }) =>
 /** All that can be read of a range, in an order that does not depend on how it was stored. */
 export async function wholeCache(cells = range(46.32, 7.84, 46.72, 8.16)) {
   const { peaks, ways, trails } = await cachedIn(cells);
-  const window = (detail) => ({ zoom: 11, full: [], medium: [], coarse: [], [detail]: cellsIn(cells) });
+  const window = (detail) => ({
+    zoom: 11,
+    full: [],
+    medium: [],
+    coarse: [],
+    [detail]: cellsIn(cells),
+  });
   const trailLines = [];
   for (const { key } of trails) trailLines.push(drawn(await readTrailLines(key, null)));
   return {

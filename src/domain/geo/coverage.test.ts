@@ -1,5 +1,11 @@
 import * as fc from 'fast-check';
-import { coverageOf, leavesSearchedGround, searchKindFor, unsearchedGround } from './coverage';
+import {
+  coverageOf,
+  groundToVeil,
+  leavesSearchedGround,
+  searchKindFor,
+  unsearchedGround,
+} from './coverage';
 import { COLUMNS, overlaps, rangeAround, ROWS } from './grid';
 
 const DAY = 86_400_000;
@@ -110,4 +116,12 @@ test('the veil lies once on every unsearched cell, and on no other', () => {
       ).toBe(false);
     }),
   );
+});
+
+test('thousands of specks make a bounded veil, which leaves the latest open', () => {
+  const specks = Array.from({ length: 5000 }, (_, i) => cells(i, 3 * i, i + 1, 3 * i + 1));
+  const veil = groundToVeil(specks);
+  expect(veil.length).toBeLessThanOrEqual(2500);
+  expect(veil.some((gap) => overlaps(gap, specks.at(-1)))).toBe(false);
+  expect(groundToVeil(specks.slice(0, 1000))).toEqual(unsearchedGround(specks.slice(0, 1000)));
 });

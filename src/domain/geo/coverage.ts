@@ -132,3 +132,15 @@ export function unsearchedGround(areas: CellRange[]): CellRange[] {
   }
   return gaps;
 }
+
+const MOST_GAPS = 2500;
+
+/**
+ * The ground to draw a veil on. Thousands of separate areas are in view only from so far out that
+ * each is a speck, and then the earliest of them stay veiled.
+ */
+export function groundToVeil(areas: CellRange[]): CellRange[] {
+  const gaps = unsearchedGround(areas);
+  if (gaps.length <= MOST_GAPS) return gaps;
+  return groundToVeil(areas.slice(-Math.ceil((0.8 * areas.length * MOST_GAPS) / gaps.length)));
+}

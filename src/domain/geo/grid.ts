@@ -178,6 +178,9 @@ export function cutAtCells(points: Points): Piece[] {
   return pieces;
 }
 
+export const cellsOf = (pieces: { cell: number }[]): number[] =>
+  pieces.length === 1 ? [pieces[0]!.cell] : [...new Set(pieces.map(({ cell }) => cell))];
+
 /** The index of the first point from `from` on that is not well inside a cell. */
 function leavesCellAt(points: Points, from: number, row: number, column: number): number {
   const south = latOf(row);

@@ -57,8 +57,8 @@ export function cutWay(way: CachedWay): CutWay {
     const medium = simplify(points, 0, SIMPLE_PER_DEGREE, MEDIUM_TOLERANCE);
     const coarse = simplify(medium, 2, 1, COARSE_TOLERANCE);
     for (let i = 2; i < coarse.length; i++) {
- coarse[i] = Math.round(coarse[i]! / COARSE_UNIT) * COARSE_UNIT;
-}
+      coarse[i] = Math.round(coarse[i]! / COARSE_UNIT) * COARSE_UNIT;
+    }
     medium[0] = coarse[0] = style;
     medium[1] = medium.length - 2;
     coarse[1] = coarse.length - 2;
@@ -66,9 +66,6 @@ export function cutWay(way: CachedWay): CutWay {
   });
   return { way, pieces };
 }
-
-export const cellsOf = ({ pieces }: CutWay): number[] =>
-  pieces.length === 1 ? [pieces[0]!.cell] : [...new Set(pieces.map(({ cell }) => cell))];
 
 const CELL_SIDE = CELL_DEGREES * SIMPLE_PER_DEGREE + 1;
 

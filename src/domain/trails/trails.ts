@@ -27,7 +27,8 @@ export interface Trail {
   description: TrailDescription;
 }
 
-export const routeKey = (osmId: number): string => `route-${osmId}`;
+export const ROUTE_KEY = 'route-';
+export const routeKey = (osmId: number): string => ROUTE_KEY + osmId;
 
 const NAMED_KEY = 'way-';
 /** A named trail goes by the lowest id among its ways. */

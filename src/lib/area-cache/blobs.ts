@@ -40,6 +40,7 @@ export async function insertBlobs<T>(
     });
     const numbers = new Numbers(count);
     for (let i = 0, at = 0; i < runs.length; at += runs[i++]!.length) numbers.set(runs[i]!, at);
+    // Without blobs the statement has no second parameter.
     const blob = count > 0 ? [new Uint8Array(numbers.buffer)] : [];
     await sql.run(`INSERT INTO ${table} SELECT ${columns} FROM json_each(?1)`, [
       JSON.stringify(rows),

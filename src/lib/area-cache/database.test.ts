@@ -1,8 +1,9 @@
 import { cpSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { cellAt } from '@/domain/geo/grid';
 import { CAUTION } from '@/domain/trails/traits';
-import { cachedIn, cacheFile, crowd, search, searchClose, wholeCache } from '@test/cache';
+import { cachedIn, cacheFile, crowd, range, search, searchClose, wholeCache } from '@test/cache';
 import { junction, place, route, valley, way } from '@test/osm';
 import { peak } from '@test/records';
 import { sqliteTwin } from '@tools/node-twins/expo-sqlite';
@@ -107,6 +108,54 @@ describe('a cache written by a released version opens whole', () => {
     expect(await readSearchedAreas()).toMatchObject([{ kind: 'wide' }]);
     await search(valley());
     expect(await wholeCache()).toEqual(migrated);
+  });
+
+  test('format 1, with a way that cuts the corner of a cell', async () => {
+    open(1);
+    const old = new Sqlite(cacheFile());
+    const points = Float64Array.of(7.9999, 46.47995, 8.0001, 46.4801);
+    const sampled = [cellAt(46.47995, 7.9999), cellAt(46.4801, 8.0001)];
+    old
+      .prepare('UPDATE ways SET points = ?, cells = ? WHERE id = 3')
+      .run(Buffer.from(points.buffer), JSON.stringify(sampled));
+    old.close();
+    expect((await cachedIn(range(46.48, 7.98, 46.5, 8))).ways).toContainEqual(
+      expect.objectContaining({ osmId: 3 }),
+    );
+  });
+
+  test('format 2', async () => {
+    open(2);
+    const opened = await wholeCache();
+    expect(opened.trails.map(({ name, ref, isPartial }) => [name, ref, isPartial])).toEqual([
+      ['Höhenweg', 'GR 1', true],
+      ['Hornweg', null, false],
+      ['Talweg', null, false],
+    ]);
+    expect(opened.ways[3]).toMatchObject({
+      name: null,
+      routeIds: [1],
+      points: Float64Array.of(8, 46.499, 8.01, 46.5),
+      traits: {
+        kind: 'track',
+        grade: 2,
+        flags: CAUTION.closedAtTimes,
+        notes: expect.stringContaining('Dec 15'),
+      },
+    });
+    expect(opened.peaks).toMatchObject([
+      { name: 'Mittelhorn' },
+      {},
+      {},
+      { name: 'Spitz', prominenceM: 320 },
+      { name: null },
+    ]);
+    expect([opened.places, opened.junctions]).toMatchObject([
+      [{ kind: 'hut', name: 'Hornhütte' }],
+      [{ lat: 46.47, lon: 7.99 }],
+    ]);
+    expect(opened.lines).toContain('caution route 8,46.499,8.01,46.5');
+    expect(await readSearchedAreas()).toMatchObject([{ kind: 'wide' }, { kind: 'close' }]);
   });
 
   test('format 1, with each of its cautions', async () => {

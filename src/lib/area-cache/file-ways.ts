@@ -6,7 +6,7 @@ import type { Sql } from '../sqlite/database';
 import { insertRows } from '../sqlite/insert-rows';
 import { insertBlobs } from './blobs';
 import { LIST } from './in-range';
-import { rejoinTrails } from './store-trails';
+import { rejoinTrails } from './rejoin-trails';
 import { selectNumbers, selectWays, WAYS_IN_CELLS } from './way-rows';
 
 const FILING_BLOCK = 20;

@@ -1,5 +1,8 @@
-import type { Migration } from '../sqlite/database';
+import { cellsOf, cutAtCells } from '@/domain/geo/grid';
+import { mapInSlices } from '@/domain/slices';
+import type { Migration, Sql } from '../sqlite/database';
 import { fileAllWays } from './file-ways';
+import { nextId, selectWays } from './way-rows';
 
 // docs/area-cache.md describes these tables.
 const FORMAT_1 = `CREATE TABLE searched_areas (
@@ -101,7 +104,6 @@ const FORMAT_2 = `
     other_names TEXT NOT NULL
   );
   CREATE INDEX places_by_cell ON places (cell);
-  CREATE INDEX place_names ON places (letters, words, lat, lon) WHERE name IS NOT NULL;
   CREATE TABLE heights (spot INTEGER PRIMARY KEY, metres REAL NOT NULL);
 
   CREATE TABLE cell_ways (cell INTEGER PRIMARY KEY, ways TEXT NOT NULL);
@@ -130,7 +132,8 @@ const FORMAT_2 = `
     cells TEXT NOT NULL,
     ways TEXT NOT NULL
   );
-  CREATE INDEX trail_names ON trails (id, letters, words, lat, lon);
+  -- All that a search by name reads, in a fraction of the table's size.
+  CREATE INDEX trail_names ON trails (id, letters, words, lat, lon, key, other_names);
   CREATE TABLE trail_lines (
     trail INTEGER NOT NULL,
     cell INTEGER NOT NULL,
@@ -140,11 +143,27 @@ const FORMAT_2 = `
   CREATE INDEX trail_lines_by_cell ON trail_lines (cell, trail);
   CREATE INDEX trail_lines_by_trail ON trail_lines (trail, cell)`;
 
+const WAYS_PER_UPDATE = 5000;
+
+/** Format 1 found a way's cells by samples, which could miss one whose corner it cuts. */
+async function findCellsAgain(sql: Sql): Promise<void> {
+  for (let from = 1, end = await nextId(sql, 'ways'); from < end; from += WAYS_PER_UPDATE) {
+    const part = 'SELECT id FROM ways WHERE id >= ? AND id < ?';
+    const ways = await selectWays(sql, part, [from, from + WAYS_PER_UPDATE]);
+    const rows = await mapInSlices(ways, ({ id, points }) => [id, cellsOf(cutAtCells(points))]);
+    await sql.run(
+      'UPDATE ways SET cells = value -> 1 FROM json_each(?) WHERE ways.id = value ->> 0',
+      [JSON.stringify(rows)],
+    );
+  }
+}
+
 export const MIGRATIONS: Migration[] = [
   FORMAT_1,
   async (sql) => {
     await sql.exec(FORMAT_2);
-    // This writes today's tables, so it belongs in whichever migration changed them last.
+    // These use today's tables, so they belong in whichever migration changed them last.
+    await findCellsAgain(sql);
     await fileAllWays(sql);
   },
 ];

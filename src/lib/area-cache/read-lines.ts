@@ -7,7 +7,7 @@ import { STANDINGS, type CachedWay } from '@/domain/trails/trails';
 import type { Sql, SqlValue } from '../sqlite/database';
 import { linesIn, selectBlobs } from './blobs';
 import { areaCache } from './database';
-import { selectWays, selectWaysIn, WAYS_IN_CELLS } from './way-rows';
+import { selectWays, selectWaysIn, WAYS_IN_CELLS, waysOfTrails } from './way-rows';
 
 /** What a view may hold, in bytes of packed lines. As GeoJSON it is under twice that. */
 const VIEW_BYTES = 500_000;
@@ -50,7 +50,12 @@ async function drawStored(
   return drawing.features();
 }
 
-export const readPathLines = ({ zoom, full, medium, coarse }: PathWindow): Promise<FeatureCollection> =>
+export const readPathLines = ({
+  zoom,
+  full,
+  medium,
+  coarse,
+}: PathWindow): Promise<FeatureCollection> =>
   areaCache.read(async (sql) => {
     const drawing = new LineDrawing();
     // Farther out than paths are promised, there are more peaks to make room for.
@@ -79,8 +84,7 @@ export const readTrailLines = (
     const drawing = new LineDrawing();
     const near = await selectWays(
       sql,
-      `${WAYS_IN_CELLS} INTERSECT
-       SELECT way.value FROM trails CROSS JOIN json_each(trails.ways) AS way WHERE trails.key = ?`,
+      `${WAYS_IN_CELLS} INTERSECT ${waysOfTrails('trails.key = ?')}`,
       [JSON.stringify(full), key],
     );
     await drawWhole(drawing, near, full);

@@ -288,6 +288,7 @@ test('an app that is ended part way through a write finds the cache as it was', 
   await areaCache.read((sql) => sql.run('PRAGMA cache_size = 1'));
   const clean = readFileSync(cacheFile());
   sqliteTwin.around = (source, call) => {
+    if (source.includes('cache_size')) return;
     if (source === 'COMMIT')
       for (const part of ['', '-journal'])
         cpSync(cacheFile() + part, `${cacheFile()}${part}.killed`);

@@ -1,8 +1,9 @@
 import type { SearchedArea } from '@/domain/geo/coverage';
 import { boxHolds, placesOf } from '@/domain/geo/geo';
-import { boxOf, cellsIn } from '@/domain/geo/grid';
+import { boxOf, cellsIn, cellsOf } from '@/domain/geo/grid';
 import { mapInSlices } from '@/domain/slices';
-import { cellsOf, cutWay } from '@/domain/trails/lines';
+import { cutWay } from '@/domain/trails/lines';
+import { ROUTE_KEY } from '@/domain/trails/trails';
 import type { FoundArea } from '../overpass/decode';
 import type { FoundRoute, FoundWay } from '../overpass/elements';
 import type { Sql } from '../sqlite/database';
@@ -12,6 +13,7 @@ import { fileWays } from './file-ways';
 import { LIST, rangeParams } from './in-range';
 import {
   factsOf,
+  nextId,
   ROUTES,
   selectNumbers,
   selectWays,
@@ -107,8 +109,7 @@ export async function replaceWays(sql: Sql, area: SearchedArea, found: FoundArea
   const isClose = area.kind === 'close';
   const routes = await (isClose ? storeRoutes(sql, found.routes) : selectClose(sql, renewed));
   // Ids are taken before any is freed, since the cells' lists still hold the old ones.
-  const [last] = await sql.all<{ id: number | null }>('SELECT max(id) AS id FROM ways');
-  const firstId = (last!.id ?? 0) + 1;
+  const firstId = await nextId(sql, 'ways');
   const changed = new Set([...cellsIn(area), ...(await removeWays(sql, area, renewed))]);
 
   const added = await mapInSlices(
@@ -129,7 +130,7 @@ export async function replaceWays(sql: Sql, area: SearchedArea, found: FoundArea
   );
   await insertBlobs(sql, WAY_COLUMNS, Float64Array, added, (cut, i) => {
     const { way } = cut;
-    const cells = cellsOf(cut);
+    const cells = cellsOf(cut.pieces);
     for (let at = 0; at < cells.length; at++) changed.add(cells[at]!);
     const isFromClose = isClose || routes.has(way.osmId);
     return [
@@ -143,5 +144,5 @@ export async function replaceWays(sql: Sql, area: SearchedArea, found: FoundArea
 /** A route that no way follows any more. */
 export const dropEmptyRoutes = (sql: Sql): Promise<void> =>
   sql.run(
-    `DELETE FROM routes WHERE NOT EXISTS (SELECT 1 FROM trails WHERE key = 'route-' || osm_id)`,
+    `DELETE FROM routes WHERE NOT EXISTS (SELECT 1 FROM trails WHERE key = '${ROUTE_KEY}' || osm_id)`,
   );

@@ -16,6 +16,9 @@ export const WAYS_IN_CELLS = waysOf(
   'json_each(?) AS wanted CROSS JOIN cell_ways ON cell = wanted.value',
 );
 
+export const waysOfTrails = (which: string): string =>
+  `SELECT way.value FROM trails CROSS JOIN json_each(trails.ways) AS way WHERE ${which}`;
+
 export const splitNames = (names: string): string[] => (names === '' ? [] : names.split('\n'));
 
 /** One JSON value, since SQLite takes longer over each column than over the whole of this. */
@@ -81,6 +84,11 @@ export async function selectNumbers(
     params,
   );
   return JSON.parse(row!.numbers) as number[];
+}
+
+export async function nextId(sql: Sql, table: string): Promise<number> {
+  const [last] = await sql.all<{ id: number | null }>(`SELECT max(id) AS id FROM ${table}`);
+  return (last!.id ?? 0) + 1;
 }
 
 /** The ways whose ids a query gives. */

@@ -1,0 +1,85 @@
+import { unsearchedCells } from '@/domain/geo/coverage';
+import { rangeOfCells } from '@/domain/geo/grid';
+import { nameKeys, type NameKeys } from '@/domain/names/name-search';
+import { mapInSlices } from '@/domain/slices';
+import type { CutWay } from '@/domain/trails/lines';
+import { TrailSums } from '@/domain/trails/sums';
+import { namedTrailKey, routeKey, type CachedWay } from '@/domain/trails/trails';
+import type { Sql } from '../sqlite/database';
+import { selectAreasIn } from './area-rows';
+import { insertBlobs, type BlobRow } from './blobs';
+import { nextId, splitNames } from './way-rows';
+
+export interface Route {
+  osmId: number;
+  name: string;
+  ref: string | null;
+  otherNames: string;
+  wayCount: number;
+}
+
+export interface JoinedTrail {
+  route?: Route;
+  ways: CachedWay[];
+}
+
+function namesOf({ route, ways }: JoinedTrail): [name: string, others: string[]] {
+  if (route) return [route.name, splitNames(route.otherNames)];
+  const others = ways.length === 1 ? ways[0]!.otherNames : ways.flatMap((way) => way.otherNames);
+  return [ways[0]!.name!, others.length > 1 ? [...new Set(others)] : others];
+}
+
+export async function insertTrails(
+  sql: Sql,
+  trails: JoinedTrail[],
+  cut: (way: CachedWay) => CutWay,
+): Promise<void> {
+  const firstId = await nextId(sql, 'trails');
+  const sums = trails.map(() => new TrailSums());
+  for (let i = 0; i < trails.length; i++) {
+    await mapInSlices(trails[i]!.ways, (way) => sums[i]!.add(cut(way)));
+  }
+  const cells = [...new Set(sums.flatMap(({ lines }) => [...lines.keys()]))];
+  const areas = await selectAreasIn(sql, rangeOfCells(cells));
+  const unsearched = new Set(unsearchedCells(cells, areas, 'wide'));
+  const keysByNames = new Map<string, NameKeys>();
+
+  const parts: BlobRow[] = [];
+  await insertBlobs(sql, 'trails', Int32Array, trails, (trail, index) => {
+    const { route, ways } = trail;
+    const { lengthM, traits, lines, wayIds } = sums[index]!;
+    const bounds = sums[index]!.bounds();
+    const [name, others] = namesOf(trail);
+    const names = route?.ref ? [name, route.ref, ...others] : [name, ...others];
+    const allNames = names.join('\n');
+    let keys = keysByNames.get(allNames);
+    if (!keys) keysByNames.set(allNames, (keys = nameKeys(names)));
+    const ownCells = [...lines.keys()];
+    lines.forEach(({ coarse, medium }, cell) =>
+      parts.push([[firstId + index, cell], coarse, medium]),
+    );
+    const facts = [
+      firstId + index,
+      route ? routeKey(route.osmId) : namedTrailKey(ways[0]!.osmId),
+      keys.letters,
+      keys.words,
+      (bounds.south + bounds.north) / 2,
+      (bounds.west + bounds.east) / 2,
+      name,
+      route?.ref ?? null,
+      others.join('\n'),
+      route?.osmId ?? null,
+      lengthM,
+      +(route ? ways.length < route.wayCount : ownCells.some((cell) => unsearched.has(cell))),
+      bounds.south,
+      bounds.west,
+      bounds.north,
+      bounds.east,
+      traits,
+      ownCells,
+      wayIds,
+    ];
+    return [facts];
+  });
+  await insertBlobs(sql, 'trail_lines', Int32Array, parts, (row) => row);
+}
