@@ -4,6 +4,7 @@ import { deleteWorkingCopy } from '@/lib/backup/dialogs';
 import { keepOutOfBackups } from '@/lib/device/backup';
 import { clearTileCache } from '@/lib/device/mapbox';
 import { journal } from '@/lib/journal/database';
+import { deleteReplyCopy } from '@/lib/overpass/text-of';
 import { deleteAllPhotoFiles, deleteTemporaryFiles } from '@/lib/photos/files';
 import { inTurn } from '@/lib/photos/turns';
 import { resetSettings } from '@/store/settings';
@@ -27,6 +28,7 @@ const STEPS: Record<string, () => Promise<void>> = {
   // The mark that keeps photos out of iCloud goes with their folder.
   photos: () => deleteAllPhotoFiles().then(keepOutOfBackups),
   copies: () => deleteTemporaryFiles().then(deleteWorkingCopy),
+  reply: deleteReplyCopy,
   way: closeWay,
   async settings() {
     resetSettings();

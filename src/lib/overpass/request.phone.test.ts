@@ -1,6 +1,7 @@
 import { filesIn, Paths } from 'expo-file-system';
 import { startOverpass } from '@test/http';
 import { disk } from '@tools/node-twins/disk';
+import { wipe } from '@/hooks/wipe';
 import { overpassAt } from './request';
 
 const BOX = { south: 46.4, west: 7.9, north: 46.6, east: 8.1 };
@@ -40,4 +41,12 @@ test('a full phone is named as the cause', async () => {
   await expect(ask((response) => response.end(' '.repeat(2000)))).rejects.toMatchObject({
     reason: 'outOfSpace',
   });
+});
+
+test('deleting all data takes the copy of a reply during which the app was ended', async () => {
+  disk.killAfter(2);
+  await expect(ask((response) => response.end('{}'))).rejects.toThrow();
+  disk.killAfter(Infinity);
+  expect(filesIn(Paths.cache)).toHaveLength(1);
+  await wipe();
 });

@@ -2,14 +2,22 @@ import { File, Paths } from 'expo-file-system';
 import { appendTo } from '../device/append-to';
 import type { NextChunk } from './text-of';
 
+const replyCopy = (): File => new File(Paths.cache, 'overpass-reply.json');
+
+/** One is left behind if the app is ended during a search, and it tells where the hiker looked. */
+export async function deleteReplyCopy(): Promise<void> {
+  const file = replyCopy();
+  if (file.exists) file.delete();
+}
+
 /** Through a file, whose `text()` is native. A phone's TextDecoder is JavaScript, and its Blob takes no bytes. */
 export async function textOf(next: NextChunk): Promise<string> {
-  const file = new File(Paths.cache, 'overpass-reply.json');
+  const file = replyCopy();
   file.create({ overwrite: true });
   try {
     for (let chunk = await next(); chunk; chunk = await next()) appendTo(file, chunk);
     return await file.text();
   } finally {
-    file.delete();
+    await deleteReplyCopy();
   }
 }

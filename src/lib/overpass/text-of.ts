@@ -6,3 +6,6 @@ export async function textOf(next: NextChunk): Promise<string> {
   for (let chunk = await next(); chunk; chunk = await next()) chunks.push(chunk);
   return new Blob(chunks.splice(0)).text();
 }
+
+/** Only a phone makes a copy. */
+export async function deleteReplyCopy(): Promise<void> {}
