@@ -67,9 +67,11 @@ async function selectBest<Row>(
     const wrap = origin.lon < 0 ? `- 360 * (lon > ${lon} + 180)` : `+ 360 * (lon < ${lon} - 180)`;
     const east = `(lon - ${lon} ${wrap})`;
     const squeeze = bound(Math.cos(origin.lat * RADIANS) ** 2);
-    const statement = `SELECT ${columns}, CASE ${ranks.join(' ')} ELSE ${ranks.length} END AS rank
-      FROM ${from} WHERE ${holds(filter)}
-      ORDER BY rank, ${north} * ${north} + ${east} * ${east} * ${squeeze} LIMIT ${limit + 1}`;
+    const rank = `CASE ${ranks.join(' ')} ELSE ${ranks.length} END`;
+    // The inner query needs only the keys and places, which an index holds apart from the wide rows.
+    const statement = `SELECT ${columns}, ${rank} AS rank FROM ${from} WHERE rowid IN (
+      SELECT rowid FROM ${from} WHERE ${holds(filter)}
+      ORDER BY ${rank}, ${north} * ${north} + ${east} * ${east} * ${squeeze} LIMIT ${limit + 1})`;
     // A keystroke that was overtaken does not keep the database from the next one.
     return areaCache.read(async (sql) => (signal?.aborted ? [] : sql.all(statement, params)));
   }
@@ -89,7 +91,7 @@ function bestOf<Item extends Measured<unknown>>(
 /** `other_names` holds one name to a line. */
 const namesIn = (lines: string): string[] => (lines === '' ? [] : lines.split('\n'));
 
-const SAVED = `(SELECT key AS at, value ->> 0 AS letters, value ->> 1 AS words,
+const SAVED = `(SELECT key AS rowid, value ->> 0 AS letters, value ->> 1 AS words,
   value ->> 2 AS lat, value ->> 3 AS lon FROM json_each(?1))`;
 
 async function rankSaved(search: Search, saved: Peak[]): Promise<[Peak, number][]> {
@@ -101,7 +103,7 @@ async function rankSaved(search: Search, saved: Peak[]): Promise<[Peak, number][
   });
   const rows = await selectBest<{ at: number }>(
     search,
-    'at',
+    'rowid AS at',
     [SAVED, JSON.stringify(table)],
     PEAK_LIMIT,
   );
@@ -164,11 +166,13 @@ async function findTrails(search: Search): Promise<NameMatches['trails']> {
   return bestOf(matches, TRAIL_LIMIT);
 }
 
-async function findPlaces(search: Search): Promise<NameMatches['places']> {
+const NAMED_PLACES = '(SELECT rowid, * FROM places WHERE name IS NOT NULL) AS places';
+
+async function findPlaces(search: Search): Promise<NameMatches[NAMED_PLACES]> {
   const rows = await selectBest<Place & { others: string }>(
     search,
     `${PLACE_COLUMNS}, other_names AS others`,
-    ['places'],
+    [NAMED_PLACES],
     PLACE_LIMIT,
   );
   const matches = rows.map(({ rank, others, ...item }) => ({
