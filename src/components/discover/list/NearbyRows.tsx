@@ -6,6 +6,7 @@ import type { Row } from '@/domain/map/rows';
 import { keyOf, placeOf } from '@/domain/map/selection';
 import { wordsOfBestWay } from '@/domain/trails/ways-up/words';
 import { useUnits } from '@/hooks/use-units';
+import { useMapSession } from '@/store/map-session';
 import { ListNote, NoRows, type NoRowsProps } from './NoRows';
 import { RowEntry } from './RowEntry';
 
@@ -21,7 +22,9 @@ interface NearbyRowsProps extends NoRowsProps {
 export function NearbyRows({ subject, header, outOfSight, ...listed }: NearbyRowsProps): ReactNode {
   const units = useUnits();
   const list = useRef<BottomSheetFlatListMethods>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
+  // What is framed on the map is spoken of in the header.
+  const framed = useMapSession((session) => session.framed);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject, framed]);
   const { frame, isByName, tabs, bestWays } = listed.content;
   const { rows, hasMore } = tabs[listed.tab];
   const more = `There are more. ${isByName ? 'Type on' : 'Zoom in'} to narrow them down.`;
