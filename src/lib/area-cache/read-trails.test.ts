@@ -143,3 +143,28 @@ test('a trail passes a peak within 250 m, measured to the line and across a cell
     ['Near', 222],
   ]);
 });
+
+test('a trail joins across a gap at the edge between two searches', async () => {
+  const ways = [eastward(1, 'A', 46.51, 8.25, 8.29996), eastward(2, 'A', 46.51, 8.30004, 8.35)];
+  await search(ways, WEST);
+  await search(ways, EAST);
+  expect((await cachedIn()).trails).toMatchObject([{ key: 'way-1', bounds: { east: 8.35 } }]);
+});
+
+test('a trail is as hard as its hardest way, wherever that lies, and has each way’s cautions', async () => {
+  const tags = [
+    { sac_scale: 'hiking', foot: 'no' },
+    { sac_scale: 'alpine_hiking' },
+    { sac_scale: 'hiking' },
+  ];
+  await search(
+    chain('A')
+      .slice(0, 3)
+      .map((it, i) => ({ ...it, tags: { ...it.tags, ...tags[i] } })),
+  );
+  expect((await readTrail('way-1000')).description).toEqual({
+    difficulty: 'Alpine route (T4)',
+    cautions: ['Closed to walkers in part'],
+    line: 'closed',
+  });
+});
