@@ -1,4 +1,4 @@
-import { palettes } from '../src/theme/tokens';
+import { groundColours } from '../src/theme/ground';
 import { node } from '../test/osm';
 import { BANNER, expect, test } from './app';
 
@@ -211,7 +211,7 @@ test('a change of theme redraws the map where it stood', async ({ page, app }) =
   await lightMap.waitForElementState('hidden');
   await expect
     .poll(() => app.onMap((map) => map.getPaintProperty('ground', 'background-color')))
-    .toBe(palettes.dark.land);
+    .toBe(groundColours.dark.heights[1][1]);
   await expect.poll(() => app.shown('peak-dots')).not.toEqual([]);
   expect(await app.onMap((map) => map.getCenter().lat)).toBeCloseTo(46.5, 3);
 });

@@ -113,6 +113,7 @@ test.describe('andorra-2025', () => {
       }, ALONG);
     await app.search('/?lat=42.585&lon=1.46&zoom=12');
     await expect.poll(isDrawn).toBe(true);
+    await expect(app.named('tab', /^Trails \([1-9]\d\)$/)).toBeVisible();
     await page.route(/\/(terrain|api)\//, (route) => route.abort());
     await page.reload();
     await expect.poll(isDrawn).toBe(true);

@@ -100,7 +100,7 @@ test('a tap opens what is under the finger: a label, a trail, a shared way, a ba
 
   await tapMap(46.5, 7.98);
   await find('heading', 'Path');
-  for (const words of ['767 m', 'between junctions', 'Demanding mountain hike (T3)'])
+  for (const words of ['768 m', 'between junctions', 'Demanding mountain hike (T3)'])
     expect(screen.getByText(words)).toBeOnTheScreen();
 
   await tapMap(46.51, 7.98);

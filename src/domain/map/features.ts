@@ -1,5 +1,5 @@
 import type { Feature, FeatureCollection, Geometry, Position } from 'geojson';
-import { unsearchedGround } from '../geo/coverage';
+import { groundToVeil } from '../geo/coverage';
 import { formatHeight } from '../quantities/format';
 import { clamp, degreeSize, type LatLon } from '../geo/geo';
 import { boxOf, overlaps, type CellRange } from '../geo/grid';
@@ -119,7 +119,7 @@ export const outlineFeatures = (range: CellRange): FeatureCollection =>
 
 /** A veil over all ground but the searched areas that reach into the window. */
 export function veilFeatures(areas: CellRange[], window: CellRange): FeatureCollection {
-  const gaps = unsearchedGround(areas.filter((area) => overlaps(area, window)));
+  const gaps = groundToVeil(areas.filter((area) => overlaps(area, window)));
   const coordinates = gaps.map((gap) => [ringAround(gap)]);
   return collect([
     feature({ type: 'MultiPolygon', coordinates }, {}),
