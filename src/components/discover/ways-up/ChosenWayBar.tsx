@@ -11,6 +11,8 @@ import { IconButton, Touchable } from '../../ui/Button';
 import { useDepth } from '../../ui/depth';
 import { StyledText } from '../../ui/StyledText';
 
+const unbroken = (figure: string): string => figure.replaceAll(' ', '\u00a0');
+
 function Bar({ chosen, fix }: { chosen: ChosenWay; fix: Fix | null }): ReactNode {
   const { peak, way } = chosen;
   const units = useUnits();
@@ -33,7 +35,7 @@ function Bar({ chosen, fix }: { chosen: ChosenWay; fix: Fix | null }): ReactNode
         </StyledText>
         {lines.map(([label, figures]) => (
           <StyledText key={label} as="caption" tone="muted">
-            {label} · <StyledText as="caption">{figures.join(' · ')}</StyledText>
+            {label} · <StyledText as="caption">{figures.map(unbroken).join(' · ')}</StyledText>
           </StyledText>
         ))}
       </Touchable>

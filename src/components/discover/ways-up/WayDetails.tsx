@@ -39,8 +39,7 @@ export function WayDetails({ way, profile, fix }: WayDetailsProps): ReactNode {
   const reading = (label: string, fromM: number, toM: number): [string, string, string?] => {
     const { climb } = walkBetween(profile, fromM, toM);
     if (!climb) return [label, 'unknown'];
-    const [up, down] = [formatClimb(climb.upM, units), formatClimb(climb.downM, units)];
-    return [label, formatWalkTime(climb.minutes), `${up} up, ${down} down`];
+    return [label, formatWalkTime(climb.minutes), `${formatClimb(climb.upM, units)} of climb`];
   };
   return (
     <View className="gap-3 px-3 pb-3 pt-1">

@@ -87,7 +87,7 @@ test('from a wide search to a way up, which is walked after a restart with no si
     'img',
     /^Elevation profile \(m\): from 2,000 m at the start.* to 2,940 m after 3.3 km/,
   );
-  await find('group', 'Time down: 2:20 h, 0 m up, 940 m down');
+  await find('group', 'Time down: 2:20 h, 0 m of climb');
   await find('group', 'Follows: Hornweg for 3.3 km');
   await find('group', 'Huts: Hornhütte after 1.1 km');
   await press('Copy the start’s coordinates');
