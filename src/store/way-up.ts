@@ -14,19 +14,28 @@ const traits = z.object({
   flags: z.int(),
   notes: z.string().nullable(),
 });
-const way = z.object({
-  startKind: z.enum(['parking', 'trailhead', 'road']),
-  landmark: z
-    .object({ name: z.string(), metres: z.number(), heading: z.number(), isNamesake: z.boolean() })
-    .nullable(),
-  line: z.array(z.object({ ...place, atM: z.number() })).min(2),
-  legs: z.array(z.object({ traits, metres: z.number(), to: z.int() })).min(1),
-  lengthM: z.number(),
-  shortM: z.number(),
-  beyond: traits.nullable(),
-  follows: z.array(z.object({ name: z.string(), metres: z.number() })),
-  huts: z.array(z.object({ name: z.string(), atM: z.number() })),
-}) satisfies z.ZodType<WayUp>;
+const way = z
+  .object({
+    startKind: z.enum(['parking', 'trailhead', 'road']),
+    landmark: z
+      .object({
+        name: z.string(),
+        metres: z.number(),
+        heading: z.number(),
+        isNamesake: z.boolean(),
+      })
+      .nullable(),
+    line: z.array(z.object({ ...place, atM: z.number() })).min(2),
+    legs: z.array(z.object({ traits, metres: z.number(), to: z.int() })).min(1),
+    lengthM: z.number(),
+    shortM: z.number(),
+    beyond: traits.nullable(),
+    follows: z.array(z.object({ name: z.string(), metres: z.number() })),
+    huts: z.array(z.object({ name: z.string(), atM: z.number() })),
+  })
+  .refine(({ legs, line }) =>
+    legs.every(({ to }) => to > 0 && to < line.length),
+  ) satisfies z.ZodType<WayUp>;
 const peak = z.object({
   ...place,
   key: z.string(),

@@ -6,7 +6,7 @@ import { boxAroundAll, locateOn, measureLine, metresAlong, type Milestone } from
 import { placeOf, type MappedGround, type MappedWay, type Network } from './network';
 import { landmarkFor, type Landmark, type Start, type StartKind } from './starts';
 
-export interface Leg {
+interface Leg {
   traits: WayTraits;
   metres: number;
 }
