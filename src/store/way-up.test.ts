@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { chooseWay, loadChosenWay, useWaysDrawn } from './way-up';
 
+jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
+
 const released = readFileSync('test/fixtures/format-2/way-up.json', 'utf8');
 const { peak, way } = JSON.parse(released);
 

@@ -3,7 +3,7 @@ import { Circle, Polygon, Polyline } from 'react-native-svg';
 import { axisTicks } from '@/domain/quantities/axis';
 import { formatHeight, formatNumber, formatSpan } from '@/domain/quantities/format';
 import { distanceUnit, heightUnit } from '@/domain/quantities/units';
-import { stretchesOf } from '@/domain/trails/ways-up/grades';
+import { partsByGrade } from '@/domain/trails/ways-up/grades';
 import { heightAt, type Profile } from '@/domain/trails/ways-up/profile';
 import type { WayUp } from '@/domain/trails/ways-up/way-up';
 import { usePalette, useScheme } from '@/hooks/use-palette';
@@ -52,7 +52,7 @@ export function ProfileChart({ way, profile, userAtM }: ProfileChartProps): Reac
               fill={contour}
               fillOpacity={0.25}
             />
-            {stretchesOf(way).map(({ from, to, grade }) => (
+            {partsByGrade(way).map(({ from, to, grade }) => (
               <Polyline
                 key={from}
                 points={trace(way.line[from]!.atM, way.line[to]!.atM)}

@@ -1,15 +1,15 @@
 import type { Feature, FeatureCollection } from 'geojson';
 import { collect, feature } from '../../map/features';
-import { stretchesOf } from './grades';
+import { partsByGrade } from './grades';
 import { keyOfWay, type WayUp } from './way-up';
 
 function featuresOf(way: WayUp, chosen: boolean): Feature[] {
   const positions = way.line.map(({ lon, lat }) => [lon, lat]);
   return [
-    ...stretchesOf(way).map(({ from, to, grade, line }) =>
+    ...partsByGrade(way).map(({ from, to, grade }) =>
       feature(
         { type: 'LineString', coordinates: positions.slice(from, to + 1) },
-        { grade: grade ?? -1, line, chosen },
+        { grade: grade ?? -1, chosen },
       ),
     ),
     feature({ type: 'Point', coordinates: positions[0]! }, { chosen }),

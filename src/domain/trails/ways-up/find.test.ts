@@ -206,8 +206,8 @@ describe('what a way tells', () => {
     ]);
     expect(way.huts).toEqual([{ name: 'Refugio', atM: expect.closeTo(2500, 0) }]);
     expect(wayUpFeatures([way], way).features.map(({ properties }) => properties)).toEqual([
-      { grade: -1, line: 'ungraded', chosen: true },
-      { grade: 3, line: 'demanding', chosen: true },
+      { grade: -1, chosen: true },
+      { grade: 3, chosen: true },
       { chosen: true },
     ]);
   });

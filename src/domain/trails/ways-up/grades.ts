@@ -1,4 +1,4 @@
-import { CAUTION, lineOf, type TrailLine } from '../traits';
+import { CAUTION } from '../traits';
 import { severityOf } from './effort';
 import type { WayUp, WayUpOutline } from './way-up';
 
@@ -12,23 +12,21 @@ export function ungradedShareOf({ legs, lengthM }: WayUpOutline): number {
   return metres / lengthM || 0;
 }
 
-/** A part of a way's line that is drawn alike throughout. */
-interface Stretch {
+/** A part of a way's line that has one grade. */
+interface GradedPart {
   from: number;
   to: number;
   grade: number | null;
-  line: TrailLine;
 }
 
-export function stretchesOf({ legs }: WayUp): Stretch[] {
-  const stretches: Stretch[] = [];
+export function partsByGrade({ legs }: WayUp): GradedPart[] {
+  const parts: GradedPart[] = [];
   for (const { traits, to } of legs) {
-    const last = stretches[stretches.length - 1];
-    const next = { from: last?.to ?? 0, to, grade: traits.grade, line: lineOf(traits) };
-    if (last?.grade === next.grade && last.line === next.line) last.to = to;
-    else stretches.push(next);
+    const last = parts[parts.length - 1];
+    if (last?.grade === traits.grade) last.to = to;
+    else parts.push({ from: last?.to ?? 0, to, grade: traits.grade });
   }
-  return stretches;
+  return parts;
 }
 
 /** Narrows the Peaks list to those with any way up, or with one of at most T1 to T4. */

@@ -67,7 +67,7 @@ export interface Walk {
   climb: { upM: number; downM: number; minutes: number } | null;
 }
 
-export function walkingMinutes(lengthM: number, upM: number, downM: number): number {
+function walkingMinutes(lengthM: number, upM: number, downM: number): number {
   const vertical = upM / UP_SPEED + downM / DOWN_SPEED;
   const level = lengthM / LEVEL_SPEED;
   return 60 * (Math.max(vertical, level) + Math.min(vertical, level) / 2);
