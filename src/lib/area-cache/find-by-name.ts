@@ -168,7 +168,7 @@ async function findTrails(search: Search): Promise<NameMatches['trails']> {
 
 const NAMED_PLACES = '(SELECT rowid, * FROM places WHERE name IS NOT NULL) AS places';
 
-async function findPlaces(search: Search): Promise<NameMatches[NAMED_PLACES]> {
+async function findPlaces(search: Search): Promise<NameMatches['places']> {
   const rows = await selectBest<Place & { others: string }>(
     search,
     `${PLACE_COLUMNS}, other_names AS others`,
