@@ -4,10 +4,10 @@ const kept = [0, 0];
 
 /**
  * The x, y pairs from `from` on, scaled and rounded, but for those that lie within `tolerance` of
- * the line that remains, after two free places for a header.
- * It adds up how far each omission can have moved the line,
- * so one pass is enough. That keeps a fifth more points than Douglas and Peucker's method, in
- * under half the time.
+ * the line that remains. They follow two free places for a header.
+ *
+ * It adds up how far each omission can have moved the line, so one pass is enough. That keeps a
+ * fifth more points than Douglas and Peucker's method, in under half the time.
  */
 export function simplify(
   pairs: ArrayLike<number>,

@@ -2,7 +2,7 @@ import { mapInSlices } from '@/domain/slices';
 import { areSound, type PackedLines } from '@/domain/trails/lines';
 import { DamagedError, type Sql, type SqlValue } from '../sqlite/database';
 
-const ROWS_PER_CALL = 1000;
+const ROWS_PER_CALL = 2500;
 
 /** A row's plain columns, and then each of its blobs as the runs of numbers that it is made of. */
 export type BlobRow = [facts: unknown[], ...blobs: ArrayLike<number>[][]];

@@ -8,8 +8,8 @@ import { LIST } from './in-range';
 import { insertTrails, type JoinedTrail, type Route } from './insert-trails';
 import {
   CAN_BE_IN_TRAIL,
-  selectNumbers,
-  selectWays,
+  selectFor,
+  selectWaysAmong,
   WAYS_IN_CELLS,
   waysOfTrails,
 } from './way-rows';
@@ -32,11 +32,9 @@ class Gathering {
   }
 
   async load(sql: Sql, query: string, list: unknown[]): Promise<void> {
-    const ids = await selectNumbers(sql, query, [JSON.stringify(list)]);
-    const unseen = ids.filter((id) => !this.seen.has(id));
+    const unseen = (await selectFor(sql, query, list)).filter((id) => !this.seen.has(id));
     unseen.forEach((id) => this.seen.add(id));
-    const wanted = `SELECT id FROM ways WHERE id IN ${LIST} AND ${CAN_BE_IN_TRAIL}`;
-    for (const way of await selectWays(sql, wanted, [JSON.stringify(unseen)])) this.ways.push(way);
+    for (const way of await selectWaysAmong(sql, unseen, CAN_BE_IN_TRAIL)) this.ways.push(way);
   }
 
   cut(way: CachedWay): CutWay {
@@ -64,9 +62,11 @@ async function selectRoutes(
 export async function rejoinTrails(sql: Sql, cells: number[], theirWays: CutWay[]): Promise<void> {
   const wider = withNeighbours(cells);
   const own = new Set(cells);
-  const entering = await selectNumbers(sql, `SELECT trail FROM trail_lines WHERE cell IN ${LIST}`, [
-    JSON.stringify(wider),
-  ]);
+  const entering = await selectFor(
+    sql,
+    `SELECT trail FROM trail_lines WHERE cell IN ${LIST}`,
+    wider,
+  );
   const gathering = new Gathering();
   await mapInSlices(theirWays, (cut) => gathering.add(cut));
   await gathering.load(
@@ -78,13 +78,8 @@ export async function rejoinTrails(sql: Sql, cells: number[], theirWays: CutWay[
   // The far ways of routes come next, and the named trails that they are part of stay as they are.
   const ofNamed = gathering.ways.slice();
 
-  const routeIds = new Set(
-    await selectNumbers(
-      sql,
-      `SELECT route_id FROM trails WHERE route_id NOT NULL AND id IN ${LIST}`,
-      [JSON.stringify(entering)],
-    ),
-  );
+  const routesOfTrails = `SELECT route_id FROM trails WHERE route_id NOT NULL AND id IN ${LIST}`;
+  const routeIds = new Set(await selectFor(sql, routesOfTrails, entering));
   await mapInSlices(ofNamed, (way) => way.routeIds.forEach((id) => routeIds.add(id)));
   const routeKeys = [...routeIds].map(routeKey);
   await gathering.load(sql, waysOfTrails(`trails.key IN ${LIST}`), routeKeys);

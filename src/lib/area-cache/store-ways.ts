@@ -15,8 +15,9 @@ import {
   factsOf,
   nextId,
   ROUTES,
+  selectFor,
   selectNumbers,
-  selectWays,
+  selectWaysAmong,
   WAYS_IN_RANGE,
   WITHOUT_NAMES,
 } from './way-rows';
@@ -64,10 +65,10 @@ async function selectClose(sql: Sql, ids: number[]): Promise<RoutesByWay> {
 async function selectGone(sql: Sql, area: SearchedArea, renewed: number[]): Promise<number[]> {
   const isRenewed = new Set(renewed);
   const held = await selectNumbers(sql, WAYS_IN_RANGE, rangeParams(area));
-  const missed = await selectWays(
+  const missed = await selectWaysAmong(
     sql,
-    `SELECT id FROM ways WHERE id IN ${LIST} AND ${askedFor(area)}`,
-    [JSON.stringify(held.filter((id) => !isRenewed.has(id)))],
+    held.filter((id) => !isRenewed.has(id)),
+    askedFor(area),
   );
   // A way that only grazes the box need not be in the reply.
   const box = boxOf(area);
@@ -80,6 +81,7 @@ async function selectGone(sql: Sql, area: SearchedArea, renewed: number[]): Prom
 /** Removes the ways that are brought anew or are gone, and gives the cells that they were in. */
 async function removeWays(sql: Sql, area: SearchedArea, renewed: number[]): Promise<number[]> {
   const gone = await selectGone(sql, area, renewed);
+  if (renewed.length + gone.length === 0) return [];
   const both = [JSON.stringify(renewed.concat(gone))];
   const cells = await selectNumbers(
     sql,
@@ -103,8 +105,8 @@ export async function replaceWays(sql: Sql, area: SearchedArea, found: FoundArea
   const unique = new Map<number, FoundWay>();
   await mapInSlices(found.ways, (way) => unique.set(way.osmId, way));
   const ways = [...unique.values()];
-  const renewed = await selectNumbers(sql, `SELECT id FROM ways WHERE osm_id IN ${LIST}`, [
-    JSON.stringify([...unique.keys()]),
+  const renewed = await selectFor(sql, `SELECT id FROM ways WHERE osm_id IN ${LIST}`, [
+    ...unique.keys(),
   ]);
   const isClose = area.kind === 'close';
   const routes = await (isClose ? storeRoutes(sql, found.routes) : selectClose(sql, renewed));

@@ -91,13 +91,11 @@ export async function nextId(sql: Sql, table: string): Promise<number> {
   return (last!.id ?? 0) + 1;
 }
 
-/** The ways whose ids a query gives. */
-export async function selectWays(
-  sql: Sql,
-  query: string,
-  params: SqlValue[],
-): Promise<CachedWay[]> {
-  const ids = await selectNumbers(sql, query, params);
+/** The same for a query whose one parameter is a list. */
+export const selectFor = async (sql: Sql, query: string, list: unknown[]): Promise<number[]> =>
+  list.length === 0 ? [] : selectNumbers(sql, query, [JSON.stringify(list)]);
+
+async function selectByIds(sql: Sql, ids: number[]): Promise<CachedWay[]> {
   let ways: CachedWay[] = [];
   for (let start = 0; start < ids.length; start += WAYS_PER_READ) {
     if (start > 0) await giveWay();
@@ -108,5 +106,23 @@ export async function selectWays(
   return ways;
 }
 
-export const selectWaysIn = (sql: Sql, cells: number[]): Promise<CachedWay[]> =>
-  selectWays(sql, WAYS_IN_CELLS, [JSON.stringify(cells)]);
+/** The ways whose ids a query gives. */
+export const selectWays = async (
+  sql: Sql,
+  query: string,
+  params: SqlValue[],
+): Promise<CachedWay[]> => selectByIds(sql, await selectNumbers(sql, query, params));
+
+export const selectWaysIn = async (sql: Sql, cells: number[]): Promise<CachedWay[]> =>
+  selectByIds(sql, await selectFor(sql, WAYS_IN_CELLS, cells));
+
+/** Those of the ways that are still stored and meet a condition. */
+export const selectWaysAmong = async (
+  sql: Sql,
+  ids: number[],
+  condition: string,
+): Promise<CachedWay[]> =>
+  selectByIds(
+    sql,
+    await selectFor(sql, `SELECT id FROM ways WHERE id IN ${LIST} AND ${condition}`, ids),
+  );
