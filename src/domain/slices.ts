@@ -1,4 +1,4 @@
-const SLICE_MS = 12;
+const SLICE_MS = 16;
 const ITEMS_PER_CLOCK_READ = 16;
 
 let busySince = 0;
