@@ -166,13 +166,11 @@ async function findTrails(search: Search): Promise<NameMatches['trails']> {
   return bestOf(matches, TRAIL_LIMIT);
 }
 
-const NAMED_PLACES = '(SELECT rowid, * FROM places WHERE name IS NOT NULL) AS places';
-
 async function findPlaces(search: Search): Promise<NameMatches['places']> {
   const rows = await selectBest<Place & { others: string }>(
     search,
     `${PLACE_COLUMNS}, other_names AS others`,
-    [NAMED_PLACES],
+    ['places'],
     PLACE_LIMIT,
   );
   const matches = rows.map(({ rank, others, ...item }) => ({
