@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { createContext, use, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Button, IconButton } from './Button';
+import { ScrollContent } from './Reveal';
 import { StyledText } from './StyledText';
 
 /** A link may have opened the screen with nothing behind it. */
@@ -46,37 +47,13 @@ export function Page({ title, kind, action, children }: PageProps): ReactNode {
   );
 }
 
-const ScrollToView = createContext<(view: View) => void>(() => undefined);
-
 export function Scroll({ children }: { children: ReactNode }): ReactNode {
   const scroll = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const scrollToView = useCallback(
-    (view: View) =>
-      view.measureLayout(content.current!, (_, y) =>
-        scroll.current?.scrollTo({ y: Math.max(0, y - 8) }),
-      ),
-    [],
-  );
   return (
     <ScrollView ref={scroll} {...SCROLLING}>
-      <View ref={content} collapsable={false} className="gap-4 px-4 pb-6">
-        <ScrollToView value={scrollToView}>{children}</ScrollToView>
-      </View>
+      <ScrollContent of={scroll} className="gap-4 px-4 pb-6">
+        {children}
+      </ScrollContent>
     </ScrollView>
-  );
-}
-
-/** Within a `Scroll`, comes into view each time `on` takes a new value that is not falsy. */
-export function Reveal({ on, children }: { on: unknown; children: ReactNode }): ReactNode {
-  const scrollToView = use(ScrollToView);
-  const view = useRef<View>(null);
-  useEffect(() => {
-    if (on) scrollToView(view.current!);
-  }, [on, scrollToView]);
-  return (
-    <View ref={view} collapsable={false}>
-      {children}
-    </View>
   );
 }

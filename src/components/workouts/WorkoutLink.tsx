@@ -11,7 +11,7 @@ import { Button } from '../ui/Button';
 import { FieldFrame } from '../ui/Field';
 import { ListRow } from '../ui/ListRow';
 import { Loaded } from '../ui/Loaded';
-import { Reveal } from '../ui/Page';
+import { Reveal } from '../ui/Reveal';
 import { Panel } from '../ui/Panel';
 import { StyledText } from '../ui/StyledText';
 import { whenMeasured } from '../ui/when-measured';

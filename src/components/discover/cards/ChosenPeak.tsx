@@ -14,7 +14,7 @@ import { TrailsNearby } from './TrailsNearby';
 export function ChosenPeak({ peak }: { peak: Peak }): ReactNode {
   return (
     <>
-      <Panel seed={peak.key}>
+      <Panel seed={peak.key} className="!pb-8">
         <View className="gap-1">
           <PeakHeading peak={peak} corner={<CardButtons />} />
           <FromUser place={peak} />

@@ -1,11 +1,12 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { searchBox } from '@/domain/map/camera';
 import { keyOf, titleOf, type Selection } from '@/domain/map/selection';
 import { useMapSession } from '@/store/map-session';
 import { MapKey } from '../../map/MapKey';
 import { Panel } from '../../ui/Panel';
+import { ScrollContent } from '../../ui/Reveal';
 import { AreaSearchButton } from '../controls/AreaSearchButton';
 import { MapControls } from '../controls/MapControls';
 import { Notices } from '../sheet/Notices';
@@ -47,6 +48,7 @@ function NoticesInView(): ReactNode {
 export function SelectionSheet(props: OverMapProps & { selection: Selection }): ReactNode {
   const { selection, layout, locate, onCover } = props;
   const sheet = useRef<SheetHandle>(null);
+  const scroll = useRef<BottomSheetScrollViewMethods>(null);
   const subject = keyOf(selection);
   const title = titleOf(selection);
   useEffect(() => sheet.current?.snapToIndex(STOPS.half), [subject]);
@@ -65,13 +67,17 @@ export function SelectionSheet(props: OverMapProps & { selection: Selection }): 
       above={controls}
       onCover={onCover}
     >
-      {() => (
+      {(outOfSight) => (
         <>
           <NoticesInView />
-          <BottomSheetScrollView key={subject}>
-            <View testID="card" className="gap-2 px-4 pb-4">
+          <BottomSheetScrollView
+            key={subject}
+            ref={scroll}
+            contentContainerStyle={{ paddingBottom: outOfSight }}
+          >
+            <ScrollContent of={scroll} testID="card" className="gap-2 px-4 pb-4">
               <Card selection={selection} />
-            </View>
+            </ScrollContent>
           </BottomSheetScrollView>
         </>
       )}

@@ -26,6 +26,8 @@ import { SheetFrame } from './SheetFrame';
 export const STOPS = { peek: 0, half: 1, full: 2 };
 const GRIP_HEIGHT = 24;
 const USUAL_PEEK = 112;
+// By the clock. The library's spring goes by frames, and crawls while the map is busy drawing.
+const SLIDE = { duration: 250 };
 const DRAG_STARTS_AT: [number, number] = [-6, 6];
 
 export interface SheetHandle {
@@ -49,7 +51,7 @@ interface SheetProps {
   name: string;
   layout: SheetLayout;
   opensAt: number;
-  /** What the sheet peeks with and is dragged by. The content below it then scrolls at any height. */
+  /** What the sheet peeks with, and is dragged by beside its grip. */
   head?: ReactNode;
   /** Floats over the map, and rides on the sheet's top edge. */
   above: ReactNode;
@@ -132,9 +134,11 @@ export function Sheet(props: SheetProps): ReactNode {
           snapPoints={snapPoints}
           animatedIndex={index}
           animatedPosition={top}
+          animationConfigs={SLIDE}
           enableDynamicSizing={false}
           enableOverDrag={false}
-          enableContentPanningGesture={!head}
+          // The content then scrolls at any height, with the map still in sight.
+          enableContentPanningGesture={false}
           // Lets a tap on the head's buttons through.
           activeOffsetY={DRAG_STARTS_AT}
           animateOnMount={opensAt !== STOPS.peek}
