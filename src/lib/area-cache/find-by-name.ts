@@ -16,12 +16,18 @@ import { areaCache } from './database';
 import { PLACE_COLUMNS } from './places';
 import { PEAK_COLUMNS, readPeaksAround } from './read-peaks';
 import { measureTrails } from './read-trails';
+import { splitNames } from './way-rows';
 
 const PEAK_LIMIT = 100;
 const TRAIL_LIMIT = 30;
 const PLACE_LIMIT = 30;
 
-export interface Match<T> extends Measured<T> {
+interface Ranked {
+  /** 0 is the closest match. Ranks compare between peaks, trails and places. */
+  rank: number;
+}
+
+export interface Match<T> extends Measured<T>, Ranked {
   /** The name that matched, where that is not the one shown. */
   otherName: string | null;
 }
@@ -42,10 +48,6 @@ interface Search {
   query: NameQuery;
   origin: LatLon;
   signal?: AbortSignal;
-}
-
-interface Ranked {
-  rank: number;
 }
 
 /** The only ranking: by the query's tiers, then by nearness on a flat map. One over the limit tells of more. */
@@ -80,16 +82,10 @@ async function selectBest<Row>(
   return starting.length > limit ? starting : select(['letters', query.needed]);
 }
 
-function bestOf<Item extends Measured<unknown>>(
-  matches: (Item & Ranked)[],
-  limit: number,
-): Matches<Item> {
+function bestOf<Item extends Match<unknown>>(matches: Item[], limit: number): Matches<Item> {
   matches.sort((a, b) => a.rank - b.rank || a.metres - b.metres);
   return { items: matches.slice(0, limit), hasMore: matches.length > limit };
 }
-
-/** `other_names` holds one name to a line. */
-const namesIn = (lines: string): string[] => (lines === '' ? [] : lines.split('\n'));
 
 const SAVED = `(SELECT key AS rowid, value ->> 0 AS letters, value ->> 1 AS words,
   value ->> 2 AS lat, value ->> 3 AS lon FROM json_each(?1))`;
@@ -129,7 +125,7 @@ async function findPeaks(search: Search, saved: Peak[]): Promise<NameMatches['pe
     ['peaks'],
     PEAK_LIMIT,
   );
-  const matches = new Map<Peak, Match<Peak> & Ranked>();
+  const matches = new Map<Peak, Match<Peak>>();
   function add(item: Peak, rank: number, names: string[]): void {
     if (rank >= (matches.get(item)?.rank ?? Infinity)) return;
     const otherName = otherNameMatched(isNamed(item) ? item.name : null, names, query);
@@ -142,7 +138,7 @@ async function findPeaks(search: Search, saved: Peak[]): Promise<NameMatches['pe
     add(
       peak,
       rank,
-      name === null || name === peak.name ? namesIn(others) : [name, ...namesIn(others)],
+      name === null || name === peak.name ? splitNames(others) : [name, ...splitNames(others)],
     );
   });
   return bestOf([...matches.values()], PEAK_LIMIT);
@@ -160,7 +156,7 @@ async function findTrails(search: Search): Promise<NameMatches['trails']> {
   const matches = measured.map((match) => {
     const { key, name, ref } = match.item;
     const { rank, others } = byKey.get(key)!;
-    const names = ref === null ? namesIn(others) : [ref, ...namesIn(others)];
+    const names = ref === null ? splitNames(others) : [ref, ...splitNames(others)];
     return { ...match, rank, otherName: otherNameMatched(name, names, search.query) };
   });
   return bestOf(matches, TRAIL_LIMIT);
@@ -177,7 +173,7 @@ async function findPlaces(search: Search): Promise<NameMatches['places']> {
     item,
     rank,
     metres: distanceM(search.origin, item),
-    otherName: otherNameMatched(item.name, namesIn(others), search.query),
+    otherName: otherNameMatched(item.name, splitNames(others), search.query),
   }));
   return bestOf(matches, PLACE_LIMIT);
 }
