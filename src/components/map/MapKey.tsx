@@ -161,6 +161,7 @@ export function MapKey(): ReactNode {
       <Group title="Ground">
         <Entry words="Veiled: not searched yet, so peaks and paths may be missing">
           <Scrap>
+            <Rect width={48} height={24} rx={6} fill={ground.wood} />
             <Path
               d="M22 0H42Q48 0 48 6V18Q48 24 42 24H22Z"
               fill={ground.veil}

@@ -27,7 +27,10 @@ export interface Network {
   ridges: Line[];
 }
 
+/** In cells. */
 const JOINING_REACH = 3;
+const LOWEST_PASS_M = 1600;
+const PASS_RISE_M = 250;
 
 type Cost = (from: number, to: number, metres: number) => number;
 
@@ -111,9 +114,12 @@ export function layNetwork(land: Landform): Network {
   const start = startsOf(walk);
   const descend = descending(walk, start);
   const crossings = meetings(walk, start)
-    .filter((cell) => height[cell]! > 1600)
+    .filter((cell) => height[cell]! > LOWEST_PASS_M)
     .map((cell) => [...descend(cell).reverse(), ...descend(cell + 1)])
-    .map((line) => ({ line, pass: highestFirst([...line])[0]! }));
+    .map((line) => ({ line, pass: highestFirst([...line])[0]! }))
+    .filter(({ line, pass }) =>
+      [line[0]!, line.at(-1)!].every((end) => height[pass]! > height[end]! + PASS_RISE_M),
+    );
   // A hut stands on the shore that a walker reaches first.
   const huts = lakes.map((lake) =>
     traceBack(walk, lake).find((cell) => land.wetness[cell]! < -0.4)!,

@@ -74,9 +74,8 @@ function wayUp({ scheme }: Look): Layer[] {
   ] as unknown as Expression;
   const isOffered: Expression = ['==', ['get', 'chosen'], false];
   const offered = [
-    stroke('other-ways-edge', 'way-up', ink, 7.5, { 'line-opacity': 0.55 }),
-    stroke('other-ways-casing', 'way-up', card, 5.5),
-    stroke('other-ways', 'way-up', byGrade, 2.8),
+    stroke('other-ways-casing', 'way-up', card, 5),
+    stroke('other-ways', 'way-up', byGrade, 2.4, { 'line-opacity': 0.85 }),
   ];
   const chosen = [
     stroke('way-up-edge', 'way-up', ink, 11),
