@@ -49,22 +49,15 @@ function stretchesOf(lines: Line[], gradeAt: (cell: number) => string): Stretch[
   return [...stretches.values()];
 }
 
-/** Crossings that follow on from each other, starting with the highest. */
-function chainOf(crossings: Line[], heightOf: (index: number) => number): number[] {
-  const left = crossings.map((_, index) => index).sort((a, b) => heightOf(b) - heightOf(a));
-  const chain: number[] = [];
-  const visited = [crossings[left[0]!]![0]!];
-  while (chain.length < ROUTE_CROSSINGS) {
-    const endsOf = (index: number): number[] => [crossings[index]![0]!, crossings[index]!.at(-1)!];
-    const onward = (index: number): number | undefined =>
-      endsOf(index).find((end) => !visited.includes(end));
-    const next = left.find(
-      (index) => endsOf(index).includes(visited.at(-1)!) && onward(index) !== undefined,
-    )!;
-    chain.push(next);
-    visited.push(onward(next)!);
+/** From a car park on over one pass after another, always the highest that leads somewhere new. */
+function chainOf(highestFirst: Line[], visited: number[]): Line[] {
+  for (const line of highestFirst) {
+    const ends = [line[0]!, line.at(-1)!];
+    const onward = ends.find((end) => !visited.includes(end));
+    if (onward === undefined || !ends.includes(visited.at(-1)!)) continue;
+    return [line, ...chainOf(highestFirst, [...visited, onward])];
   }
-  return chain;
+  return [];
 }
 
 /** The island as OpenStreetMap would hold it. */
@@ -90,7 +83,8 @@ export function elementsOf({ height, peaks }: Landform, network: Network): OsmEl
   });
 
   const gradeAt = (cell: number): string => GRADES.find(([top]) => height[cell]! < top)![1];
-  const lines = [...crossings.map(({ line }) => line), ...descents, ...ridges];
+  const overPasses = crossings.map(({ line }) => line);
+  const lines = [...overPasses, ...descents, ...ridges];
   /** A stretch takes its tags from the first line along it. Most lines have no name, and some no grade. */
   const tagsOf = ({ cells, lines: [first] }: Stretch): Tags => {
     const rank = peaks.indexOf(lines[first!]![0]!);
@@ -111,16 +105,13 @@ export function elementsOf({ height, peaks }: Landform, network: Network): OsmEl
     geometry: curveThrough(stretch.cells).map(placeAt),
   }));
 
-  const chain = chainOf(
-    lines.slice(0, crossings.length),
-    (index) => height[crossings[index]!.pass]!,
-  );
+  const chain = chainOf(overPasses, overPasses[0]!.slice(0, 1)).slice(0, ROUTE_CROSSINGS);
   const route: OsmElement = {
     type: 'relation',
     id: ++lastId,
     tags: { type: 'route', route: 'hiking', name: 'Tall Tale High Route', ref: 'TT 1' },
     members: ways
-      .filter((_, i) => stretches[i]!.lines.some((line) => chain.includes(line)))
+      .filter((_, i) => stretches[i]!.lines.some((line) => chain.includes(lines[line]!)))
       .map(({ id }) => ({ type: 'way', ref: id, role: '' })),
   };
 

@@ -18,7 +18,7 @@ export interface Network {
   /** At the head of each road. */
   carParks: number[];
   villages: number[];
-  /** From one car park over a pass to another. */
+  /** From one car park over a pass to another, highest first. */
   crossings: { pass: number; line: Line }[];
   huts: number[];
   /** From a hut or a peak down to a car park. */
@@ -120,6 +120,7 @@ export function layNetwork(land: Landform): Network {
     .filter(({ line, pass }) =>
       [line[0]!, line.at(-1)!].every((end) => height[pass]! > height[end]! + PASS_RISE_M),
     );
+  crossings.sort((a, b) => height[b.pass]! - height[a.pass]!);
   // A hut stands on the shore that a walker reaches first.
   const huts = lakes.map((lake) =>
     traceBack(walk, lake).find((cell) => land.wetness[cell]! < -0.4)!,

@@ -57,7 +57,7 @@ const symbol = (
 });
 
 const placeSign = ({ scheme }: Look): Layout => ({
-  'icon-image': ['concat', `${scheme}-`, ['get', 'kind']],
+  'icon-image': ['case', HAS_SIGN, ['concat', `${scheme}-`, ['get', 'kind']], ''],
   'icon-padding': 3,
   'symbol-sort-key': ['match', ['get', 'kind'], 'hut', 0, 'pass', 1, 2],
 });
@@ -185,7 +185,6 @@ function chosen(look: Look): Layer[] {
     symbol('chosen-place-marker', 'chosen-place', HAS_SIGN, { ...placeSign(look), ...ALWAYS }),
     placeLabel(look, 'chosen-place-label', 'chosen-place-label', any, {
       ...onTop,
-      'icon-image': '',
       'text-font': look.fonts.strong,
       'text-size': 13,
       'text-offset': [0, 1.6],
