@@ -121,10 +121,9 @@ test.describe('andorra-2025', () => {
     for (const [typed, row] of [
       ['gr11', /^GR ?11/],
       ['refugi', /^Refugi.*Hut/],
-      ['Arinsal', /Arinsal/],
+      ['Arinsal', /^Arinsal, Village/],
     ]) {
       await app.fill(PILL, typed);
-      if (typed === 'refugi') await app.tab(/^Places/);
       await expect(app.rows.first()).toHaveAccessibleName(row);
     }
   });

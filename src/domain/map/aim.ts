@@ -20,7 +20,7 @@ const ZOOM_TO_SPARE = 0.2;
 const CARD_MARGIN = 24;
 
 /** The widest zoom, from the one at which paths draw, whose search box gets the close search. */
-export function closeZoom(view: MapView): number {
+function closeZoom(view: MapView): number {
   let tenths = 10 * TRAIL_ZOOM;
   const isWide = (zoom: number): boolean => searchKindFor(searchBox({ ...view, zoom })) === 'wide';
   while (isWide(tenths / 10 - ZOOM_TO_SPARE)) tenths++;

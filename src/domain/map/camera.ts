@@ -31,7 +31,6 @@ export interface Size {
 
 export type MapView = Camera & Size;
 
-export const OPENING_ZOOM = 11;
 export const OPENING_PITCH = 45;
 export const MAX_PITCH = 75;
 export const MAX_ZOOM = 18;

@@ -14,6 +14,7 @@ import { ListHeader } from './ListHeader';
 import { NearbyRows } from './NearbyRows';
 
 const TITLES: Record<SheetTab, string> = { peaks: 'Peaks', trails: 'Trails', places: 'Places' };
+const BY_PRIORITY: SheetTab[] = ['peaks', 'places', 'trails'];
 const EVERY_PEAK: PeakListing = { order: 'nearest', unclimbedOnly: false, path: null };
 
 /** It stays mounted under a card, and so keeps its height and its place in the list. */
@@ -37,9 +38,9 @@ export function NearbySheet(props: OverMapProps & { isHidden: boolean }): ReactN
     ? ['peaks', 'trails', 'places']
     : ['peaks', 'trails'];
   const chosen = offered.includes(choice.tab) ? choice.tab : 'peaks';
-  // A newly typed name shows the tab that has its matches.
-  const tab =
-    isByName && choice.text !== text ? ([chosen, ...offered].find(hasRows) ?? chosen) : chosen;
+  // A newly typed name shows the tab that has its best match.
+  const [best] = BY_PRIORITY.filter(hasRows).sort((a, b) => tabs[a].rank! - tabs[b].rank!);
+  const tab = isByName && choice.text !== text ? (best ?? chosen) : chosen;
   // A count is a claim about the ground, which takes a search and a read to make.
   const isKnown = isByName || (ground !== null && ground.searched.extent !== 'none');
   const titleOf = (each: SheetTab): string => {
