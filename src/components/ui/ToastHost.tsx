@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { hideToast, useToast } from '@/store/toast';
+import { hideToast, useShownToast } from '@/store/toast';
 import { useDepth } from './depth';
 import { Icon } from './Icon';
 import { Motion, type Movement } from './Motion';
@@ -18,7 +18,7 @@ const readingTimeMs = (message: string): number => 2500 + 50 * message.length;
 
 /** Shows the latest toast over every screen. Taps pass through it. */
 export function ToastHost(): ReactNode {
-  const { toast } = useToast();
+  const { toast } = useShownToast();
   const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
   const floating = useDepth('floating');
   useEffect(() => {

@@ -17,10 +17,10 @@ export function formatSides(range: CellRange, units: Units): string {
 export const formatRoughBytes = (bytes: number): string =>
   `about ${formatBytes(Math.max(1e6, Math.round(Number(bytes.toPrecision(2)) / 1e6) * 1e6))}`;
 
-const formatDate = (moment: number): string => formatDay(dayOf(moment));
+const dayWords = (moment: number): string => formatDay(dayOf(moment));
 
 export const describeDates = (pack: MapPack): string =>
-  `Saved ${formatDate(pack.startedAt)}, map kept until ${formatDate(keptUntil(pack))}.`;
+  `Saved ${dayWords(pack.startedAt)}, map kept until ${dayWords(keptUntil(pack))}.`;
 
 const PATHS = {
   whole: null,
