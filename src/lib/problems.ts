@@ -6,7 +6,9 @@ export const messageOf = (error: unknown): string =>
 
 // In a browser, SQLite knows a write past the quota only as an I/O error.
 export const isOutOfSpace = (error: unknown): boolean =>
-  /disk is full|no space|enough space|out of space|ENOSPC|quota|disk I\/O error/i.test(messageOf(error));
+  /disk is full|no space|enough space|out of space|ENOSPC|quota|disk I\/O error/i.test(
+    messageOf(error),
+  );
 
 export const OUT_OF_SPACE = 'The phone is out of storage. Free some space and try again.';
 
