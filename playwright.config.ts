@@ -6,9 +6,17 @@ export default defineConfig({
   globalSetup: './e2e/build.ts',
   fullyParallel: true,
   forbidOnly: true,
+  workers: '75%',
   // Software WebGL is slow, and uses several cores for each page.
   timeout: 180_000,
   expect: { timeout: 40_000 },
   reporter: 'list',
-  use: { launchOptions, viewport: PHONE, actionTimeout: 40_000, screenshot: 'only-on-failure' },
+  use: {
+    launchOptions,
+    viewport: PHONE,
+    // A quarter of the pixels to draw, with the same layout.
+    deviceScaleFactor: 0.5,
+    actionTimeout: 40_000,
+    screenshot: 'only-on-failure',
+  },
 });

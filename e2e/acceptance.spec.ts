@@ -213,7 +213,7 @@ test('12. Full wipe: the app returns to the empty state', async ({ page, app }) 
   await app.tab('Summits');
   await expect(app.text(EMPTY)).toBeVisible();
   await app.tab('Map');
-  await expect(app.text('Not searched yet')).toBeVisible();
+  await expect(app.text('Nothing saved here yet')).toBeVisible();
   expect(await app.held('peaks')).toEqual([]);
   expect([await app.photoFiles(), await page.evaluate(() => Object.keys(localStorage))]).toEqual([
     [],

@@ -30,8 +30,6 @@ export interface Rows {
   hasMore: boolean;
   /** Until then, having no rows does not mean that there are none. */
   isRead: boolean;
-  /** How well its best row matches a typed name; 0 is best. */
-  rank?: number;
 }
 
 export type SheetTab = 'peaks' | 'trails' | 'places';
@@ -63,14 +61,13 @@ function useMatches({ origin }: Frame): Pick<SheetContent, 'tabs' | 'error'> | n
     (_, signal) => findByName(text, near, saved, signal),
   );
   const tabs = useMemo(() => {
-    const rowsOf = <T extends { otherName: string | null; rank: number }>(
+    const rowsOf = <T extends { otherName: string | null }>(
       found: { items: T[]; hasMore: boolean } | undefined,
       toRow: (match: T) => Row,
     ): Rows => ({
       rows: found?.items.map((match) => ({ ...toRow(match), otherName: match.otherName })) ?? [],
       hasMore: found?.hasMore ?? false,
       isRead: found !== undefined,
-      rank: found?.items[0]?.rank,
     });
     return {
       peaks: rowsOf(data?.peaks, ({ item }) => ({ kind: 'peak', peak: item })),

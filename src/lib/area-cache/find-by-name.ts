@@ -23,7 +23,7 @@ const TRAIL_LIMIT = 30;
 const PLACE_LIMIT = 30;
 
 interface Ranked {
-  /** 0 is the closest match. Ranks compare between peaks, trails and places. */
+  /** 0 is the closest match. */
   rank: number;
 }
 

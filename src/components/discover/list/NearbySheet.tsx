@@ -38,9 +38,8 @@ export function NearbySheet(props: OverMapProps & { isHidden: boolean }): ReactN
     ? ['peaks', 'trails', 'places']
     : ['peaks', 'trails'];
   const chosen = offered.includes(choice.tab) ? choice.tab : 'peaks';
-  // A newly typed name shows the tab that has its best match.
-  const [best] = BY_PRIORITY.filter(hasRows).sort((a, b) => tabs[a].rank! - tabs[b].rank!);
-  const tab = isByName && choice.text !== text ? (best ?? chosen) : chosen;
+  // A newly typed name shows a tab that has matches. Trails are named after the rest, so come last.
+  const tab = isByName && choice.text !== text ? (BY_PRIORITY.find(hasRows) ?? chosen) : chosen;
   // A count is a claim about the ground, which takes a search and a read to make.
   const isKnown = isByName || (ground !== null && ground.searched.extent !== 'none');
   const titleOf = (each: SheetTab): string => {

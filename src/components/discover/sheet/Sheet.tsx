@@ -68,14 +68,6 @@ export function Sheet(props: SheetProps): ReactNode {
   const { ground } = usePalette();
   const sheet = useRef<BottomSheet>(null);
   const [stop, setStop] = useState(opensAt);
-  // Not the library's onChange, which stays silent when a drag ends exactly on a stop.
-  const index = useSharedValue(opensAt);
-  useAnimatedReaction(
-    () => Math.round(index.get()),
-    (nearest, last) => {
-      if (nearest !== last && nearest >= 0) scheduleOnRN(setStop, nearest);
-    },
-  );
   const [peek, setPeek] = useState(USUAL_PEEK);
   const snapTo = (next: number): void => sheet.current?.snapToIndex(next);
   useImperativeHandle(ref, () => ({
@@ -98,6 +90,16 @@ export function Sheet(props: SheetProps): ReactNode {
   }, [framed]);
 
   const top = useSharedValue(layout.height);
+  // By its position: the library's own index goes stale when a drag ends exactly on a stop.
+  useAnimatedReaction(
+    () => {
+      const gaps = snapPoints.map((height) => Math.abs(layout.height - top.get() - height));
+      return gaps.indexOf(Math.min(...gaps));
+    },
+    (nearest, last) => {
+      if (nearest !== last && nearest >= 0) scheduleOnRN(setStop, nearest);
+    },
+  );
   const riding = useAnimatedStyle(() => ({
     transform: [{ translateY: top.get() - CONTROLS_STRIP }],
   }));
@@ -132,7 +134,6 @@ export function Sheet(props: SheetProps): ReactNode {
           ref={sheet}
           index={opensAt}
           snapPoints={snapPoints}
-          animatedIndex={index}
           animatedPosition={top}
           animationConfigs={SLIDE}
           enableDynamicSizing={false}
