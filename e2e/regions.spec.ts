@@ -132,9 +132,14 @@ test.describe('andorra-2025', () => {
 test.describe('andorra', () => {
   test.use({ region: 'andorra' });
 
-  test('a tap on the middle of any label opens that label’s peak', async ({ page, app }) => {
-    await searchAround(app, { lat: 42.59194, lon: 1.45569 }, 11);
-    for (const view of [{ zoom: 11 }, { zoom: 12.3, bearing: 120 }]) {
+  for (const view of [{ zoom: 11 }, { zoom: 12.3, bearing: 120 }]) {
+    test(`at zoom ${view.zoom} a tap on the middle of any label opens its peak`, async ({
+      page,
+      app,
+    }) => {
+      // Each tap redraws the map twice.
+      test.slow();
+      await searchAround(app, { lat: 42.59194, lon: 1.45569 }, 11);
       await app.onMap((map, to) => void map.jumpTo(to), view);
       await app.settle();
       // The middle of the words: all that the label covers above its marker.
@@ -159,8 +164,8 @@ test.describe('andorra', () => {
         await app.press('Close');
         await app.settle();
       }
-    }
-  });
+    });
+  }
 
   test('Alt de Comapedrosa stands on real terrain, shows 2,945 m, and stays a star after a reload', async ({
     page,
