@@ -58,6 +58,7 @@ test('a peak and its trail lead to each other and back, and a card keeps its hei
   await app.tapMap(46.485, 8.0075);
   await expect(app.card).toContainText('Hornweg');
   await expect(app.card).toContainText('Alpine route (T4)');
+  await app.named('link', /OpenStreetMap contributors/).click({ trial: true });
   await expect
     .poll(async () => new Set((await app.shown('chosen-trail-glow')).map(({ line }) => line)))
     .toEqual(new Set(['walk', 'alpine']));

@@ -97,7 +97,8 @@ export function Sheet(props: SheetProps): ReactNode {
       return gaps.indexOf(Math.min(...gaps));
     },
     (nearest, last) => {
-      if (nearest !== last && nearest >= 0) scheduleOnRN(setStop, nearest);
+      // It begins below the screen, on its way to the stop that it opens at.
+      if (last !== null && nearest !== last) scheduleOnRN(setStop, nearest);
     },
   );
   const riding = useAnimatedStyle(() => ({
