@@ -17,11 +17,15 @@ test.describe('on the made-up range', () => {
     expect(await app.onMap((map) => [map.getPitch(), map.getMaxPitch()])).toEqual([45, 75]);
     await app.press('Expand list');
     await app.choose('Highest');
+    await app.press('Expand list');
+    await expect(app.button('Collapse list')).toBeVisible();
     const list = page.getByTestId('nearby-rows');
     await list.hover({ position: { x: 100, y: 120 } });
     await page.mouse.wheel(0, 420);
     await expect.poll(() => list.evaluate((it) => it.scrollTop)).toBe(420);
     const row = app.rows.nth(6);
+    // Playwright would scroll the list to reach a row that no finger could.
+    await expect(row).toBeInViewport({ ratio: 1 });
     const [name] = (await row.getAttribute('aria-label')).split(',');
     await row.click();
 
