@@ -38,8 +38,8 @@ const rested = (lat, lon, zoom = 12) => ({
 });
 const went = (to) => ({ type: 'went', to });
 const typed = (text) => ({ type: 'typed', text });
-const [GESTURE, STAYED, BACK, CLOSED, LOCATE, NORTH] =
-  'gesture stayed back closed locate facedNorth'.split(' ').map((type) => ({ type }));
+const [GESTURE, STAYED, BACK, CLOSED, LOCATE, NORTH, ZOOM_IN] =
+  'gesture stayed back closed locate facedNorth zoomedIn'.split(' ').map((type) => ({ type }));
 
 const run = (events, place = HOME) =>
   events.reduce(({ session }, event) => nextStep(session, event), {
@@ -57,6 +57,7 @@ test.each([
   ['a fix dated before the last one still moves the dot', [fix(47, 9), fix(47.001, 9, NOW - 5000)], null, { fix: { lat: 47.001 } }],
   ['a link moves the map each time', [went(FAR.peak), GESTURE, rested(46, 7), went(FAR.peak)], { lat: 42.6, lift: 0 }, {}],
   ['a link closes the card and clears the name', [typed('a'), picked(HORN, 'list'), went(HOME)], HOME, { cards: [], nameText: '' }],
+  ['zooming in to search keeps the typed name', [rested(46, 7, 4), typed('a'), ZOOM_IN], { lat: 46, zoom: expect.closeTo(11.6, 0) }, { nameText: 'a' }],
   ['locating with no fix waits for one', [GESTURE, LOCATE], null, { steering: 'position' }],
   ['and goes there', [GESTURE, LOCATE, fix(47, 9)], { lat: 47, lon: 9 }, {}],
   ['after locating the map follows', [fix(47, 9), LOCATE, fix(47.01, 9)], { lat: 47.01 }, {}],
@@ -74,6 +75,7 @@ test.each([
   ['facing north keeps that lift', [picked(HORN, 'list'), NORTH], { lat: 46.52, lift: 140 }, {}],
   ['closing its card returns to the list’s view', [picked(HORN, 'list'), CLOSED], { ...HOME, lift: 0 }, { cards: [] }],
   ['unless the map was moved', [picked(HORN, 'list'), GESTURE, CLOSED], null, { frame: { view: { lat: 46.52 } } }],
+  ['a fix under the card leaves a wide list its whole ground', [went({ ...HOME, zoom: 3 }), picked(HORN, 'list'), fix(46.5, 8), CLOSED], { zoom: 3 }, { frame: { peaks: { window: { step: 128 } } } }],
   ['a match by name takes the list along', [typed('far'), picked(FAR, 'list'), CLOSED], null, { frame: { origin: { lat: 42.6 } } }],
   ['so does a summit shown from its screen', [picked(FAR, 'elsewhere'), CLOSED], null, { frame: { origin: { lat: 42.6 } } }],
   ['a short trail is fitted', [picked(PATH, 'list')], { lat: expect.closeTo(46.51), zoom: expect.closeTo(12.3, 0) }, {}],
@@ -129,6 +131,7 @@ test('whatever happens, the list, its origin and the status line speak of the gr
       CLOSED,
       LOCATE,
       NORTH,
+      ZOOM_IN,
       typed('a'),
       typed(''),
       heading(90),

@@ -44,6 +44,7 @@ export type MapEvent =
   | { type: 'closed' }
   | { type: 'typed'; text: string }
   | { type: 'went'; to: Destination }
+  | { type: 'zoomedIn' }
   | { type: 'framed'; box: Box }
   | { type: 'facedNorth' }
   | { type: 'fix'; fix: Fix | null; now: number }
@@ -191,6 +192,8 @@ function act(session: State, event: MapEvent): Step {
         { ...inHand(session), cards: [], nameText: '' },
         aimAt({ ...view, lift: 0 }, event.to),
       );
+    case 'zoomedIn':
+      return move(inHand(session), aimAt({ ...view, lift: 0 }, { lat: view.lat, lon: view.lon }));
     case 'framed':
       return move(
         { ...session, steering: 'user', framed: { ...event.box } },
@@ -217,9 +220,10 @@ function act(session: State, event: MapEvent): Step {
 function settle(state: State, last?: MapSession): MapSession {
   const { view, listView, fix } = state;
   const drawn = last?.view === view ? last.drawn : windowsForMap(view, last?.drawn);
-  const listed = listView ?? view;
-  const isSame = last?.frame.view === listed && last.fix === fix;
-  return { ...state, drawn, frame: isSame ? last.frame : frameOf(listed, fix, drawn, last?.frame) };
+  const isSame = last?.listView === null && last.view === view && last.fix === fix;
+  // A list that will be returned to keeps its rows, and is framed anew when its view is back.
+  const kept = listView || isSame ? last?.frame : undefined;
+  return { ...state, drawn, frame: kept ?? frameOf(view, fix, drawn, last?.frame) };
 }
 
 export const startSession = (screen: Screen, place: Destination): MapSession =>

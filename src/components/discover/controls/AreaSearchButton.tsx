@@ -30,9 +30,9 @@ export function AreaSearchButton({ toSearch }: { toSearch: Frame | null }): Reac
     if (isSearching) return { label: 'Cancel search', icon: 'x', act: cancelSearch };
     if (restSeconds > 0) return { label: `Search again in ${restSeconds} s`, icon: 'clock' };
     if (!toSearch) return null;
-    const { isTooWide, box, view } = toSearch;
+    const { isTooWide, box } = toSearch;
     if (isTooWide) {
-      const act = (): void => dispatch({ type: 'went', to: { lat: view.lat, lon: view.lon } });
+      const act = (): void => dispatch({ type: 'zoomedIn' });
       return { label: 'Zoom in to search', icon: 'zoom-in', act };
     }
     const act = (): void => void searchArea(box);
