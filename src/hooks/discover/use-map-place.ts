@@ -1,9 +1,11 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 import { distanceM } from '@/domain/geo/geo';
 import type { Screen } from '@/domain/map/aim';
-import type { Destination } from '@/domain/map/camera';
+import type { Destination, MapPlace } from '@/domain/map/camera';
 import { readMapLink, type LinkParams } from '@/domain/map/link';
+import type { MapSession } from '@/domain/map/session';
 import { demo } from '@/lib/demo/demo';
 import { ask } from '@/lib/device/ask';
 import { dispatch, FIRST_PLACE, useMapSession } from '@/store/map-session';
@@ -18,8 +20,18 @@ function lastOrFirstPlace(): Destination {
   return last && !(demo && distanceM(last, FIRST_PLACE) > DEMO_REACH_M) ? last : FIRST_PLACE;
 }
 
+const placeOf = ({ view: { lat, lon, zoom }, steering }: MapSession): MapPlace | null =>
+  steering === 'nobody' ? null : { lat, lon, zoom };
+
+function rememberPlace(session: MapSession, before: MapSession): void {
+  const place = placeOf(session);
+  if (place && !shallow(place, placeOf(before))) changeSettings({ lastMapCenter: place });
+}
+
 /** Opens the map at a link or the last place, and remembers where it is. True once it is placed. */
 export function useMapPlace(screen: Screen | null): boolean {
+  // Outside React, or each step of a walk would render the whole tab.
+  useEffect(() => useMapSession.subscribe(rememberPlace), []);
   useEffect(() => {
     if (screen) dispatch({ type: 'measured', screen, lastPlace: lastOrFirstPlace() });
   }, [screen]);
@@ -35,11 +47,6 @@ export function useMapPlace(screen: Screen | null): boolean {
     if ('error' in link) void ask({ title: 'That link has no place', message: link.error });
     else dispatch({ type: 'went', to: link.place });
   }, [isMeasured, lat, lon, zoom, navigation]);
-
-  const view = useMapSession(({ view, steering }) => (steering === 'nobody' ? null : view));
-  useEffect(() => {
-    if (view) changeSettings({ lastMapCenter: { lat: view.lat, lon: view.lon, zoom: view.zoom } });
-  }, [view]);
 
   const [isPlaced, setIsPlaced] = useState(false);
   const hasScreen = useMapSession((session) => session.screen === screen);
