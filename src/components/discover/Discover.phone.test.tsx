@@ -1,6 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import { BackHandler, NativeModules } from 'react-native';
+import { useSettings } from '@/store/settings';
 import { search, VALLEY } from '@test/cache';
 import { node, place, route, valley, way } from '@test/osm';
 import {
@@ -157,18 +158,68 @@ test('a link works each time that it is opened', async () => {
   await cameraAt({ lat: 46.5, lon: 8 });
 });
 
-test('a read that fails is no empty ground', async () => {
-  await search(valley(), VALLEY);
-  sqliteTwin.around = (source, call) => {
-    if (/FROM .*peaks/s.test(source)) throw new Error('disk I/O error');
-    return call();
+describe('a read that fails', () => {
+  const UNREAD = 'Saved data could not be read';
+  const failReads = (statements) => {
+    sqliteTwin.around = (source, call) => {
+      if (statements.test(source)) throw new Error('unable to open database file');
+      return call();
+    };
   };
+  async function recover() {
+    sqliteTwin.around = (_, call) => call();
+    await press('Try again');
+    await waitFor(() => expect(screen.queryByText(UNREAD)).toBeNull());
+  }
+
+  test.each([
+    ['peaks', /FROM .*peaks/s],
+    ['path lines', /cell_lines/],
+    ['places', /places/],
+    ['ways up', /road_junctions/],
+    ['saved summits', /FROM summits/],
+  ])('of the %s is told, and the ground is called neither saved nor empty', async (_, reads) => {
+    await searchValley();
+    await endApp();
+    failReads(reads);
+    await launch(AT_VALLEY);
+    await screen.findByText(UNREAD);
+    expect(screen.getByText(/unable to open database file/)).toBeOnTheScreen();
+    expect(screen.queryByText('Peaks and paths saved')).toBeNull();
+    expect(screen.queryByRole('tab', { name: 'Peaks (0)' })).toBeNull();
+    await recover();
+    await find('tab', 'Peaks (4)');
+    await screen.findByText('Peaks and paths saved');
+    expect(drawnLines('trails')).not.toEqual([]);
+  });
+
+  test('of a chosen trail’s line is told above its card, and goes with the card', async () => {
+    await searchValley();
+    await waitFor(() => expect(drawnLines('trails')).not.toEqual([]));
+    failReads(/medium, coarse/);
+    await tapMap(46.48, 8.01);
+    await find('heading', 'Hornweg');
+    await screen.findByText(UNREAD);
+    await press('Close');
+    await find('tab', 'Peaks (4)');
+    await waitFor(() => expect(screen.queryByText(UNREAD)).toBeNull());
+  });
+});
+
+test('turning with the compass writes no settings', async () => {
+  device.access = 'granted';
   await launch(AT_VALLEY);
-  await screen.findByText('Saved data could not be read');
-  expect(screen.queryByRole('tab', { name: 'Peaks (0)' })).toBeNull();
-  sqliteTwin.around = (_, call) => call();
-  await press('Try again');
-  await find('tab', 'Peaks (4)');
+  await waitFor(() => expect(device.watchers.size).toBe(1));
+  act(() => device.sendFix(46.5, 8));
+  act(() => device.sendHeading(10));
+  await press('Locate me');
+  await press('Locate me');
+  await pass(3000);
+  const before = useSettings.getState();
+  act(() => device.sendHeading(100));
+  await cameraAt({ heading: 100 });
+  await pass(3000);
+  expect(useSettings.getState()).toBe(before);
 });
 
 test('a small pan reads no SQL, and neither it nor a selection changes a source', async () => {

@@ -7,6 +7,7 @@ import type { Selection } from '@/domain/map/selection';
 import { useMapPlace } from '@/hooks/discover/use-map-place';
 import { useMapSources } from '@/hooks/discover/use-map-sources';
 import { useMapTap } from '@/hooks/discover/use-map-tap';
+import { useMarkers } from '@/hooks/discover/use-markers';
 import { usePosition } from '@/hooks/discover/use-position';
 import { useSelection } from '@/hooks/discover/use-selection';
 import { catchBackButton } from '@/lib/device/back-button';
@@ -27,11 +28,12 @@ const onCameraRest = (camera: Camera): void => dispatch({ type: 'rested', camera
 function SessionMap(props: { selection: Selection | null; covered: number }): ReactNode {
   const [{ view: opening, command: made }] = useState(useMapSession.getState);
   const command = useMapSession((session) => session.command);
-  const tap = useMapTap(props.selection);
+  const markers = useMarkers();
+  const tap = useMapTap(markers, props.selection);
   return (
     <TerrainMap
       opening={opening}
-      sources={useMapSources(props.selection)}
+      sources={useMapSources(markers, props.selection)}
       command={command === made ? null : command}
       covered={props.covered}
       onGesture={onGesture}

@@ -4,11 +4,8 @@ import type { SearchedArea } from '@/domain/geo/coverage';
 import { boxOf } from '@/domain/geo/grid';
 import type { CacheWindow } from '@/domain/map/windows';
 import { peaksInBox, type Peak } from '@/domain/peaks/peaks';
-import type { Place } from '@/domain/places/places';
-import { readDrawnPlaces } from '@/lib/area-cache/places';
 import { readPeaks } from '@/lib/area-cache/read-peaks';
 import { readSearchedAreas } from '@/lib/area-cache/searched-areas';
-import { useMapSession } from '@/store/map-session';
 import { useSavedSummits } from '../journal/use-summits';
 
 export const NOTHING: never[] = [];
@@ -18,7 +15,6 @@ export interface Read<T> {
   data: T | undefined;
   /** Until then, having nothing does not mean that there is nothing. */
   isRead: boolean;
-  error: Error | null;
 }
 
 /** Reads a window on the cache. With no window there is nothing to read. */
@@ -27,7 +23,7 @@ export function useWindow<Window, T>(
   window: Window | null | undefined | false,
   read: (window: Window, signal: AbortSignal) => Promise<T>,
 ): Read<T> {
-  const { data, error, isSuccess, isPlaceholderData, isFetching } = useQuery({
+  const { data, isSuccess, isPlaceholderData, isFetching } = useQuery({
     queryKey: ['cache', what, window],
     queryFn: window ? ({ signal }) => read(window, signal) : skipToken,
     placeholderData: keepPreviousData,
@@ -36,8 +32,8 @@ export function useWindow<Window, T>(
     // A window can hold megabytes, and one that was panned away from is seldom asked for again.
     gcTime: 0,
   });
-  if (!window) return { data: undefined, isRead: true, error: null };
-  return { data, error, isRead: isSuccess && !isPlaceholderData && !isFetching };
+  if (!window) return { data: undefined, isRead: true };
+  return { data, isRead: isSuccess && !isPlaceholderData && !isFetching };
 }
 
 export function usePeaksIn(window: CacheWindow | undefined): Read<Peak[]> & { data: Peak[] } {
@@ -48,14 +44,8 @@ export function usePeaksIn(window: CacheWindow | undefined): Read<Peak[]> & { da
       window ? peaksInBox(boxOf(window), cached.data ?? NOTHING, saved.data ?? NOTHING) : NOTHING,
     [window, cached.data, saved.data],
   );
-  return { ...cached, data, isRead: cached.isRead && !saved.isPending };
+  return { data, isRead: cached.isRead && saved.isSuccess };
 }
 
 export const useSearchedAreas = (): UseQueryResult<SearchedArea[]> =>
   useQuery({ queryKey: ['cache', 'areas'], queryFn: readSearchedAreas, structuralSharing: false });
-
-/** Huts, passes, car parks and villages come and go with the paths. */
-export function usePlacesInView(): Place[] {
-  const window = useMapSession(({ drawn }) => drawn.paths);
-  return useWindow('places', window, readDrawnPlaces).data ?? NOTHING;
-}

@@ -17,13 +17,8 @@ import { useOutline } from '../offline/use-saved-areas';
 import { useNow } from '../use-clock';
 import { useUnits } from '../use-units';
 import { useWayUpSource } from '../ways-up/use-chosen-way';
-import {
-  NOTHING,
-  usePeaksIn,
-  usePlacesInView,
-  useSearchedAreas,
-  useWindow,
-} from './use-cache-window';
+import { NOTHING, useSearchedAreas, useWindow } from './use-cache-window';
+import type { Markers } from './use-markers';
 
 function useChosenSources(selection: Selection | null): MapSources {
   const units = useUnits();
@@ -62,12 +57,10 @@ function usePositionSources(): MapSources {
 }
 
 /** What the map draws. Each source keeps its identity until its own data changes. */
-export function useMapSources(selection: Selection | null): MapSources {
+export function useMapSources({ peaks, places }: Markers, selection: Selection | null): MapSources {
   const units = useUnits();
   const window = useMapSession((session) => session.drawn.peaks);
   const paths = useMapSession((session) => session.drawn.paths);
-  const peaks = usePeaksIn(window).data;
-  const places = usePlacesInView();
   const { data: areas = NOTHING } = useSearchedAreas();
   return {
     veil: useMemo(() => veilFeatures(areas, window), [areas, window]),

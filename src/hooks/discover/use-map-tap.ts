@@ -5,13 +5,13 @@ import { readPathAt } from '@/lib/area-cache/read-path-at';
 import { tick } from '@/lib/device/haptics';
 import { dispatch, useMapSession } from '@/store/map-session';
 import { useAction } from '../use-action';
-import { usePeaksIn, usePlacesInView } from './use-cache-window';
+import type { Markers } from './use-markers';
 
 /** Opens the card of what a tap meant. A tap on nothing closes the card. */
-export function useMapTap(chosen: Selection | null): (tap: MapTap) => void {
-  const peaks = usePeaksIn(useMapSession((session) => session.drawn.peaks)).data;
-  const places = usePlacesInView();
-
+export function useMapTap(
+  { peaks, places }: Markers,
+  chosen: Selection | null,
+): (tap: MapTap) => void {
   async function find(tap: MapTap): Promise<Selection | undefined> {
     const { key, pathReach } = readTap(tap);
     const { view, drawn } = useMapSession.getState();

@@ -16,8 +16,9 @@ import { useMapSession } from '@/store/map-session';
 import { useSavedSummits } from '../journal/use-summits';
 import { useNow } from '../use-clock';
 import { useBestWays } from '../ways-up/use-best-ways';
-import { NOTHING, usePeaksIn, useSearchedAreas, useWindow } from './use-cache-window';
+import { NOTHING, usePeaksIn, useWindow } from './use-cache-window';
 import { useGround } from './use-ground';
+import { useReadFailure } from './use-read-failure';
 
 export interface PeakListing {
   order: PeakOrder;
@@ -50,15 +51,13 @@ export interface SheetContent {
 
 const NO_ROWS: Rows = { rows: NOTHING, hasMore: false, isRead: true };
 
-function useMatches({ origin }: Frame): Pick<SheetContent, 'tabs' | 'error'> | null {
+function useMatches({ origin }: Frame): SheetContent['tabs'] | null {
   const text = useMapSession((session) => session.nameText.trim());
   const { data: saved = NOTHING, dataUpdatedAt } = useSavedSummits();
   // To about 100 m, which is enough to order matches and spares a search at every step of a walk.
   const near = { lat: +origin.lat.toFixed(3), lon: +origin.lon.toFixed(3) };
-  const { data, error } = useWindow(
-    'names',
-    text !== '' && { text, near, dataUpdatedAt },
-    (_, signal) => findByName(text, near, saved, signal),
+  const { data } = useWindow('names', text !== '' && { text, near, dataUpdatedAt }, (_, signal) =>
+    findByName(text, near, saved, signal),
   );
   const tabs = useMemo(() => {
     const rowsOf = <T extends { otherName: string | null }>(
@@ -75,7 +74,7 @@ function useMatches({ origin }: Frame): Pick<SheetContent, 'tabs' | 'error'> | n
       places: rowsOf(data?.places, ({ item }) => ({ kind: 'place', place: item })),
     };
   }, [data]);
-  return text === '' ? null : { tabs, error };
+  return text === '' ? null : tabs;
 }
 
 /** All that the sheet says, from one frame: what is in it or, once a name is typed, what matches. */
@@ -99,16 +98,15 @@ export function useSheet({ order, unclimbedOnly, path }: PeakListing): SheetCont
   }, [peaks, frame.origin, order, unclimbedOnly, path, ways]);
   const trails = useMemo(() => trailRows(frame, near.data?.trails ?? NOTHING), [frame, near.data]);
   const matches = useMatches(frame);
-  const errors = [useSearchedAreas(), useSavedSummits(), inView, aroundUser, near, matches];
   return {
     frame,
     now,
     ground: useGround(frame, now),
-    error: errors.find((read) => read?.error)?.error ?? null,
+    error: useReadFailure(),
     isByName: matches !== null,
     hasPeaks: peaks.length > 0,
     bestWays: ways,
-    tabs: matches?.tabs ?? {
+    tabs: matches ?? {
       peaks: {
         rows: wanted,
         hasMore: false,

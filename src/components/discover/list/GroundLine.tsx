@@ -7,8 +7,7 @@ import { SaveForOfflineButton } from '../../offline/SaveForOfflineButton';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { StyledText } from '../../ui/StyledText';
 
-function wordsFor({ frame, ground, error, isByName, now }: SheetContent): GroundWords {
-  if (error) return { headline: 'Saved data could not be read', details: [] };
+function wordsFor({ frame, ground, isByName, now }: SheetContent): GroundWords {
   if (isByName) return { headline: 'Names in all searched areas and your journal', details: [] };
   if (frame.isTooWide) return { headline: 'The highest peaks in view, and your own', details: [] };
   return ground ? describeGround(ground, now) : { headline: '', details: [] };
@@ -20,12 +19,12 @@ export function GroundLine({ content }: { content: SheetContent }): ReactNode {
   const { headline, details } = isSearching
     ? { headline: 'Searching…', details: [] }
     : wordsFor(content);
+  // Ground that cannot be read is not called saved.
+  if (content.error && !isSearching) return null;
   return (
     <View className="min-h-11 flex-row items-center gap-2 pb-1.5 pl-1">
       <View className="flex-1 gap-0.5" aria-live="polite">
-        <StyledText as="label" tone={content.error ? 'danger' : 'ink'}>
-          {headline}
-        </StyledText>
+        <StyledText as="label">{headline}</StyledText>
         {isSearching && <ProgressBar name="Searching" />}
         {details.length > 0 && (
           <StyledText as="caption" tone="muted">

@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useAreaSearch } from '@/hooks/discover/area-search';
 import type { PeakListing, SheetContent, SheetTab } from '@/hooks/discover/use-sheet';
-import { reread } from '@/hooks/query-client';
-import { explain } from '@/lib/problems';
-import { Button } from '../../ui/Button';
 import { Skeleton } from '../../ui/Skeleton';
 import { StyledText } from '../../ui/StyledText';
 
@@ -45,17 +41,8 @@ export const ListNote = ({ children }: { children: string }): ReactNode => (
 export function NoRows(props: NoRowsProps): ReactNode {
   const { error, tabs, ground } = props.content;
   const isSearching = useAreaSearch(({ running }) => running !== null);
-  if (error) {
-    return (
-      <View>
-        <ListNote>{explain(error)}</ListNote>
-        <Button
-          label="Try again"
-          onPress={() => Promise.all([reread('cache'), reread('journal')])}
-        />
-      </View>
-    );
-  }
+  // The sheet's head says why.
+  if (error) return null;
   if (isSearching || !ground || !tabs[props.tab].isRead) return <Skeleton shape="rows" />;
   return <ListNote>{whyNoRows(props)}</ListNote>;
 }

@@ -9,7 +9,9 @@ import {
   useFailureAt,
   useRestSeconds,
 } from '@/hooks/discover/area-search';
+import { readAgain, useReadFailure } from '@/hooks/discover/use-read-failure';
 import { useNow } from '@/hooks/use-clock';
+import { explain } from '@/lib/problems';
 import { useIsOffline } from '@/store/connectivity';
 import { useMapSession } from '@/store/map-session';
 import { Button, IconButton } from '../../ui/Button';
@@ -50,6 +52,7 @@ function Notice({ icon, title, detail, isBad, onDismiss, children }: NoticeProps
 /** They sit in the head of the sheet, so no height of it hides them and they cover no peak. */
 export function Notices({ box }: { box: CellRange }): ReactNode {
   const failure = useFailureAt(box);
+  const unread = useReadFailure();
   const isResting = useRestSeconds() > 0;
   const now = useNow();
   const isLocating = useMapSession(
@@ -59,6 +62,16 @@ export function Notices({ box }: { box: CellRange }): ReactNode {
     <>
       {useIsOffline() && <Notice icon="wifi-off" title="Offline – showing saved summits" />}
       {isLocating && <Notice icon="crosshair" title="Finding your position…" />}
+      {unread && (
+        <Notice
+          isBad
+          icon="alert-circle"
+          title="Saved data could not be read"
+          detail={explain(unread)}
+        >
+          <Button label="Try again" kind="plain" className="-ml-2" onPress={readAgain} />
+        </Notice>
+      )}
       {failure && (
         <Notice
           isBad
