@@ -1,6 +1,7 @@
 import { unsearchedCells, type SearchedArea } from '@/domain/geo/coverage';
-import { boxAround, boxHolds, type LatLon } from '@/domain/geo/geo';
+import { boundsOf, degreeSize, type LatLon } from '@/domain/geo/geo';
 import { cellAt } from '@/domain/geo/grid';
+import { groupBy } from '@/domain/group-by';
 import { findBestWays } from '@/domain/trails/ways-up/best-ways';
 import { spotOf } from '@/domain/trails/ways-up/profile';
 import type { WayUpOutline } from '@/domain/trails/ways-up/way-up';
@@ -12,7 +13,16 @@ import { closeCells, finish, rangeNear, REACHES_M } from './work';
 export type BestWays = Map<number, WayUpOutline | null>;
 
 // One search takes in the peaks of a close view. Matches for a name may be a continent apart.
-const TOGETHER_M = 15_000;
+const TOGETHER_M = 30_000;
+
+/** In squares counted from their corner, since each search reads the ground around its peaks anew. */
+function inSquares(peaks: LatLon[]): Iterable<LatLon[]> {
+  const { south, west } = boundsOf(peaks);
+  const { east, north } = degreeSize(south);
+  const squareOf = ({ lat, lon }: LatLon): string =>
+    [(lat - south) * north, (lon - west) * east].map((m) => Math.floor(m / TOGETHER_M)).join();
+  return groupBy(peaks, squareOf).values();
+}
 
 async function searchTogether(
   peaks: LatLon[],
@@ -48,11 +58,7 @@ export async function learnBestWays(
   const fresh = peaks.filter((peak) => !known.has(spotOf(peak)));
   const cells = fresh.map(({ lat, lon }) => cellAt(lat, lon));
   const unsearched = new Set(unsearchedCells(cells, areas, 'close'));
-  let waiting = fresh.filter((_, i) => !unsearched.has(cells[i]!));
-  while (waiting[0]) {
-    const box = boxAround(waiting[0], TOGETHER_M);
-    const together = waiting.filter((peak) => boxHolds(box, peak));
+  for (const together of inSquares(fresh.filter((_, i) => !unsearched.has(cells[i]!)))) {
     for (const [spot, way] of await searchTogether(together, areas, signal)) known.set(spot, way);
-    waiting = waiting.filter((peak) => !boxHolds(box, peak));
   }
 }

@@ -22,11 +22,14 @@ export function closeCells(range: CellRange, areas: SearchedArea[]): Set<number>
   return cells;
 }
 
+// Half a frame, since it runs while the hiker scrolls the list or moves the map.
+const SLICE_MS = 8;
+
 /** Runs long work in slices of time, until it is done or no longer wanted. */
 export async function finish<T>(work: Work<T>, signal?: AbortSignal): Promise<T> {
   for (let step = work.next(); ; step = work.next()) {
     if (step.done) return step.value;
-    await giveWay();
+    await giveWay(SLICE_MS);
     if (signal?.aborted) throw new Error('No longer wanted');
   }
 }
