@@ -34,7 +34,9 @@ export function nameKeys(names: string[]): NameKeys {
     const folded = foldName(name);
     spellings.add(folded).add(shorten(folded)).add(lengthen(folded));
     const lower = name.toLowerCase();
-    if (lower !== folded) spellings.add(foldName(spellUmlauts(lower.normalize())));
+    if (lower === folded) continue;
+    const spelled = spellUmlauts(lower.normalize());
+    if (spelled !== lower) spellings.add(foldName(spelled));
   }
   spellings.delete('');
   const words = `| ${[...spellings].join(' | ')} |`;

@@ -5,7 +5,7 @@ export const ELEVATION_RANGE = { min: -500, max: 8900 };
 
 const HIGHEST_IN_FEET = 29_999;
 // What nearly every tag holds; three decimals are left to the careful reader.
-const PLAIN = /^\d+(?:\.\d\d?)?$/;
+const PLAIN = /^\d+(?:[.,]\d\d?)?$/;
 const ABOVE_SEA =
   / ?(?:a\.? ?(?:m\.? ?)?s\.? ?l|s\.? ?n\.? ?m|s\.? ?l\.? ?m|ü\.? ?(?:m|a|nn|nhn)|n\.? ?(?:p\.? ?)?m|o\.? ?h|ö\.? ?h)\.?$/;
 
@@ -18,7 +18,7 @@ function readSpelling(tag: string): number | null {
 
 /** Metres from an `ele` tag, or null where it is unreadable, ambiguous or out of range. */
 export function readElevationTag(tag: string): number | null {
-  const metres = PLAIN.test(tag) ? Number(tag) : readSpelling(tag);
+  const metres = PLAIN.test(tag) ? Number(tag.replace(',', '.')) : readSpelling(tag);
   return metres !== null && metres >= ELEVATION_RANGE.min && metres <= ELEVATION_RANGE.max
     ? metres
     : null;

@@ -47,10 +47,25 @@ async function uniteAcrossGaps(ways: CachedWay[], unite: Unite): Promise<void> {
   });
 }
 
+async function meetEndToEnd(ways: CachedWay[]): Promise<boolean> {
+  const { rootOf, unite } = createSets(ways.length);
+  const wayAt = new Map<number, number>();
+  await mapInSlices(ways, (way, index) => {
+    for (const at of endsOf(way)) {
+      const key = pointKey(way.points, at);
+      unite(index, wayAt.get(key) ?? index);
+      wayAt.set(key, index);
+    }
+  });
+  return ways.every((_, index) => rootOf(index) === rootOf(0));
+}
+
 async function joinNamesakes(
   ways: CachedWay[],
   stepsByEnd: Map<number, CachedWay[]>,
 ): Promise<CachedWay[][]> {
+  // Most trails are ways laid end to end, and then their other points need no look.
+  if (await meetEndToEnd(ways)) return [ways];
   const { rootOf, unite } = createSets(ways.length);
   const wayAt = new Map<number, number>();
   const touched = new Set<CachedWay>();

@@ -57,12 +57,12 @@ async function selectBest<Row>(
   [from, ...fromParams]: [from: string, ...params: SqlValue[]],
   limit: number,
 ): Promise<(Row & Ranked)[]> {
-  function select(filter: Tier): Promise<(Row & Ranked)[]> {
+  function select(filter: Tier, tiers: Tier[]): Promise<(Row & Ranked)[]> {
     const params = [...fromParams];
     const bound = (value: SqlValue): string => `?${params.push(value)}`;
     const holds = ([key, texts]: Tier): string =>
       texts.map((text) => `instr(${key}, ${bound(text)})`).join(' AND ');
-    const ranks = query.tiers.map((tier, rank) => `WHEN ${holds(tier)} THEN ${rank}`);
+    const ranks = tiers.map((tier, rank) => `WHEN ${holds(tier)} THEN ${rank}`);
     const north = `(lat - ${bound(origin.lat)})`;
     const lon = bound(origin.lon);
     // The short way round the earth.
@@ -78,8 +78,10 @@ async function selectBest<Row>(
     return areaCache.read(async (sql) => (signal?.aborted ? [] : sql.all(statement, params)));
   }
   // One letter is in nearly every name. If enough words start with it, the rest need no ranking.
-  const starting = query.needed.join('').length === 1 ? await select(query.tiers.at(-1)!) : [];
-  return starting.length > limit ? starting : select(['letters', query.needed]);
+  const { needed, tiers } = query;
+  const isLetter = needed.join('').length === 1;
+  const starting = isLetter ? await select(tiers.at(-1)!, tiers.slice(0, -1)) : [];
+  return starting.length > limit ? starting : select(['letters', needed], tiers);
 }
 
 function bestOf<Item extends Match<unknown>>(matches: Item[], limit: number): Matches<Item> {
