@@ -4,7 +4,7 @@ import type { CellRange } from '@/domain/geo/grid';
 import { areasToMind } from '@/domain/offline/saved-area';
 import { formatRoughBytes } from '@/domain/offline/words';
 import { useDownloads } from '@/hooks/offline/download';
-import { declineProposal, hideOutline, useAcceptProposal } from '@/hooks/offline/use-area-actions';
+import { closeProposal, hideOutline, useAcceptProposal } from '@/hooks/offline/use-area-actions';
 import { useSavedAreas } from '@/hooks/offline/use-saved-areas';
 import type { Proposal } from '@/lib/offline-maps/proposal';
 import { Button, IconButton } from '../ui/Button';
@@ -34,7 +34,7 @@ function Confirmation({ proposal }: { proposal: Proposal }): ReactNode {
           </Remark>
         ))}
         <View className="mt-1 flex-row flex-wrap gap-2">
-          <Button label="Not now" className="grow" onPress={declineProposal} />
+          <Button label="Not now" className="grow" onPress={closeProposal} />
           <Button
             label="Download"
             kind="primary"

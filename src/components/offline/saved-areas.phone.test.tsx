@@ -7,6 +7,7 @@ import {
   act,
   answer,
   AT_VALLEY,
+  camera,
   drag,
   drawn,
   endApp,
@@ -67,6 +68,17 @@ function needsOfMap() {
   });
   return { sources: props.flatMap(({ url }) => url ?? []), fonts };
 }
+
+test('after “Download” the map is back where it was, and the first line says when that is ready', async () => {
+  await launch(AT_VALLEY);
+  const before = camera();
+  await press('Save for offline');
+  await waitFor(() => expect(camera().zoom).toBeLessThan(11));
+  await press('Download');
+  await untilStopped();
+  expect(camera()).toEqual(before);
+  await waitFor(() => expect(screen.getAllByText('Ready offline')).toHaveLength(2));
+});
 
 test('a large area comes in pieces, stops and resumes only for a press, and ends ready', async () => {
   device.network = 'cellular';

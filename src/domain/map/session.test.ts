@@ -58,6 +58,7 @@ test.each([
   ['a link moves the map each time', [went(FAR.peak), GESTURE, rested(46, 7), went(FAR.peak)], { lat: 42.6, lift: 0 }, {}],
   ['a link closes the card and clears the name', [typed('a'), picked(HORN, 'list'), went(HOME)], HOME, { cards: [], nameText: '' }],
   ['zooming in to search keeps the typed name', [rested(46, 7, 4), typed('a'), ZOOM_IN], { lat: 46, zoom: expect.closeTo(11.6, 0) }, { nameText: 'a' }],
+  ['a return restores the whole camera', [went(FAR.peak), { type: 'returned', to: { ...HOME, bearing: 30, pitch: 60, lift: 140 } }], { ...HOME, bearing: 30, pitch: 60, lift: 140 }, {}],
   ['locating with no fix waits for one', [GESTURE, LOCATE], null, { steering: 'position' }],
   ['and goes there', [GESTURE, LOCATE, fix(47, 9)], { lat: 47, lon: 9 }, {}],
   ['after locating the map follows', [fix(47, 9), LOCATE, fix(47.01, 9)], { lat: 47.01 }, {}],

@@ -44,6 +44,7 @@ export type MapEvent =
   | { type: 'closed' }
   | { type: 'typed'; text: string }
   | { type: 'went'; to: Destination }
+  | { type: 'returned'; to: Camera }
   | { type: 'zoomedIn' }
   | { type: 'framed'; box: Box }
   | { type: 'facedNorth' }
@@ -192,6 +193,8 @@ function act(session: State, event: MapEvent): Step {
         { ...inHand(session), cards: [], nameText: '' },
         aimAt({ ...view, lift: 0 }, event.to),
       );
+    case 'returned':
+      return move(inHand(session), { ...event.to, width: view.width, height: view.height });
     case 'zoomedIn':
       return move(inHand(session), aimAt({ ...view, lift: 0 }, { lat: view.lat, lon: view.lon }));
     case 'framed':

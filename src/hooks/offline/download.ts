@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { MapPlace } from '@/domain/map/camera';
+import type { Camera } from '@/domain/map/camera';
 import type { SavedArea } from '@/domain/offline/saved-area';
 import { downloadArea, type Progress } from '@/lib/offline-maps/download';
 import { CAUSES } from '@/lib/offline-maps/failure';
@@ -21,7 +21,7 @@ interface Running {
 
 interface Downloads {
   /** Waiting for "Download", with where the map was before it drew back to show the outline. */
-  proposal: (Proposal & { cameFrom: MapPlace }) | null;
+  proposal: (Proposal & { cameFrom: Camera }) | null;
   running: Running | null;
   progress: Progress | null;
   /** Why the last download ended early. */

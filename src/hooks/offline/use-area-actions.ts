@@ -17,16 +17,17 @@ export const canSaveAreas = (): boolean => mapStore.isAvailable();
 
 export const useProposeArea = (): Action<CellRange> =>
   useAction(NOT_SAVED, async (range) => {
-    const { lat, lon, zoom } = useMapSession.getState().view;
-    const proposal = { ...(await propose(range)), cameFrom: { lat, lon, zoom } };
+    const cameFrom = useMapSession.getState().view;
+    const proposal = { ...(await propose(range)), cameFrom };
     useDownloads.setState({ proposal, shownId: null });
     showBox(boxOf(range));
   });
 
-export function declineProposal(): void {
+/** The map goes back to the view whose search box was proposed. */
+export function closeProposal(): void {
   const { proposal } = useDownloads.getState();
   useDownloads.setState({ proposal: null });
-  if (proposal) dispatch({ type: 'went', to: proposal.cameFrom });
+  if (proposal) dispatch({ type: 'returned', to: proposal.cameFrom });
 }
 
 export const useAcceptProposal = (): Action<Proposal> =>
@@ -34,6 +35,7 @@ export const useAcceptProposal = (): Action<Proposal> =>
     const area = { id: randomUUID(), name, range, map: null, nextMap: null, halvings: 0 };
     await writeSavedArea(area);
     await recheckSavedAreas();
+    closeProposal();
     startDownload(area);
   });
 
