@@ -3,6 +3,8 @@ import { areSound, type PackedLines } from '@/domain/trails/lines';
 import { DamagedError, type Sql, type SqlValue } from '../sqlite/database';
 
 const ROWS_PER_CALL = 2500;
+// The offset stops SQLite from merging the two queries, which would parse a row again for each column.
+const PARSED_ROWS = '(SELECT jsonb(value) AS value FROM json_each(?1) LIMIT -1 OFFSET 0)';
 
 /** A row's plain columns, and then each of its blobs as the runs of numbers that it is made of. */
 export type BlobRow = [facts: unknown[], ...blobs: ArrayLike<number>[][]];
@@ -42,7 +44,7 @@ export async function insertBlobs<T>(
     for (let i = 0, at = 0; i < runs.length; at += runs[i++]!.length) numbers.set(runs[i]!, at);
     // Without blobs the statement has no second parameter.
     const blob = count > 0 ? [new Uint8Array(numbers.buffer)] : [];
-    await sql.run(`INSERT INTO ${table} SELECT ${columns} FROM json_each(?1)`, [
+    await sql.run(`INSERT INTO ${table} SELECT ${columns} FROM ${PARSED_ROWS}`, [
       JSON.stringify(rows),
       ...blob,
     ]);
