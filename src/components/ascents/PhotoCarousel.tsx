@@ -16,11 +16,6 @@ interface PhotoCarouselProps {
 export function PhotoCarousel({ photos, first = 0, onOpen }: PhotoCarouselProps): ReactNode {
   const carousel = useRef<CarouselRef>(null);
   const [shown, setShown] = useState(first);
-  // In a browser, a drag with the mouse ends in a click.
-  const isMoving = useRef(false);
-  const openIfStill = (index: number): void => {
-    if (!isMoving.current) onOpen?.(index);
-  };
   return (
     <View className="flex-1">
       <Carousel
@@ -31,15 +26,11 @@ export function PhotoCarousel({ photos, first = 0, onOpen }: PhotoCarouselProps)
         renderWindowSize={3}
         style={{ width: '100%', flex: 1 }}
         keyExtractor={(photo) => photo.id}
-        onScrollStart={() => (isMoving.current = true)}
-        onSnapToItem={(index) => {
-          isMoving.current = false;
-          setShown(index);
-        }}
+        onSnapToItem={setShown}
         // Leaves upright drags to the page.
         onConfigurePanGesture={(pan) => pan.activeOffsetX([-10, 10])}
         renderItem={({ item, index }) => (
-          <StoredPhoto photo={item} index={index} fit="contain" onOpen={onOpen && openIfStill} />
+          <StoredPhoto photo={item} index={index} fit="contain" onOpen={onOpen} />
         )}
       />
       {photos.length > 1 && (

@@ -7,10 +7,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { queryClient } from '@/hooks/query-client';
 import { usePalette } from '@/hooks/use-palette';
 import { useStartUp } from '@/hooks/use-start-up';
+import { keepDragsFromPressing } from '@/lib/device/drags';
 import { ToastHost } from '../ui/ToastHost';
 import { Themed } from './Themed';
 
 void SplashScreen.preventAutoHideAsync();
+keepDragsFromPressing();
 
 function Screens(): ReactNode {
   const isReady = useStartUp();
