@@ -7,6 +7,8 @@ import { startDemo } from '../tools/demo/server';
 
 export { expect };
 export const BANNER = 'Offline – showing saved summits';
+/** For tests that are not about movement, whose every frame is drawn in software. */
+export const STILL = { contextOptions: { reducedMotion: 'reduce' } };
 
 function regionNamed(name) {
   if (name === 'made-up') return madeUpRegion();

@@ -16,15 +16,16 @@ test.describe('on the made-up range', () => {
     await expect(app.text('Demo · made-up mountains')).toBeVisible();
     expect(await app.onMap((map) => [map.getPitch(), map.getMaxPitch()])).toEqual([45, 75]);
     await app.press('Expand list');
+    // Playwright would scroll the sheet to reach what no finger could, so each slide is waited for.
+    await expect(app.rows.first()).toBeInViewport({ ratio: 1 });
     await app.choose('Highest');
     await app.press('Expand list');
-    await expect(app.button('Collapse list')).toBeVisible();
+    await expect(app.rows.nth(2)).toBeInViewport({ ratio: 1 });
     const list = page.getByTestId('nearby-rows');
     await list.hover({ position: { x: 100, y: 120 } });
     await page.mouse.wheel(0, 420);
     await expect.poll(() => list.evaluate((it) => it.scrollTop)).toBe(420);
-    const row = app.rows.nth(6);
-    // Playwright would scroll the list to reach a row that no finger could.
+    const row = app.rows.nth(5);
     await expect(row).toBeInViewport({ ratio: 1 });
     const [name] = (await row.getAttribute('aria-label')).split(',');
     await row.click();

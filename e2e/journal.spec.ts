@@ -1,4 +1,6 @@
-import { expect, picture, test } from './app';
+import { expect, picture, STILL, test } from './app';
+
+test.use(STILL);
 
 test.beforeEach(async ({ page, app }) => {
   await page.goto('/summits');

@@ -1,6 +1,6 @@
 import { decodeReply } from '../src/lib/overpass/decode';
 import { REGIONS, sharedJson } from '../test/shared-data';
-import { expect, test } from './app';
+import { expect, STILL, test } from './app';
 
 const PILL = 'Search peaks and trails';
 
@@ -130,7 +130,7 @@ test.describe('andorra-2025', () => {
 });
 
 test.describe('andorra', () => {
-  test.use({ region: 'andorra' });
+  test.use({ region: 'andorra', ...STILL });
 
   for (const view of [{ zoom: 11 }, { zoom: 12.3, bearing: 120 }]) {
     test(`at zoom ${view.zoom} a tap on the middle of any label opens its peak`, async ({
