@@ -47,35 +47,29 @@ async function uniteAcrossGaps(ways: CachedWay[], unite: Unite): Promise<void> {
   });
 }
 
-async function meetEndToEnd(ways: CachedWay[]): Promise<boolean> {
-  const { rootOf, unite } = createSets(ways.length);
-  const wayAt = new Map<number, number>();
-  await mapInSlices(ways, (way, index) => {
-    for (const at of endsOf(way)) {
-      const key = pointKey(way.points, at);
-      unite(index, wayAt.get(key) ?? index);
-      wayAt.set(key, index);
-    }
-  });
-  return ways.every((_, index) => rootOf(index) === rootOf(0));
-}
-
 async function joinNamesakes(
   ways: CachedWay[],
   stepsByEnd: Map<number, CachedWay[]>,
 ): Promise<CachedWay[][]> {
-  // Most trails are ways laid end to end, and then their other points need no look.
-  if (await meetEndToEnd(ways)) return [ways];
   const { rootOf, unite } = createSets(ways.length);
+  const isOneTrail = (): boolean => ways.every((_, index) => rootOf(index) === rootOf(0));
   const wayAt = new Map<number, number>();
+  const uniteAtShared = (which: 'ends' | 'points'): Promise<unknown> =>
+    mapInSlices(ways, ({ points }, index) => {
+      const step = which === 'ends' ? Math.max(2, points.length - 2) : 2;
+      for (let i = 0, end = points.length; i < end; i += step) {
+        const key = pointKey(points, i);
+        const other = wayAt.get(key);
+        if (other === undefined) wayAt.set(key, index);
+        else unite(index, other);
+      }
+    });
+  // Most trails are ways laid end to end, and then their other points need no look.
+  await uniteAtShared('ends');
+  if (isOneTrail()) return [ways];
+  await uniteAtShared('points');
   const touched = new Set<CachedWay>();
-  await mapInSlices(ways, (way, index) => {
-    for (let i = 0, { points } = way, end = points.length; i < end; i += 2) {
-      const key = pointKey(points, i);
-      const other = wayAt.get(key);
-      if (other === undefined) wayAt.set(key, index);
-      else unite(index, other);
-    }
+  await mapInSlices(ways, (way) => {
     for (const at of endsOf(way)) {
       stepsByEnd.get(pointKey(way.points, at))?.forEach((steps) => touched.add(steps));
     }
@@ -88,7 +82,7 @@ async function joinNamesakes(
     }
   }
   links.forEach(({ from, to }) => unite(from, to));
-  if (ways.some((_, index) => rootOf(index) !== rootOf(0))) await uniteAcrossGaps(ways, unite);
+  if (!isOneTrail()) await uniteAcrossGaps(ways, unite);
   const groups = groupBy(ways, (_, index) => rootOf(index));
   links.forEach(({ steps, from }) => groups.get(rootOf(from))!.push(steps));
   return [...groups.values()];
