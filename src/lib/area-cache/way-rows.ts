@@ -86,14 +86,14 @@ export async function selectNumbers(
   return JSON.parse(row!.numbers) as number[];
 }
 
+/** The same for a query whose one parameter is a list. */
+export const selectFor = async (sql: Sql, query: string, list: unknown[]): Promise<number[]> =>
+  list.length === 0 ? [] : selectNumbers(sql, query, [JSON.stringify(list)]);
+
 export async function nextId(sql: Sql, table: string): Promise<number> {
   const [last] = await sql.all<{ id: number | null }>(`SELECT max(id) AS id FROM ${table}`);
   return (last!.id ?? 0) + 1;
 }
-
-/** The same for a query whose one parameter is a list. */
-export const selectFor = async (sql: Sql, query: string, list: unknown[]): Promise<number[]> =>
-  list.length === 0 ? [] : selectNumbers(sql, query, [JSON.stringify(list)]);
 
 async function selectByIds(sql: Sql, ids: number[]): Promise<CachedWay[]> {
   let ways: CachedWay[] = [];
