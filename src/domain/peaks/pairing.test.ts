@@ -92,7 +92,7 @@ describeWithShared('on real ground', () => {
   test('no other rock tower is taken for a climbed neighbour that has left the map', async () => {
     const towers = await peaksOf('saxon-switzerland');
     const taken = climbed(towers).flatMap((summit, i) => {
-      const others = towers.filter((it, at) => at !== i && Math.abs(it.lat - summit.lat) < 0.002);
+      const others = towers.filter((it, at) => at !== i && Math.abs(it.lat - summit.lat) < 0.01);
       const twin = others[showCached(others, [summit]).indexOf(summit)];
       return twin ? `${summit.name} → ${twin.name}` : [];
     });
