@@ -1,4 +1,4 @@
-import type { Box, Points } from '../geo/geo';
+import type { Box, LatLon, Points } from '../geo/geo';
 import type { TrailDescription, WayKind, WayTraits } from './traits';
 
 export interface CachedWay {
@@ -13,6 +13,9 @@ export interface CachedWay {
   points: Points;
   lengthM: number;
 }
+
+/** A ford, ladder, gate or hazard that is mapped as one point of a way. */
+export interface Obstacle extends LatLon, Pick<WayTraits, 'flags' | 'notes'> {}
 
 /** A marked route, or ways of one name that join. */
 export interface Trail {

@@ -27,7 +27,24 @@ export const CAUTION = {
   hazard: 512,
   abandoned: 1024,
   ford: 2048,
+  glacier: 4096,
+  informal: 8192,
 } as const;
+
+/** More bits of `flags`, which matter to a route but warn of nothing. */
+export const USE = {
+  /** Walkers may go only in the order of its points. */
+  forwardOnly: 1 << 20,
+  backwardOnly: 1 << 21,
+  /** A tunnel or a bridge, whose height is not the terrain's. */
+  offTerrain: 1 << 22,
+  /** Its tags let the public drive on it. */
+  carsAllowed: 1 << 23,
+  /** Its tags, or a barrier's, keep the public's cars out. */
+  carsBarred: 1 << 24,
+} as const;
+
+export const ANY_CAUTION = (1 << 20) - 1;
 
 export type CautionName = keyof typeof CAUTION;
 
@@ -56,6 +73,7 @@ const ALPINE = 4;
 /** Most serious first, which is the order they are told in. */
 const CAUTION_WORDS: Record<CautionName, string> = {
   closed: 'Closed to walkers',
+  glacier: 'Glacier',
   military: 'Military ground',
   closedAtTimes: 'Closed at times',
   permit: 'Permit needed',
@@ -65,6 +83,7 @@ const CAUTION_WORDS: Record<CautionName, string> = {
   aided: 'Ladders or ropes',
   hazard: 'Hazard',
   abandoned: 'Abandoned',
+  informal: 'Unofficial path',
   faint: 'Hard to follow',
   ford: 'Ford',
 };
