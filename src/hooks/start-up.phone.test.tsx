@@ -5,7 +5,7 @@ import { Alert, Platform } from 'react-native';
 import { areaCache } from '@/lib/area-cache/database';
 import { deleteAscent, getAscent } from '@/lib/journal/ascents';
 import { importPhoto } from '@/lib/photos/store';
-import { inTurn } from '@/lib/photos/turns';
+import { withPhotoFolderLock } from '@/lib/photos/lock';
 import { act, answer, endApp, find, launch, pass, press, screen, waitFor } from '@test/phone/app';
 import { backupExclusion } from '@test/phone/device';
 import { files, filesIn, Paths } from '@test/phone/file-system';
@@ -23,7 +23,7 @@ async function restart(url = '/summits') {
   await launch(url);
   await find('heading', url === '/summits' ? 'Summits' : 'Settings');
   await pass(100);
-  await act(() => inTurn(async () => {}));
+  await act(() => withPhotoFolderLock(async () => {}));
 }
 
 test('a lost journal is reported, no start deletes its photos, and a backup brings it back', async () => {

@@ -7,7 +7,7 @@ import type { OnProgress } from '@/lib/backup/types';
 import { describeRestored, describeSaved } from '@/lib/backup/wording';
 import { ask } from '@/lib/device/ask';
 import { completeSummits } from '@/lib/journal/complete-summits';
-import { inTurn } from '@/lib/photos/turns';
+import { withPhotoFolderLock } from '@/lib/photos/lock';
 import { explain } from '@/lib/problems';
 import { changeSettings } from '@/store/settings';
 import { reread } from './query-client';
@@ -53,7 +53,7 @@ export const saveToFile = (): Promise<void> =>
       `summit-journal-${format(now, 'yyyy-MM-dd-HHmmss')}.zip`,
     );
     if (!destination) return null;
-    const saved = await inTurn(() => saveBackup(destination, onProgress));
+    const saved = await withPhotoFolderLock(() => saveBackup(destination, onProgress));
     changeSettings({ lastBackupAt: now });
     return describeSaved(saved);
   });
@@ -62,7 +62,7 @@ export const restoreFromFile = (): Promise<void> =>
   run('Restoring backup', 'Nothing was restored', async (onProgress) => {
     const source = await chooseSource();
     if (!source) return null;
-    const restored = await inTurn(() => restoreBackup(source, onProgress));
+    const restored = await withPhotoFolderLock(() => restoreBackup(source, onProgress));
     await completeSummits().catch(() => false);
     await Promise.all([reread('journal'), reread('photo'), reread('storage')]);
     return describeRestored(restored);

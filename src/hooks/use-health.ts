@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { withWorkoutFigures, type AscentDraft } from '@/domain/journal/ascent-form';
-import { dayEitherSide, type Day } from '@/domain/journal/day';
+import { dayEitherSide, type Day } from '@/domain/quantities/day';
 import { formatDistance, formatHoursAndMinutes } from '@/domain/quantities/format';
 import type { WorkoutSummary } from '@/domain/journal/workout';
 import { ask } from '@/lib/device/ask';

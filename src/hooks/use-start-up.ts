@@ -12,9 +12,9 @@ import { ask } from '@/lib/device/ask';
 import { keepOutOfBackups } from '@/lib/device/backup';
 import { watchDisconnected } from '@/lib/device/connection';
 import { readStoredDraft } from '@/lib/journal/draft';
-import { findLoss, hasRecords, rememberHasRecords } from '@/lib/journal/loss';
+import { findLoss, hasRecords, rememberHasRecords } from '@/lib/backup/lost-journal';
 import { sweepStrayPhotos } from '@/lib/photos/sweep';
-import { inTurn } from '@/lib/photos/turns';
+import { withPhotoFolderLock } from '@/lib/photos/lock';
 import { explain } from '@/lib/problems';
 import { reportDisconnected } from '@/store/connectivity';
 import { loadSettings } from '@/store/settings';
@@ -54,7 +54,7 @@ async function offerRestoreIfLost(): Promise<void> {
 /** Tidies up after the last run, and says what it left undone. */
 async function pickUp(reopenEditor: () => void): Promise<void> {
   const draft = await readStoredDraft();
-  inTurn(() => sweepStrayPhotos(draft).finally(deleteWorkingCopy)).catch(ignore);
+  withPhotoFolderLock(() => sweepStrayPhotos(draft).finally(deleteWorkingCopy)).catch(ignore);
   if (draft === 'unreadable') {
     await ask({
       title: 'An unsaved ascent was lost',

@@ -6,7 +6,7 @@ import { clearTileCache } from '@/lib/device/mapbox';
 import { journal } from '@/lib/journal/database';
 import { deleteReplyCopy } from '@/lib/overpass/text-of';
 import { deleteAllPhotoFiles, deleteTemporaryFiles } from '@/lib/photos/files';
-import { inTurn } from '@/lib/photos/turns';
+import { withPhotoFolderLock } from '@/lib/photos/lock';
 import { resetSettings } from '@/store/settings';
 import { closeWay } from '@/store/way-up';
 import { dropSearch } from './discover/area-search';
@@ -48,7 +48,7 @@ async function runSteps(from: number): Promise<void> {
 }
 
 /** Deletes all that the app stores. It needs no free space, and a step that fails stops no other. */
-export const wipe = (): Promise<void> => inTurn(() => runSteps(0));
+export const wipe = (): Promise<void> => withPhotoFolderLock(() => runSteps(0));
 
 /** Goes on with a wipe during which the app was ended. */
 export async function finishWipe(): Promise<void> {

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { dayOf } from '@/domain/journal/day';
+import { dayOf } from '@/domain/quantities/day';
 import { formatAge, formatDay } from '@/domain/quantities/format';
 import {
   cancelBackupWork,

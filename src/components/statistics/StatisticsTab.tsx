@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { dayOf } from '@/domain/journal/day';
+import { dayOf } from '@/domain/quantities/day';
 import {
   formatDistance,
   formatHoursAndMinutes,

@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
-import { dayOf, startOfDay } from '@/domain/journal/day';
+import { dayOf, startOfDay } from '@/domain/quantities/day';
 import { formatDay } from '@/domain/quantities/format';
 import { Touchable } from './Button';
 import type { DayFieldProps } from './day-field-props';

@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { dayOf, startOfDay } from '@/domain/journal/day';
+import { dayOf, startOfDay } from '@/domain/quantities/day';
 import { usePalette } from '@/hooks/use-palette';
 import type { DayFieldProps } from './day-field-props';
 import { FieldFrame } from './Field';

@@ -1,4 +1,4 @@
-import type { Day } from '@/domain/journal/day';
+import type { Day } from '@/domain/quantities/day';
 
 export interface DayFieldProps {
   label: string;

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { isDay } from '@/domain/journal/day';
+import { isDay } from '@/domain/quantities/day';
 import type { Size } from '@/domain/map/camera';
 import { formatDistance, formatHoursAndMinutes, formatMoment } from '@/domain/quantities/format';
 import type { Units } from '@/domain/quantities/units';

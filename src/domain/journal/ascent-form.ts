@@ -1,4 +1,4 @@
-import type { Day } from './day';
+import type { Day } from '../quantities/day';
 import { checkForm, keepUntouched, type CheckedForm } from '../quantities/checked';
 import {
   lengthAsTyped,

@@ -1,4 +1,4 @@
-import type { Day } from './day';
+import type { Day } from '../quantities/day';
 import type { LatLon } from '../geo/geo';
 
 // Moments are milliseconds since 1970, and quantities are metric.
@@ -12,15 +12,6 @@ export interface Summit extends LatLon {
   source: 'osm' | 'manual';
   createdAt: number;
   updatedAt: number;
-}
-
-/** A summit as lists read it, with its derived count. */
-export interface SavedSummit extends Omit<
-  Summit,
-  'isFavourite' | 'source' | 'createdAt' | 'updatedAt'
-> {
-  isFavourite: 0 | 1;
-  ascentCount: number;
 }
 
 export interface AscentFigures {

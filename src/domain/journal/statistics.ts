@@ -1,4 +1,4 @@
-import type { Day } from './day';
+import type { Day } from '../quantities/day';
 import type { AscentFigures } from './records';
 
 /** The sums of one calendar month. A figure that no ascent gives is null. */

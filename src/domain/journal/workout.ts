@@ -1,4 +1,4 @@
-import { dayEitherSide, type Day } from './day';
+import { dayEitherSide, type Day } from '../quantities/day';
 import type { PulsePoint, RoutePoint, WorkoutSnapshot } from './records';
 
 export interface WorkoutSummary extends Pick<

@@ -1,4 +1,4 @@
-import { dayOf } from '../journal/day';
+import { dayOf } from '../quantities/day';
 import { formatBytes, formatDay, formatDistance, formatNumber } from '../quantities/format';
 import { distanceUnit, type Units } from '../quantities/units';
 import type { CellRange } from '../geo/grid';

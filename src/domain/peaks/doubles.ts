@@ -26,18 +26,18 @@ function merged<Node extends PeakNode>(a: Node, b: Node): Node {
 /** Two nodes of one name within 3 m are one peak that was mapped twice. */
 export function mergeDoubles<Node extends PeakNode>(nodes: Node[]): Node[] {
   const peaks: Node[] = [];
-  const namesakes = new Map<string | null, number[]>();
+  const indexesByName = new Map<string | null, number[]>();
   for (let i = 0; i < nodes.length; i++) {
     const node = nodes[i]!;
-    const earlier = namesakes.get(node.name);
-    const twin = earlier?.find((at) => distanceM(node, peaks[at]!) <= DOUBLE_M);
-    if (twin !== undefined) {
-      peaks[twin] = merged(peaks[twin]!, node);
+    const namesakes = indexesByName.get(node.name);
+    const double = namesakes?.find((at) => distanceM(node, peaks[at]!) <= DOUBLE_M);
+    if (double !== undefined) {
+      peaks[double] = merged(peaks[double]!, node);
       continue;
     }
     const at = peaks.push(node) - 1;
-    if (earlier && earlier.push(at) > MAX_NAMESAKES) earlier.shift();
-    else if (!earlier && node.name !== null) namesakes.set(node.name, [at]);
+    if (namesakes && namesakes.push(at) > MAX_NAMESAKES) namesakes.shift();
+    else if (!namesakes && node.name !== null) indexesByName.set(node.name, [at]);
   }
   return peaks;
 }

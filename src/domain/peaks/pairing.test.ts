@@ -2,7 +2,7 @@ import { peak } from '@test/records';
 import { describeWithShared, sharedText } from '@test/shared-data';
 import { decodeReply } from '@/lib/overpass/decode';
 import { nameKeys } from '../names/name-search';
-import { peaksInBox, showCached } from './peaks';
+import { peaksInBox, showCached } from './pairing';
 
 const BOX = { south: 46, west: 7, north: 47, east: 9 };
 const METRE = 1 / 111_195;

@@ -3,9 +3,7 @@ import { cellAt, cellsNear } from '../geo/grid';
 import { groupBy } from '../group-by';
 import { keysOf, sharesName, tellingWords } from '../names/name-search';
 import { foldName } from '../names/names';
-import type { CachedPeak, Peak } from './peaks';
-
-export const UNNAMED_PEAK = 'Unnamed peak';
+import { peakOfCached, UNNAMED_PEAK, type CachedPeak, type Peak } from './peaks';
 
 /** The farthest that a node has been seen to move when it was made anew is 630 m. */
 export const PAIRING_REACH_M = 1000;
@@ -51,17 +49,17 @@ export function pairWithSaved(cached: CachedPeak[], saved: Peak[]): Map<CachedPe
   if (saved.length === 0 || cached.length === 0) return pairs;
   const byId = new Map(cached.map((peak) => [peak.osmId, peak]));
   const reach = withinReachOf(cached);
-  const withoutTwin = new Set<Peak>();
+  const unpairedSummits = new Set<Peak>();
   for (const summit of saved) {
-    const twin = summit.osmId === null ? undefined : byId.get(Number(summit.osmId));
-    if (twin) pairs.set(twin, summit);
-    else if (boxHolds(reach, summit)) withoutTwin.add(summit);
+    const sameNode = summit.osmId === null ? undefined : byId.get(Number(summit.osmId));
+    if (sameNode) pairs.set(sameNode, summit);
+    else if (boxHolds(reach, summit)) unpairedSummits.add(summit);
   }
-  if (withoutTwin.size === 0) return pairs;
-  const unpaired = cached.filter((peak) => !pairs.has(peak));
-  const byCell = groupBy(unpaired, (peak) => cellAt(peak.lat, peak.lon));
+  if (unpairedSummits.size === 0) return pairs;
+  const unpairedPeaks = cached.filter((peak) => !pairs.has(peak));
+  const byCell = groupBy(unpairedPeaks, (peak) => cellAt(peak.lat, peak.lon));
   const candidates: { summit: Peak; peak: CachedPeak; metres: number }[] = [];
-  for (const summit of withoutTwin) {
+  for (const summit of unpairedSummits) {
     for (const cell of cellsNear(summit, PAIRING_REACH_M)) {
       for (const peak of byCell.get(cell) ?? []) {
         const metres = distanceM(summit, peak);
@@ -71,7 +69,24 @@ export function pairWithSaved(cached: CachedPeak[], saved: Peak[]): Map<CachedPe
     }
   }
   for (const { summit, peak } of candidates.sort((a, b) => a.metres - b.metres)) {
-    if (!pairs.has(peak) && withoutTwin.delete(summit)) pairs.set(peak, summit);
+    if (!pairs.has(peak) && unpairedSummits.delete(summit)) pairs.set(peak, summit);
   }
   return pairs;
+}
+
+/**
+ * Each cached peak as it is shown, in order. A pair shows the journal's name, height and place.
+ * A saved id that `cached` lacks is taken to have left the cache, so pass the peaks around too.
+ */
+export function showCached(cached: CachedPeak[], saved: Peak[]): Peak[] {
+  const pairs = pairWithSaved(cached, saved);
+  return cached.map((peak) => pairs.get(peak) ?? peakOfCached(peak));
+}
+
+/** Everything to draw in a box, given its cached peaks: each saved summit once, and the rest. */
+export function peaksInBox(box: Box, cached: CachedPeak[], saved: Peak[]): Peak[] {
+  // A peak that moved in OpenStreetMap may lie in the box while its saved copy does not.
+  const shown = showCached(cached, saved);
+  const inBox = saved.filter((summit) => boxHolds(box, summit));
+  return [...inBox, ...shown.filter((peak) => peak.summitId === null)];
 }

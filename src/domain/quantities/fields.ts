@@ -1,4 +1,4 @@
-import { isDay, type Day } from '../journal/day';
+import { isDay, type Day } from './day';
 import type { Checked } from './checked';
 import { formatNumber } from './format';
 import { MAX_NAME_LENGTH, tidyName } from '../names/names';

@@ -1,5 +1,5 @@
 import { differenceInCalendarDays, format } from 'date-fns';
-import { startOfDay, type Day } from '../journal/day';
+import { startOfDay, type Day } from './day';
 import type { LatLon } from '../geo/geo';
 import { distanceUnit, heightUnit, type Units } from './units';
 

@@ -7,7 +7,7 @@ import {
   startDraft,
   type AscentDraft,
 } from '@/domain/journal/ascent-form';
-import { dayOf, type Day } from '@/domain/journal/day';
+import { dayOf, type Day } from '@/domain/quantities/day';
 import type { WorkoutSnapshot } from '@/domain/journal/records';
 import { isAround } from '@/domain/journal/workout';
 import { formatDay } from '@/domain/quantities/format';

@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Day } from '@/domain/journal/day';
+import type { Day } from '@/domain/quantities/day';
 import type { Peak } from '@/domain/peaks/peaks';
 import type { Ascent, Photo, WholeAscent } from '@/domain/journal/records';
 import { ask } from '@/lib/device/ask';

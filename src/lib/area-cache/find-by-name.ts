@@ -8,7 +8,8 @@ import {
   type NameQuery,
   type Tier,
 } from '@/domain/names/name-search';
-import { isNamed, showCached, type CachedPeak, type Peak } from '@/domain/peaks/peaks';
+import { showCached } from '@/domain/peaks/pairing';
+import { isNamed, type CachedPeak, type Peak } from '@/domain/peaks/peaks';
 import type { Place } from '@/domain/places/places';
 import type { Trail } from '@/domain/trails/trails';
 import type { SqlValue } from '../sqlite/database';

@@ -11,7 +11,8 @@ import {
   type NearTrail,
 } from '@/domain/map/nearby';
 import { ORIGIN_DRIFT_M, type TrailWindow } from '@/domain/map/windows';
-import { showCached, type Peak } from '@/domain/peaks/peaks';
+import { showCached } from '@/domain/peaks/pairing';
+import type { Peak } from '@/domain/peaks/peaks';
 import { mapInSlices } from '@/domain/slices';
 import { wayInKey, type Trail } from '@/domain/trails/trails';
 import type { Sql } from '../sqlite/database';

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { deleteAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
-import { appendTo } from '../device/append-to';
+import { appendTo } from '../append-to';
 import { messageOf, Problem } from '../problems';
 import type { Destination, Source } from './types';
 

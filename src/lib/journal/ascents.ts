@@ -1,5 +1,5 @@
 import type { AscentValues } from '@/domain/journal/ascent-form';
-import type { Day } from '@/domain/journal/day';
+import type { Day } from '@/domain/quantities/day';
 import type { Peak } from '@/domain/peaks/peaks';
 import type { Ascent, WholeAscent } from '@/domain/journal/records';
 import type { Sql } from '../sqlite/database';

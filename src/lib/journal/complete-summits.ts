@@ -1,5 +1,5 @@
-import { pairWithSaved, UNNAMED_PEAK } from '@/domain/peaks/pairing';
-import { isNamed, type Peak } from '@/domain/peaks/peaks';
+import { pairWithSaved } from '@/domain/peaks/pairing';
+import { isNamed, UNNAMED_PEAK, type Peak } from '@/domain/peaks/peaks';
 import { readPeaksAround } from '../area-cache/read-peaks';
 import { journal } from './database';
 import { listSavedSummits } from './summits';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import type { AscentDraft } from '@/domain/journal/ascent-form';
-import { isDay } from '@/domain/journal/day';
+import { isDay } from '@/domain/quantities/day';
 import { photoFileName } from './photos';
 import { dayShape, figuresShape, idShape, latLonShape, photoShape, workoutShape } from './shapes';
 

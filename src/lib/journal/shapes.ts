@@ -1,6 +1,6 @@
 // What stored JSON must look like. A draft, the settings and a backup are checked when read.
 import { z } from 'zod';
-import { isDay } from '@/domain/journal/day';
+import { isDay } from '@/domain/quantities/day';
 
 // The range of a JavaScript Date.
 export const momentShape = z.number().min(-8.64e15).max(8.64e15);

@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { osmIdInKey, peakOfSummit, type Peak } from '@/domain/peaks/peaks';
-import type { SavedSummit } from '@/domain/journal/records';
+import { keyOfSummit, osmIdInKey, type Peak } from '@/domain/peaks/peaks';
 import type { SummitValues } from '@/domain/journal/summit-form';
 import type { Sql, SqlValue } from '../sqlite/database';
 import { journal, later } from './database';
@@ -8,15 +7,25 @@ import { photoFilesWhere } from './photos';
 
 async function selectSummits(where: string, params: SqlValue[]): Promise<Peak[]> {
   const rows = await journal.read((sql) =>
-    sql.all<SavedSummit>(
-      `SELECT id, osm_id AS osmId, name, elevation_m AS elevationM, lat, lon,
+    sql.all<Omit<Peak, 'key' | 'isFavourite'> & { summitId: string; isFavourite: 0 | 1 }>(
+      `SELECT id AS summitId, osm_id AS osmId, name, elevation_m AS elevationM, lat, lon,
               is_favourite AS isFavourite,
               (SELECT count(*) FROM ascents WHERE summit_id = summits.id) AS ascentCount
        FROM summits WHERE ${where}`,
       params,
     ),
   );
-  return rows.map(peakOfSummit);
+  return rows.map((row) => ({
+    key: keyOfSummit(row.summitId, row.osmId),
+    summitId: row.summitId,
+    osmId: row.osmId,
+    name: row.name,
+    elevationM: row.elevationM,
+    lat: row.lat,
+    lon: row.lon,
+    isFavourite: row.isFavourite === 1,
+    ascentCount: row.ascentCount,
+  }));
 }
 
 export const listSavedSummits = (): Promise<Peak[]> => selectSummits('TRUE', []);

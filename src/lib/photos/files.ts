@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 // These work off the thread and on plain names. The classes parse a URL for each file of a folder.
 import { deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
-import { appendTo } from '../device/append-to';
+import { appendTo } from '../append-to';
 
 const BEING_WRITTEN = 'restored-photo.jpg';
 

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
 const SCRIPT = `
-  const { dayEitherSide, dayOf, startOfDay } = require('./src/domain/journal/day');
+  const { dayEitherSide, dayOf, startOfDay } = require('./src/domain/quantities/day');
   const { formatDay } = require('./src/domain/quantities/format');
   console.log(JSON.stringify(['2023-12-31', '2024-01-01', '2024-03-10', '2024-09-08'].map((day) => {
     const [from, to] = dayEitherSide(day);

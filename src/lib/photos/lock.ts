@@ -1,4 +1,4 @@
 import { createQueue } from '../sqlite/connection';
 
 /** Sweeping, saving, restoring and wiping each assume that no other of them changes the photo folder. */
-export const inTurn = createQueue();
+export const withPhotoFolderLock = createQueue();

@@ -1,9 +1,9 @@
 // A missing or emptied file opens as a new journal, so a loss shows only in what lies outside it.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { listPhotoFiles } from '../photos/files';
-import { journal } from './database';
-import { loadDraft } from './draft';
-import { unknownAmong } from './loose-photos';
+import { journal } from '../journal/database';
+import { loadDraft } from '../journal/draft';
+import { unknownAmong } from '../journal/loose-photos';
 
 const KEY = 'journal-has-records';
 
