@@ -15,6 +15,6 @@ const scale = (unknown: string, T1: string, T2: string, T3: string, alpine: stri
 
 /** A colour means the same difficulty on a path, a walk, a badge and a profile. */
 export const difficultyColours: Record<Scheme, ReturnType<typeof scale>> = {
-  light: scale('#5F6672', '#1E7A3C', '#A85A00', '#CF2A1E', '#8E1A9A'),
-  dark: scale('#AEB6C2', '#5BD47F', '#FFB84D', '#FF6B61', '#F58AE6'),
+  light: scale('#575757', '#17692E', '#875200', '#B8141F', '#7E1FA2'),
+  dark: scale('#C2C2C2', '#6FDC8C', '#FFCB47', '#FF9585', '#E9A0FF'),
 };

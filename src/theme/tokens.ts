@@ -13,8 +13,6 @@ const light = {
   star: '#B06A10',
   peak: '#6B655C',
   position: '#1C62B9',
-  path: '#9C4508',
-  alpine: '#9B1B5A',
 };
 
 export type Palette = typeof light;
@@ -36,8 +34,6 @@ const dark: Palette = {
   star: '#F59E0B',
   peak: '#B3ADA3',
   position: '#60A5FA',
-  path: '#F7AE45',
-  alpine: '#FF8DB4',
 };
 
 export const palettes: Record<Scheme, Palette> = { light, dark };

@@ -1,34 +1,39 @@
-import type { ColourRole, Scheme } from './tokens';
+import { difficultyColours } from './difficulty';
+import { palettes, type Scheme } from './tokens';
 
-interface TrailLineLook {
-  colour: ColourRole;
-  /** In line widths. */
-  dashes?: [number, number] | [number, number, number, number];
-  /** Not for walking, so drawn thin and never made to stand out. */
-  isQuiet?: true;
+/** How a line is drawn, on the map and in its key. Lengths are in points, but dashes in widths. */
+export interface Stroke {
+  colour: string;
+  width: number;
+  dashes?: number[];
+  opacity?: number;
+  /** Makes it two lines, this far apart. */
+  gap?: number;
 }
 
-/** Only a path known to be easy, open and visible is a solid line. The map, its key and the rows draw these. */
-export const trailLines: Record<
-  'closed' | 'bikeRun' | 'ungraded' | 'walk' | 'demanding' | 'faint' | 'caution' | 'alpine',
-  TrailLineLook
-> = {
-  closed: { colour: 'peak', dashes: [0.8, 1.6], isQuiet: true },
-  bikeRun: { colour: 'peak', dashes: [4, 1.5, 1, 1.5], isQuiet: true },
-  ungraded: { colour: 'muted', dashes: [3.5, 1.3] },
-  walk: { colour: 'path' },
-  demanding: { colour: 'path', dashes: [2.6, 1.2] },
-  faint: { colour: 'path', dashes: [1, 1.6] },
-  caution: { colour: 'alpine', dashes: [4, 1.2, 1, 1.2] },
-  alpine: { colour: 'alpine', dashes: [1.5, 0.9] },
+const linesIn = (scheme: Scheme) => {
+  const { T1, T2, T3, T4, unknown } = difficultyColours[scheme];
+  const { peak } = palettes[scheme];
+  return {
+    T1: { colour: T1, width: 2.2 },
+    T2: { colour: T2, width: 2.2, dashes: [5, 1] },
+    T3: { colour: T3, width: 2.2, dashes: [2.2, 1.1] },
+    alpine: { colour: T4, width: 2.4, dashes: [1, 0.9] },
+    unknown: { colour: unknown, width: 1.9, dashes: [3.5, 1, 1, 1] },
+    track: { colour: T1, width: 0.9, gap: 1.6 },
+    bikeRun: { colour: peak, width: 1.2, dashes: [5, 2, 1, 2, 1, 2] },
+    closed: { colour: peak, width: 1.2, dashes: [1, 2.5] },
+  } as const satisfies Record<string, Stroke>;
 };
 
-/** Not mapped, then T1 to T6. None is amber, since a way up lies on paths and routes that are. */
-export const gradeColours: Record<Scheme, string[]> = {
-  light: ['#5F6672', '#1E7A3C', '#0B62C4', '#CF2A1E', '#A3189A', '#5B2AB5', '#1B1530'],
-  dark: ['#AEB6C2', '#5BD47F', '#5DB1FF', '#FF6B61', '#F58AE6', '#B49AFF', '#F4F0FF'],
+/** The harder a path, the more broken its line. The map, its key and the rows draw these. */
+export const trailLines: Record<Scheme, Record<keyof ReturnType<typeof linesIn>, Stroke>> = {
+  light: linesIn('light'),
+  dark: linesIn('dark'),
 };
 
-/** The colour of a way up. Grade 0, a stroll, looks like T1; null or -1 is not mapped. */
+const BY_GRADE = ['T1', 'T1', 'T2', 'T3', 'T4', 'T5', 'T6'] as const;
+
+/** The colour of a way up. Null or -1 is not mapped. */
 export const gradeColour = (grade: number | null, scheme: Scheme): string =>
-  gradeColours[scheme][grade === null || grade < 0 ? 0 : Math.max(1, grade)]!;
+  difficultyColours[scheme][BY_GRADE[grade ?? -1] ?? 'unknown'];

@@ -118,7 +118,7 @@ test('a tap opens what is under the finger: a label, a trail, a shared way, a ba
   expect(screen.getByText('2.25 km')).toBeOnTheScreen();
   await waitFor(() =>
     expect(new Set(drawnLines('chosen-trail').map((it) => it.line))).toEqual(
-      new Set(['walk', 'alpine']),
+      new Set(['T1', 'alpine']),
     ),
   );
   await press('Map key');

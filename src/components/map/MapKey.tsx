@@ -12,17 +12,17 @@ import {
   WAYMARK_OPACITY,
 } from '@/theme/ground';
 import { markerShapes, placeShapes } from '@/theme/marker-shapes';
-import { gradeColours, trailLines } from '@/theme/trail-lines';
+import { trailLines } from '@/theme/trail-lines';
 import { PlaceMark } from '../discover/list/marks';
 import { StyledText } from '../ui/StyledText';
 
-const LINE_WORDS: Record<keyof typeof trailLines, string> = {
-  walk: 'Easy or mountain hike (T1, T2)',
-  demanding: 'Demanding hike (T3), or ropes and ladders',
-  alpine: 'Alpine route (T4 to T6), climb or via ferrata',
-  faint: 'Hard to follow',
-  ungraded: 'Difficulty not mapped: it may be hard',
-  caution: 'Closed at times, needs a permit, or has a hazard',
+const LINE_WORDS: Record<keyof typeof trailLines.light, string> = {
+  T1: 'Easy hike (T1)',
+  T2: 'Mountain hike (T2)',
+  T3: 'Demanding mountain hike (T3)',
+  alpine: 'Alpine route (T4 to T6), climb, via ferrata or glacier',
+  unknown: 'Difficulty unknown: it may be hard',
+  track: 'Track or small road',
   bikeRun: 'One-way bike run',
   closed: 'Closed to walkers',
 };
@@ -120,24 +120,24 @@ export function MapKey(): ReactNode {
     <View className="gap-4">
       <Group title="Paths">
         {keysOf(LINE_WORDS).map((line) => {
-          const { colour, dashes, isQuiet } = trailLines[line];
+          const { colour, dashes, width } = trailLines[scheme][line];
           return (
             <Entry key={line} words={LINE_WORDS[line]}>
               <Scrap>
-                <Stroke colour={colours[colour]} width={isQuiet ? 1.4 : 2} dashes={dashes} />
+                <Stroke colour={colour} width={width} dashes={dashes} />
               </Scrap>
             </Entry>
           );
         })}
         <Entry words="Named trail: a wider line">
           <Scrap>
-            <Stroke colour={colours.path} width={3.2} />
+            <Stroke colour={trailLines[scheme].T1.colour} width={3.2} />
           </Scrap>
         </Entry>
         <Entry words="Marked route: a band under the line">
           <Scrap>
             <Stroke colour={ground.waymark} width={10} opacity={WAYMARK_OPACITY} />
-            <Stroke colour={colours.path} width={3.2} />
+            <Stroke colour={trailLines[scheme].T1.colour} width={3.2} />
           </Scrap>
         </Entry>
         <Entry words="Path or track of the background map, with nothing known about it">
@@ -184,16 +184,6 @@ export function MapKey(): ReactNode {
             />
           </Scrap>
         </Entry>
-      </Group>
-      <Group title="A way up, by grade">
-        {gradeColours[scheme].map((colour, grade) => (
-          <View key={colour} className="grow gap-1">
-            <View className="h-1.5" style={{ backgroundColor: colour }} />
-            <StyledText as="caption" className="text-center">
-              {grade === 0 ? 'Not mapped' : `T${grade}`}
-            </StyledText>
-          </View>
-        ))}
       </Group>
     </View>
   );

@@ -17,7 +17,7 @@ export type KnownDifficulty = (typeof DIFFICULTIES)[number];
 export type Difficulty = KnownDifficulty | 'unknown';
 
 // Built for wheels, so they need no grade to be known as easy.
-const ROADS = new Set<WayKind>(['cycleway', 'track', 'service', 'lane', 'road']);
+export const ROADS = new Set<WayKind>(['cycleway', 'track', 'service', 'lane', 'road']);
 
 /** How hard one way is. Every colour, badge and limit starts from this. */
 export function difficultyOf({ kind, grade, flags }: Omit<WayTraits, 'notes'>): Difficulty {

@@ -3,7 +3,7 @@ import type { Points } from '../geo/geo';
 import { CELL_DEGREES, cutAtCells } from '../geo/grid';
 import type { NearestPoint } from '../geo/nearest';
 import { simplify } from '../geo/simplify';
-import { lineOf, type TrailLine } from './traits';
+import { LINE_MARKS, lineOf, markOf, TRAIL_LINES } from './trail-line';
 import { STANDINGS, standingOf, type CachedWay } from './trails';
 
 export type Detail = 'full' | 'medium' | 'coarse';
@@ -20,21 +20,16 @@ const COARSE_UNIT = 10;
 /** Simplified lines one after another, each as its style, how many numbers follow, and lon, lat, lon, … */
 export type PackedLines = ArrayLike<number>;
 
-// Stored, so a line's number never changes.
-const LINE_NUMBERS: Record<TrailLine, number> = {
-  walk: 0,
-  ungraded: 1,
-  demanding: 2,
-  faint: 3,
-  alpine: 4,
-  bikeRun: 5,
-  closed: 6,
-  caution: 7,
-};
-const LINES = Object.keys(LINE_NUMBERS) as TrailLine[];
+/** The properties of each style, by its stored number. */
+const STYLES = LINE_MARKS.flatMap((mark) =>
+  TRAIL_LINES.flatMap((line) => STANDINGS.map((standing) => ({ line, mark, standing }))),
+);
 
-export const styleOf = (way: CachedWay): number =>
-  LINE_NUMBERS[lineOf(way.traits)] * STANDINGS.length + STANDINGS.indexOf(standingOf(way));
+export function styleOf(way: CachedWay): number {
+  const mark = LINE_MARKS.indexOf(markOf(way.traits));
+  const line = TRAIL_LINES.indexOf(lineOf(way.traits));
+  return (mark * TRAIL_LINES.length + line) * STANDINGS.length + STANDINGS.indexOf(standingOf(way));
+}
 
 /** An index into `STANDINGS`. */
 export const standingIn = (style: number): number => style % STANDINGS.length;
@@ -71,7 +66,7 @@ const CELL_SIDE = CELL_DEGREES * SIMPLE_PER_DEGREE + 1;
 
 /** Whether each line has a known style, ends within a cell's side of its start, and leads to the next. */
 export function areSound(lines: PackedLines): boolean {
-  const styles = LINES.length * STANDINGS.length;
+  const styles = STYLES.length;
   for (let at = 0, end = lines.length; at < end;) {
     const from = at + 2;
     const count = lines[at + 1]!;
@@ -128,10 +123,7 @@ export class LineDrawing {
     const features = this.byStyle.flatMap((coordinates = [], style): Feature => ({
       type: 'Feature',
       geometry: { type: 'MultiLineString', coordinates },
-      properties: {
-        line: LINES[Math.floor(style / STANDINGS.length)],
-        standing: STANDINGS[standingIn(style)],
-      },
+      properties: STYLES[style]!,
     }));
     return { type: 'FeatureCollection', features };
   }

@@ -1,7 +1,13 @@
 import type { Box } from '../geo/geo';
 import { SIMPLE_PER_DEGREE, type CutWay } from './lines';
+import type { WayKind } from './traits';
 
-export type StoredTraits = [grade: number | null, flags: number, notes: string | null];
+export type StoredTraits = [
+  grade: number | null,
+  flags: number,
+  notes: string | null,
+  kind: WayKind,
+];
 
 /** All that is kept of a trail's ways, so that lists and cards need not read them. */
 export class TrailSums {
@@ -14,9 +20,13 @@ export class TrailSums {
   private readonly edges = [Infinity, Infinity, -Infinity, -Infinity];
 
   add({ way, pieces }: CutWay): void {
-    const { grade, flags, notes } = way.traits;
-    if (!this.traits.some((it) => it[0] === grade && it[1] === flags && it[2] === notes)) {
-      this.traits.push([grade, flags, notes]);
+    const { grade, flags, notes, kind } = way.traits;
+    if (
+      !this.traits.some(
+        (it) => it[0] === grade && it[1] === flags && it[2] === notes && it[3] === kind,
+      )
+    ) {
+      this.traits.push([grade, flags, notes, kind]);
     }
     this.lengthM += way.lengthM;
     this.wayIds.push(way.id);

@@ -1,5 +1,6 @@
 import type { Box, LatLon, Points } from '../geo/geo';
-import type { TrailDescription, WayKind, WayTraits } from './traits';
+import type { TrailDescription } from './description';
+import type { WayKind, WayTraits } from './traits';
 
 export interface CachedWay {
   /** The cache's own number for it, which a refresh changes. */

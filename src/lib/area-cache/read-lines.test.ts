@@ -43,11 +43,12 @@ test('many ways make one feature for each line and standing', async () => {
         geometry.coordinates.length,
       ]),
     ).toEqual([
-      ['walk', 'path', 1],
-      ['ungraded', 'route', 2],
-      ['ungraded', 'named', 1],
-      ['ungraded', 'path', 2],
-      ['ungraded', 'track', 1],
+      ['T1', 'path', 1],
+      ['unknown', 'route', 1],
+      ['unknown', 'named', 1],
+      ['unknown', 'path', 2],
+      ['track', 'route', 1],
+      ['track', 'track', 1],
     ]);
   }
 });

@@ -1,6 +1,7 @@
 import { cpSync, readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
-import { CAUTION, describeWays } from '@/domain/trails/traits';
+import { describeWays } from '@/domain/trails/description';
+import { CAUTION } from '@/domain/trails/traits';
 import {
   cachedIn,
   cacheFile,

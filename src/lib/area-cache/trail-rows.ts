@@ -1,6 +1,6 @@
 import type { NearTrail, TrailPart } from '@/domain/map/nearby';
 import type { StoredTraits } from '@/domain/trails/sums';
-import { describeWays } from '@/domain/trails/traits';
+import { describeWays } from '@/domain/trails/description';
 import type { Trail } from '@/domain/trails/trails';
 import { DamagedError, type Sql, type SqlValue } from '../sqlite/database';
 import { linesIn, selectBlobs } from './blobs';
@@ -34,7 +34,9 @@ function toRow(facts: TrailFacts): TrailRow {
     lengthM,
     isPartial: isPartial === 1,
     bounds: { south: edges[0], west: edges[1], north: edges[2], east: edges[3] },
-    description: describeWays(traits.map((it) => ({ grade: it[0], flags: it[1], notes: it[2] }))),
+    description: describeWays(
+      traits.map((it) => ({ grade: it[0], flags: it[1], notes: it[2], kind: it[3] })),
+    ),
   };
   return { id, trail, cells };
 }

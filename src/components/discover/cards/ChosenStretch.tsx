@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { titleOf, type Selection } from '@/domain/map/selection';
-import { describeWays } from '@/domain/trails/traits';
+import { describeWays } from '@/domain/trails/description';
 import { Panel } from '../../ui/Panel';
 import { RowEntry } from '../list/RowEntry';
 import { CardTitle } from './CardParts';

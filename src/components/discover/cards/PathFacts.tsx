@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatTrailLength } from '@/domain/quantities/format';
-import type { TrailDescription } from '@/domain/trails/traits';
+import type { TrailDescription } from '@/domain/trails/description';
 import { useUnits } from '@/hooks/use-units';
 import { Icon } from '../../ui/Icon';
 import { StyledText } from '../../ui/StyledText';

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { PlaceKind } from '@/domain/places/places';
-import type { TrailLine } from '@/domain/trails/traits';
-import { usePalette } from '@/hooks/use-palette';
+import type { TrailLine } from '@/domain/trails/trail-line';
+import { usePalette, useScheme } from '@/hooks/use-palette';
 import { placeShapes } from '@/theme/marker-shapes';
 import { trailLines } from '@/theme/trail-lines';
 import { Icon } from '../../ui/Icon';
@@ -12,14 +12,14 @@ const LINE_WIDTH = 2.5;
 
 /** The line as the map draws it, so that each row is also the map's key. */
 export function TrailMark({ line }: { line: TrailLine }): ReactNode {
-  const { colour, dashes } = trailLines[line];
+  const { colour, dashes } = trailLines[useScheme()][line];
   return (
     <View aria-hidden>
       <Svg width={26} height={26}>
         <Path
           d="M2 23C14 23 4 12 13 12S14 3 24 3"
           fill="none"
-          stroke={usePalette()[colour]}
+          stroke={colour}
           strokeWidth={LINE_WIDTH}
           strokeDasharray={dashes?.map((length) => length * LINE_WIDTH)}
         />

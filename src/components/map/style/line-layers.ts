@@ -29,13 +29,7 @@ const wash = (source: string, colour: string, opacity: number): Layer => ({
   paint: { 'fill-color': colour, 'fill-opacity': opacity, 'fill-antialias': false },
 });
 
-const IS_FOR_WALKING: Expression = [
-  '!',
-  isAmong(
-    'line',
-    ...Object.entries(trailLines).flatMap(([line, { isQuiet }]) => (isQuiet ? line : [])),
-  ),
-];
+const IS_FOR_WALKING: Expression = ['!', isAmong('line', 'closed', 'bikeRun')];
 
 /** Routes and named trails are wider than other paths, and those than tracks. */
 function byStanding(margin: number): Expression {
@@ -53,12 +47,12 @@ const trails = (
   source: string,
   width: (isQuiet: boolean) => number | Expression,
 ): Layer[] =>
-  Object.entries(trailLines).map(([line, { colour, dashes, isQuiet = false }]) => ({
+  Object.entries(trailLines[scheme]).map(([line, { colour, dashes }]) => ({
     ...stroke(
       `${source}-${line}`,
       source,
-      palettes[scheme][colour],
-      width(isQuiet),
+      colour,
+      width(line === 'closed' || line === 'bikeRun'),
       dashes && { 'line-dasharray': dashes },
     ),
     filter: isAmong('line', line),

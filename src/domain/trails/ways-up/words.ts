@@ -7,7 +7,8 @@ import {
   formatSpan,
 } from '../../quantities/format';
 import { heightUnit, type Units } from '../../quantities/units';
-import { CAUTION, describeWays, type WayTraits } from '../traits';
+import { describeWays } from '../description';
+import { CAUTION, type WayTraits } from '../traits';
 import { severityOf } from './effort';
 import type { WaysUpFound } from './find';
 import { hardestOf, ungradedShareOf } from './grades';
