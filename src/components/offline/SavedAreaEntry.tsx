@@ -6,6 +6,7 @@ import { formatBytes } from '@/domain/quantities/format';
 import { stopDownload, useDownloads } from '@/hooks/offline/download';
 import { showArea, useDeleteArea, useDownloadAgain } from '@/hooks/offline/use-area-actions';
 import { Button } from '../ui/Button';
+import { CancelButton } from '../ui/CancelButton';
 import { StyledText } from '../ui/StyledText';
 import { AreaHeading } from './AreaHeading';
 import { DownloadProgress } from './DownloadProgress';
@@ -60,7 +61,7 @@ export function SavedAreaEntry({ state, now, corner }: SavedAreaEntryProps): Rea
       {isRunning ? (
         <>
           <DownloadProgress />
-          <Button label="Cancel download" className="mt-1" onPress={stopDownload} />
+          <CancelButton label="Cancel download" className="mt-1" onPress={stopDownload} />
         </>
       ) : (
         <>

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useDeleteAllData } from '@/hooks/use-storage';
 import { Button } from '../ui/Button';
+import { CancelButton } from '../ui/CancelButton';
 import { Field } from '../ui/Field';
 import { Panel } from '../ui/Panel';
 import { StyledText } from '../ui/StyledText';
@@ -36,7 +37,7 @@ export function DeleteAllPanel(): ReactNode {
             disabled={typed.trim().toUpperCase() !== 'DELETE' || deleteAll.isRunning}
             onPress={() => deleteAll.run()}
           />
-          <Button label="Cancel" onPress={() => setAsking(false)} />
+          <CancelButton onPress={() => setAsking(false)} />
         </>
       ) : (
         <Button label="Delete all data" kind="danger" icon="trash-2" onPress={begin} />

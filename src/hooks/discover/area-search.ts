@@ -12,8 +12,6 @@ import { useConnectivity } from '@/store/connectivity';
 import { dispatch } from '@/store/map-session';
 import { reread } from '../query-client';
 
-const DOUBLE_TAP_MS = 400;
-
 export interface FailedSearch {
   box: CellRange;
   cause: string;
@@ -24,7 +22,7 @@ export interface FailedSearch {
 }
 
 interface AreaSearch {
-  running: { box: CellRange; startedAt: number; stop: AbortController } | null;
+  running: { box: CellRange; stop: AbortController } | null;
   failure: FailedSearch | null;
 }
 
@@ -72,7 +70,7 @@ export async function searchArea(
   if (useAreaSearch.getState().running || overpassRest.getState().seconds > 0) return;
   dispatch({ type: 'stayed' });
   const stop = new AbortController();
-  useAreaSearch.setState({ running: { box, startedAt: Date.now(), stop }, failure: null });
+  useAreaSearch.setState({ running: { box, stop }, failure: null });
   const failure = await search(box, kind, refresh, stop.signal).then(
     () => null,
     (error: unknown): FailedSearch => ({
@@ -83,12 +81,6 @@ export async function searchArea(
     }),
   );
   if (!stop.signal.aborted) useAreaSearch.setState({ running: null, failure });
-}
-
-/** "Cancel search" takes the place of "Search this area", where a double tap's second half lands. */
-export function cancelSearch(): void {
-  const startedAt = useAreaSearch.getState().running?.startedAt ?? 0;
-  if (Math.abs(Date.now() - startedAt) > DOUBLE_TAP_MS) dropSearch();
 }
 
 export const dismissFailure = (): void => useAreaSearch.setState({ failure: null });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Frame } from '@/domain/map/frame';
 import {
-  cancelSearch,
+  dropSearch,
   searchArea,
   useAreaSearch,
   useRestSeconds,
@@ -9,6 +9,7 @@ import {
 import { tick } from '@/lib/device/haptics';
 import { dispatch } from '@/store/map-session';
 import { Touchable } from '../../ui/Button';
+import { useCancelPress } from '../../ui/CancelButton';
 import { useDepth } from '../../ui/depth';
 import { Icon, type IconName } from '../../ui/Icon';
 import { StyledText } from '../../ui/StyledText';
@@ -24,6 +25,7 @@ interface Offer {
 export function AreaSearchButton({ toSearch }: { toSearch: Frame | null }): ReactNode {
   const isSearching = useAreaSearch(({ running }) => running !== null);
   const restSeconds = useRestSeconds();
+  const cancelSearch = useCancelPress(dropSearch, isSearching);
   const floating = useDepth('floating');
 
   function offer(): Offer | null {
