@@ -13,7 +13,7 @@ import {
 } from '@/theme/ground';
 import { markerShapes, placeShapes } from '@/theme/marker-shapes';
 import { trailLines } from '@/theme/trail-lines';
-import { PlaceMark } from '../discover/list/marks';
+import { PlaceMark } from './marks';
 import { StyledText } from '../ui/StyledText';
 
 const LINE_WORDS: Record<keyof typeof trailLines.light, string> = {

@@ -3,14 +3,13 @@ import { coverageOf, searchKindFor, type SearchKind } from '@/domain/geo/coverag
 import { overlaps, type CellRange } from '@/domain/geo/grid';
 import { fetchArea } from '@/lib/area-cache/fetch-area';
 import { readSearchedAreas } from '@/lib/area-cache/searched-areas';
-import { completeSummits } from '@/lib/journal/complete-summits';
 import { SearchFailure } from '@/lib/overpass/failure';
 import { overpass } from '@/lib/overpass/overpass';
 import { overpassRest } from '@/lib/overpass/turns';
 import { explain } from '@/lib/problems';
 import { useConnectivity } from '@/store/connectivity';
 import { dispatch } from '@/store/map-session';
-import { reread } from '../query-client';
+import { refreshAfterSearch } from '../after-search';
 
 export interface FailedSearch {
   box: CellRange;
@@ -40,13 +39,6 @@ export const useRestSeconds = (): number => useStore(overpassRest, (rest) => res
 export const useFailureAt = (box: CellRange): FailedSearch | null =>
   useAreaSearch(({ failure }) => (failure && overlaps(failure.box, box) ? failure : null));
 
-/** Shows what a search has stored, and lets saved summits take the names and heights that they lack. */
-export async function showSearched(): Promise<void> {
-  // A journal that cannot be read says so itself, and does not fail the search.
-  if (await completeSummits().catch(() => false)) await reread('journal');
-  await reread('cache');
-}
-
 async function search(
   box: CellRange,
   kind: SearchKind,
@@ -59,7 +51,7 @@ async function search(
   if (!range) return;
   if (useConnectivity.getState().disconnected) throw new SearchFailure('offline');
   await fetchArea(overpass, range, kind, signal);
-  await showSearched();
+  await refreshAfterSearch();
 }
 
 /** Runs one search at a time, and only for a press. */

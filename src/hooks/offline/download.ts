@@ -10,7 +10,7 @@ import { overpass } from '@/lib/overpass/overpass';
 import { explain, Problem } from '@/lib/problems';
 import { useConnectivity } from '@/store/connectivity';
 import { showToast } from '@/store/toast';
-import { showSearched } from '../discover/area-search';
+import { refreshAfterSearch } from '../after-search';
 import { queryClient, reread } from '../query-client';
 
 interface Running {
@@ -59,7 +59,7 @@ async function run(area: SavedArea, isUpdate: boolean, stop: AbortController): P
       isUpdate,
       signal: stop.signal,
       onProgress: (progress) => useDownloads.setState({ progress }),
-      onPaths: showSearched,
+      onPaths: refreshAfterSearch,
       onNoted: recheckSavedAreas,
     });
     // The hiker may be on another screen by now.

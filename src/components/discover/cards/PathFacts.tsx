@@ -5,7 +5,7 @@ import type { TrailDescription } from '@/domain/trails/description';
 import { useUnits } from '@/hooks/use-units';
 import { Icon } from '../../ui/Icon';
 import { StyledText } from '../../ui/StyledText';
-import { TrailMark } from '../list/marks';
+import { TrailMark } from '../../map/marks';
 
 interface PathFactsProps {
   lengthM: number;

@@ -10,7 +10,7 @@ import { pick } from '@/store/map-session';
 import { PeakEntry } from '../../summits/PeakEntry';
 import { ListRow } from '../../ui/ListRow';
 import { StyledText } from '../../ui/StyledText';
-import { PlaceMark, TrailMark } from './marks';
+import { PlaceMark, TrailMark } from '../../map/marks';
 
 interface RowEntryProps {
   row: Row;

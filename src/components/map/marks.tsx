@@ -6,7 +6,7 @@ import type { TrailLine } from '@/domain/trails/trail-line';
 import { usePalette, useScheme } from '@/hooks/use-palette';
 import { placeShapes } from '@/theme/marker-shapes';
 import { trailLines } from '@/theme/trail-lines';
-import { Icon } from '../../ui/Icon';
+import { Icon } from '../ui/Icon';
 
 const LINE_WIDTH = 2.5;
 
