@@ -66,13 +66,20 @@ export async function wholeCache(cells = range(46.32, 7.84, 46.72, 8.16)) {
   return {
     peaks,
     ways: ways.map((way) => ({ ...way, routeIds: [...way.routeIds].sort() })),
-    trails: trails.map((trail) => ({ ...trail, lengthM: Math.round(trail.lengthM) })),
+    trails: trails.map((trail) => ({
+      ...trail,
+      lengthM: Math.round(trail.lengthM),
+      parts: trail.parts
+        .map(({ traits, lengthM }) => JSON.stringify([traits, Math.round(lengthM)]))
+        .sort(),
+    })),
     trailLines,
     lines: drawn(await readPathLines(window('coarse'))),
     finerLines: drawn(await readPathLines(window('medium'))),
     tops: await readPeaks({ ...cells, step: 4 }),
     places: await readPlaces(cells),
     junctions: await areaCache.read((sql) => sql.all('SELECT * FROM road_junctions')),
+    obstacles: await areaCache.read((sql) => sql.all('SELECT * FROM obstacles')),
   };
 }
 

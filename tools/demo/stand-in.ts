@@ -48,13 +48,48 @@ function touches(box: Box, element: OsmElement): boolean {
 const isPeak = ({ type, tags }: OsmElement): boolean =>
   type === 'node' && (tags?.natural === 'peak' || tags?.natural === 'volcano');
 
+const ROAD = /^(trunk|primary|secondary|tertiary|unclassified|residential|living_street)$/;
+const NO_CARS = /^(no|private|permit|forestry|agricultural|delivery|customers)/;
+
 function isWalkable({ tags = {} }: OsmElement): boolean {
-  const { highway = '' } = tags;
+  const { highway = '', foot = '' } = tags;
   if (highway === 'footway' || highway === 'service') return !(highway in tags);
+  if (highway === 'cycleway') return /^(yes|designated|permissive)$/.test(foot);
   const cars = [tags.access, tags.vehicle, tags.motor_vehicle, tags.motorcar];
-  return highway === 'unclassified'
-    ? cars.some((access) => /^(no|private|permit|forestry|agricultural)/.test(access ?? ''))
-    : /^(path|track|steps|bridleway|via_ferrata)$/.test(highway);
+  return ROAD.test(highway)
+    ? tags.tunnel !== 'yes' && cars.some((access) => NO_CARS.test(access ?? ''))
+    : /^(path|track|steps|bridleway|via_ferrata|scramble|ladder)$/.test(highway);
+}
+
+const isObstacle = ({ tags = {} }: OsmElement): boolean =>
+  ['ford', 'ladder', 'barrier', 'hazard'].some((key) => tags[key]) ||
+  /^(ford|ladder)$/.test(tags.highway ?? '');
+
+function isPlace({ type, tags = {} }: OsmElement): boolean {
+  const { amenity, access = '', tourism = '', place = '' } = tags;
+  const isNodeOrWay =
+    (amenity === 'parking' && !/^(no|private)$/.test(access)) ||
+    (amenity === 'shelter' && tags.shelter_type !== 'public_transport') ||
+    tags.highway === 'trailhead' ||
+    /^(alpine|wilderness)_hut$/.test(tourism);
+  const isNodeOnly =
+    tags.mountain_pass === 'yes' ||
+    tags.natural === 'spring' ||
+    amenity === 'drinking_water' ||
+    /^(city|town|village|hamlet|locality)$/.test(place);
+  return isNodeOrWay || (type === 'node' && isNodeOnly);
+}
+
+/** A recorded reply holds a node once for each part of the query that found it. */
+const onceEach = (elements: OsmElement[]): OsmElement[] => [
+  ...new Map(elements.map((element) => [element.type + element.id, element])).values(),
+];
+
+function nodesOn(ways: { geometry: LatLon[] }[], nodes: OsmElement[]): OsmElement[] {
+  if (nodes.length === 0) return [];
+  const keyOf = ({ lat, lon }: LatLon): string => `${lat},${lon}`;
+  const points = new Set(ways.flatMap(({ geometry }) => geometry.map(keyOf)));
+  return nodes.filter((node) => node.type === 'node' && points.has(keyOf(node)));
 }
 
 const wideReply = (inBox: OsmElement[]): OsmElement[] => [
@@ -62,7 +97,7 @@ const wideReply = (inBox: OsmElement[]): OsmElement[] => [
   ...inBox.filter((way) => 'geometry' in way && way.tags.highway === 'path' && way.tags.name),
 ];
 
-/** In the order of the close query: peaks, ways, routes, road junctions, places. */
+/** In the order of the close query: peaks, ways, routes, road junctions, obstacles, places. */
 function closeReply(inBox: OsmElement[], all: OsmElement[]): OsmElement[] {
   const ways = inBox.filter((element) => 'geometry' in element);
   const ids = new Set(ways.map(({ id }) => id));
@@ -72,13 +107,15 @@ function closeReply(inBox: OsmElement[], all: OsmElement[]): OsmElement[] {
     .filter((element) => 'members' in element)
     .filter((route) => wayIdsOf(route).some((id) => ids.has(id)));
   const followed = new Set(routes.flatMap(wayIdsOf));
-  const points = inBox.filter((element) => !('geometry' in element || isPeak(element)));
+  const walkable = ways.filter((way) => isWalkable(way) || followed.has(way.id));
+  const points = inBox.filter((element) => !('geometry' in element));
   return [
-    ...inBox.filter(isPeak),
-    ...ways.filter((way) => isWalkable(way) || followed.has(way.id)),
+    ...onceEach(inBox.filter(isPeak)),
+    ...walkable,
     ...routes,
     ...points.filter(({ tags }) => !tags),
-    ...points.filter(({ tags }) => tags),
+    ...onceEach(nodesOn(walkable, points.filter(isObstacle))),
+    ...onceEach(points.filter(isPlace)),
   ];
 }
 

@@ -30,12 +30,12 @@ export function TrailMark({ line }: { line: TrailLine }): ReactNode {
 
 export function PlaceMark({ kind }: { kind: PlaceKind }): ReactNode {
   const { muted } = usePalette();
-  if (kind === 'village') return <Icon name="map-pin" tone="muted" size={26} />;
+  if (!(kind in placeShapes)) return <Icon name="map-pin" tone="muted" size={26} />;
   return (
     <View aria-hidden>
       <Svg width={26} height={26} viewBox="3 3 18 18">
         <Path
-          d={placeShapes[kind]}
+          d={placeShapes[kind as keyof typeof placeShapes]}
           fill="none"
           stroke={muted}
           strokeWidth={1.5}

@@ -1,12 +1,13 @@
 import * as fc from 'fast-check';
 import {
+  cellsWithoutObstacles,
   coverageOf,
   groundToVeil,
   leavesSearchedGround,
   searchKindFor,
   unsearchedGround,
 } from './coverage';
-import { COLUMNS, overlaps, rangeAround, ROWS } from './grid';
+import { cellsIn, COLUMNS, overlaps, rangeAround, ROWS } from './grid';
 
 const DAY = 86_400_000;
 const NOW = 1000 * DAY;
@@ -16,7 +17,7 @@ const searched = (daysAgo, ...edges) => ({
   kind: 'wide',
   searchedAt: NOW - daysAgo * DAY,
 });
-const close = (area) => ({ ...area, kind: 'close' });
+const close = (area) => ({ ...area, kind: 'close', hasObstacles: true });
 const box = cells(10, 10, 20, 20);
 
 test.each([
@@ -44,6 +45,22 @@ test.each([
 ])('after searching %s', (_, areas, extent, daysAgo, toFetch) => {
   const oldest = daysAgo === null ? null : NOW - daysAgo * DAY;
   expect(coverageOf(box, areas, NOW, 'wide')).toEqual({ extent, oldest, toFetch });
+});
+
+test('close ground whose gates and fords are not known is covered, and due for a close search', () => {
+  const areas = [
+    { ...close(searched(1, 10, 10, 20, 20)), hasObstacles: false },
+    close(searched(2, 10, 10, 20, 16)),
+    searched(0, 10, 10, 20, 20),
+  ];
+  expect(coverageOf(box, areas, NOW, 'close')).toMatchObject({
+    extent: 'whole',
+    toFetch: cells(10, 16, 20, 20),
+  });
+  expect(coverageOf(box, areas, NOW, 'wide').toFetch).toBeNull();
+  expect(cellsWithoutObstacles(cellsIn(cells(10, 10, 20, 22)), areas)).toEqual(
+    cellsIn(cells(10, 16, 20, 22)),
+  );
 });
 
 test('close ground is covered for both kinds of search, and wide ground only for its own', () => {

@@ -17,6 +17,8 @@ export type SearchKind = 'wide' | 'close';
 export interface SearchedArea extends CellRange {
   kind: SearchKind;
   searchedAt: number;
+  /** Its gates and fords are known, which only a close search since format 3 asks for. */
+  hasObstacles: boolean;
 }
 
 const LARGEST_CLOSE_KM2 = 450;
@@ -70,7 +72,10 @@ export function coverageOf(
       times.fill(area.searchedAt, start + left, start + right);
     }
   }
-  const wanted = cellsIn(box).filter((_, i) => isDue(times[i]!, now));
+  const cells = cellsIn(box);
+  const hasOldFormat = kind === 'close' && inOrder.some((area) => !area.hasObstacles);
+  const unchecked = new Set(hasOldFormat ? cellsWithoutObstacles(cells, inOrder) : []);
+  const wanted = cells.filter((cell, i) => isDue(times[i]!, now) || unchecked.has(cell));
   return {
     extent: times.includes(Infinity) ? 'part' : 'whole',
     oldest: times.reduce((oldest, time) => Math.min(oldest, time)),
@@ -93,6 +98,12 @@ export function unsearchedCells(
     }
     return !crossing.some((area) => holdsCell(area, cell));
   });
+}
+
+/** Those whose gates and fords are not known, unsearched ones among them. */
+export function cellsWithoutObstacles(cells: number[], areas: SearchedArea[]): number[] {
+  const checked = areas.filter((area) => area.hasObstacles);
+  return unsearchedCells(cells, checked, 'close');
 }
 
 export const leavesSearchedGround = (

@@ -4,7 +4,7 @@ import { describeGround, wouldFetch } from './ground-words';
 const DAY = 86_400_000;
 const NOW = new Date(2026, 5, 15, 12).getTime();
 const box = { bottom: 100, left: 100, top: 110, right: 110 };
-const area = (kind, more = {}) => ({ ...box, kind, searchedAt: NOW, ...more });
+const area = (kind, more = {}) => ({ ...box, kind, searchedAt: NOW, hasObstacles: true, ...more });
 
 test.each([
   [[], {}, /^Nothing saved here yet/, true],

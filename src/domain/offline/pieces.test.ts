@@ -9,6 +9,7 @@ const cells = ({ bottom, top, left, right }) => (top - bottom) * (right - left);
 const searched = (range, daysAgo, kind = 'close') => ({
   ...range,
   kind,
+  hasObstacles: kind === 'close',
   searchedAt: NOW - daysAgo * DAY_MS,
 });
 
@@ -66,6 +67,12 @@ test.each([
   ['a close search of 31 days ago', searched(ALPS.range, 31), false, true],
   ['a close search of last week, in an update', searched(ALPS.range, 7), true, true],
   ['a close search of this morning, in an update', searched(ALPS.range, 0.3), true, false],
+  [
+    'a close search of today that asked for no gates',
+    { ...searched(ALPS.range, 0), hasObstacles: false },
+    true,
+    true,
+  ],
 ])('ground with %s', (_, search, isUpdate, isFetched) => {
   expect(piecesToFetch(ALPS, [search], NOW, isUpdate)).toEqual(
     isFetched ? piecesToFetch(ALPS, [], NOW) : [],

@@ -6,6 +6,10 @@ export const PLACE_WORDS = {
   parking: 'Car park',
   trailhead: 'Trailhead',
   village: 'Village or town',
+  shelter: 'Shelter',
+  spring: 'Spring',
+  water: 'Drinking water',
+  locality: 'Locality',
 } as const;
 
 export type PlaceKind = keyof typeof PLACE_WORDS;

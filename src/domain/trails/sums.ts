@@ -1,33 +1,24 @@
 import type { Box } from '../geo/geo';
 import { SIMPLE_PER_DEGREE, type CutWay } from './lines';
-import type { WayKind } from './traits';
-
-export type StoredTraits = [
-  grade: number | null,
-  flags: number,
-  notes: string | null,
-  kind: WayKind,
-];
+import type { Trail } from './trails';
 
 /** All that is kept of a trail's ways, so that lists and cards need not read them. */
 export class TrailSums {
   lengthM = 0;
   readonly wayIds: number[] = [];
-  /** Each combination once. */
-  readonly traits: StoredTraits[] = [];
+  readonly parts: Trail['parts'] = [];
   /** Its simplified lines, by cell. */
   readonly lines = new Map<number, { coarse: number[][]; medium: number[][] }>();
   private readonly edges = [Infinity, Infinity, -Infinity, -Infinity];
 
   add({ way, pieces }: CutWay): void {
-    const { grade, flags, notes, kind } = way.traits;
-    if (
-      !this.traits.some(
-        (it) => it[0] === grade && it[1] === flags && it[2] === notes && it[3] === kind,
-      )
-    ) {
-      this.traits.push([grade, flags, notes, kind]);
-    }
+    const { kind, grade, flags, notes } = way.traits;
+    const alike = this.parts.find(
+      ({ traits: it }) =>
+        it.kind === kind && it.grade === grade && it.flags === flags && it.notes === notes,
+    );
+    if (alike) alike.lengthM += way.lengthM;
+    else this.parts.push({ traits: way.traits, lengthM: way.lengthM });
     this.lengthM += way.lengthM;
     this.wayIds.push(way.id);
     for (let i = 0; i < pieces.length; i++) {

@@ -28,6 +28,8 @@ export interface Trail {
   /** It leaves the searched ground, so its length and description are of the part known. */
   isPartial: boolean;
   bounds: Box;
+  /** Each combination of traits once, with the length that has it. */
+  parts: { traits: WayTraits; lengthM: number }[];
   description: TrailDescription;
 }
 

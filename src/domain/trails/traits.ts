@@ -42,6 +42,8 @@ export const USE = {
   carsAllowed: 1 << 23,
   /** Its tags, or a barrier's, keep the public's cars out. */
   carsBarred: 1 << 24,
+  /** It has no grade of its own, and took that of a route that follows it. */
+  gradedByRoute: 1 << 25,
 } as const;
 
 export const ANY_CAUTION = (1 << 20) - 1;

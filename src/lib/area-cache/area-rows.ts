@@ -4,13 +4,22 @@ import type { Sql } from '../sqlite/database';
 
 const edgesOf = ({ bottom, left, top, right }: CellRange): number[] => [bottom, left, top, right];
 const OVERLAPS = 'top > ?1 AND "right" > ?2 AND bottom < ?3 AND "left" < ?4';
-const AREAS =
-  'SELECT bottom, "left", top, "right", kind, searched_at AS searchedAt FROM searched_areas';
 
-export const selectAreas = (sql: Sql): Promise<SearchedArea[]> => sql.all(AREAS);
+async function selectWhere(sql: Sql, condition: string, params: number[]): Promise<SearchedArea[]> {
+  const areas = await sql.all<SearchedArea>(
+    `SELECT bottom, "left", top, "right", kind, searched_at AS searchedAt, has_obstacles AS hasObstacles
+     FROM searched_areas WHERE ${condition}`,
+    params,
+  );
+  // SQLite gives 0 or 1.
+  for (const area of areas) area.hasObstacles = Boolean(area.hasObstacles);
+  return areas;
+}
+
+export const selectAreas = (sql: Sql): Promise<SearchedArea[]> => selectWhere(sql, 'TRUE', []);
 
 export const selectAreasIn = (sql: Sql, range: CellRange): Promise<SearchedArea[]> =>
-  sql.all(`${AREAS} WHERE ${OVERLAPS}`, edgesOf(range));
+  selectWhere(sql, OVERLAPS, edgesOf(range));
 
 /** The date of the newest data in a range, leaving out any dated after `latest`. */
 export async function newestDataIn(
@@ -35,11 +44,12 @@ export async function markSearched(
      AND kind IN ('wide', ?)`,
     [...edgesOf(area), area.kind],
   );
-  await sql.run('INSERT INTO searched_areas VALUES (?, ?, ?, ?, ?, ?, ?)', [
+  await sql.run('INSERT INTO searched_areas VALUES (?, ?, ?, ?, ?, ?, ?, ?)', [
     ...edgesOf(area),
     area.searchedAt,
     area.kind,
     dataAt,
+    +area.hasObstacles,
   ]);
 }
 
@@ -51,7 +61,8 @@ export async function keepSearched(sql: Sql, ranges: CellRange[]): Promise<void>
   for (const range of ranges) {
     await sql.run(
       `INSERT INTO searched_areas
-       SELECT max(bottom, ?1), max("left", ?2), min(top, ?3), min("right", ?4), searched_at, kind, data_at
+       SELECT max(bottom, ?1), max("left", ?2), min(top, ?3), min("right", ?4), searched_at, kind, data_at,
+              has_obstacles
        FROM searched_areas WHERE ${OVERLAPS} AND rowid <= ?5`,
       [...edgesOf(range), old!.last],
     );

@@ -14,7 +14,7 @@ export function eraseAreaCache({ keep }: { keep: CellRange[] } = { keep: [] }): 
   const kept = [JSON.stringify([...cells])];
   return areaCache.shrink(async (sql) => {
     await keepSearched(sql, keep);
-    for (const table of ['peaks', 'places', 'road_junctions']) {
+    for (const table of ['peaks', 'places', 'road_junctions', 'obstacles']) {
       await sql.run(`DELETE FROM ${table} WHERE cell NOT IN ${LIST}`, kept);
     }
     await sql.run(`DELETE FROM ways WHERE id NOT IN (${WAYS_IN_CELLS})`, kept);

@@ -15,7 +15,11 @@ export async function fetchArea(
 ): Promise<void> {
   const found = await overpass(boxOf(range), kind, signal).then(decodeReply);
   try {
-    await storeArea({ ...range, kind, searchedAt: Date.now() }, found, signal);
+    await storeArea(
+      { ...range, kind, searchedAt: Date.now(), hasObstacles: kind === 'close' },
+      found,
+      signal,
+    );
   } catch (error) {
     if (error instanceof SearchFailure) throw error;
     throw new SearchFailure(isOutOfSpace(error) ? 'outOfSpace' : 'notSaved');

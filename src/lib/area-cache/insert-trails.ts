@@ -44,10 +44,10 @@ export async function insertTrails(
   const unsearched = new Set(unsearchedCells(cells, areas, 'wide'));
   const keysByNames = new Map<string, NameKeys>();
 
-  const parts: BlobRow[] = [];
+  const lineRows: BlobRow[] = [];
   await insertBlobs(sql, 'trails', Int32Array, trails, (trail, index) => {
     const { route, ways } = trail;
-    const { lengthM, traits, lines, wayIds } = sums[index]!;
+    const { lengthM, parts, lines, wayIds } = sums[index]!;
     const bounds = sums[index]!.bounds();
     const [name, others] = namesOf(trail);
     const names = route?.ref ? [name, route.ref, ...others] : [name, ...others];
@@ -56,7 +56,7 @@ export async function insertTrails(
     if (!keys) keysByNames.set(allNames, (keys = nameKeys(names)));
     const ownCells = [...lines.keys()];
     lines.forEach(({ coarse, medium }, cell) =>
-      parts.push([[firstId + index, cell], coarse, medium]),
+      lineRows.push([[firstId + index, cell], coarse, medium]),
     );
     const facts = [
       firstId + index,
@@ -75,11 +75,11 @@ export async function insertTrails(
       bounds.west,
       bounds.north,
       bounds.east,
-      traits,
+      parts,
       ownCells,
       wayIds,
     ];
     return [facts];
   });
-  await insertBlobs(sql, 'trail_lines', Int32Array, parts, (row) => row);
+  await insertBlobs(sql, 'trail_lines', Int32Array, lineRows, (row) => row);
 }

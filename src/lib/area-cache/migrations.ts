@@ -1,9 +1,3 @@
-import { cellsOf, cutAtCells } from '@/domain/geo/grid';
-import { mapInSlices } from '@/domain/slices';
-import type { Migration, Sql } from '../sqlite/database';
-import { fileAllWays } from './file-ways';
-import { nextId, selectWays } from './way-rows';
-
 // docs/area-cache.md describes these tables.
 const FORMAT_1 = `CREATE TABLE searched_areas (
     bottom INTEGER NOT NULL, "left" INTEGER NOT NULL, top INTEGER NOT NULL, "right" INTEGER NOT NULL,
@@ -143,27 +137,12 @@ const FORMAT_2 = `
   CREATE INDEX trail_lines_by_cell ON trail_lines (cell, trail);
   CREATE INDEX trail_lines_by_trail ON trail_lines (trail, cell)`;
 
-const WAYS_PER_UPDATE = 5000;
+const FORMAT_3 = `
+  ALTER TABLE searched_areas ADD COLUMN has_obstacles INTEGER NOT NULL DEFAULT 0;
+  CREATE TABLE obstacles (
+    cell INTEGER NOT NULL, lon REAL NOT NULL, lat REAL NOT NULL, flags INTEGER NOT NULL, notes TEXT,
+    PRIMARY KEY (cell, lon, lat)
+  ) WITHOUT ROWID`;
 
-/** Format 1 found a way's cells by samples, which could miss one whose corner it cuts. */
-async function findCellsAgain(sql: Sql): Promise<void> {
-  for (let from = 1, end = await nextId(sql, 'ways'); from < end; from += WAYS_PER_UPDATE) {
-    const part = 'SELECT id FROM ways WHERE id >= ? AND id < ?';
-    const ways = await selectWays(sql, part, [from, from + WAYS_PER_UPDATE]);
-    const rows = await mapInSlices(ways, ({ id, points }) => [id, cellsOf(cutAtCells(points))]);
-    await sql.run(
-      'UPDATE ways SET cells = value -> 1 FROM json_each(?) WHERE ways.id = value ->> 0',
-      [JSON.stringify(rows)],
-    );
-  }
-}
-
-export const MIGRATIONS: Migration[] = [
-  FORMAT_1,
-  async (sql) => {
-    await sql.exec(FORMAT_2);
-    // These use today's tables, so they belong in whichever migration changed them last.
-    await findCellsAgain(sql);
-    await fileAllWays(sql);
-  },
-];
+/** Plain SQL, so that their effect never changes. What follows from the ways is rebuilt after the last. */
+export const MIGRATIONS = [FORMAT_1, FORMAT_2, FORMAT_3];

@@ -13,12 +13,14 @@ export const readPlaces = (range: CellRange): Promise<Place[]> =>
 
 const MOST_DRAWN = 400;
 
-/** The places among a view's paths. Of too many, far car parks go first. */
+/** The places among a view's paths. Localities are only names. Of too many, the commonest kinds go first. */
 export const readDrawnPlaces = ({ full, medium, coarse }: PathWindow): Promise<Place[]> =>
   areaCache.read((sql) =>
     sql.all(
       `SELECT ${PLACE_COLUMNS} FROM json_each(?) AS wanted CROSS JOIN places ON cell = wanted.value
-       ORDER BY (wanted.key + 1) * iif(kind = 'parking', 8, 1) LIMIT ${MOST_DRAWN}`,
+       WHERE kind != 'locality'
+       ORDER BY (wanted.key + 1) * iif(kind IN ('parking', 'shelter', 'spring', 'water'), 8, 1)
+       LIMIT ${MOST_DRAWN}`,
       [JSON.stringify([...full, ...medium, ...coarse])],
     ),
   );

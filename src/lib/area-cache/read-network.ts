@@ -1,5 +1,6 @@
 import type { LatLon } from '@/domain/geo/geo';
 import type { CellRange } from '@/domain/geo/grid';
+import type { Obstacle } from '@/domain/trails/trails';
 import type { MappedGround } from '@/domain/trails/ways-up/network';
 import { areaCache } from './database';
 import { inRange, LIST, rangeParams } from './in-range';
@@ -7,7 +8,9 @@ import { readPlaces } from './places';
 import { selectWays, WAYS_IN_RANGE } from './way-rows';
 
 /** Every way that enters a range, whole, with what a way up starts from and is named by. */
-export async function readNetwork(range: CellRange): Promise<MappedGround> {
+export async function readNetwork(
+  range: CellRange,
+): Promise<MappedGround & { obstacles: Obstacle[] }> {
   const params = rangeParams(range);
   const places = await readPlaces(range);
   return areaCache.read(async (sql) => {
@@ -18,6 +21,10 @@ export async function readNetwork(range: CellRange): Promise<MappedGround> {
       places,
       roadJunctions: await sql.all<LatLon>(
         `SELECT lat, lon FROM ${inRange('road_junctions')}`,
+        params,
+      ),
+      obstacles: await sql.all<Obstacle>(
+        `SELECT lat, lon, flags, notes FROM ${inRange('obstacles')}`,
         params,
       ),
       routes: await sql.all(

@@ -28,7 +28,7 @@ const everything = async () => [await wholeCache(), await readSearchedAreas()];
 test('an empty area is searched all the same', async () => {
   await search([]);
   expect(await readSearchedAreas()).toEqual([
-    { ...VALLEY, kind: 'wide', searchedAt: expect.any(Number) },
+    { ...VALLEY, kind: 'wide', searchedAt: expect.any(Number), hasObstacles: false },
   ]);
 });
 
@@ -121,11 +121,7 @@ test('a path that a wide refresh lacks loses its name, and a close refresh remov
 });
 
 test.each([
-  [
-    { sac_scale: 'alpine_hiking', access: 'private' },
-    { grade: 4, flags: CAUTION.closed },
-    'closed',
-  ],
+  [{ sac_scale: 'alpine_hiking', foot: 'private' }, { grade: 4, flags: CAUTION.closed }, 'closed'],
   [{ via_ferrata_scale: '2' }, { flags: CAUTION.ferrata, notes: 'ferrata=grade 2' }, 'alpine'],
   [{ trail_visibility: 'bad' }, { flags: CAUTION.faint }, 'faint'],
   [{ oneway: 'yes', bicycle: 'designated' }, { flags: CAUTION.bikeRun }, 'bikeRun'],

@@ -52,7 +52,7 @@ async function replacePeaks(sql: Sql, area: SearchedArea, peaks: FoundPeak[]): P
 }
 
 async function replacePlaces(sql: Sql, area: SearchedArea, found: FoundArea): Promise<void> {
-  for (const table of ['places', 'road_junctions']) {
+  for (const table of ['places', 'road_junctions', 'obstacles']) {
     await sql.run(
       `DELETE FROM ${table} WHERE cell IN (SELECT cell FROM ${inRange(table)})`,
       rangeParams(area),
@@ -79,6 +79,13 @@ async function replacePlaces(sql: Sql, area: SearchedArea, found: FoundArea): Pr
     'INSERT OR IGNORE INTO road_junctions VALUES ?',
     found.roadJunctions,
     ({ lat, lon }) => [cellAt(lat, lon), lon, lat],
+  );
+  await insertRows(
+    sql,
+    `INSERT INTO obstacles VALUES ? ON CONFLICT DO UPDATE
+     SET flags = flags | excluded.flags, notes = coalesce(notes, excluded.notes)`,
+    found.obstacles,
+    ({ lat, lon, flags, notes }) => [cellAt(lat, lon), lon, lat, flags, notes],
   );
 }
 

@@ -3,7 +3,9 @@ import { boxHolds, placesOf } from '@/domain/geo/geo';
 import { boxOf, cellsIn, cellsOf } from '@/domain/geo/grid';
 import { mapInSlices } from '@/domain/slices';
 import { cutWay } from '@/domain/trails/lines';
+import { withRouteGrade } from '@/domain/trails/route-grade';
 import { ROUTE_KEY } from '@/domain/trails/trails';
+import { USE } from '@/domain/trails/traits';
 import type { FoundArea } from '../overpass/decode';
 import type { FoundRoute, FoundWay } from '../overpass/elements';
 import type { Sql } from '../sqlite/database';
@@ -14,7 +16,6 @@ import { LIST, rangeParams } from './in-range';
 import {
   factsOf,
   nextId,
-  ROUTES,
   selectFor,
   selectNumbers,
   selectWaysAmong,
@@ -51,14 +52,19 @@ async function storeRoutes(sql: Sql, routes: FoundRoute[]): Promise<RoutesByWay>
   return byWay;
 }
 
-/** Those of the stored ways that a close search has brought, with what it said of their routes. */
-async function selectClose(sql: Sql, ids: number[]): Promise<RoutesByWay> {
-  const [row] = await sql.all<{ pairs: string }>(
-    `SELECT json_group_array(json_array(osm_id, ${ROUTES})) AS pairs
-     FROM ways WHERE id IN ${LIST} AND is_close`,
-    [JSON.stringify(ids)],
-  );
-  return new Map(JSON.parse(row!.pairs) as [number, number[]][]);
+/** A wide reply says nothing of routes, so its ways keep those, and their grades, from a close one. */
+async function keepRoutes(
+  sql: Sql,
+  ids: number[],
+  found: Map<number, FoundWay>,
+): Promise<RoutesByWay> {
+  const byWay: RoutesByWay = new Map();
+  await mapInSlices(await selectWaysAmong(sql, ids, 'is_close'), ({ osmId, routeIds, traits }) => {
+    const way = found.get(osmId)!;
+    if (traits.flags & USE.gradedByRoute) way.traits = withRouteGrade(way.traits, traits);
+    byWay.set(osmId, routeIds);
+  });
+  return byWay;
 }
 
 /** The stored ways that the reply should have had, and does not. */
@@ -109,7 +115,9 @@ export async function replaceWays(sql: Sql, area: SearchedArea, found: FoundArea
     ...unique.keys(),
   ]);
   const isClose = area.kind === 'close';
-  const routes = await (isClose ? storeRoutes(sql, found.routes) : selectClose(sql, renewed));
+  const routes = await (isClose
+    ? storeRoutes(sql, found.routes)
+    : keepRoutes(sql, renewed, unique));
   // Ids are taken before any is freed, since the cells' lists still hold the old ones.
   const firstId = await nextId(sql, 'ways');
   const changed = new Set([...cellsIn(area), ...(await removeWays(sql, area, renewed))]);

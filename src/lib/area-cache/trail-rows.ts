@@ -1,5 +1,4 @@
 import type { NearTrail, TrailPart } from '@/domain/map/nearby';
-import type { StoredTraits } from '@/domain/trails/sums';
 import { describeWays } from '@/domain/trails/description';
 import type { Trail } from '@/domain/trails/trails';
 import { DamagedError, type Sql, type SqlValue } from '../sqlite/database';
@@ -14,7 +13,7 @@ type TrailFacts = [
   lengthM: number,
   isPartial: number,
   bounds: [south: number, west: number, north: number, east: number],
-  traits: StoredTraits[],
+  parts: Trail['parts'],
   cells: number[],
 ];
 
@@ -25,7 +24,7 @@ export interface TrailRow {
 }
 
 function toRow(facts: TrailFacts): TrailRow {
-  const [id, key, name, ref, routeId, lengthM, isPartial, edges, traits, cells] = facts;
+  const [id, key, name, ref, routeId, lengthM, isPartial, edges, parts, cells] = facts;
   const trail = {
     key,
     name,
@@ -34,9 +33,8 @@ function toRow(facts: TrailFacts): TrailRow {
     lengthM,
     isPartial: isPartial === 1,
     bounds: { south: edges[0], west: edges[1], north: edges[2], east: edges[3] },
-    description: describeWays(
-      traits.map((it) => ({ grade: it[0], flags: it[1], notes: it[2], kind: it[3] })),
-    ),
+    parts,
+    description: describeWays(parts.map(({ traits }) => traits)),
   };
   return { id, trail, cells };
 }

@@ -44,7 +44,7 @@ export const factsOf = ({ name, otherNames, traits, routeIds, lengthM }: CachedW
   lengthM,
 ];
 
-export const ROUTES = 'facts -> 6';
+const ROUTES = 'facts -> 6';
 export const WITHOUT_NAMES = `json_replace(facts, '$[0]', NULL, '$[1]', '')`;
 export const CAN_BE_IN_TRAIL = `(facts ->> 0 NOT NULL OR facts ->> 2 = 'steps' OR ${ROUTES} != '[]')`;
 

@@ -1,8 +1,12 @@
 import type { LatLon } from '@/domain/geo/geo';
 import { mergeDoubles } from '@/domain/peaks/doubles';
 import { mapInSlices } from '@/domain/slices';
+import { difficultyOf } from '@/domain/trails/difficulty';
+import { withRouteGrade } from '@/domain/trails/route-grade';
+import type { Obstacle } from '@/domain/trails/trails';
 import {
   isObject,
+  readObstacle,
   readPeak,
   readPlace,
   readPoint,
@@ -12,6 +16,7 @@ import {
   type FoundPlace,
   type FoundRoute,
   type FoundWay,
+  type GradedRoute,
 } from './elements';
 import { SearchFailure } from './failure';
 import { tagText } from './tag-names';
@@ -22,6 +27,7 @@ export interface FoundArea {
   routes: FoundRoute[];
   /** Where a walkable way meets a road open to cars. */
   roadJunctions: LatLon[];
+  obstacles: Obstacle[];
   places: FoundPlace[];
   /** When the server last took in OpenStreetMap's changes, if it says. */
   dataAt: number | null;
@@ -67,7 +73,7 @@ function keep<T>(list: T[], item: T | null): void {
   if (item) list.push(item);
 }
 
-function cleanInto(area: FoundArea, element: unknown): void {
+function cleanInto(area: FoundArea, routes: GradedRoute[], element: unknown): void {
   if (!isObject(element)) return;
   const { type, tags } = element;
   if (!isObject(tags)) {
@@ -76,13 +82,30 @@ function cleanInto(area: FoundArea, element: unknown): void {
     if (element.center) keep(area.places, readPlace(element, tags));
     else keep(area.ways, readWay(element, tags));
   } else if (type === 'node') {
+    // It comes once for each part of the query that finds it, and is stored once.
+    keep(area.obstacles, readObstacle(element, tags));
     const peak = readPeak(element, tags);
     if (peak) area.peaks.push(peak);
     else keep(area.places, readPlace(element, tags));
   } else if (type === 'relation') {
-    keep(area.routes, readRoute(element, tags));
+    keep(routes, readRoute(element, tags));
   }
 }
+
+async function gradeByRoutes(ways: FoundWay[], routes: GradedRoute[]): Promise<void> {
+  const graded = routes.filter(({ traits }) => difficultyOf(traits) !== 'unknown');
+  if (graded.length === 0) return;
+  const byId = new Map<number, FoundWay>();
+  await mapInSlices(ways, (way) => byId.set(way.osmId, way));
+  await mapInSlices(graded, ({ wayIds, traits }) => {
+    for (const id of wayIds) {
+      const way = byId.get(id);
+      if (way) way.traits = withRouteGrade(way.traits, traits);
+    }
+  });
+}
+
+const isNamed = (route: GradedRoute): route is GradedRoute & FoundRoute => route.name !== null;
 
 async function cleanAll({ elements, dataAt }: Reply, isShort: boolean): Promise<FoundArea> {
   const area: FoundArea = {
@@ -90,12 +113,14 @@ async function cleanAll({ elements, dataAt }: Reply, isShort: boolean): Promise<
     ways: [],
     routes: [],
     roadJunctions: [],
+    obstacles: [],
     places: [],
     dataAt,
   };
+  const routes: GradedRoute[] = [];
   const mayBeEmpty = isStrayMistakes(elements);
   const clean = (element: unknown, index: number): void => {
-    cleanInto(area, element);
+    cleanInto(area, routes, element);
     // The parsed points are most of a search's memory, so each way's are let go at once.
     elements[index] = null;
   };
@@ -103,7 +128,8 @@ async function cleanAll({ elements, dataAt }: Reply, isShort: boolean): Promise<
   else await mapInSlices(elements, clean);
   const isEmpty = area.peaks.length + area.ways.length + area.places.length === 0;
   if (isEmpty && !mayBeEmpty) throw new SearchFailure('notOverpass');
-  return { ...area, peaks: mergeDoubles(area.peaks) };
+  await gradeByRoutes(area.ways, routes);
+  return { ...area, peaks: mergeDoubles(area.peaks), routes: routes.filter(isNamed) };
 }
 
 /** Turns a reply to either search into typed values, skipping malformed elements. */

@@ -1,9 +1,11 @@
 import { readElevationTag } from '@/domain/peaks/elevation';
 import { degreeSize, RADIANS, type LatLon, type Points } from '@/domain/geo/geo';
 import type { Place, PlaceKind } from '@/domain/places/places';
+import type { Obstacle } from '@/domain/trails/trails';
 import type { WayTraits } from '@/domain/trails/traits';
 import { cleanName, readNames, tagText, type Names, type Tags } from './tag-names';
-import { readWayTraits } from './tag-traits';
+import { readNodeTraits, readWayTraits } from './tag-traits';
+import { isNo, isSet, isShut, oneOf } from './tag-values';
 
 export interface FoundPeak extends LatLon, Names {
   osmId: number;
@@ -29,6 +31,12 @@ export interface FoundRoute {
   otherNames: string[];
   /** All its ways, each once, also those beyond the box. */
   wayIds: number[];
+}
+
+/** One without a name still grades its ways. */
+export interface GradedRoute extends Omit<FoundRoute, 'name'> {
+  name: string | null;
+  traits: WayTraits;
 }
 
 export interface FoundPlace extends Place {
@@ -70,9 +78,14 @@ const SETTLEMENTS = new Set<unknown>(['city', 'town', 'village', 'hamlet']);
 function placeKindOf(tags: Tags): PlaceKind | null {
   if (tags.tourism === 'alpine_hut' || tags.tourism === 'wilderness_hut') return 'hut';
   if (tags.highway === 'trailhead') return 'trailhead';
-  if (tags.amenity === 'parking') return 'parking';
+  const amenity = isShut(tags.access) ? null : tags.amenity;
+  if (amenity === 'parking') return 'parking';
   if (tags.mountain_pass === 'yes') return 'pass';
-  return SETTLEMENTS.has(tags.place) ? 'village' : null;
+  if (SETTLEMENTS.has(tags.place)) return 'village';
+  if (amenity === 'shelter' && tags.shelter_type !== 'public_transport') return 'shelter';
+  if (amenity === 'drinking_water' && !isNo(tags.drinking_water)) return 'water';
+  if (tags.natural === 'spring') return tags.drinking_water === 'yes' ? 'water' : 'spring';
+  return tags.place === 'locality' ? 'locality' : null;
 }
 
 export function readPlace(element: Element, tags: Tags): FoundPlace | null {
@@ -81,6 +94,7 @@ export function readPlace(element: Element, tags: Tags): FoundPlace | null {
   const point = kind && readPoint(isObject(center) ? center : element);
   if (!point || !isId(id)) return null;
   const { name, otherNames } = readNames(tags);
+  if (kind === 'locality' && name === null) return null;
   return {
     key: `place-${type === 'node' ? 'n' : 'w'}${id}`,
     kind,
@@ -92,16 +106,40 @@ export function readPlace(element: Element, tags: Tags): FoundPlace | null {
   };
 }
 
-export function readRoute({ id, members }: Element, tags: Tags): FoundRoute | null {
+export function readObstacle(element: Element, tags: Tags): Obstacle | null {
+  if (!(tags.barrier || tags.ford || tags.ladder || tags.hazard || tags.highway)) return null;
+  const point = readPoint(element);
+  const traits = readNodeTraits(tags);
+  return point && traits.flags !== 0 ? { ...point, ...traits } : null;
+}
+
+const NOT_IN_USE = [
+  'proposed',
+  'planned',
+  'construction',
+  'abandoned',
+  'disused',
+  'removed',
+  'obsolete',
+];
+const isStateNotInUse = oneOf(...NOT_IN_USE);
+
+const isInUse = (tags: Tags): boolean =>
+  ![tags.state, tags.status].some(isStateNotInUse) &&
+  !NOT_IN_USE.some(
+    (state) => isSet(tags[state]) || (tags.route && tags[`${state}:route`] === tags.route),
+  );
+
+export function readRoute({ id, members }: Element, tags: Tags): GradedRoute | null {
   const ref = cleanName(tagText(tags.ref)) || null;
   const { name: ownName, otherNames } = readNames(tags);
   const name = ownName ?? ref;
-  if (!isId(id) || name === null || !Array.isArray(members)) return null;
+  if (!isId(id) || !Array.isArray(members) || !isInUse(tags)) return null;
   const wayIds = new Set<number>();
   for (const member of members as (Element | null)[]) {
     if (member?.type === 'way' && isId(member.ref)) wayIds.add(member.ref);
   }
-  return { osmId: id, name, ref, otherNames, wayIds: [...wayIds] };
+  return { osmId: id, name, ref, otherNames, wayIds: [...wayIds], traits: readWayTraits(tags) };
 }
 
 const { sqrt } = Math;

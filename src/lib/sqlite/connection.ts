@@ -13,6 +13,13 @@ export interface Sql {
 /** A script or code. Either runs in one transaction, with foreign keys off. */
 export type Migration = string | ((sql: Sql) => Promise<void>);
 
+export interface Schema {
+  /** Migration N takes the file from version N − 1 to N. Released ones are never edited. */
+  migrations: Migration[];
+  /** Runs in the last migration's transaction, on today's tables. */
+  afterMigrating?: (sql: Sql) => Promise<void>;
+}
+
 export class NewerFormatError extends Error {}
 
 export function createQueue(): <T>(task: () => Promise<T>) => Promise<T> {
@@ -74,13 +81,14 @@ export async function evenOnFullDisk(
 
 async function migrate(
   connection: SQLiteDatabase,
-  migrations: Migration[],
+  { migrations, afterMigrating }: Schema,
   from: number,
 ): Promise<void> {
   for (const [version, migration] of [...migrations.entries()].slice(from)) {
     const step = (): Promise<void> =>
       inTransaction(connection, async (sql) => {
         await (typeof migration === 'string' ? sql.exec(migration) : migration(sql));
+        if (version === migrations.length - 1) await afterMigrating?.(sql);
         await sql.exec(`PRAGMA user_version = ${version + 1}`);
       });
     // A new file has nothing to lose, and must fit in the room that erasing the old one gave.
@@ -94,16 +102,14 @@ const oneOpeningAtATime = createQueue();
 export const connect = (name: string): Promise<SQLiteDatabase> =>
   oneOpeningAtATime(() => openDatabaseAsync(name, { useNewConnection: true }));
 
-export async function openAndMigrate(
-  name: string,
-  migrations: Migration[],
-): Promise<SQLiteDatabase> {
+export async function openAndMigrate(name: string, schema: Schema): Promise<SQLiteDatabase> {
   const connection = await connect(name);
   try {
     const [found] = await sqlOn(connection).all<{ user_version: number }>('PRAGMA user_version');
     const version = found!.user_version;
-    if (version > migrations.length) throw new NewerFormatError(`${name} has format ${version}`);
-    await migrate(connection, migrations, version);
+    if (version > schema.migrations.length)
+      throw new NewerFormatError(`${name} has format ${version}`);
+    await migrate(connection, schema, version);
     await connection.execAsync('PRAGMA foreign_keys = ON');
     return connection;
   } catch (error) {

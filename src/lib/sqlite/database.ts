@@ -8,7 +8,7 @@ import {
   NewerFormatError,
   openAndMigrate,
   sqlOn,
-  type Migration,
+  type Schema,
   type Sql,
 } from './connection';
 
@@ -28,10 +28,8 @@ export interface Database {
   close(): Promise<void>;
 }
 
-interface DatabaseOptions {
+interface DatabaseOptions extends Schema {
   name: string;
-  /** Migration N takes the file from version N − 1 to N. Released ones are never edited. */
-  migrations: Migration[];
   explainOpenFailure: (error: unknown) => Error;
   /** Given for data that can be fetched again: an unreadable file is then started afresh. */
   onRebuilt?: () => void;
@@ -62,7 +60,7 @@ async function checkIntegrity(name: string): Promise<void> {
 
 /** One connection behind a queue: a query that ran beside a transaction would become part of it. */
 export function createDatabase(options: DatabaseOptions): Database {
-  const { name, migrations, onRebuilt } = options;
+  const { name, onRebuilt } = options;
   const queue = createQueue();
   // A check holds a read lock, which would make a change fail, so they take turns outside the queue.
   const changeOrCheck = createQueue();
@@ -91,7 +89,7 @@ export function createDatabase(options: DatabaseOptions): Database {
 
   function connected<T>(task: (open: SQLiteDatabase) => Promise<T>): Promise<T> {
     const attempt = async (): Promise<T> =>
-      task((connection ??= await openAndMigrate(name, migrations)));
+      task((connection ??= await openAndMigrate(name, options)));
     return queue(() => attempt().catch((error: unknown) => rebuildOrExplain(error).then(attempt)));
   }
 

@@ -9,10 +9,12 @@ const UNMARKED = 1.3;
 const BY_CAUTION = Object.entries({
   closed: Infinity,
   bikeRun: Infinity,
+  glacier: 8,
   ferrata: 8,
   climbing: 6,
   military: 4,
   abandoned: 3,
+  informal: 2,
   faint: 2,
   hazard: 1.5,
   aided: 1.5,
