@@ -5,7 +5,7 @@ import { fetchArea } from '@/lib/area-cache/fetch-area';
 import { readSearchedAreas } from '@/lib/area-cache/searched-areas';
 import { SearchFailure } from '@/lib/overpass/failure';
 import { overpass } from '@/lib/overpass/overpass';
-import { overpassRest } from '@/lib/overpass/turns';
+import { overpassRest } from '@/lib/overpass/rate-limit';
 import { explain } from '@/lib/problems';
 import { useConnectivity } from '@/store/connectivity';
 import { dispatch } from '@/store/map-session';

@@ -1,12 +1,10 @@
-import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { SearchedArea } from '@/domain/geo/coverage';
 import { boxOf } from '@/domain/geo/grid';
 import type { CacheWindow } from '@/domain/map/windows';
 import { peaksInBox } from '@/domain/peaks/pairing';
 import type { Peak } from '@/domain/peaks/peaks';
 import { readPeaks } from '@/lib/area-cache/read-peaks';
-import { readSearchedAreas } from '@/lib/area-cache/searched-areas';
 import { useSavedSummits } from '../journal/use-summits';
 
 export const NOTHING: never[] = [];
@@ -47,6 +45,3 @@ export function usePeaksIn(window: CacheWindow | undefined): Read<Peak[]> & { da
   );
   return { data, isRead: cached.isRead && saved.isSuccess };
 }
-
-export const useSearchedAreas = (): UseQueryResult<SearchedArea[]> =>
-  useQuery({ queryKey: ['cache', 'areas'], queryFn: readSearchedAreas, structuralSharing: false });

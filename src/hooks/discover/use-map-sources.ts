@@ -17,7 +17,8 @@ import { useOutline } from '../offline/use-saved-areas';
 import { useNow } from '../use-clock';
 import { useUnits } from '../use-units';
 import { useWayUpSource } from '../ways-up/use-chosen-way';
-import { NOTHING, useSearchedAreas, useWindow } from './use-cache-window';
+import { useSearchedAreas } from '../use-searched-areas';
+import { NOTHING, useWindow } from './use-cache-window';
 import type { Markers } from './use-markers';
 
 function useChosenSources(selection: Selection | null): MapSources {

@@ -11,7 +11,7 @@ import {
   type OfflineCover,
 } from '@/domain/offline/saved-area';
 import { inspectSavedAreas } from '@/lib/offline-maps/saved-areas';
-import { useSearchedAreas } from '../discover/use-cache-window';
+import { useSearchedAreas } from '../use-searched-areas';
 import { useNow } from '../use-clock';
 import { recheckSavedAreas, SAVED_AREAS, useDownloads } from './download';
 

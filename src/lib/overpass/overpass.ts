@@ -1,9 +1,9 @@
 import { OVERPASS_URL } from '../build-settings';
 import { demo } from '../demo/demo';
 import { overpassAt, type OverpassSource } from './request';
-import { inTurn } from './turns';
+import { rateLimited } from './rate-limit';
 
 /** The app's server, behind its gate. */
-export const overpass: OverpassSource = inTurn((...search) =>
+export const overpass: OverpassSource = rateLimited((...search) =>
   overpassAt(demo?.overpassUrl ?? OVERPASS_URL)(...search),
 );

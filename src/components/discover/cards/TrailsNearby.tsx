@@ -4,7 +4,7 @@ import type { LatLon } from '@/domain/geo/geo';
 import { cellsNear } from '@/domain/geo/grid';
 import { PASSES_WITHIN_M } from '@/domain/map/nearby';
 import { trailRow } from '@/domain/map/rows';
-import { useSearchedAreas } from '@/hooks/discover/use-cache-window';
+import { useSearchedAreas } from '@/hooks/use-searched-areas';
 import { useTrailsPassing } from '@/hooks/discover/use-selection';
 import { NearbySection } from './NearbySection';
 

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { createQueue } from '../sqlite/connection';
 import { SearchFailure, type FailureReason } from './failure';
 import type { OverpassSource } from './request';
 import { untilAborted } from './until-aborted';
@@ -31,22 +32,22 @@ const rested = (): Promise<void> =>
     });
   });
 
-let lastTurn: Promise<unknown> = Promise.resolve();
+function restAfter(error: unknown): never {
+  if (error instanceof SearchFailure && REST_AFTER.has(error.reason))
+    restUntil(Date.now() + REST_MS);
+  throw error;
+}
+
+const enqueue = createQueue();
 
 /**
  * The app's one gate to Overpass: calls go out one at a time, in order, and never during a rest.
  * A call that is cancelled while it waits fails at once and sends nothing.
  */
-export const inTurn =
+export const rateLimited =
   (overpass: OverpassSource): OverpassSource =>
   (box, kind, signal) => {
-    const turn = lastTurn
-      .then(() => untilAborted(rested(), signal))
-      .then(() => overpass(box, kind, signal));
-    lastTurn = turn.catch((error: unknown) => {
-      if (error instanceof SearchFailure && REST_AFTER.has(error.reason)) {
-        restUntil(Date.now() + REST_MS);
-      }
-    });
-    return untilAborted(turn, signal);
+    const send = (): Promise<string> =>
+      untilAborted(rested(), signal).then(() => overpass(box, kind, signal).catch(restAfter));
+    return untilAborted(enqueue(send), signal);
   };

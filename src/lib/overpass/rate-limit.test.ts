@@ -1,8 +1,8 @@
 import { SearchFailure } from './failure';
-import { inTurn, overpassRest } from './turns';
+import { rateLimited, overpassRest } from './rate-limit';
 
 let calls;
-const overpass = inTurn(
+const overpass = rateLimited(
   (box, _, signal) =>
     new Promise((answer, fail) => {
       calls.push({ box, answer, fail: (reason) => fail(new SearchFailure(reason)) });
