@@ -5,7 +5,7 @@ const NOT_THE_APP = /\/(api|terrain)\//;
 const storedMaps = (page) => page.evaluate(() => caches.keys());
 
 test.describe('Andorra', () => {
-  test.use({ region: 'andorra-2025' });
+  test.use({ region: 'andorra-full' });
 
   test('a saved area has terrain, contours, paths, names and a way up with no network', async ({
     app,

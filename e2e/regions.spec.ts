@@ -91,8 +91,8 @@ test.describe('adirondacks', () => {
   });
 });
 
-test.describe('andorra-2025', () => {
-  test.use({ region: 'andorra-2025' });
+test.describe('andorra-full', () => {
+  test.use({ region: 'andorra-full' });
 
   test('one press draws the path up Comapedrosa, which is there after a restart with no network', async ({
     page,

@@ -49,8 +49,8 @@ describeWithShared('real regions', () => {
   });
 
   test('Andorra’s close reply has its counts and routes, also after a wide refresh', async () => {
-    const { expected, cells } = await storeRegion('andorra-2025', 'close');
-    await storeRegion('andorra-2025', 'wide');
+    const { expected, cells } = await storeRegion('andorra-full', 'close');
+    await storeRegion('andorra-full', 'wide');
     const { peaks, ways, trails, junctions } = await wholeCache(cells);
     expect([
       peaks.length,

@@ -198,8 +198,8 @@ test.each([
 
 describeWithShared('Andorra’s close reply', () => {
   test('holds what other tools count in it, also saved with a byte order mark and CRLF', async () => {
-    const text = sharedText('andorra-2025/paths.json');
-    const expected = sharedJson('andorra-2025/expected.json');
+    const text = sharedText('andorra-full/paths.json');
+    const expected = sharedJson('andorra-full/expected.json');
     const found = await decodeReply(`\ufeff${text.replaceAll('\n', '\r\n')}`);
     expect(expected).toMatchObject({
       peaks: found.peaks.length,

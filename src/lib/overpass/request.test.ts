@@ -155,7 +155,7 @@ test('cancelling closes the connection and stores nothing', async () => {
 describeWithShared('the real engine', () => {
   test('ran the very query that a close search sends', async () => {
     await askClose();
-    const ran = sharedText('andorra-2025/paths.overpassql').trim();
+    const ran = sharedText('andorra-full/paths.overpassql').trim();
     expect([...new URLSearchParams(overpass.requests[0].body)]).toEqual([
       ['data', ran.replaceAll('BOX', '46.4,7.9,46.6,8.1')],
     ]);
@@ -165,10 +165,10 @@ describeWithShared('the real engine', () => {
     ['wide', 'overpass'],
     ['close', 'paths'],
   ])('answers a %s search as the stand-in does', async (kind, file) => {
-    const standIn = createStandIn(sharedJson('andorra-2025/paths.json').elements);
-    const reply = await standIn.answer(sharedJson('andorra-2025/expected.json').box, kind);
+    const standIn = createStandIn(sharedJson('andorra-full/paths.json').elements);
+    const reply = await standIn.answer(sharedJson('andorra-full/expected.json').box, kind);
     const idsIn = ({ elements }) => elements.map(({ type, id }) => type + id).sort();
-    expect(idsIn(JSON.parse(reply))).toEqual(idsIn(sharedJson(`andorra-2025/${file}.json`)));
+    expect(idsIn(JSON.parse(reply))).toEqual(idsIn(sharedJson(`andorra-full/${file}.json`)));
   });
 
   test.each([

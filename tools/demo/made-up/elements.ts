@@ -5,6 +5,7 @@ import { nameOf } from './names';
 import type { Line, Network } from './network';
 
 type Tags = Record<string, string>;
+type Way = Extract<OsmElement, { geometry: unknown }>;
 
 /** The height up to which each grade holds. */
 const GRADES: [number, string][] = [
@@ -14,6 +15,18 @@ const GRADES: [number, string][] = [
   [Infinity, 'alpine_hiking'],
 ];
 const ROUTE_CROSSINGS = 4;
+const WAYS_PER_STOP = 12;
+
+function waysideTags(index: number): Tags {
+  const choices: Tags[] = [
+    { natural: 'spring', name: nameOf('spring', index) },
+    { amenity: 'shelter', name: nameOf('shelter', index) },
+    { amenity: 'drinking_water' },
+    { ford: 'stepping_stones' },
+    { place: 'locality', name: nameOf('locality', index) },
+  ];
+  return choices[index % choices.length]!;
+}
 
 interface Stretch {
   cells: Line;
@@ -98,7 +111,7 @@ export function elementsOf({ height, peaks }: Landform, network: Network): OsmEl
     };
   };
   const stretches = stretchesOf(lines, gradeAt);
-  const ways = stretches.map((stretch): OsmElement => ({
+  const ways = stretches.map((stretch): Way => ({
     type: 'way',
     id: ++lastId,
     tags: tagsOf(stretch),
@@ -115,6 +128,12 @@ export function elementsOf({ height, peaks }: Landform, network: Network): OsmEl
       .map(({ id }) => ({ type: 'way', ref: id, role: '' })),
   };
 
+  const midway = ({ geometry }: Way, tags: Tags): OsmElement => ({
+    type: 'node',
+    id: ++lastId,
+    ...geometry[geometry.length >> 1]!,
+    tags,
+  });
   const passes = [...new Set(crossings.map(({ pass }) => pass))];
   return [
     ...peakNodes,
@@ -130,5 +149,8 @@ export function elementsOf({ height, peaks }: Landform, network: Network): OsmEl
       node(cell, { mountain_pass: 'yes', name: nameOf('pass', i), ele: ele(cell) }),
     ),
     ...villages.map((cell, i) => node(cell, { place: 'village', name: nameOf('village', i) })),
+    ...ways.filter((_, i) => i % WAYS_PER_STOP === 0).map((way, i) => midway(way, waysideTags(i))),
+    // The last way runs along a ridge, so no peak loses its way down.
+    midway(ways.at(-1)!, { barrier: 'gate', locked: 'yes', access: 'private' }),
   ];
 }

@@ -22,6 +22,9 @@ const ENDINGS = {
   pass: [' Pass', ' Saddle', ' Gap'],
   lake: [' Tarn', ' Water'],
   hut: [' Hut', ' Refuge'],
+  shelter: [' Shelter', ' Bothy'],
+  spring: [' Spring', ' Well'],
+  locality: [' Meadow', ' Hollow'],
 };
 
 /** No number of endings shares a factor with the 13 first words, so names are slow to repeat. */

@@ -1,9 +1,13 @@
 import { groupBy } from '@/domain/group-by';
+import { CAUTION } from '@/domain/trails/traits';
+import { decodeReply } from '@/lib/overpass/decode';
+import { createStandIn } from '../stand-in';
 import { makeUpRange } from './range';
 
 const { heightAt, elements, base } = makeUpRange();
 const tagged = (key) => elements.filter(({ tags }) => tags?.[key]);
 const ways = tagged('highway');
+const peaks = tagged('natural').filter(({ tags }) => tags.ele);
 const spot = ({ lat, lon }) => `${lat},${lon}`;
 
 /** The points that these ways lead to from these starts. */
@@ -19,7 +23,6 @@ function reached(starts, along) {
 }
 
 test('every peak sits on a summit of its own height', () => {
-  const peaks = tagged('natural');
   expect(peaks.length).toBeGreaterThan(50);
   for (const { lat, lon, tags } of peaks) {
     const top = heightAt({ lat, lon });
@@ -37,10 +40,22 @@ test('paths of several grades lead from the roads to every hut and to the highes
     .filter(({ properties }) => properties.class === 'secondary')
     .flatMap(({ geometry }) => geometry.coordinates.map(([lon, lat]) => spot({ lat, lon })));
   expect(onRoads).toEqual(expect.arrayContaining(tagged('amenity').slice(0, 3).map(spot)));
-  const goals = [...tagged('tourism'), ...tagged('natural').slice(0, 12)];
+  const goals = [...tagged('tourism'), ...peaks.slice(0, 12)];
   expect([...reached(junctions, ways)]).toEqual(expect.arrayContaining(goals.map(spot)));
   expect(new Set(ways.map(({ tags }) => tags.sac_scale)).size).toBe(5);
   expect(ways.filter(({ tags }) => !tags.name).length).toBeGreaterThan(ways.length / 2);
+});
+
+test('a close search finds shelters, water, fords and one locked gate', async () => {
+  const earth = { south: -90, west: -180, north: 90, east: 180 };
+  const { places, obstacles } = await decodeReply(
+    await createStandIn(elements).answer(earth, 'close'),
+  );
+  expect(places.map(({ kind }) => kind)).toEqual(
+    expect.arrayContaining(['shelter', 'spring', 'water', 'locality']),
+  );
+  expect(obstacles.filter(({ flags }) => flags === CAUTION.ford).length).toBeGreaterThan(2);
+  expect(obstacles.filter(({ flags }) => flags & CAUTION.closed)).toHaveLength(1);
 });
 
 test('the marked route is in one piece', () => {
