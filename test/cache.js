@@ -17,8 +17,8 @@ import { sharedJson, sharedText } from './shared-data';
 export const range = (south, west, north, east) => rangeAround({ south, west, north, east });
 export const VALLEY = range(46.4, 7.9, 46.6, 8.1);
 
-export const search = (elements, cells = VALLEY, kind = 'wide') =>
-  fetchArea(createStandIn(elements).answer, cells, kind, new AbortController().signal);
+export const search = (elements, cells = VALLEY, kind = 'wide', options = {}) =>
+  fetchArea(createStandIn(elements).answer, cells, kind, new AbortController().signal, options);
 
 export const searchClose = (elements, cells = VALLEY) => search(elements, cells, 'close');
 

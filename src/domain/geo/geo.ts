@@ -25,6 +25,10 @@ export const clamp = (value: number, min: number, max: number): number =>
 export const wrapLon = (lon: number): number =>
   Math.abs(lon) <= 180 ? lon : ((((lon + 180) % 360) + 360) % 360) - 180;
 
+/** One whole number for a position, to about a metre. Heights are stored under it. */
+export const positionKey = ({ lat, lon }: LatLon): number =>
+  Math.round((lat + 90) * 1e5) * 2 ** 26 + Math.round((lon + 180) * 1e5);
+
 export function distanceM(from: LatLon, to: LatLon): number {
   const north = Math.sin(((to.lat - from.lat) * RADIANS) / 2);
   const east = Math.sin(((to.lon - from.lon) * RADIANS) / 2);

@@ -1,6 +1,7 @@
 import { create, useStore } from 'zustand';
 import { coverageOf, searchKindFor, type SearchKind } from '@/domain/geo/coverage';
 import { overlaps, type CellRange } from '@/domain/geo/grid';
+import { DoubtedReply } from '@/lib/area-cache/check-reply';
 import { fetchArea } from '@/lib/area-cache/fetch-area';
 import { readSearchedAreas } from '@/lib/area-cache/searched-areas';
 import { SearchFailure } from '@/lib/overpass/failure';
@@ -11,11 +12,19 @@ import { useConnectivity } from '@/store/connectivity';
 import { dispatch } from '@/store/map-session';
 import { refreshAfterSearch } from '../after-search';
 
+interface SearchOptions {
+  kind: SearchKind;
+  refresh?: boolean;
+  acceptsLoss?: boolean;
+}
+
 export interface FailedSearch {
   box: CellRange;
   cause: string;
   /** A close search was too big or slow, where the wide one may do. */
   offersWide: boolean;
+  /** Where the reply was doubted, the search that takes it all the same. */
+  toAccept: SearchOptions | null;
   /** It is over as soon as there is a connection again. */
   isOutage: boolean;
 }
@@ -41,8 +50,7 @@ export const useFailureAt = (box: CellRange): FailedSearch | null =>
 
 async function search(
   box: CellRange,
-  kind: SearchKind,
-  refresh: boolean,
+  { kind, refresh, acceptsLoss }: SearchOptions,
   signal: AbortSignal,
 ): Promise<void> {
   const range = refresh
@@ -50,25 +58,26 @@ async function search(
     : coverageOf(box, await readSearchedAreas(), Date.now(), kind).toFetch;
   if (!range) return;
   if (useConnectivity.getState().disconnected) throw new SearchFailure('offline');
-  await fetchArea(overpass, range, kind, signal);
+  await fetchArea(overpass, range, kind, signal, { acceptsLoss });
   await refreshAfterSearch();
 }
 
 /** Runs one search at a time, and only for a press. */
 export async function searchArea(
   box: CellRange,
-  { kind = searchKindFor(box), refresh = false }: { kind?: SearchKind; refresh?: boolean } = {},
+  { kind = searchKindFor(box), ...options }: Partial<SearchOptions> = {},
 ): Promise<void> {
   if (useAreaSearch.getState().running || overpassRest.getState().seconds > 0) return;
   dispatch({ type: 'stayed' });
   const stop = new AbortController();
   useAreaSearch.setState({ running: { box, stop }, failure: null });
-  const failure = await search(box, kind, refresh, stop.signal).then(
+  const failure = await search(box, { ...options, kind }, stop.signal).then(
     () => null,
     (error: unknown): FailedSearch => ({
       box,
       cause: explain(error),
       offersWide: kind === 'close' && error instanceof SearchFailure && error.isTooHeavy,
+      toAccept: error instanceof DoubtedReply ? { ...options, kind, acceptsLoss: true } : null,
       isOutage: useConnectivity.getState().disconnected,
     }),
   );

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Peak } from '@/domain/peaks/peaks';
-import { spotOf } from '@/domain/trails/ways-up/profile';
+import { positionKey } from '@/domain/geo/geo';
 import type { WayUpOutline } from '@/domain/trails/ways-up/way-up';
 import { learnBestWays, type BestWays } from '@/lib/ways-up/read-best-ways';
 
@@ -20,7 +20,7 @@ export interface ListedWays {
 export function useBestWays(peaks: Peak[]): ListedWays {
   // The same whatever their order, which each position fix may change.
   const whichPeaks = useMemo(
-    () => peaks.reduce((sum, peak) => (sum + spotOf(peak)) % 2 ** 52, peaks.length),
+    () => peaks.reduce((sum, peak) => (sum + positionKey(peak)) % 2 ** 52, peaks.length),
     [peaks],
   );
   const { data, isPlaceholderData, isPending } = useQuery({
@@ -35,7 +35,7 @@ export function useBestWays(peaks: Peak[]): ListedWays {
       await learnBestWays(peaks, known, signal);
       return new Map(
         peaks.flatMap((peak) => {
-          const way = known.get(spotOf(peak));
+          const way = known.get(positionKey(peak));
           return way ? [[peak.key, way] as const] : [];
         }),
       );

@@ -21,17 +21,23 @@ export const selectAreas = (sql: Sql): Promise<SearchedArea[]> => selectWhere(sq
 export const selectAreasIn = (sql: Sql, range: CellRange): Promise<SearchedArea[]> =>
   selectWhere(sql, OVERLAPS, edgesOf(range));
 
-/** The date of the newest data in a range, leaving out any dated after `latest`. */
-export async function newestDataIn(
+// The servers behind one address take in changes some minutes apart.
+const SERVERS_DIFFER_MS = 3600 * 1000;
+const CLOCKS_DIFFER_MS = 24 * 3600 * 1000;
+
+/** Data that is dated ahead is left out, or a server with a wrong clock would bar all later searches. */
+export async function holdsNewerData(
   sql: Sql,
-  range: CellRange,
-  latest: number,
-): Promise<number | null> {
-  const [row] = await sql.all<{ newest: number | null }>(
-    `SELECT max(data_at) AS newest FROM searched_areas WHERE ${OVERLAPS} AND data_at <= ?5`,
-    [...edgesOf(range), latest],
-  );
-  return row!.newest;
+  area: SearchedArea,
+  dataAt: number | null,
+): Promise<boolean> {
+  if (dataAt === null) return false;
+  const newer = await selectWhere(sql, `${OVERLAPS} AND data_at > ?5 AND data_at <= ?6`, [
+    ...edgesOf(area),
+    dataAt + SERVERS_DIFFER_MS,
+    area.searchedAt + CLOCKS_DIFFER_MS,
+  ]);
+  return newer.length > 0;
 }
 
 export async function markSearched(

@@ -1,7 +1,7 @@
 import { ELEVATION_RANGE } from '@/domain/peaks/elevation';
 import { blockOf, COLUMNS } from '@/domain/geo/grid';
 import type { Sql } from '../sqlite/database';
-import { LIST } from './in-range';
+import { LIST } from '../sqlite/list';
 
 /** The highest peak of each block of 4 × 4 cells is kept, so that a continent reads few rows. */
 export const BLOCK = 4;

@@ -1,38 +1,84 @@
-import type { SearchedArea } from '@/domain/geo/coverage';
-import type { FoundArea } from '../overpass/decode';
+import type { SearchedArea, SearchKind } from '@/domain/geo/coverage';
+import { holdsRange, sharedRange, type CellRange } from '@/domain/geo/grid';
+import { formatCount } from '@/domain/quantities/format';
 import { SearchFailure } from '../overpass/failure';
 import type { Sql } from '../sqlite/database';
-import { newestDataIn } from './area-rows';
+import { selectAreasIn } from './area-rows';
 import { inRange, rangeParams } from './in-range';
-import { askedFor } from './store-ways';
 import { WAYS_IN_RANGE } from './way-rows';
 
-// The servers behind one address take in changes some minutes apart.
-const SERVERS_DIFFER_MS = 3600 * 1000;
-const CLOCKS_DIFFER_MS = 24 * 3600 * 1000;
+/** A reply that was not stored for what it lacks. With `acceptsLoss` it would be. */
+export class DoubtedReply extends SearchFailure {
+  /** What would go, such as "5 of 6 peaks". */
+  readonly loss: string;
+
+  constructor(loss: string) {
+    super('removesMost');
+    this.loss = loss;
+    this.message = `The map server no longer lists ${loss} here. That may be its mistake, so nothing was changed.`;
+  }
+}
+
+const PEAKS = inRange('peaks');
+const PATHS = `ways WHERE id IN (${WAYS_IN_RANGE})`;
+
+/** The rows that each kind of search replaces, by the hiker's word for them. */
+const REPLACED: Record<SearchKind, Record<string, string>> = {
+  wide: { peak: PEAKS, 'named path': `${PATHS} AND is_named_path` },
+  close: {
+    peak: PEAKS,
+    path: PATHS,
+    'marked route': `trails WHERE route_id NOT NULL AND id IN (SELECT trail FROM ${inRange('trail_lines')})`,
+    place: inRange('places'),
+    'roadside start': inRange('road_junctions'),
+    obstacle: inRange('obstacles'),
+  },
+};
+
+type Counts = Record<string, number>;
+
+async function countIn(sql: Sql, range: CellRange, kind: SearchKind): Promise<Counts> {
+  const columns = Object.entries(REPLACED[kind]).map(
+    ([noun, rows]) => `(SELECT count(*) FROM ${rows}) AS "${noun}"`,
+  );
+  const params = columns.flatMap(() => rangeParams(range));
+  return (await sql.all<Counts>(`SELECT ${columns.join()}`, params))[0]!;
+}
+
 // Of a handful of things, most may really have been deleted.
 const FEW = 4;
 
-const losesMost = (held: number, brought: number): boolean =>
-  brought < held / 2 && held - brought > FEW;
-
-/** Fails for a reply that must not replace what is stored, as from a server of another region. */
-export async function checkReply(sql: Sql, area: SearchedArea, found: FoundArea): Promise<void> {
-  const params = rangeParams(area);
-  const [held] = await sql.all<{ peaks: number; ways: number }>(
-    `SELECT (SELECT count(*) FROM ${inRange('peaks')}) AS peaks,
-            (SELECT count(*) FROM ways WHERE id IN (${WAYS_IN_RANGE}) AND ${askedFor(area)}) AS ways`,
-    [...params, ...params],
+function doubtfulLoss(before: Counts, after: Counts): string | null {
+  const losses = Object.entries(before)
+    .map(([noun, held]) => ({ noun, held, lost: held - after[noun]! }))
+    .filter(({ held, lost }) => lost > held / 2 && (lost > FEW || lost === held));
+  const isEmptied = Object.values(after).every((left) => left === 0);
+  if (!isEmptied && losses.length < 2 && losses.every(({ lost }) => lost <= FEW)) return null;
+  const words = losses.map(({ noun, held, lost }) =>
+    lost === held ? formatCount(held, noun) : `${lost} of ${formatCount(held, noun)}`,
   );
-  const { peaks, ways } = held!;
-  const losesAll = found.peaks.length + found.ways.length === 0 && peaks + ways > 0;
-  if (losesAll || losesMost(peaks, found.peaks.length) || losesMost(ways, found.ways.length)) {
-    throw new SearchFailure('removesMost');
+  return words.join(', ').replace(/(.*), /, '$1 and ');
+}
+
+/**
+ * Runs `store`, and says what it took, if that is most of anything in the box or in an
+ * earlier search in it: a saved area may be a small part of a wide box.
+ */
+export async function findLoss(
+  sql: Sql,
+  area: SearchedArea,
+  store: () => Promise<void>,
+): Promise<string | null> {
+  const parts = (await selectAreasIn(sql, area)).filter((earlier) => !holdsRange(earlier, area));
+  const held = new Map<CellRange, Counts>();
+  for (const range of [area, ...parts.map((earlier) => sharedRange(earlier, area))]) {
+    const counts = await countIn(sql, range, area.kind);
+    if (Object.values(counts).some((count) => count > 0)) held.set(range, counts);
   }
-  if (found.dataAt === null) return;
-  // A server with a wrong clock must not bar all later searches.
-  const newest = await newestDataIn(sql, area, area.searchedAt + CLOCKS_DIFFER_MS);
-  if (newest !== null && found.dataAt < newest - SERVERS_DIFFER_MS) {
-    throw new SearchFailure('olderData');
+  await store();
+  for (const [range, before] of held) {
+    const loss = doubtfulLoss(before, await countIn(sql, range, area.kind));
+    if (loss) return loss;
   }
+  return null;
 }

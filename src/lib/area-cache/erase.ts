@@ -1,9 +1,9 @@
 import { cellsIn, type CellRange } from '@/domain/geo/grid';
+import { LIST } from '../sqlite/list';
 import { keepSearched } from './area-rows';
 import { updateBlockTops } from './block-tops';
 import { areaCache } from './database';
 import { fileAllWays } from './file-ways';
-import { LIST } from './in-range';
 import { dropEmptyRoutes } from './store-ways';
 import { WAYS_IN_CELLS } from './way-rows';
 

@@ -6,20 +6,21 @@ import type { OverpassSource } from '../overpass/request';
 import { isOutOfSpace } from '../problems';
 import { storeArea } from './store-area';
 
-/** Overpass → decode and clean → one transaction. Unless cancelled, it fails with a SearchFailure. */
+/**
+ * Overpass → decode and clean → one transaction. Unless cancelled, it fails with a SearchFailure.
+ * `acceptsLoss` stores a reply that would otherwise fail as a DoubtedReply.
+ */
 export async function fetchArea(
   overpass: OverpassSource,
   range: CellRange,
   kind: SearchKind,
   signal: AbortSignal,
+  { acceptsLoss = false }: { acceptsLoss?: boolean } = {},
 ): Promise<void> {
   const found = await overpass(boxOf(range), kind, signal).then(decodeReply);
   try {
-    await storeArea(
-      { ...range, kind, searchedAt: Date.now(), hasObstacles: kind === 'close' },
-      found,
-      signal,
-    );
+    const area = { ...range, kind, searchedAt: Date.now(), hasObstacles: kind === 'close' };
+    await storeArea(area, found, signal, acceptsLoss);
   } catch (error) {
     if (error instanceof SearchFailure) throw error;
     throw new SearchFailure(isOutOfSpace(error) ? 'outOfSpace' : 'notSaved');

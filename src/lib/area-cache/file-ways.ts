@@ -4,8 +4,8 @@ import { mapInSlices } from '@/domain/slices';
 import { cutWay, standingIn, type CutWay } from '@/domain/trails/lines';
 import type { Sql } from '../sqlite/database';
 import { insertRows } from '../sqlite/insert-rows';
+import { LIST } from '../sqlite/list';
 import { insertBlobs } from './blobs';
-import { LIST } from './in-range';
 import { rejoinTrails } from './rejoin-trails';
 import { selectNumbers, selectWays, WAYS_IN_CELLS } from './way-rows';
 

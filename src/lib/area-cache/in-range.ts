@@ -13,6 +13,3 @@ export const rangeParams = (range: CellRange): SqlValue[] => [
   JSON.stringify(rowStarts(range)),
   range.right - range.left,
 ];
-
-/** The right-hand side of IN, for a list bound as JSON. */
-export const LIST = '(SELECT value FROM json_each(?))';

@@ -2,8 +2,9 @@ import type { LatLon } from '@/domain/geo/geo';
 import type { CellRange } from '@/domain/geo/grid';
 import type { Obstacle } from '@/domain/trails/trails';
 import type { MappedGround } from '@/domain/trails/ways-up/network';
+import { LIST } from '../sqlite/list';
 import { areaCache } from './database';
-import { inRange, LIST, rangeParams } from './in-range';
+import { inRange, rangeParams } from './in-range';
 import { readPlaces } from './places';
 import { selectWays, WAYS_IN_RANGE } from './way-rows';
 

@@ -4,8 +4,8 @@ import { NearestPoint } from '@/domain/geo/nearest';
 import { stretchAt, type Stretch } from '@/domain/trails/stretch';
 import type { CachedWay, Trail } from '@/domain/trails/trails';
 import type { Sql } from '../sqlite/database';
+import { LIST } from '../sqlite/list';
 import { areaCache } from './database';
-import { LIST } from './in-range';
 import { selectTrailsOn } from './read-trails';
 import { selectWaysIn } from './way-rows';
 

@@ -4,9 +4,10 @@ import { cellAt, cellsNear, COLUMNS, holdsCell } from '@/domain/geo/grid';
 import { PAIRING_REACH_M } from '@/domain/peaks/pairing';
 import type { CachedPeak } from '@/domain/peaks/peaks';
 import type { SqlValue } from '../sqlite/database';
+import { LIST } from '../sqlite/list';
 import { BLOCK, HEIGHT } from './block-tops';
 import { areaCache } from './database';
-import { inRange, LIST, rangeParams } from './in-range';
+import { inRange, rangeParams } from './in-range';
 
 export const PEAK_COLUMNS =
   'peaks.id AS osmId, name, elevation_m AS elevationM, prominence_m AS prominenceM, lat, lon, letters';

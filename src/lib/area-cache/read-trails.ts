@@ -16,8 +16,9 @@ import type { Peak } from '@/domain/peaks/peaks';
 import { mapInSlices } from '@/domain/slices';
 import { wayInKey, type Trail } from '@/domain/trails/trails';
 import type { Sql } from '../sqlite/database';
+import { LIST } from '../sqlite/list';
 import { areaCache } from './database';
-import { inRange, LIST, rangeParams } from './in-range';
+import { inRange, rangeParams } from './in-range';
 import { readPeaksInCells } from './read-peaks';
 import { selectTrails, withLines, type TrailRow } from './trail-rows';
 

@@ -4,7 +4,7 @@ import { joinWays } from '@/domain/trails/join';
 import { cutWay, type CutWay } from '@/domain/trails/lines';
 import { hasTrailName, routeKey, type CachedWay } from '@/domain/trails/trails';
 import type { Sql } from '../sqlite/database';
-import { LIST } from './in-range';
+import { LIST } from '../sqlite/list';
 import { insertTrails, type JoinedTrail, type Route } from './insert-trails';
 import {
   CAN_BE_IN_TRAIL,

@@ -113,7 +113,7 @@ test('a path that a wide refresh lacks loses its name, and a close refresh remov
   await search(left);
   expect(namesOf(await cachedIn())).toEqual(['Höhenweg', 'Hornweg', 'Forststraße']);
   expect((await cachedIn()).ways[2]).toMatchObject({ osmId: 3, name: null });
-  await searchClose(left);
+  await search(left, VALLEY, 'close', { acceptsLoss: true });
   const refreshed = await wholeCache();
   await eraseAreaCache();
   await searchClose(left);

@@ -3,13 +3,15 @@ import { cellAt } from '@/domain/geo/grid';
 import { nameKeys, type NameKeys } from '@/domain/names/name-search';
 import type { FoundArea } from '../overpass/decode';
 import type { FoundPeak } from '../overpass/elements';
+import { SearchFailure } from '../overpass/failure';
 import type { Sql } from '../sqlite/database';
 import { insertRows } from '../sqlite/insert-rows';
-import { markSearched } from './area-rows';
+import { LIST } from '../sqlite/list';
+import { holdsNewerData, markSearched } from './area-rows';
 import { updateBlockTops } from './block-tops';
-import { checkReply } from './check-reply';
+import { DoubtedReply, findLoss } from './check-reply';
 import { areaCache } from './database';
-import { inRange, LIST, rangeParams } from './in-range';
+import { inRange, rangeParams } from './in-range';
 import { dropEmptyRoutes, replaceWays } from './store-ways';
 
 const keysOfNames = (name: string | null, otherNames: string[]): NameKeys =>
@@ -89,20 +91,26 @@ async function replacePlaces(sql: Sql, area: SearchedArea, found: FoundArea): Pr
   );
 }
 
+async function replaceArea(sql: Sql, area: SearchedArea, found: FoundArea): Promise<void> {
+  await markSearched(sql, area, found.dataAt);
+  await replacePeaks(sql, area, found.peaks);
+  if (area.kind === 'close') await replacePlaces(sql, area, found);
+  await replaceWays(sql, area, found);
+  await dropEmptyRoutes(sql);
+}
+
 /** Replaces what a search of this kind brings of an area and marks it as searched, all or nothing. */
 export const storeArea = (
   area: SearchedArea,
   found: FoundArea,
   signal: AbortSignal,
+  acceptsLoss: boolean,
 ): Promise<void> =>
   areaCache.write(async (sql) => {
     // In SQLite's usual 2 MB, the indexes of a large cache would be written out many times over.
     await sql.exec('PRAGMA cache_size = -8000');
-    await checkReply(sql, area, found);
-    await markSearched(sql, area, found.dataAt);
-    await replacePeaks(sql, area, found.peaks);
-    if (area.kind === 'close') await replacePlaces(sql, area, found);
-    await replaceWays(sql, area, found);
-    await dropEmptyRoutes(sql);
+    if (await holdsNewerData(sql, area, found.dataAt)) throw new SearchFailure('olderData');
+    const loss = await findLoss(sql, area, () => replaceArea(sql, area, found));
+    if (loss && !acceptsLoss) throw new DoubtedReply(loss);
     if (signal.aborted) throw new Error('The search was cancelled');
   });

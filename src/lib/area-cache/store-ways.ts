@@ -10,9 +10,10 @@ import type { FoundArea } from '../overpass/decode';
 import type { FoundRoute, FoundWay } from '../overpass/elements';
 import type { Sql } from '../sqlite/database';
 import { insertRows } from '../sqlite/insert-rows';
+import { LIST } from '../sqlite/list';
 import { insertBlobs } from './blobs';
 import { fileWays } from './file-ways';
-import { LIST, rangeParams } from './in-range';
+import { rangeParams } from './in-range';
 import {
   factsOf,
   nextId,

@@ -2,8 +2,9 @@ import { giveWay } from '@/domain/slices';
 import type { WayKind } from '@/domain/trails/traits';
 import type { CachedWay } from '@/domain/trails/trails';
 import { DamagedError, type Sql, type SqlValue } from '../sqlite/database';
+import { LIST } from '../sqlite/list';
 import { selectBlobs } from './blobs';
-import { inRange, LIST } from './in-range';
+import { inRange } from './in-range';
 
 const WAYS_PER_READ = 1500;
 

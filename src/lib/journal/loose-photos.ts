@@ -3,9 +3,8 @@
 // it may be the journal that was lost.
 import { giveWay } from '@/domain/slices';
 import type { SqlValue } from '../sqlite/database';
+import { LIST } from '../sqlite/list';
 import { journal } from './database';
-
-const AMONG = 'file_uri IN (SELECT value FROM json_each(?))';
 
 // One JSON text crosses from native code much faster than thousands of rows.
 async function selectNames(from: string, params: SqlValue[] = []): Promise<string[]> {
@@ -28,7 +27,7 @@ export const markLoose = (names: string[]): Promise<void> =>
   );
 
 export const forgetLoose = (names: string[]): Promise<void> =>
-  change(`DELETE FROM loose_photos WHERE ${AMONG}`, names);
+  change(`DELETE FROM loose_photos WHERE file_uri IN ${LIST}`, names);
 
 /** Keeps every file that is loose now from being deleted. */
 export const spareLoose = (): Promise<void> =>
@@ -37,7 +36,7 @@ export const spareLoose = (): Promise<void> =>
 export const listLoose = (): Promise<string[]> => selectNames('loose_photos WHERE NOT is_spared');
 
 export const looseAmong = (names: string[]): Promise<string[]> =>
-  selectNames(`loose_photos WHERE NOT is_spared AND ${AMONG}`, [JSON.stringify(names)]);
+  selectNames(`loose_photos WHERE NOT is_spared AND file_uri IN ${LIST}`, [JSON.stringify(names)]);
 
 /** Those of the files that are neither loose nor named by a photo record. */
 export const unknownAmong = (names: string[]): Promise<string[]> =>

@@ -2,6 +2,7 @@
 import type { WorkoutSnapshot } from '@/domain/journal/records';
 import type { Sql } from '../sqlite/database';
 import { insertRows } from '../sqlite/insert-rows';
+import { LIST } from '../sqlite/list';
 import { selectAll, type AllRecords } from './all-records';
 import { journal } from './database';
 import { mergeSummits } from './merge-summits';
@@ -18,7 +19,6 @@ export interface Merged {
   workoutsLeftOut: number;
 }
 
-const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 const idsOf = (records: { id: string }[]): string => JSON.stringify(records.map(({ id }) => id));
 
 const upsertAscents = (
@@ -65,7 +65,7 @@ async function mergePhotos(sql: Sql, later: Incoming[], earlier: Incoming[]): Pr
       ),
       (row) => row,
     );
-  await sql.run(`UPDATE photos SET sort_index = sort_index + ? WHERE ascent_id ${IN_LIST}`, [
+  await sql.run(`UPDATE photos SET sort_index = sort_index + ? WHERE ascent_id IN ${LIST}`, [
     behind,
     idsOf(later),
   ]);
@@ -81,7 +81,7 @@ async function mergeWorkouts(
 ): Promise<number> {
   const linked = later.filter(({ workoutId }) => workoutId !== null);
   // A later edit may have moved a workout from one of these ascents to another.
-  await sql.run(`DELETE FROM workouts WHERE ascent_id ${IN_LIST} AND workout_id ${IN_LIST}`, [
+  await sql.run(`DELETE FROM workouts WHERE ascent_id IN ${LIST} AND workout_id IN ${LIST}`, [
     idsOf(later),
     JSON.stringify(linked.map(({ workoutId }) => workoutId)),
   ]);
@@ -120,13 +120,13 @@ export const mergeRecords = (
 
     // A later edit may have moved a summit's last ascent away. It stays if either side starred it.
     const starred = summits.filter((it) => it.isFavourite).map(({ id }) => idsHere.get(id));
-    await sql.run(`UPDATE summits SET is_favourite = 1 WHERE ${IS_UNUSED} AND id ${IN_LIST}`, [
+    await sql.run(`UPDATE summits SET is_favourite = 1 WHERE ${IS_UNUSED} AND id IN ${LIST}`, [
       JSON.stringify(starred),
     ]);
     await sql.run(`DELETE FROM summits WHERE ${IS_UNUSED}`);
 
     const [kept] = await sql.all<{ count: number }>(
-      `SELECT count(*) AS count FROM summits WHERE id ${IN_LIST}`,
+      `SELECT count(*) AS count FROM summits WHERE id IN ${LIST}`,
       [JSON.stringify(added)],
     );
     const ascentsUpdated = later.filter(({ id }) => editedHere.has(id)).length;

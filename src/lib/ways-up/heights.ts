@@ -1,36 +1,13 @@
-import type { LatLon } from '@/domain/geo/geo';
-import {
-  heightsToKeep,
-  profileOf,
-  samplesOf,
-  spotOf,
-  type Profile,
-} from '@/domain/trails/ways-up/profile';
+import { positionKey, type LatLon } from '@/domain/geo/geo';
+import { heightsToKeep, profileOf, samplesOf, type Profile } from '@/domain/trails/ways-up/profile';
 import type { WayUp } from '@/domain/trails/ways-up/way-up';
-import { areaCache } from '../area-cache/database';
-import { LIST } from '../area-cache/in-range';
-import { insertRows } from '../sqlite/insert-rows';
+import { readHeights, storeHeights } from '../area-cache/heights';
 
 export interface HeightSource {
   heightsAt: (places: LatLon[]) => Promise<(number | null)[]>;
   /** Whether its answers may replace kept heights. With tiles missing, they may be the coarser. */
   mayCorrect: boolean;
 }
-
-async function readHeights(spots: number[]): Promise<Map<number, number>> {
-  const rows = await areaCache.read((sql) =>
-    sql.all<{ spot: number; metres: number }>(
-      `SELECT spot, metres FROM heights WHERE spot IN ${LIST}`,
-      [JSON.stringify(spots)],
-    ),
-  );
-  return new Map(rows.map(({ spot, metres }) => [spot, metres]));
-}
-
-const keepHeights = (heights: [spot: number, metres: number][]): Promise<void> =>
-  areaCache.write((sql) =>
-    insertRows(sql, 'INSERT OR REPLACE INTO heights VALUES ?', heights, (row) => row),
-  );
 
 /** Each way's profile, from the heights that are kept and those that the map can tell now. */
 export async function readProfiles(
@@ -39,7 +16,7 @@ export async function readProfiles(
   source: HeightSource | null,
 ): Promise<(Profile | null)[]> {
   const samples = ways.map(({ line }) => samplesOf(line));
-  const places = new Map(samples.flat().map((sample) => [spotOf(sample), sample]));
+  const places = new Map(samples.flat().map((sample) => [positionKey(sample), sample]));
   const known = await readHeights([...places.keys()]);
   const asked = [...places].filter(([spot]) => source?.mayCorrect || !known.has(spot));
   const answers = (await source?.heightsAt(asked.map(([, place]) => place))) ?? [];
@@ -49,6 +26,6 @@ export async function readProfiles(
   );
   for (const [spot, metres] of learnt) known.set(spot, metres);
   // On a full disk they are still shown, and asked for again next time.
-  if (learnt.length > 0) await keepHeights(learnt).catch(() => undefined);
+  if (learnt.length > 0) await storeHeights(learnt).catch(() => undefined);
   return samples.map((along) => profileOf(along, known, peakM));
 }

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
 import { areaKm2 } from '@/domain/geo/coverage';
-import { distanceM } from '@/domain/geo/geo';
-import { spotOf, walkBetween } from '@/domain/trails/ways-up/profile';
+import { distanceM, positionKey } from '@/domain/geo/geo';
+import { walkBetween } from '@/domain/trails/ways-up/profile';
 import { gradeOfWay, titleOfWay, wordsOfGround } from '@/domain/trails/ways-up/words';
 import { range, search, storeRegion } from '@test/cache';
 import { junction, node, route, way } from '@test/osm';
@@ -19,7 +19,7 @@ const wordsOf = ({ found, toSearch }) => wordsOfGround(found, toSearch !== null,
 async function bestWays(peaks) {
   const known = new Map();
   await learnBestWays(peaks, known, signal);
-  return peaks.map((peak) => known.get(spotOf(peak)));
+  return peaks.map((peak) => known.get(positionKey(peak)));
 }
 
 /** A path due north from the peak to a road, in ways of 0.01°. */

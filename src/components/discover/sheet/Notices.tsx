@@ -80,6 +80,15 @@ export function Notices({ box }: { box: CellRange }): ReactNode {
           detail={failure.cause}
           onDismiss={dismissFailure}
         >
+          {failure.toAccept && (
+            <Button
+              label="Load it anyway"
+              kind="plain"
+              className="-ml-2"
+              disabled={isResting}
+              onPress={() => searchArea(failure.box, { ...failure.toAccept })}
+            />
+          )}
           {failure.offersWide && (
             <Button
               label="Load peaks and named trails only"

@@ -1,6 +1,6 @@
-import { degreeSize } from '../../geo/geo';
+import { positionKey, degreeSize } from '../../geo/geo';
 import { measureLine } from './line';
-import { heightsToKeep, profileOf, progressAlong, samplesOf, spotOf, walkBetween } from './profile';
+import { heightsToKeep, profileOf, progressAlong, samplesOf, walkBetween } from './profile';
 import { wordsOfProgress, wordsOfWalk } from './words';
 
 const { east, north } = degreeSize(46);
@@ -9,7 +9,7 @@ const lineOf = (metres) => measureLine([at(0), at(0), at(metres / 3), at(metres)
 
 function profileAlong(line, terrain, peakM = null) {
   const samples = samplesOf(line);
-  const heights = new Map(samples.map((sample) => [spotOf(sample), terrain(sample.atM)]));
+  const heights = new Map(samples.map((sample) => [positionKey(sample), terrain(sample.atM)]));
   return profileOf(samples, heights, peakM);
 }
 

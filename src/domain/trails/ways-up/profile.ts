@@ -1,4 +1,4 @@
-import type { LatLon } from '../../geo/geo';
+import { positionKey, type LatLon } from '../../geo/geo';
 import { locateOn, sampleLine, type Milestone } from './line';
 
 // Closer samples add the terrain's noise to the climb.
@@ -15,10 +15,6 @@ const [UP_SPEED, DOWN_SPEED, LEVEL_SPEED] = [300, 500, 4000];
 export type Profile = { atM: number; heightM: number }[];
 
 export const samplesOf = (line: Milestone[]): Milestone[] => sampleLine(line, SAMPLE_EVERY_M);
-
-/** A whole number for a place, to about a metre: the key under which its height is kept. */
-export const spotOf = ({ lat, lon }: LatLon): number =>
-  Math.round((lat + 90) * 1e5) * 2 ** 26 + Math.round((lon + 180) * 1e5);
 
 // Terrain of the detail that is asked for differs by less from one zoom to the next.
 const COARSE_M = 75;
@@ -45,7 +41,7 @@ export function profileOf(
 ): Profile | null {
   const profile: Profile = [];
   for (const sample of samples) {
-    const heightM = heights.get(spotOf(sample));
+    const heightM = heights.get(positionKey(sample));
     if (heightM === undefined) return null;
     profile.push({ atM: sample.atM, heightM });
   }

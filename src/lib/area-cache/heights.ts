@@ -1,0 +1,19 @@
+import { insertRows } from '../sqlite/insert-rows';
+import { LIST } from '../sqlite/list';
+import { areaCache } from './database';
+
+/** Those of the terrain's heights that are stored, in metres, by `positionKey`. */
+export async function readHeights(keys: number[]): Promise<Map<number, number>> {
+  const rows = await areaCache.read((sql) =>
+    sql.all<{ spot: number; metres: number }>(
+      `SELECT spot, metres FROM heights WHERE spot IN ${LIST}`,
+      [JSON.stringify(keys)],
+    ),
+  );
+  return new Map(rows.map(({ spot, metres }) => [spot, metres]));
+}
+
+export const storeHeights = (heights: [key: number, metres: number][]): Promise<void> =>
+  areaCache.write((sql) =>
+    insertRows(sql, 'INSERT OR REPLACE INTO heights VALUES ?', heights, (row) => row),
+  );
