@@ -2,6 +2,7 @@ import { groundColours } from '../src/theme/ground';
 import { node } from '../test/osm';
 import { BANNER, expect, test } from './app';
 
+const FAILED = "Couldn't load summits, try again";
 const PILL = 'Search peaks and trails';
 
 test.describe('on the made-up range', () => {
@@ -18,7 +19,9 @@ test.describe('on the made-up range', () => {
     await app.press('Expand list');
     // Playwright would scroll the sheet to reach what no finger could, so each slide is waited for.
     await expect(app.rows.first()).toBeInViewport({ ratio: 1 });
+    await app.press('Filter');
     await app.choose('Highest');
+    await app.press('Filter');
     await app.press('Expand list');
     await expect(app.rows.nth(2)).toBeInViewport({ ratio: 1 });
     const list = page.getByTestId('nearby-rows');
@@ -73,7 +76,9 @@ test('a peak and its trail lead to each other and back, and a card keeps its hei
   await app.press('Details');
   await app.press('Back');
   await expect(app.button('Hornweg, 2.25 km long, Alpine route (T4), within 111 m')).toBeAttached();
-  await expect.poll(async () => (await app.card.boundingBox()).y).toBeLessThan(200);
+  await expect
+    .poll(async () => (await app.button('Collapse card').boundingBox()).y)
+    .toBeLessThan(200);
   await app.press('Previous card');
   await expect(app.named('heading', 'Hornweg')).toBeVisible();
 });
@@ -103,6 +108,7 @@ test('an unsaved peak has details, and once climbed it can be filtered out', asy
   await app.press('Back');
   await app.press('Close');
   await expect(app.button(/^Feuerberg.*climbed, 1 ascent/)).toBeVisible();
+  await app.press('Filter');
   await app.named('checkbox', 'Not yet climbed').click();
   await expect(app.rows).toHaveText([/^Mittelhorn/, /^Große Zinne/, /^Unnamed peakHeight unknown/]);
 });
@@ -138,13 +144,14 @@ test('a failed search says why and keeps the cache; disconnected, it fails at on
   await context.setOffline(true);
   await inSight(app.text(BANNER));
   await app.press('Refresh');
+  await app.press(FAILED);
   await inSight(app.text('You have no connection.'));
   await context.setOffline(false);
   await expect(app.text('You have no connection.')).toBeHidden();
 
   demo.standIn.failure = 'busy';
   await app.press('Refresh');
-  await inSight(app.text("Couldn't load summits, try again"));
+  await app.press(FAILED);
   await inSight(app.text(/^The map server is busy/));
   await expect(app.text(/^Search again in \d+ s/)).toBeInViewport();
   await expect(app.named('tab', 'Peaks (4)')).toBeVisible();

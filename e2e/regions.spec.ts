@@ -38,6 +38,7 @@ for (const region of REGIONS) {
       expect(labelled.length).toBeLessThan(70);
 
       await app.tab(/^Peaks/);
+      await app.press('Filter');
       await app.choose('Highest');
       await expect(app.rows.first()).toContainText(
         `${highest.name}${Math.round(highest.metres).toLocaleString('en')} m`,

@@ -183,7 +183,7 @@ describe('a read that fails', () => {
     await endApp();
     failReads(reads);
     await launch(AT_VALLEY);
-    await screen.findByText(UNREAD);
+    await press(UNREAD);
     expect(screen.getByText(/unable to open database file/)).toBeOnTheScreen();
     expect(screen.queryByText('Peaks and paths saved')).toBeNull();
     expect(screen.queryByRole('tab', { name: 'Peaks (0)' })).toBeNull();

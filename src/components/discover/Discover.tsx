@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Camera, Size } from '@/domain/map/camera';
@@ -14,12 +14,13 @@ import { catchBackButton } from '@/lib/device/back-button';
 import { reportTile } from '@/store/connectivity';
 import { dispatch, useMapSession } from '@/store/map-session';
 import { reportTerrain } from '@/store/terrain';
+import { useWaysDrawn } from '@/store/way-up';
 import { TerrainMap } from '../map/TerrainMap';
 import { whenMeasured } from '../ui/when-measured';
 import { SelectionSheet } from './cards/SelectionSheet';
 import { TopBar } from './controls/TopBar';
 import { NearbySheet } from './list/NearbySheet';
-import { PILL_MARGIN, sheetLayout } from './sheet/sheet-layout';
+import { PILL_MARGIN, screenOf, sheetLayout } from './sheet/sheet-layout';
 
 const onGesture = (): void => dispatch({ type: 'gesture' });
 const onCameraRest = (camera: Camera): void => dispatch({ type: 'rested', camera });
@@ -51,15 +52,23 @@ function SessionMap(props: { selection: Selection | null; covered: number }): Re
 export function Discover(): ReactNode {
   const [size, setSize] = useState<Size | null>(null);
   const [pillHeight, setPillHeight] = useState(48);
+  const [topBarHeight, setTopBarHeight] = useState(48);
   const [covered, setCovered] = useState(0);
   const { top } = useSafeAreaInsets();
-  const layout = useMemo(
-    () => size && sheetLayout(size, top + PILL_MARGIN + pillHeight),
+  const screen = useMemo(
+    () => size && screenOf(size, top + PILL_MARGIN + pillHeight),
     [size, top, pillHeight],
   );
-  const isPlaced = useMapPlace(layout);
+  const layout = useMemo(
+    () => size && sheetLayout(size, top + PILL_MARGIN + topBarHeight),
+    [size, top, topBarHeight],
+  );
+  const isPlaced = useMapPlace(screen);
   const locate = usePosition();
   const selection = useSelection();
+
+  const followedWalk = useWaysDrawn((drawn) => drawn.chosen);
+  useEffect(() => dispatch({ type: 'walkChanged', hasWalk: !!followedWalk }), [followedWalk]);
 
   const canGoBack = useMapSession(({ cards, nameText }) => cards.length > 0 || nameText !== '');
   useFocusEffect(
@@ -78,7 +87,12 @@ export function Discover(): ReactNode {
       {isPlaced && sheet && (
         <>
           <SessionMap selection={selection} covered={covered} />
-          <TopBar safeTop={top} hasCard={selection !== null} onPillHeight={setPillHeight} />
+          <TopBar
+            safeTop={top}
+            hasCard={selection !== null}
+            onPillHeight={setPillHeight}
+            onHeight={setTopBarHeight}
+          />
           <NearbySheet {...sheet} isHidden={selection !== null} />
           {selection && <SelectionSheet {...sheet} selection={selection} />}
         </>

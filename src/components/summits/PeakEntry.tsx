@@ -50,7 +50,7 @@ export const PeakEntry = memo(function PeakEntry({
         {whereabouts ?? ascents}
       </StyledText>
       {note !== undefined && (
-        <StyledText as="small" tone="muted" className="w-full">
+        <StyledText as="caption" tone="muted" className="w-full">
           {note}
         </StyledText>
       )}

@@ -2,15 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatCount, formatElevation } from '@/domain/quantities/format';
 import type { Peak } from '@/domain/peaks/peaks';
-import { useToggleFavourite } from '@/hooks/journal/use-summits';
 import { useUnits } from '@/hooks/use-units';
-import { Touchable } from '../ui/Button';
 import { StyledText } from '../ui/StyledText';
-import { Star } from './Star';
+import { FavouriteSwitch } from './FavouriteSwitch';
 
-/** Name, height, ascent count and the favourite toggle. `corner` goes beside the toggle. */
-export function PeakHeading({ peak, corner }: { peak: Peak; corner?: ReactNode }): ReactNode {
-  const toggle = useToggleFavourite(peak);
+/** Name, height, ascent count and the favourite toggle. */
+export function PeakHeading({ peak }: { peak: Peak }): ReactNode {
   return (
     <View className="gap-1">
       <View className="flex-row items-start">
@@ -18,16 +15,7 @@ export function PeakHeading({ peak, corner }: { peak: Peak; corner?: ReactNode }
           {peak.name}
         </StyledText>
         <View className="-mr-2 -mt-1.5 flex-row">
-          <Touchable
-            name="Favourite"
-            role="switch"
-            aria-checked={peak.isFavourite}
-            className="items-center justify-center"
-            onPress={() => toggle.run()}
-          >
-            <Star size={26} isOn={peak.isFavourite} />
-          </Touchable>
-          {corner}
+          <FavouriteSwitch peak={peak} />
         </View>
       </View>
       <View className="flex-row flex-wrap items-center gap-x-3">

@@ -66,7 +66,7 @@ export function Segments<T>({ name, options, value, onChange }: ChoicesProps<T>)
           name={label}
           role="tab"
           aria-selected={option === value}
-          className="flex-1 p-1"
+          className="flex-auto p-1"
           onPress={() => {
             tick();
             onChange(option);

@@ -28,7 +28,7 @@ export function ListRow({
   return (
     <Touchable
       name={[title, ...spoken].filter(Boolean).join(', ')}
-      className="flex-row items-center gap-3 rounded-card bg-card px-3 py-2"
+      className="flex-row items-center gap-2.5 rounded-card bg-card px-2.5 py-1.5"
       style={useDepth('row')}
       {...press}
     >
@@ -39,7 +39,9 @@ export function ListRow({
       )}
       {mark}
       <View className="flex-1">
-        <StyledText as="strong">{title}</StyledText>
+        <StyledText as="strong" className="leading-tight">
+          {title}
+        </StyledText>
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           {children}
         </View>

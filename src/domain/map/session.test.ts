@@ -38,6 +38,8 @@ const rested = (lat, lon, zoom = 12) => ({
 });
 const went = (to) => ({ type: 'went', to });
 const typed = (text) => ({ type: 'typed', text });
+const FRAMED = { type: 'framed', box: PATH.trail.bounds };
+const WALK = { type: 'walkChanged', hasWalk: true };
 const [GESTURE, STAYED, BACK, CLOSED, LOCATE, NORTH, ZOOM_IN] =
   'gesture stayed back closed locate facedNorth zoomedIn'.split(' ').map((type) => ({ type }));
 
@@ -76,6 +78,14 @@ test.each([
   ['facing north keeps that lift', [picked(HORN, 'list'), NORTH], { lat: 46.52, lift: 140 }, {}],
   ['closing its card returns to the list’s view', [picked(HORN, 'list'), CLOSED], { ...HOME, lift: 0 }, { cards: [] }],
   ['unless the map was moved', [picked(HORN, 'list'), GESTURE, CLOSED], null, { frame: { view: { lat: 46.52 } } }],
+  ['a map that followed waits under a card', [fix(47, 9), LOCATE, picked(HORN, 'list'), fix(47.01, 9)], null, {}],
+  ['and follows again when that closes', [fix(47, 9), LOCATE, picked(HORN, 'list'), FRAMED, fix(47.01, 9), CLOSED], { lat: 47.01, lift: 0 }, { steering: 'position' }],
+  ['with the compass too, and from a tapped peak’s trail', [fix(47, 9), heading(90), LOCATE, LOCATE, picked(HORN, 'map', 600), picked(PATH, 'card'), heading(120), BACK, BACK], { lat: 47, bearing: 120, lift: 0 }, { steering: 'compass' }],
+  ['but not once it was moved by hand', [fix(47, 9), LOCATE, picked(HORN, 'list'), GESTURE, CLOSED], null, { steering: 'user' }],
+  ['closing the card of a chosen walk stays on the walk, and lowers the list', [picked(FAR, 'list'), FRAMED, WALK, CLOSED], { lat: expect.closeTo(46.51), lift: 0 }, { listSlide: { to: 'peek' } }],
+  ['also where its peak was found by name', [typed('a'), picked(FAR, 'list'), WALK, FRAMED, CLOSED], { lat: expect.closeTo(46.51) }, { nameText: '', listSlide: { to: 'peek' } }],
+  ['typing raises the list', [typed('far')], null, { listSlide: { to: 'full' } }],
+  ['closing a found peak’s card leaves it above the list', [fix(47, 9), LOCATE, typed('far'), picked(FAR, 'list'), CLOSED], null, { view: { lat: 42.6, lift: 140 }, listSlide: { to: 'half' } }],
   ['a fix under the card leaves a wide list its whole ground', [went({ ...HOME, zoom: 3 }), picked(HORN, 'list'), fix(46.5, 8), CLOSED], { zoom: 3 }, { frame: { peaks: { window: { step: 128 } } } }],
   ['a match by name takes the list along', [typed('far'), picked(FAR, 'list'), CLOSED], null, { frame: { origin: { lat: 42.6 } } }],
   ['so does a summit shown from its screen', [picked(FAR, 'elsewhere'), CLOSED], null, { frame: { origin: { lat: 42.6 } } }],
@@ -150,7 +160,7 @@ test('whatever happens, the list, its origin and the status line speak of the gr
     place.map(went),
     place.map((to) => ({ type: 'reset', place: to })),
     place.map((lastPlace) => ({ type: 'measured', screen: { ...SCREEN, height: 600 }, lastPlace })),
-    fc.constant({ type: 'framed', box: PATH.trail.bounds }),
+    fc.constantFrom(FRAMED, WALK),
   );
   const everywhere = Array.from({ length: 400 }, (_, i) =>
     peakAt(`p${i}`, 45.5 + (i % 20) / 10, 7 + i / 200),

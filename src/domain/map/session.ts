@@ -9,6 +9,8 @@ import { windowsForMap, type ViewWindows } from './windows';
 /** Who moves the camera. Until someone does, a position fix may. */
 export type Steering = 'nobody' | 'user' | 'position' | 'compass';
 
+export type SheetStop = 'peek' | 'half' | 'full';
+
 interface State {
   screen: Screen;
   /** Where the camera rests, or is on its way to. */
@@ -18,6 +20,12 @@ interface State {
   cards: Selection[];
   /** The view whose list a card was opened from. Closing returns to it, unless the map was moved. */
   listView: MapView | null;
+  /** How the map followed the user until a card took the camera. Closing resumes it. */
+  paused: Steering | null;
+  /** The list slides to this stop each time that the object is a new one. */
+  listSlide: { to: SheetStop };
+  /** A walk is being followed, and its bar is on the map. */
+  hasWalk: boolean;
   /** The last box that was asked for, which the sheet must not cover. */
   framed: Box | null;
   nameText: string;
@@ -37,7 +45,7 @@ export type MapEvent =
   | { type: 'measured'; screen: Screen; lastPlace: Destination }
   | { type: 'rested'; camera: Camera }
   | { type: 'gesture' }
-  /** The user acted on the ground in view, so no late fix may take it away. */
+  /** The user acted on what is in view, so no late fix may take it away. */
   | { type: 'stayed' }
   | { type: 'picked'; selection: Selection; from: PickedFrom; tap?: { ground: LatLon; y: number } }
   | { type: 'back' }
@@ -47,6 +55,7 @@ export type MapEvent =
   | { type: 'returned'; to: Camera }
   | { type: 'zoomedIn' }
   | { type: 'framed'; box: Box }
+  | { type: 'walkChanged'; hasWalk: boolean }
   | { type: 'facedNorth' }
   | { type: 'fix'; fix: Fix | null; now: number }
   | { type: 'heading'; heading: number | null }
@@ -68,6 +77,9 @@ function startAt(screen: Screen, place: Destination): State {
     steering: 'nobody',
     cards: [],
     listView: null,
+    paused: null,
+    listSlide: { to: 'peek' },
+    hasWalk: false,
     framed: null,
     nameText: '',
     fix: null,
@@ -82,17 +94,22 @@ function move(session: State, view: MapView): Step {
   return { session: { ...session, view }, command: { lat, lon, zoom, bearing, pitch, lift } };
 }
 
-const inHand = (session: State): State => ({
-  ...session,
-  steering: 'user',
-  listView: null,
-});
+/** Closing the card will leave the camera where it is. */
+const withNoReturn = (session: State): State => ({ ...session, listView: null, paused: null });
+
+const inHand = (session: State): State => ({ ...withNoReturn(session), steering: 'user' });
 
 const claimed = (session: State): State =>
   session.steering === 'nobody' ? { ...session, steering: 'user' } : session;
 
 export const isFollowing = ({ steering }: State): boolean =>
   steering === 'position' || steering === 'compass';
+
+const lentToCard = (session: State): State => ({
+  ...session,
+  steering: 'user',
+  paused: isFollowing(session) ? session.steering : session.paused,
+});
 
 /** Brings the camera to the user, if it is they who steer it. */
 function follow(session: State): Step {
@@ -121,7 +138,7 @@ function turn(session: State, heading: number | null): Step {
 function locate(session: State): Step {
   const { view, steering, heading, fix, cards, screen } = session;
   const turns = steering === 'position' && heading !== null;
-  const next: State = { ...session, steering: turns ? 'compass' : 'position', listView: null };
+  const next: State = { ...withNoReturn(session), steering: turns ? 'compass' : 'position' };
   if (!fix) return stay(next);
   const bearing = steering === 'compass' ? 0 : view.bearing;
   const lift = cards.length > 0 ? screen.lift : 0;
@@ -130,31 +147,54 @@ function locate(session: State): Step {
 
 function pick(session: State, event: Extract<MapEvent, { type: 'picked' }>): Step {
   const { selection, from, tap } = event;
-  const { view, screen, nameText, listView } = session;
+  const { view, screen, nameText } = session;
   // Going round in a circle of cards leads back, not deeper.
   const seenAt = session.cards.findIndex((card) => keyOf(card) === keyOf(selection));
   const under = from === 'card' ? session.cards.slice(0, seenAt < 0 ? undefined : seenAt) : [];
   const next = { ...claimed(session), cards: [...under, selection] };
   if (from === 'map') {
     if (!tap || !isCovered(screen, tap.y)) return stay({ ...next, listView: null });
-    return move(inHand(next), { ...view, ...tap.ground, lift: screen.lift });
+    const lifted = { ...view, ...tap.ground, lift: screen.lift };
+    return move({ ...lentToCard(next), listView: null }, lifted);
   }
-  const returnsTo = from === 'card' ? listView : from === 'list' && nameText === '' ? view : null;
-  return move({ ...inHand(next), listView: returnsTo }, aimAtSelection(view, screen, selection));
+  const aimed = aimAtSelection(view, screen, selection);
+  if (from === 'card') return move(lentToCard(next), aimed);
+  if (from === 'list' && nameText === '')
+    return move({ ...lentToCard(next), listView: view }, aimed);
+  // What was looked up stays in view once its card is closed.
+  return move({ ...inHand(next), listSlide: { to: from === 'list' ? 'half' : 'peek' } }, aimed);
 }
 
 function close(session: State): Step {
-  const closed = { ...session, cards: [], listView: null };
-  return session.listView ? move(closed, session.listView) : stay(closed);
+  const { cards, view, listView, paused, steering, hasWalk } = session;
+  if (cards.length === 0) return stay(session);
+  const closed: State = { ...withNoReturn(session), cards: [], steering: paused ?? steering };
+  if (hasWalk) closed.listSlide = { to: 'peek' };
+  // A walk's bar comes back where the card had lifted the walk to.
+  const next = listView ?? (hasWalk && view.lift ? { ...view, lift: 0 } : null);
+  if (paused && session.fix) return follow({ ...closed, view: next ?? { ...view, lift: 0 } });
+  return next ? move(closed, next) : stay(closed);
+}
+
+function type(session: State, nameText: string): Step {
+  const listSlide = { to: nameText === '' ? 'half' : 'full' } as const;
+  return stay({ ...withNoReturn(claimed(session)), cards: [], nameText, listSlide });
 }
 
 function back(session: State): Step {
   const cards = session.cards.slice(0, -1);
   const uncovered = cards[cards.length - 1];
-  if (session.cards.length === 0) return stay({ ...session, nameText: '' });
+  if (session.cards.length === 0) return type(session, '');
   if (!uncovered) return close(session);
   const view = aimAtSelection(session.view, session.screen, uncovered);
-  return move({ ...session, cards, steering: 'user' }, view);
+  return move({ ...lentToCard(session), cards }, view);
+}
+
+function frameBox(session: State, box: Box): Step {
+  const view = aimAtBox(session.view, session.screen, box);
+  const next = { ...session, framed: { ...box } };
+  if (session.cards.length > 0) return move(lentToCard(next), view);
+  return move({ ...inHand(next), listSlide: { to: 'half' } }, view);
 }
 
 function measure(session: State, screen: Screen, lastPlace: Destination): Step {
@@ -187,10 +227,10 @@ function act(session: State, event: MapEvent): Step {
     case 'closed':
       return close(session);
     case 'typed':
-      return stay({ ...claimed(session), cards: [], listView: null, nameText: event.text });
+      return type(session, event.text);
     case 'went':
       return move(
-        { ...inHand(session), cards: [], nameText: '' },
+        { ...inHand(session), cards: [], nameText: '', listSlide: { to: 'peek' } },
         aimAt({ ...view, lift: 0 }, event.to),
       );
     case 'returned':
@@ -198,13 +238,14 @@ function act(session: State, event: MapEvent): Step {
     case 'zoomedIn':
       return move(inHand(session), aimAt({ ...view, lift: 0 }, { lat: view.lat, lon: view.lon }));
     case 'framed':
-      return move(
-        { ...session, steering: 'user', framed: { ...event.box } },
-        aimAtBox(view, screen, event.box),
-      );
+      return frameBox(session, event.box);
+    case 'walkChanged':
+      if (!event.hasWalk || session.cards.length === 0)
+        return stay({ ...session, hasWalk: event.hasWalk });
+      return stay({ ...withNoReturn(session), hasWalk: true, nameText: '' });
     case 'facedNorth': {
       const steering = isFollowing(session) ? 'position' : 'user';
-      return move({ ...session, steering, listView: null }, { ...view, bearing: 0 });
+      return move({ ...withNoReturn(session), steering }, { ...view, bearing: 0 });
     }
     case 'fix':
       return takeFix(session, event.fix, event.now);

@@ -35,6 +35,9 @@ export interface Rows {
 
 export type SheetTab = 'peaks' | 'trails' | 'places';
 
+export const isFiltered = ({ unclimbedOnly, path }: PeakListing, tab: SheetTab): boolean =>
+  tab === 'peaks' && (unclimbedOnly || path !== null);
+
 export interface SheetContent {
   frame: Frame;
   now: number;

@@ -2,17 +2,29 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { headingTo, type LatLon } from '@/domain/geo/geo';
 import { hasDirection, nameOfOrigin, originFor, whereFrom } from '@/domain/map/origin';
+import { titleOf, type Selection } from '@/domain/map/selection';
 import { formatHeading } from '@/domain/quantities/format';
 import { useNow } from '@/hooks/use-clock';
 import { useUnits } from '@/hooks/use-units';
 import { closeCards, dispatch, useMapSession } from '@/store/map-session';
+import { FavouriteSwitch } from '../../summits/FavouriteSwitch';
 import { IconButton } from '../../ui/Button';
 import { StyledText } from '../../ui/StyledText';
 
-export function CardButtons(): ReactNode {
+/** The name and the way out, which stay in sight while the card scrolls. */
+export function CardHead({ selection }: { selection: Selection }): ReactNode {
   const hasCardUnder = useMapSession(({ cards }) => cards.length > 1);
   return (
-    <>
+    <View className="flex-row items-center pl-4 pr-2">
+      <StyledText
+        as="heading"
+        numberOfLines={3}
+        maxFontSizeMultiplier={1.5}
+        className="flex-1 leading-tight"
+      >
+        {titleOf(selection)}
+      </StyledText>
+      {selection.kind === 'peak' && <FavouriteSwitch peak={selection.peak} />}
       {hasCardUnder && (
         <IconButton
           name="Previous card"
@@ -21,20 +33,9 @@ export function CardButtons(): ReactNode {
         />
       )}
       <IconButton name="Close" icon="x" onPress={closeCards} />
-    </>
+    </View>
   );
 }
-
-export const CardTitle = ({ children }: { children: string }): ReactNode => (
-  <View className="flex-row items-start">
-    <StyledText as="title" className="flex-1">
-      {children}
-    </StyledText>
-    <View className="-mr-2 -mt-1.5 flex-row">
-      <CardButtons />
-    </View>
-  </View>
-);
 
 /** Where a place lies from the user. From the map's centre that would say nothing: the map shows it. */
 export function FromUser({ place }: { place: LatLon }): ReactNode {

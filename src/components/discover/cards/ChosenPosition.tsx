@@ -9,7 +9,6 @@ import { useMapSession } from '@/store/map-session';
 import { Panel } from '../../ui/Panel';
 import { Readings } from '../../ui/Readings';
 import { StyledText } from '../../ui/StyledText';
-import { CardTitle } from './CardParts';
 import { CoordinatesLine } from './CoordinatesLine';
 
 function FixFacts({ fix }: { fix: Fix }): ReactNode {
@@ -44,7 +43,6 @@ export function ChosenPosition(): ReactNode {
   const fix = useMapSession((session) => session.fix);
   return (
     <Panel>
-      <CardTitle>Your position</CardTitle>
       {fix ? <FixFacts fix={fix} /> : <StyledText>Your position is not known.</StyledText>}
     </Panel>
   );

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { titleOf, type Selection } from '@/domain/map/selection';
+import type { Selection } from '@/domain/map/selection';
 import { describeWays } from '@/domain/trails/description';
 import { Panel } from '../../ui/Panel';
 import { RowEntry } from '../list/RowEntry';
-import { CardTitle } from './CardParts';
 import { SectionTitle } from './NearbySection';
 import { PathFacts } from './PathFacts';
 
@@ -12,7 +11,6 @@ export function ChosenStretch(selection: Extract<Selection, { kind: 'stretch' }>
   return (
     <>
       <Panel className="gap-2">
-        <CardTitle>{titleOf(selection)}</CardTitle>
         <PathFacts
           lengthM={stretch.lengthM}
           extent="between junctions"

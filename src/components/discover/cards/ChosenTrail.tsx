@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { PASSES_WITHIN_M } from '@/domain/map/nearby';
 import { formatSpan } from '@/domain/quantities/format';
 import type { Trail } from '@/domain/trails/trails';
@@ -7,7 +6,6 @@ import { usePeaksAlong } from '@/hooks/discover/use-selection';
 import { useUnits } from '@/hooks/use-units';
 import { Panel } from '../../ui/Panel';
 import { StyledText } from '../../ui/StyledText';
-import { CardTitle } from './CardParts';
 import { NearbySection } from './NearbySection';
 import { PathFacts } from './PathFacts';
 
@@ -16,14 +14,11 @@ export function ChosenTrail({ trail }: { trail: Trail }): ReactNode {
   return (
     <>
       <Panel seed={name}>
-        <View>
-          <CardTitle>{name}</CardTitle>
-          {isRoute && (
-            <StyledText as="label" tone="accent">
-              {ref && ref !== name ? `Marked route · ${ref}` : 'Marked route'}
-            </StyledText>
-          )}
-        </View>
+        {isRoute && (
+          <StyledText as="label" tone="accent">
+            {ref && ref !== name ? `Marked route · ${ref}` : 'Marked route'}
+          </StyledText>
+        )}
         <PathFacts
           lengthM={lengthM}
           extent={isPartial ? 'only the part known' : 'mapped length'}
@@ -31,7 +26,7 @@ export function ChosenTrail({ trail }: { trail: Trail }): ReactNode {
         />
         {isPartial && (
           <StyledText as="small" tone="muted">
-            It runs out of the searched ground, so it may go on.
+            It runs out of the searched area, so it may go on.
           </StyledText>
         )}
       </Panel>

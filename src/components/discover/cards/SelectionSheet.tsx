@@ -1,6 +1,6 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { searchBox } from '@/domain/map/camera';
 import { keyOf, titleOf, type Selection } from '@/domain/map/selection';
 import { useMapSession } from '@/store/map-session';
@@ -11,7 +11,7 @@ import { AreaSearchButton } from '../controls/AreaSearchButton';
 import { MapControls } from '../controls/MapControls';
 import { Notices } from '../sheet/Notices';
 import { Sheet, STOPS, type OverMapProps, type SheetHandle } from '../sheet/Sheet';
-import { CardTitle } from './CardParts';
+import { CardHead } from './CardParts';
 import { ChosenPeak } from './ChosenPeak';
 import { ChosenPlace } from './ChosenPlace';
 import { ChosenPosition } from './ChosenPosition';
@@ -33,7 +33,6 @@ function Card({ selection }: { selection: Selection }): ReactNode {
     case 'key':
       return (
         <Panel>
-          <CardTitle>{titleOf(selection)}</CardTitle>
           <MapKey />
         </Panel>
       );
@@ -51,36 +50,42 @@ export function SelectionSheet(props: OverMapProps & { selection: Selection }): 
   const scroll = useRef<BottomSheetScrollViewMethods>(null);
   const subject = keyOf(selection);
   const title = titleOf(selection);
-  useEffect(() => sheet.current?.snapToIndex(STOPS.half), [subject]);
+  const framed = useMapSession((session) => session.framed);
+  useEffect(() => sheet.current?.snapToIndex(STOPS.half), [subject, framed]);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [subject, title]);
   const controls = (
     <MapControls locate={locate}>
-      <AreaSearchButton toSearch={null} />
+      <AreaSearchButton frame={null} />
     </MapControls>
   );
   return (
-    <Sheet
-      ref={sheet}
-      name="card"
-      layout={layout}
-      opensAt={STOPS.half}
-      above={controls}
-      onCover={onCover}
-    >
-      {(outOfSight) => (
-        <>
-          <NoticesInView />
+    <View testID="card" pointerEvents="box-none" className="absolute inset-0">
+      <Sheet
+        ref={sheet}
+        name="card"
+        layout={layout}
+        opensAt={STOPS.half}
+        head={
+          <>
+            <NoticesInView />
+            <CardHead selection={selection} />
+          </>
+        }
+        above={controls}
+        onCover={onCover}
+      >
+        {(outOfSight) => (
           <BottomSheetScrollView
             key={subject}
             ref={scroll}
             contentContainerStyle={{ paddingBottom: outOfSight }}
           >
-            <ScrollContent of={scroll} testID="card" className="gap-2 px-4 pb-4">
+            <ScrollContent of={scroll} className="gap-2 px-3 pb-4">
               <Card selection={selection} />
             </ScrollContent>
           </BottomSheetScrollView>
-        </>
-      )}
-    </Sheet>
+        )}
+      </Sheet>
+    </View>
   );
 }

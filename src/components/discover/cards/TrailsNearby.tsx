@@ -12,7 +12,7 @@ export function TrailsNearby({ place }: { place: LatLon }): ReactNode {
   const { data: areas = [] } = useSearchedAreas();
   const cells = cellsNear(place, PASSES_WITHIN_M);
   const whenNone = leavesSearchedGround(cells, areas, 'wide')
-    ? 'This ground is not searched yet, so its trails are unknown'
+    ? 'This area is not searched yet, so its trails are unknown'
     : leavesSearchedGround(cells, areas, 'close')
       ? 'No named trail nearby; unnamed paths may exist'
       : 'No named trail or marked route nearby';

@@ -44,6 +44,9 @@ test('8. Offline map: cached markers and the offline banner are shown', async ()
   await waitFor(() => expect(drawn('trails')).not.toEqual([]));
 
   await press('Refresh');
+  await screen.findByText(FAILED);
+  expect(screen.queryByText('You have no connection.')).toBeNull();
+  await press(FAILED);
   await screen.findByText('You have no connection.');
   expect([screen.getByText(FAILED), boxes().length]).toEqual([expect.anything(), 1]);
   act(() => device.setConnected(true));
@@ -132,6 +135,7 @@ test('wide ground asks for a closer look, and a close search that is too big off
   await screen.findByText(FAILED);
   expect(screen.getByText(NOTHING_SAVED)).toBeOnTheScreen();
   world.overpass.respond = null;
+  await press(FAILED);
   await press('Load peaks and named trails only');
   await screen.findByText('Peaks and named trails saved');
   expect(world.overpass.requests.map(({ kind }) => kind)).toEqual(['wide', 'close', 'wide']);
@@ -159,6 +163,7 @@ test('a silent server fails after 20 s', async () => {
   await pass(15_000);
   expect(screen.getByText('Searching…')).toBeOnTheScreen();
   await pass(5000);
+  await press(FAILED);
   await screen.findByText(/^No full answer came in 20 seconds/);
 });
 

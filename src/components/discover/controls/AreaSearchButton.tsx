@@ -22,7 +22,13 @@ interface Offer {
 }
 
 /** Without a frame it offers no new search, and shows only one that is running or resting. */
-export function AreaSearchButton({ toSearch }: { toSearch: Frame | null }): ReactNode {
+export function AreaSearchButton({
+  frame,
+  isUpToDate,
+}: {
+  frame: Frame | null;
+  isUpToDate?: boolean;
+}): ReactNode {
   const isSearching = useAreaSearch(({ running }) => running !== null);
   const restSeconds = useRestSeconds();
   const cancelSearch = useCancelPress(dropSearch, isSearching);
@@ -31,13 +37,14 @@ export function AreaSearchButton({ toSearch }: { toSearch: Frame | null }): Reac
   function offer(): Offer | null {
     if (isSearching) return { label: 'Cancel search', icon: 'x', act: cancelSearch };
     if (restSeconds > 0) return { label: `Search again in ${restSeconds} s`, icon: 'clock' };
-    if (!toSearch) return null;
-    const { isTooWide, box } = toSearch;
+    if (!frame) return null;
+    const { isTooWide, box } = frame;
     if (isTooWide) {
       const act = (): void => dispatch({ type: 'zoomedIn' });
       return { label: 'Zoom in to search', icon: 'zoom-in', act };
     }
-    const act = (): void => void searchArea(box);
+    const act = (): void => void searchArea(box, { refresh: isUpToDate });
+    if (isUpToDate) return { label: 'Refresh', icon: 'refresh-cw', act };
     return { label: 'Search this area', icon: 'download', act, isUrged: true };
   }
 

@@ -35,9 +35,11 @@ interface TopBarProps {
   safeTop: number;
   hasCard: boolean;
   onPillHeight: (height: number) => void;
+  /** With the followed walk's bar, which the sheet and its controls stay under. */
+  onHeight: (height: number) => void;
 }
 
-export function TopBar({ safeTop, hasCard, onPillHeight }: TopBarProps): ReactNode {
+export function TopBar({ safeTop, hasCard, onPillHeight, onHeight }: TopBarProps): ReactNode {
   const text = useMapSession((session) => session.nameText);
   const fix = useMapSession((session) => session.fix);
   const floating = useDepth('floating');
@@ -50,6 +52,7 @@ export function TopBar({ safeTop, hasCard, onPillHeight }: TopBarProps): ReactNo
         pointerEvents="box-none"
         className="absolute inset-x-4 gap-2"
         style={{ top: safeTop + PILL_MARGIN }}
+        onLayout={whenMeasured(({ height }) => onHeight(height))}
       >
         <View
           pointerEvents="box-none"

@@ -7,12 +7,12 @@ import { keyOf, placeOf } from '@/domain/map/selection';
 import { wordsOfBestWay } from '@/domain/trails/ways-up/words';
 import { useUnits } from '@/hooks/use-units';
 import { useMapSession } from '@/store/map-session';
-import { ListNote, NoRows, type NoRowsProps } from './NoRows';
+import { ListNote, NoRows, type ListProps } from './NoRows';
 import { RowEntry } from './RowEntry';
 
 const dismissKeyboard = (): void => Keyboard.dismiss();
 
-interface NearbyRowsProps extends NoRowsProps {
+interface NearbyRowsProps extends ListProps {
   /** The list returns to its top when this changes. */
   subject: string;
   header: ReactElement;
@@ -37,7 +37,7 @@ export function NearbyRows({ subject, header, outOfSight, ...listed }: NearbyRow
       renderItem={({ item }) => {
         const way = item.kind === 'peak' && bestWays.get(item.peak.key);
         return (
-          <View testID="nearby-row" className="pb-2">
+          <View testID="nearby-row" className="pb-1.5">
             <RowEntry
               row={item}
               from="list"
@@ -50,7 +50,7 @@ export function NearbyRows({ subject, header, outOfSight, ...listed }: NearbyRow
       ListHeaderComponent={header}
       ListEmptyComponent={<NoRows {...listed} />}
       ListFooterComponent={hasMore ? <ListNote>{more}</ListNote> : null}
-      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 8 + outOfSight }}
+      contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: 8 + outOfSight }}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={dismissKeyboard}
       automaticallyAdjustKeyboardInsets

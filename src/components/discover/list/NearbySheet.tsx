@@ -1,15 +1,15 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { wouldFetch } from '@/domain/map/ground-words';
-import { useSheet, type PeakListing, type SheetTab } from '@/hooks/discover/use-sheet';
+import { isFiltered, useSheet, type PeakListing, type SheetTab } from '@/hooks/discover/use-sheet';
 import { useMapSession } from '@/store/map-session';
 import { Segments } from '../../ui/Choices';
 import { AreaSearchButton } from '../controls/AreaSearchButton';
 import { MapControls } from '../controls/MapControls';
-import { RefreshButton } from '../controls/RefreshButton';
 import { Notices } from '../sheet/Notices';
 import { Sheet, STOPS, type OverMapProps, type SheetHandle } from '../sheet/Sheet';
-import { GroundLine } from './GroundLine';
+import { StatusLine } from './StatusLine';
+import { FilterButton, ListFilters } from './ListFilters';
 import { ListHeader } from './ListHeader';
 import { NearbyRows } from './NearbyRows';
 
@@ -24,14 +24,12 @@ export function NearbySheet(props: OverMapProps & { isHidden: boolean }): ReactN
   const text = useMapSession((session) => session.nameText);
   const [choice, setChoice] = useState<{ tab: SheetTab; text: string }>({ tab: 'peaks', text });
   const [listing, setListing] = useState(EVERY_PEAK);
+  const [showsFilters, setShowsFilters] = useState(false);
   const content = useSheet(listing);
   const { frame, ground, tabs, isByName, error } = content;
 
-  const lastText = useRef(text);
-  useEffect(() => {
-    if (text !== lastText.current) sheet.current?.snapToIndex(text ? STOPS.full : STOPS.half);
-    lastText.current = text;
-  }, [text]);
+  const slide = useMapSession((session) => session.listSlide);
+  useEffect(() => sheet.current?.snapToIndex(STOPS[slide.to]), [slide]);
 
   const hasRows = (tab: SheetTab): boolean => tabs[tab].rows.length > 0;
   const offered: SheetTab[] = hasRows('places')
@@ -48,15 +46,12 @@ export function NearbySheet(props: OverMapProps & { isHidden: boolean }): ReactN
     const hasCount = hasRows(each) || (isRead && isKnown && isListed && !error);
     return hasCount ? `${TITLES[each]} (${rows.length}${hasMore ? '+' : ''})` : TITLES[each];
   };
-  const isSearchable = frame.isTooWide || (ground ? wouldFetch(ground) : error !== null);
-
-  const offersRefresh = ground?.searched.extent === 'whole' && !frame.isTooWide && !isByName;
 
   const head = (
     <>
       {!isHidden && <Notices box={frame.box} />}
-      <View className="px-4 pb-2">
-        <GroundLine content={content} />
+      <View className="px-3 pb-1">
+        {!isByName && <StatusLine content={content} />}
         {(isKnown || content.hasPeaks || offered.some(hasRows)) && (
           <View className="flex-row items-center gap-1">
             <View className="flex-1">
@@ -70,7 +65,16 @@ export function NearbySheet(props: OverMapProps & { isHidden: boolean }): ReactN
                 }}
               />
             </View>
-            {offersRefresh && <RefreshButton box={frame.box} />}
+            {!isByName && (
+              <FilterButton
+                isOn={isFiltered(listing, tab)}
+                isOpen={showsFilters}
+                onPress={() => {
+                  setShowsFilters(!showsFilters);
+                  sheet.current?.openUp();
+                }}
+              />
+            )}
           </View>
         )}
       </View>
@@ -79,7 +83,10 @@ export function NearbySheet(props: OverMapProps & { isHidden: boolean }): ReactN
 
   const controls = (
     <MapControls locate={locate}>
-      <AreaSearchButton toSearch={isSearchable ? frame : null} />
+      <AreaSearchButton
+        frame={ground || error ? frame : null}
+        isUpToDate={!!ground && !wouldFetch(ground)}
+      />
     </MapControls>
   );
 
@@ -103,9 +110,13 @@ export function NearbySheet(props: OverMapProps & { isHidden: boolean }): ReactN
             content={content}
             tab={tab}
             listing={listing}
-            subject={JSON.stringify([tab, text, listing, !isByName && frame.box])}
+            subject={JSON.stringify([tab, text, listing, showsFilters, !isByName && frame.box])}
             header={
-              <ListHeader content={content} tab={tab} listing={listing} onList={setListing} />
+              <ListHeader content={content} tab={tab} listing={listing}>
+                {showsFilters && !isByName && (
+                  <ListFilters content={content} tab={tab} listing={listing} onList={setListing} />
+                )}
+              </ListHeader>
             }
             outOfSight={outOfSight}
           />

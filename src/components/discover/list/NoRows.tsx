@@ -4,13 +4,13 @@ import type { PeakListing, SheetContent, SheetTab } from '@/hooks/discover/use-s
 import { Skeleton } from '../../ui/Skeleton';
 import { StyledText } from '../../ui/StyledText';
 
-export interface NoRowsProps {
+export interface ListProps {
   content: SheetContent;
   tab: SheetTab;
   listing: PeakListing;
 }
 
-function whyNoRows({ content, tab, listing }: NoRowsProps): string {
+function whyNoRows({ content, tab, listing }: ListProps): string {
   const { frame, ground, tabs } = content;
   const isSearched = ground?.searched.extent === 'whole';
   if (content.isByName) {
@@ -38,7 +38,7 @@ export const ListNote = ({ children }: { children: string }): ReactNode => (
 );
 
 /** Tells apart a read that failed, one that is running, and ground that has nothing. */
-export function NoRows(props: NoRowsProps): ReactNode {
+export function NoRows(props: ListProps): ReactNode {
   const { error, tabs, ground } = props.content;
   const isSearching = useAreaSearch(({ running }) => running !== null);
   // The sheet's head says why.

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import type { CellRange } from '@/domain/geo/grid';
 import { isOld } from '@/domain/map/fix';
@@ -14,7 +14,7 @@ import { useNow } from '@/hooks/use-clock';
 import { explain } from '@/lib/problems';
 import { useIsOffline } from '@/store/connectivity';
 import { useMapSession } from '@/store/map-session';
-import { Button, IconButton } from '../../ui/Button';
+import { Button, Touchable } from '../../ui/Button';
 import { Icon, type IconName } from '../../ui/Icon';
 import { StyledText } from '../../ui/StyledText';
 
@@ -27,24 +27,51 @@ interface NoticeProps {
   children?: ReactNode;
 }
 
+/** One line. With a detail, a press opens that and the notice's buttons. */
 function Notice({ icon, title, detail, isBad, onDismiss, children }: NoticeProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title}. ${detail ?? ''}`);
   }, [title, detail]);
-  return (
-    <View
-      role="alert"
-      className="mx-4 mb-2 flex-row items-center gap-2 rounded-button bg-quiet pl-3"
-    >
+  const line = (
+    <View className="flex-row items-center gap-2 px-2 py-0.5">
       <Icon name={icon} size={16} tone={isBad ? 'danger' : 'accent'} />
-      <View className="flex-1 items-start py-1.5">
-        <StyledText as="label" tone={isBad ? 'danger' : 'ink'}>
-          {title}
-        </StyledText>
-        {detail && <StyledText as="small">{detail}</StyledText>}
-        {children}
-      </View>
-      {onDismiss && <IconButton name="Dismiss" icon="x" onPress={onDismiss} />}
+      <StyledText
+        as="label"
+        tone={isBad ? 'danger' : 'ink'}
+        className="flex-1"
+        numberOfLines={detail && !isOpen ? 1 : undefined}
+      >
+        {title}
+      </StyledText>
+      {detail && <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} />}
+    </View>
+  );
+  return (
+    <View role="alert" className="mx-3 mb-1 rounded-button bg-quiet">
+      {detail ? (
+        <Touchable
+          name={title}
+          aria-expanded={isOpen}
+          className="justify-center"
+          onPress={() => setIsOpen(!isOpen)}
+        >
+          {line}
+        </Touchable>
+      ) : (
+        line
+      )}
+      {isOpen && (
+        <View className="flex-row flex-wrap gap-x-2 px-2">
+          <StyledText as="small" className="w-full">
+            {detail}
+          </StyledText>
+          {children}
+          {onDismiss && (
+            <Button label="Dismiss" kind="plain" className="-ml-2" onPress={onDismiss} />
+          )}
+        </View>
+      )}
     </View>
   );
 }

@@ -17,15 +17,15 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { SheetStop } from '@/domain/map/session';
 import { usePalette } from '@/hooks/use-palette';
 import { whenMeasured } from '../../ui/when-measured';
-import { useMapSession } from '@/store/map-session';
-import { CONTROLS_STRIP, type SheetLayout } from './sheet-layout';
+import { CONTROLS_STRIP, HALF_OPEN_BODY, type SheetLayout } from './sheet-layout';
 import { SheetFrame } from './SheetFrame';
 
-export const STOPS = { peek: 0, half: 1, full: 2 };
-const GRIP_HEIGHT = 24;
-const USUAL_PEEK = 112;
+export const STOPS: Record<SheetStop, number> = { peek: 0, half: 1, full: 2 };
+const GRIP_HEIGHT = 16;
+const USUAL_PEEK = 104;
 // By the clock. The library's spring goes by frames, and crawls while the map is busy drawing.
 const SLIDE = { duration: 250 };
 const DRAG_STARTS_AT: [number, number] = [-6, 6];
@@ -52,7 +52,7 @@ interface SheetProps {
   layout: SheetLayout;
   opensAt: number;
   /** What the sheet peeks with, and is dragged by beside its grip. */
-  head?: ReactNode;
+  head: ReactNode;
   /** Floats over the map, and rides on the sheet's top edge. */
   above: ReactNode;
   /** Told how much of the map the sheet covers, at each stop. */
@@ -74,20 +74,13 @@ export function Sheet(props: SheetProps): ReactNode {
     snapToIndex: snapTo,
     openUp: () => snapTo(Math.max(stop, STOPS.half)),
   }));
-  const snapPoints = useMemo(
-    () => [Math.min(peek, layout.half - 1), layout.half, layout.full],
-    [peek, layout],
-  );
+  const snapPoints = useMemo(() => {
+    const half = Math.min(Math.max(layout.half, peek + HALF_OPEN_BODY), layout.full - 1);
+    return [Math.min(peek, half - 1), half, layout.full];
+  }, [peek, layout]);
 
   const covered = snapPoints[stop]!;
   useEffect(() => onCover?.(covered), [onCover, covered]);
-
-  const framed = useMapSession((session) => session.framed);
-  const shown = useRef(framed);
-  useEffect(() => {
-    if (framed !== shown.current) sheet.current?.snapToIndex(STOPS.half);
-    shown.current = framed;
-  }, [framed]);
 
   const top = useSharedValue(layout.height);
   // By its position: the library's own index goes stale when a drag ends exactly on a stop.
@@ -106,12 +99,12 @@ export function Sheet(props: SheetProps): ReactNode {
   }));
 
   const handle = (
-    <View onLayout={head ? whenMeasured(({ height }) => setPeek(height)) : undefined}>
+    <View onLayout={whenMeasured(({ height }) => setPeek(height))}>
       {/* A button too, since a screen reader cannot drag. */}
       <Pressable
         role="button"
         aria-label={`${stop === STOPS.full ? 'Collapse' : 'Expand'} ${name}`}
-        hitSlop={{ top: 20 }}
+        hitSlop={{ top: 28 }}
         onPress={() => snapTo((stop + 1) % snapPoints.length)}
         style={{ height: GRIP_HEIGHT }}
         className="items-center justify-center active:opacity-60"

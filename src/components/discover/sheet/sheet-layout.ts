@@ -10,20 +10,32 @@ export const CONTROLS_STRIP = CREDITS_HEIGHT + CONTROL_HEIGHT;
 const LABEL_ROOM = 48;
 const LEAST_FREE_HEIGHT = 120;
 
-export interface SheetLayout extends Screen {
+/** What a half-open sheet shows under its head: three rows, or a peak's actions and first way up. */
+export const HALF_OPEN_BODY = 244;
+const CARD_HEAD = 60;
+
+export interface SheetLayout extends Size {
   half: number;
   full: number;
 }
 
-export function sheetLayout(size: Size, pillBottom: number): SheetLayout {
-  const half = Math.round(0.45 * size.height);
+const halfOf = ({ height }: Size): number =>
+  Math.max(Math.round(0.45 * height), CARD_HEAD + HALF_OPEN_BODY);
+
+/** The part of the map between the name field and a half-open card. */
+export function screenOf(size: Size, pillBottom: number): Screen {
   const top = pillBottom + LABEL_ROOM;
-  const bottom = size.height - half - CREDITS_HEIGHT;
+  const bottom = size.height - halfOf(size) - CREDITS_HEIGHT;
   return {
     ...size,
-    half,
-    full: Math.max(half + 1, size.height - pillBottom - PILL_MARGIN - CONTROLS_STRIP),
     freeHeight: Math.max(LEAST_FREE_HEIGHT, bottom - top),
     lift: Math.max(0, (size.height - top - bottom) / 2),
   };
 }
+
+/** At its highest, a sheet and the controls on it end under all that floats at the top. */
+export const sheetLayout = (size: Size, topBarBottom: number): SheetLayout => ({
+  ...size,
+  half: halfOf(size),
+  full: Math.max(2 * CARD_HEAD, size.height - topBarBottom - PILL_MARGIN - CONTROLS_STRIP),
+});

@@ -103,6 +103,7 @@ test('from a wide search to a way up, which is walked after a restart with no si
   expect(chosenGrades()).toEqual([-1, 3]);
   await find('button', /^Mittelhorn.*T3 · 2.1 mi · 33% ungraded/);
   await find('button', /^Wildhorn/);
+  await press('Filter');
   await press('With a path', 'checkbox');
   await find('tab', 'Peaks (1)');
   await press('T2', 'checkbox');

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { PeakListing } from '@/hooks/discover/use-sheet';
+import { Touchable } from '../../ui/Button';
+import { Chip, Chips } from '../../ui/Choices';
+import { Icon } from '../../ui/Icon';
+import { PathFilterChips } from '../ways-up/PathFilterChips';
+import type { ListProps } from './NoRows';
+
+export function FilterButton(props: {
+  isOn: boolean;
+  isOpen: boolean;
+  onPress: () => void;
+}): ReactNode {
+  const { isOn, isOpen, onPress } = props;
+  return (
+    <Touchable
+      name={isOn ? 'Filter, on' : 'Filter'}
+      aria-expanded={isOpen}
+      className={`items-center justify-center rounded-button ${isOn ? 'bg-action' : 'bg-quiet'}`}
+      onPress={onPress}
+    >
+      <Icon name={isOpen ? 'chevron-up' : 'sliders'} tone={isOn ? 'onAction' : 'ink'} />
+    </Touchable>
+  );
+}
+
+/** The order and the limits of the list, which the filter button opens. */
+export function ListFilters(
+  props: ListProps & { onList: (listing: PeakListing) => void },
+): ReactNode {
+  const { content, tab, listing, onList } = props;
+  const knowsPaths = content.ground !== null && content.ground.closelySearched.extent !== 'none';
+  return (
+    <View className="flex-row flex-wrap gap-x-2">
+      {tab === 'peaks' && (
+        <>
+          <Chips
+            name="Order"
+            options={[
+              ['nearest', 'Nearest'],
+              ['highest', 'Highest'],
+            ]}
+            value={listing.order}
+            onChange={(order) => onList({ ...listing, order })}
+          />
+          <Chip
+            label="Not yet climbed"
+            isOn={listing.unclimbedOnly}
+            onPress={() => onList({ ...listing, unclimbedOnly: !listing.unclimbedOnly })}
+          />
+        </>
+      )}
+      {tab === 'peaks' && (knowsPaths || listing.path) && (
+        <PathFilterChips value={listing.path} onChange={(path) => onList({ ...listing, path })} />
+      )}
+    </View>
+  );
+}
