@@ -1,10 +1,11 @@
 import { degreeSize, distanceM, type LatLon, type Points } from '../geo/geo';
 import { groupBy } from '../group-by';
+import { foldName } from '../names/names';
 import { mapInSlices } from '../slices';
 import type { CachedWay } from './trails';
 
-/** Ends of one name that are this near are taken to meet, as across a road or an unmapped plank. */
-const GAP_M = 10;
+/** Ways of one name are taken to meet across a gap this wide: a road, a square or an unnamed bridge. */
+const GAP_M = 50;
 
 /** Two points get one key only if they are equal, or 0.42° of longitude and 1 cm of latitude apart. */
 export const pointKey = (points: Points, at: number): number =>
@@ -13,7 +14,12 @@ export const pointKey = (points: Points, at: number): number =>
 const endsOf = ({ points }: CachedWay): number[] => [0, points.length - 2];
 
 /** Sets of indices that can be united. */
-function createSets(count: number): { rootOf: (i: number) => number; unite: Unite } {
+interface DisjointSets {
+  rootOf: (index: number) => number;
+  unite: (a: number, b: number) => void;
+}
+
+function createSets(count: number): DisjointSets {
   const parents = Array.from({ length: count }, (_, index) => index);
   const rootOf = (index: number): number => {
     while (parents[index] !== index) index = parents[index] = parents[parents[index]!]!;
@@ -21,28 +27,37 @@ function createSets(count: number): { rootOf: (i: number) => number; unite: Unit
   };
   return { rootOf, unite: (a, b) => void (parents[rootOf(a)] = rootOf(b)) };
 }
-type Unite = (a: number, b: number) => void;
 
-// Tiles are a gap high, and at least a gap wide up to 84° of latitude.
+// Tiles are a gap high, and at least a gap wide up to 80° of latitude.
 const TILE_LAT = GAP_M / degreeSize(0).north;
-const TILE_LON = 10 * TILE_LAT;
+const TILE_LON = 6 * TILE_LAT;
 const TILES_PER_ROW = 2 ** 20;
 const TILES_AROUND = [-1, 0, 1].flatMap((row) =>
   [-1, 0, 1].map((column) => row * TILES_PER_ROW + column),
 );
 
-async function uniteAcrossGaps(ways: CachedWay[], unite: Unite): Promise<void> {
-  const tiles = new Map<number, (LatLon & { index: number })[]>();
+const tileAt = (points: Points, at: number): number =>
+  Math.floor(points[at + 1]! / TILE_LAT) * TILES_PER_ROW + Math.floor(points[at]! / TILE_LON);
+
+/** Unites each way with those that end near one of its points. */
+async function uniteAcrossGaps(ways: CachedWay[], { rootOf, unite }: DisjointSets): Promise<void> {
+  const endsNear = new Map<number, (LatLon & { index: number })[]>();
   await mapInSlices(ways, (way, index) => {
     for (const at of endsOf(way)) {
       const end = { index, lon: way.points[at]!, lat: way.points[at + 1]! };
-      const tile = Math.floor(end.lat / TILE_LAT) * TILES_PER_ROW + Math.floor(end.lon / TILE_LON);
-      for (let i = 0; i < TILES_AROUND.length; i++) {
-        tiles.get(tile + TILES_AROUND[i]!)?.forEach((other) => {
-          if (distanceM(end, other) <= GAP_M) unite(index, other.index);
-        });
+      for (const step of TILES_AROUND) {
+        const tile = tileAt(way.points, at) + step;
+        if (!endsNear.get(tile)?.push(end)) endsNear.set(tile, [end]);
       }
-      if (!tiles.get(tile)?.push(end)) tiles.set(tile, [end]);
+    }
+  });
+  await mapInSlices(ways, ({ points }, index) => {
+    for (let at = 0; at < points.length; at += 2) {
+      const lat = points[at + 1]!;
+      endsNear.get(tileAt(points, at))?.forEach((end) => {
+        if (Math.abs(end.lat - lat) > TILE_LAT || rootOf(end.index) === rootOf(index)) return;
+        if (distanceM(end, { lon: points[at]!, lat }) <= GAP_M) unite(index, end.index);
+      });
     }
   });
 }
@@ -82,15 +97,25 @@ async function joinNamesakes(
     }
   }
   links.forEach(({ from, to }) => unite(from, to));
-  if (!isOneTrail()) await uniteAcrossGaps(ways, unite);
+  if (!isOneTrail()) await uniteAcrossGaps(ways, { rootOf, unite });
   const groups = groupBy(ways, (_, index) => rootOf(index));
   links.forEach(({ steps, from }) => groups.get(rootOf(from))!.push(steps));
   return [...groups.values()];
 }
 
+/** Mappers spell one name with and without its accents, capitals and hyphens. */
+async function groupByName(ways: CachedWay[]): Promise<CachedWay[][]> {
+  const groups = new Map<string, CachedWay[]>();
+  await mapInSlices([...groupBy(ways, (way) => way.name!)], ([name, namesakes]) => {
+    const key = foldName(name) || name;
+    groups.set(key, groups.get(key)?.concat(namesakes) ?? namesakes);
+  });
+  return [...groups.values()];
+}
+
 /**
- * The ways of each named trail: those of one name that share a point, end a few metres apart, or
- * are linked by unnamed steps, which then belong to the trail. A trail's first way has its lowest id.
+ * The ways of each named trail: those of one name that share a point, nearly touch, or are
+ * linked by unnamed steps, which then belong to the trail. A trail's first way has its lowest id.
  */
 export async function joinWays(named: CachedWay[], steps: CachedWay[]): Promise<CachedWay[][]> {
   const stepsByEnd = new Map<number, CachedWay[]>();
@@ -101,7 +126,7 @@ export async function joinWays(named: CachedWay[], steps: CachedWay[]): Promise<
     }
   }
   const trails: CachedWay[][] = [];
-  for (const ways of groupBy(named, (way) => way.name).values()) {
+  for (const ways of await groupByName(named)) {
     if (ways.length === 1) trails.push(ways);
     else {
       ways.sort((a, b) => a.osmId - b.osmId);

@@ -25,7 +25,7 @@ export interface Trail {
   ref: string | null;
   isRoute: boolean;
   lengthM: number;
-  /** It leaves the searched ground, so its length and description are of the part known. */
+  /** Some of it may not have been fetched, so its length and parts are only those known. */
   isPartial: boolean;
   bounds: Box;
   /** Each combination of traits once, with the length that has it. */

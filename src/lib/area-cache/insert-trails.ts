@@ -41,7 +41,8 @@ export async function insertTrails(
   }
   const cells = [...new Set(sums.flatMap(({ lines }) => [...lines.keys()]))];
   const areas = await selectAreasIn(sql, rangeOfCells(cells));
-  const unsearched = new Set(unsearchedCells(cells, areas, 'wide'));
+  // A wide search misses the parts of a trail that are mapped as track, footway or steps.
+  const unsearched = new Set(unsearchedCells(cells, areas, 'close'));
   const keysByNames = new Map<string, NameKeys>();
 
   const lineRows: BlobRow[] = [];

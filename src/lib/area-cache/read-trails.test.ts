@@ -34,14 +34,14 @@ async function listed(cells, origin = HERE, window = trailWindowFor(cells, origi
 }
 
 test('a trail grows with each search, is whole from any window, and is found by its old key', async () => {
-  await search(chain('Long'), EAST);
+  await searchClose(chain('Long'), EAST);
   const [part] = (await cachedIn(EAST)).trails;
   expect(part).toMatchObject({
     key: 'way-1014',
     isPartial: true,
     lengthM: expect.closeTo(24_560, -2),
   });
-  await search(chain('Long'), WEST);
+  await searchClose(chain('Long'), WEST);
   const whole = {
     key: 'way-1000',
     isPartial: false,

@@ -77,6 +77,26 @@ describeWithShared('real regions', () => {
     ]);
   });
 
+  test('pieces of one name that nearly touch are one trail, whole only after a close search', async () => {
+    const named = async (cells) =>
+      (await cachedIn(cells)).trails
+        .filter(({ name }) => /Ral de la Massana$|Gerederes|^Cam. dels Vilars/.test(name))
+        .map(({ name, lengthM, isPartial }) => [name, +(lengthM / 1000).toFixed(2), isPartial]);
+    const { cells } = await storeRegion('andorra-full', 'wide');
+    expect(await named(cells)).toEqual([
+      ['Camí Ral de la Massana', 2.6, true],
+      ['Cami de la Costa de les Gerederes', 0.8, true],
+    ]);
+    for (const kind of ['close', 'wide']) {
+      await storeRegion('andorra-full', kind);
+      expect(await named(cells)).toEqual([
+        ['Cami dels Vilars', 0.96, false],
+        ['Camí Ral de la Massana', 2.6, false],
+        ['Cami de la Costa de les Gerederes', 1.85, false],
+      ]);
+    }
+  });
+
   test('standing on the Northville-Placid Trail, it is underfoot', async () => {
     await storeRegion('adirondacks');
     const here = { lat: 44.1343727, lon: -74.1704102 };
