@@ -22,7 +22,7 @@ test('an elevation with a misplaced mark gets a message', () => {
   expect(
     checkSummit({ name: 'Hill', elevationM: '2,96', lat: '1', lon: '1' }, null, 'metric').errors,
   ).toEqual({
-    elevationM: '“2,96” could mean 2960 or 2.96 m. Type it without the comma.',
+    elevationM: '“2,96” is not clear. Type 2960 m or 3 m.',
   });
 });
 

@@ -1,7 +1,12 @@
 /** A field's value, or the message to show beside it. */
 export type Checked<T> = { value: T } | { error: string };
 
-export type FieldErrors<T> = Partial<Record<keyof T, string>>;
+/** `choices` are the valid readings, spelled so that the field takes them. */
+export const unclear = (typed: string, choices: string[]): { error: string } => ({
+  error: `“${typed}” is not clear. Type ${choices.join(' or ')}.`,
+});
+
+type FieldErrors<T> = Partial<Record<keyof T, string>>;
 export type CheckedForm<T> = { values: T } | { errors: FieldErrors<T> };
 
 export function checkForm<T extends object>(fields: {

@@ -1,5 +1,5 @@
 import { isDay, type Day } from './day';
-import type { Checked } from './checked';
+import { unclear, type Checked } from './checked';
 import { formatNumber } from './format';
 import { MAX_NAME_LENGTH, tidyName } from '../names/names';
 import { readAngle } from './typed-angle';
@@ -9,8 +9,7 @@ import { distanceUnit, isShortUnit, splitUnit, type LengthUnit } from './units';
 
 /** The longest text that a number or name field reads. */
 const MAX_TYPED = 1000;
-const MAX_NOTES = 5000;
-const MAX_DURATION_MIN = 72 * 60;
+export const MAX_NOTES = 5000;
 
 export interface LengthRule {
   label: string;
@@ -44,40 +43,38 @@ export function readLength(
   const { number, unit = own } = splitUnit(tidy);
   const reading = readNumber(number, isShortUnit(unit) ? 999_999 : 0);
   if (reading.kind === 'unreadable') return unreadable;
-  const either = (whole: number, small: number): { error: string } => ({
-    error: `“${number}” could mean ${whole} or ${Number(small.toFixed(2))} ${unit.symbol}. Type it without the ${number.includes(',') ? 'comma' : 'dot'}.`,
-  });
-  if (reading.kind === 'ambiguous') return either(...reading.readings);
-  const fitsAsMiles =
-    reading.value > 0 && reading.value <= rule.max * distanceUnit.imperial.perMetre;
-  if (!isShortUnit(own) && /\d ?m\.?$/.test(tidy) && fitsAsMiles) {
-    return { error: `“${tidy}” could mean miles or metres. Type mi or km after it.` };
-  }
-  const thousands =
-    isShortUnit(unit) && asThousands(number, reading.value, rule.max * unit.perMetre);
-  if (thousands) return either(thousands, reading.value);
-  const metres = reading.value / unit.perMetre;
   // The limits hold as the message prints them: 9,000 m is typed as 29,528 ft.
   const shown = (limit: number): number => Number(lengthAsTyped(limit, own));
-  const typed = metres * own.perMetre;
-  if (
-    (metres < rule.min && typed < shown(rule.min) - 1e-9) ||
-    (metres > rule.max && typed > shown(rule.max) + 1e-9)
-  ) {
+  function fits(value: number, { perMetre }: LengthUnit): boolean {
+    const metres = value / perMetre;
+    const typed = metres * own.perMetre;
+    return (
+      (metres >= rule.min || typed >= shown(rule.min) - 1e-9) &&
+      (metres <= rule.max || typed <= shown(rule.max) + 1e-9)
+    );
+  }
+  const value = reading.kind === 'ambiguous' ? reading.readings[1] : reading.value;
+  if (!fits(value, unit)) {
     const [min, max] = [rule.min, rule.max].map((limit) => formatNumber(shown(limit), 2));
     return { error: `${rule.label} must be between ${min} and ${max} ${own.symbol}.` };
   }
+  const isLoneM = !isShortUnit(own) && /\d ?m\.?$/.test(tidy) && reading.kind === 'number';
+  if (isLoneM && value > 0 && fits(value, distanceUnit.imperial))
+    return unclear(tidy, [`${value} mi`, `${value} km`]);
+  const thousands = isShortUnit(unit) && asThousands(number, value, rule.max * unit.perMetre);
+  const whole = reading.kind === 'ambiguous' ? reading.readings[0] : thousands;
+  if (whole) {
+    // In the field's own unit and rounded, since the small reading as typed would be unclear again.
+    const spell = (it: number): string => `${lengthAsTyped(it / unit.perMetre, own)} ${own.symbol}`;
+    return unclear(tidy, [whole, value].filter((it) => fits(it, unit)).map(spell));
+  }
+  const metres = value / unit.perMetre;
   return { value: Math.min(rule.max, Math.max(rule.min, Math.round(metres * 1000) / 1000)) };
 }
 
 export function readDuration(text: string): Checked<number | null> {
   const tidy = tidyTyping(text.slice(0, MAX_TYPED));
-  if (tidy === '') return { value: null };
-  const minutes = readMinutes(tidy);
-  if ('value' in minutes && (minutes.value < 1 || minutes.value > MAX_DURATION_MIN)) {
-    return { error: 'Duration must be between 1 minute and 72 hours.' };
-  }
-  return minutes;
+  return tidy === '' ? { value: null } : readMinutes(tidy);
 }
 
 const AXES = {

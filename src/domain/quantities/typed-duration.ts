@@ -1,5 +1,8 @@
-import type { Checked } from './checked';
+import { unclear, type Checked } from './checked';
 import { formatClock } from './format';
+
+const MAX_MINUTES = 72 * 60;
+const OUT_OF_RANGE = { error: 'Duration must be between 1 minute and 72 hours.' };
 
 const HOURS = 'h(?:ours?|rs?)?';
 const MINUTES = "(?:m(?:in(?:ute)?s?)?|')";
@@ -16,27 +19,31 @@ function couldBeMinutes(decimals: string, hasUnit: boolean): boolean {
   return minutes > 0 && minutes < 60;
 }
 
+const inRange = (value: number): Checked<number> =>
+  value >= 1 && value <= MAX_MINUTES ? { value } : OUT_OF_RANGE;
+
+function offerValid(typed: string, spellings: string[]): Checked<number> {
+  const valid = spellings.filter((spelling) => 'value' in readMinutes(spelling));
+  return valid.length > 0 ? unclear(typed, [...new Set(valid)]) : OUT_OF_RANGE;
+}
+
 export function readMinutes(tidy: string): Checked<number> {
   const text = tidy.replace(/(\D) | (?=\D)/g, '$1');
   const [, hours, minutes = '0', seconds = '0'] = CLOCK.exec(text) ?? WORDED.exec(text) ?? [];
   if (hours !== undefined) {
     if (Number(minutes) > 59) return { error: 'Minutes go up to 59, as in 3:59.' };
-    return { value: Math.round(Number(hours) * 60 + Number(minutes) + Number(seconds) / 60) };
+    return inRange(Math.round(Number(hours) * 60 + Number(minutes) + Number(seconds) / 60));
   }
   const [, onlyMinutes] = MINUTES_ONLY.exec(text) ?? [];
-  if (onlyMinutes !== undefined) return { value: Number(onlyMinutes) };
+  if (onlyMinutes !== undefined) return inRange(Number(onlyMinutes));
   const [, whole, decimals, unit] = DECIMAL_HOURS.exec(text) ?? [];
   if (decimals !== undefined) {
     const value = Math.round(Number(`${whole}.${decimals}`) * 60);
-    if (!couldBeMinutes(decimals, unit !== undefined)) return { value };
+    if (!couldBeMinutes(decimals, unit !== undefined)) return inRange(value);
     const asClock = `${Number(whole)}:${decimals.padEnd(2, '0')}`;
-    return {
-      error: `“${tidy}” could mean ${asClock} or ${formatClock(value)}. Type it with a colon.`,
-    };
+    return offerValid(tidy, [asClock, formatClock(value)]);
   }
-  if (/^0+$/.test(text)) return { value: 0 };
-  if (/^\d{1,4}$/.test(text)) {
-    return { error: `“${text}” could mean hours or minutes. Type ${text} h or ${text} min.` };
-  }
+  if (/^\d+$/.test(text))
+    return offerValid(text, [text.replace(/\d?\d$/, ':$&'), `${text} h`, `${text} min`]);
   return { error: 'Duration must be hours and minutes, such as 3:30.' };
 }
