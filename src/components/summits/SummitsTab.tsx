@@ -18,9 +18,8 @@ import { PeakEntry } from './PeakEntry';
 
 const openSummit = (peak: Peak): void => router.navigate(`/summit/${peak.key}`);
 
-const addManually = (
-  <Button label="Add summit manually" icon="plus" onPress={() => router.navigate('/edit-summit')} />
-);
+const openEditor = (): void => router.navigate('/edit-summit');
+const ADD_MANUALLY = { label: 'Add summit manually', icon: 'plus' } as const;
 
 function SavedList({ summits }: { summits: Peak[] }): ReactNode {
   const listSort = useSettings((settings) => settings.listSort);
@@ -31,6 +30,12 @@ function SavedList({ summits }: { summits: Peak[] }): ReactNode {
     () => listSummits(summits, { filter, search, listSort, sortDir }),
     [summits, filter, search, listSort, sortDir],
   );
+  // A filter or a search would hide the new summit.
+  function addManually(): void {
+    setFilter('all');
+    setSearch('');
+    openEditor();
+  }
   const controls = (
     <View className="gap-1">
       <NameFilter name="Search summits" value={search} onChange={setSearch} />
@@ -84,7 +89,9 @@ function SavedList({ summits }: { summits: Peak[] }): ReactNode {
           <EmptyMessage title="No summits match" detail="Try another filter or name." />
         }
       />
-      <View className="px-4 py-2">{addManually}</View>
+      <View className="px-4 py-2">
+        <Button {...ADD_MANUALLY} onPress={addManually} />
+      </View>
     </>
   );
 }
@@ -100,7 +107,7 @@ export function SummitsTab(): ReactNode {
             <Scroll>
               <EmptyMessage title="No summits yet – find one on the map">
                 <OpenMapButton />
-                {addManually}
+                <Button {...ADD_MANUALLY} onPress={openEditor} />
               </EmptyMessage>
             </Scroll>
           )

@@ -1,6 +1,6 @@
 import { upsertAscent } from '@/lib/journal/ascents';
 import { setFavourite } from '@/lib/journal/summits';
-import { answer, find, launch, pass, press, screen } from '@test/phone/app';
+import { answer, find, launch, pass, press, screen, type } from '@test/phone/app';
 import { ascent, peak } from '@test/records';
 
 const names = () => screen.getAllByText(/^Peak /).map(({ props }) => props.children);
@@ -34,4 +34,17 @@ test('only a summit with something to lose offers Delete, which a passing toast 
   await screen.findByText('Summit deleted');
   await pass(5000);
   expect(screen.queryByText('Summit deleted')).toBeNull();
+});
+
+test('a summit added under a filter and a search is in the list on return', async () => {
+  await launch('/summits');
+  await press('Favourites', 'radio');
+  await type('Search summits', 'Peak');
+  await press('Add summit manually');
+  await type(/^Name/, 'Hill');
+  await type(/^Latitude/, '46.5, 8.1');
+  await press('Save');
+  await press('Back');
+  await find('button', /^Hill/);
+  expect(await find('radio', 'All')).toBeChecked();
 });

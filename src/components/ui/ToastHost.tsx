@@ -7,19 +7,18 @@ import { Icon } from './Icon';
 import { Motion, type Movement } from './Motion';
 import { StyledText } from './StyledText';
 
-const ABOVE_TAB_BAR = 72;
-const RISING: Movement = {
-  animationName: { from: { transform: [{ translateY: 16 }] } },
+const DROPPING: Movement = {
+  animationName: { from: { transform: [{ translateY: -16 }] } },
   animationDuration: 200,
   animationTimingFunction: 'ease-out',
 };
 
 const readingTimeMs = (message: string): number => 2500 + 50 * message.length;
 
-/** Shows the latest toast over every screen. Taps pass through it. */
+/** Shows the latest toast in the title row, clear of lists and buttons. Taps pass through it. */
 export function ToastHost(): ReactNode {
   const { toast } = useShownToast();
-  const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
+  const top = useSafeAreaInsets().top + 8;
   const floating = useDepth('floating');
   useEffect(() => {
     if (!toast) return;
@@ -31,10 +30,10 @@ export function ToastHost(): ReactNode {
     <View
       role="status"
       className="pointer-events-none absolute inset-x-4 items-center"
-      style={{ bottom }}
+      style={{ top }}
     >
       {toast && (
-        <Motion key={toast.message} animation={RISING} style={{ maxWidth: '100%' }}>
+        <Motion key={toast.message} animation={DROPPING} style={{ maxWidth: '100%' }}>
           <View
             className="flex-row items-center gap-2.5 rounded-card bg-ink px-4 py-3"
             style={floating}

@@ -35,3 +35,13 @@ test.each(['name', 'count'])('numbers in names go by their size when sorting by 
   const listed = listSummits(summits, { filter: 'all', search: '', listSort, sortDir: 'asc' });
   expect(listed.map(({ name }) => name)).toEqual(inOrder);
 });
+
+test.each([
+  ['Mont Blanc', ['Mont Blanc', 'Mont Blanc du Tacul']],
+  ['pic blanc', ['Pic Blanc']],
+  ['Mount Blanc', ['Mont Blanc', 'Mont Blanc du Tacul', 'Pic Blanc']],
+])('the search %j lists looser matches only where there is no closer one', (search, wanted) => {
+  const summits = ['Pic Blanc', 'Mont Blanc', 'Mont Blanc du Tacul'].map((name) => peak({ name }));
+  const listed = listSummits(summits, { filter: 'all', search, listSort: 'name', sortDir: 'asc' });
+  expect(listed.map(({ name }) => name)).toEqual(wanted);
+});

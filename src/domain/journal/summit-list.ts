@@ -1,4 +1,5 @@
 import { filterByName, keysOf } from '../names/name-search';
+import { foldName } from '../names/names';
 import type { Peak } from '../peaks/peaks';
 
 export type SummitFilter = 'all' | 'favourites' | 'climbed';
@@ -39,10 +40,19 @@ export interface SummitListing {
   sortDir: SortDir;
 }
 
+/** "Mont Blanc" finds "Pic Blanc" only where no name holds both words. */
+function searchSummits(summits: Peak[], search: string): Peak[] {
+  const found = filterByName(summits, search);
+  const words = foldName(search).split(' ');
+  const closest = found.filter((it) => words.every((word) => keysOf(it).letters.includes(word)));
+  return closest.length > 0 ? closest : found;
+}
+
 /** Unknown heights come last in both directions; ties go by name. */
 export function listSummits(summits: Peak[], listing: SummitListing): Peak[] {
   const direction = listing.sortDir === 'asc' ? 1 : -1;
-  return filterByName(summits.filter(FILTERS[listing.filter]), listing.search)
+  return searchSummits(summits, listing.search)
+    .filter(FILTERS[listing.filter])
     .map((summit) => {
       const name = sortName(summit);
       return { summit, name, value: SORT_VALUES[listing.listSort](summit, name) };
