@@ -41,7 +41,7 @@ test('a lost journal is reported, no start deletes its photos, and a backup brin
   await restart();
   [files.picked] = drive.files();
   await answer(GONE, 'Restore backup');
-  await screen.findByText('Backup restored. Added 1 summit and 1 ascent.');
+  await screen.findByText('Backup restored. Added 1 summit, 1 ascent and 2 photos.');
   expect(await everything()).toEqual(whole);
 
   await endApp();

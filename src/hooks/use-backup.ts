@@ -9,14 +9,15 @@ import { ask } from '@/lib/device/ask';
 import { completeSummits } from '@/lib/journal/complete-summits';
 import { withPhotoFolderLock } from '@/lib/photos/lock';
 import { explain } from '@/lib/problems';
-import { changeSettings } from '@/store/settings';
+import { changeSettings, useSettings } from '@/store/settings';
 import { reread } from './query-client';
 
 interface BackupWork {
   /** It goes on when the user leaves Settings. */
   running: { title: string; stop: AbortController } | null;
   percent: number | null;
-  outcome: string | null;
+  /** A summary, and then a line for each thing that it names. */
+  outcome: string[] | null;
 }
 
 export const useBackupWork = create<BackupWork>(() => ({
@@ -29,7 +30,7 @@ export const useBackupWork = create<BackupWork>(() => ({
 async function run(
   title: string,
   failureTitle: string,
-  work: (onProgress: OnProgress) => Promise<string | null>,
+  work: (onProgress: OnProgress) => Promise<string[] | null>,
 ): Promise<void> {
   if (useBackupWork.getState().running) return;
   const stop = new AbortController();
@@ -39,7 +40,7 @@ async function run(
     const percent = Math.floor((100 * done) / (total || 1));
     if (percent !== useBackupWork.getState().percent) useBackupWork.setState({ percent });
   }).catch((error: unknown) => {
-    if (stop.signal.aborted) return `Cancelled. ${failureTitle}.`;
+    if (stop.signal.aborted) return [`Cancelled. ${failureTitle}.`];
     void ask({ title: failureTitle, message: explain(error) });
     return null;
   });
@@ -58,14 +59,31 @@ export const saveToFile = (): Promise<void> =>
     return describeSaved(saved);
   });
 
+async function confirmSetAside(): Promise<void> {
+  const isSure = await ask({
+    title: 'Set the damaged journal aside?',
+    message:
+      'The journal will then hold only what is in this backup. Newer photos are kept, and go into your next backup. If some of your ascents still open, cancel and save a backup first.',
+    confirm: 'Set aside and restore',
+  });
+  if (isSure) return;
+  cancelBackupWork();
+  throw new Error('Cancelled');
+}
+
 export const restoreFromFile = (): Promise<void> =>
   run('Restoring backup', 'Nothing was restored', async (onProgress) => {
     const source = await chooseSource();
     if (!source) return null;
-    const restored = await withPhotoFolderLock(() => restoreBackup(source, onProgress));
-    await completeSummits().catch(() => false);
-    await Promise.all([reread('journal'), reread('photo'), reread('storage')]);
-    return describeRestored(restored);
+    try {
+      const restored = await withPhotoFolderLock(() =>
+        restoreBackup(source, onProgress, confirmSetAside),
+      );
+      await completeSummits().catch(() => false);
+      return await describeRestored(restored, useSettings.getState().units);
+    } finally {
+      await Promise.all([reread('journal'), reread('photo'), reread('storage')]);
+    }
   });
 
 export const cancelBackupWork = (): void => useBackupWork.getState().running?.stop.abort();

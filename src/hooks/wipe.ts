@@ -3,6 +3,7 @@ import { areaCache } from '@/lib/area-cache/database';
 import { deleteWorkingCopy } from '@/lib/backup/dialogs';
 import { keepOutOfBackups } from '@/lib/device/backup';
 import { clearTileCache } from '@/lib/device/mapbox';
+import { deleteDamagedJournals } from '@/lib/journal/damaged-files';
 import { journal } from '@/lib/journal/database';
 import { deleteReplyCopy } from '@/lib/overpass/text-of';
 import { deleteAllPhotoFiles, deleteTemporaryFiles } from '@/lib/photos/files';
@@ -24,7 +25,7 @@ const STEPS: Record<string, () => Promise<void>> = {
     await areaCache.erase();
   },
   // Rows before files, so that no record names a missing photo.
-  journal: () => journal.erase(),
+  journal: () => journal.erase().finally(deleteDamagedJournals),
   // The mark that keeps photos out of iCloud goes with their folder.
   photos: () => deleteAllPhotoFiles().then(keepOutOfBackups),
   copies: () => deleteTemporaryFiles().then(deleteWorkingCopy),

@@ -5,7 +5,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { MAX_ZOOM, type MapPlace } from '@/domain/map/camera';
 import type { ListSort, SortDir } from '@/domain/journal/summit-list';
 import type { Units } from '@/domain/quantities/units';
-import { latLonShape, momentShape } from '@/lib/journal/shapes';
+import { latLonShape, momentShape } from '@/domain/journal/records';
 
 export interface Settings {
   units: Units;

@@ -12,6 +12,7 @@ export const files = {
       folder: null,
       picked: null,
       keepsAppends: true,
+      isPipe: false,
       urlsParsed: 0,
     }),
 };
@@ -69,6 +70,8 @@ export class File extends Entry {
   async copy(to, { overwrite } = {}) {
     if (to.exists && !overwrite) throw new Error('Destination already exists');
     disk.change(this.size);
+    // Android copies as many bytes as the source's channel reports, and a provider's pipe reports 0.
+    if (files.isPipe && this.uri.startsWith(CONTENT)) return fs.promises.writeFile(to.path, '');
     await fs.promises.copyFile(this.path, to.path);
   }
   bytes = async () => new Uint8Array(await fs.promises.readFile(this.path));
@@ -137,6 +140,10 @@ export const Paths = {
 };
 
 export const legacy = {
+  async copyAsync({ from, to }) {
+    disk.change(sizeOf(pathOf(from)));
+    await fs.promises.copyFile(pathOf(from), pathOf(to));
+  },
   readDirectoryAsync: async (uri) => fs.readdirSync(pathOf(uri)),
   getInfoAsync: async (uri) =>
     fs.existsSync(pathOf(uri)) ? { exists: true, size: sizeOf(pathOf(uri)) } : { exists: false },

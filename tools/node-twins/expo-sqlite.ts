@@ -6,18 +6,20 @@ import Sqlite from 'better-sqlite3';
 import { messageOf } from '@/lib/problems';
 import { disk } from './disk';
 
+export let defaultDatabaseDirectory = '';
+
 export const sqliteTwin = {
   get folder(): string {
     return disk.folder;
   },
   set folder(folder: string) {
-    disk.folder = folder;
+    defaultDatabaseDirectory = disk.folder = folder;
   },
   /** Every call passes through this, so that it can be counted, timed or made to fail. */
   around: <T>(_source: string, call: () => T): T => call(),
   useNewFolder(): void {
     if (disk.folder) rmSync(disk.folder, { recursive: true, force: true });
-    disk.folder = mkdtempSync(join(tmpdir(), 'summit-journal-'));
+    defaultDatabaseDirectory = disk.folder = mkdtempSync(join(tmpdir(), 'summit-journal-'));
     disk.leaveFree(Infinity);
     disk.killAfter(Infinity);
   },

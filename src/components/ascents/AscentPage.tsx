@@ -32,7 +32,11 @@ function AscentRecord({ ascent, summit }: AscentOfSummit): ReactNode {
     <Scroll>
       {ascent.photos.length > 0 && (
         <View className="h-[280px] overflow-hidden rounded-card bg-quiet" style={raised}>
-          <PhotoCarousel key={ascent.updatedAt} photos={ascent.photos} onOpen={setOpened} />
+          <PhotoCarousel
+            key={ascent.updatedAt + ascent.photos.length}
+            photos={ascent.photos}
+            onOpen={setOpened}
+          />
         </View>
       )}
       <PhotoViewer photos={ascent.photos} first={opened} onClose={() => setOpened(null)} />
@@ -50,6 +54,9 @@ function AscentRecord({ ascent, summit }: AscentOfSummit): ReactNode {
           <StyledText as="heading">Notes</StyledText>
           <StyledText selectable>{ascent.notes}</StyledText>
         </Panel>
+      )}
+      {ascent.workoutId !== null && !ascent.workout && (
+        <StyledText>The linked workout is damaged. Restore a backup, or link it again.</StyledText>
       )}
       {ascent.workout && (
         <Panel testID="workout">

@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import { useFocusEffect, useIsFocused } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { dayOf } from '@/domain/quantities/day';
 import { formatAge, formatDay } from '@/domain/quantities/format';
@@ -13,8 +13,10 @@ import {
 import { useNow } from '@/hooks/use-clock';
 import { useSettings } from '@/store/settings';
 import { Button } from '../ui/Button';
+import { CancelButton } from '../ui/CancelButton';
 import { Panel } from '../ui/Panel';
 import { ProgressBar } from '../ui/ProgressBar';
+import { Reveal } from '../ui/Reveal';
 import { StyledText } from '../ui/StyledText';
 
 function LastBackup(): ReactNode {
@@ -29,6 +31,26 @@ function LastBackup(): ReactNode {
   );
 }
 
+const LINES_AT_ONCE = 20;
+
+function Outcome({ lines }: { lines: string[] }): ReactNode {
+  const [shown, setShown] = useState(LINES_AT_ONCE);
+  return (
+    <Reveal on={useIsFocused()}>
+      <View role="alert" className="gap-2">
+        {lines.slice(0, shown).map((line, i) => (
+          <StyledText key={i} as={i === 0 ? 'strong' : 'small'}>
+            {line}
+          </StyledText>
+        ))}
+        {lines.length > shown && (
+          <Button label="Show more" onPress={() => setShown(shown + LINES_AT_ONCE)} />
+        )}
+      </View>
+    </Reveal>
+  );
+}
+
 export function BackupPanel(): ReactNode {
   const { running, percent, outcome } = useBackupWork();
   useFocusEffect(useCallback(() => forgetBackupOutcome, []));
@@ -38,11 +60,13 @@ export function BackupPanel(): ReactNode {
       <LastBackup />
       <StyledText as="small" tone="muted">
         One zip file with your summits, ascents, workouts and photos, saved where you choose. The
-        app sends it nowhere. It is not encrypted, so whoever has it can read it. Restoring adds to
-        this journal, and deletes nothing.
+        app sends it nowhere. It is not encrypted, so whoever has it can read it.
+      </StyledText>
+      <StyledText as="small" tone="muted">
+        Restoring adds what is missing here, and deletes nothing. Where notes differ, both are kept.
+        Where other values differ, this device’s stay, and you are told the backup’s.
       </StyledText>
       {running ? (
-        // The bar takes the first button's place, where a double tap's second half lands.
         <>
           <View className="min-h-11 justify-center gap-2">
             <StyledText as="small">
@@ -53,7 +77,7 @@ export function BackupPanel(): ReactNode {
               share={percent === null ? undefined : percent / 100}
             />
           </View>
-          <Button label="Cancel" onPress={cancelBackupWork} />
+          <CancelButton onPress={cancelBackupWork} />
         </>
       ) : (
         <>
@@ -66,7 +90,7 @@ export function BackupPanel(): ReactNode {
           <Button label="Restore backup" icon="upload" onPress={() => void restoreFromFile()} />
         </>
       )}
-      {outcome && <StyledText role="alert">{outcome}</StyledText>}
+      {outcome && <Outcome lines={outcome} />}
     </Panel>
   );
 }

@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NativeModules } from 'react-native';
 import { finishWipe, wipe } from '@/hooks/wipe';
@@ -94,6 +94,7 @@ test('a backup shows its progress, and a cancelled one does not count', async ()
   void journal.read(() => new Promise((resolve) => (release = resolve)));
   await press('Save backup');
   await find('progressbar', 'Saving backup');
+  await pass(500);
   await press('Cancel');
   release();
   await screen.findByText('Cancelled. No backup was saved.');
@@ -130,6 +131,15 @@ test('damaged files are deleted too, and a wipe that was killed is finished at t
   for (const name of ['journal.db', 'area-cache.db'])
     writeFileSync(join(disk.folder, name), 'edelweiss'.repeat(99));
   await launch('/settings');
+  files.picked = resolve('test/fixtures/format-2/backup.zip');
+  await press('Restore backup');
+  await answer('Set the damaged journal aside?', 'Cancel');
+  await screen.findByText('Cancelled. Nothing was restored.');
+  await press('Restore backup');
+  await answer('Set the damaged journal aside?', 'Set aside and restore');
+  await screen.findByText(/Added 3 summits.* was set aside/);
+  await act(() => journal.close());
+  writeFileSync(join(disk.folder, 'journal.db'), 'edelweiss'.repeat(99));
   await deleteAllData();
   expect(readable()).toEqual([]);
   await endApp();

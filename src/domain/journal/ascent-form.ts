@@ -10,16 +10,12 @@ import {
 } from '../quantities/fields';
 import { formatClock } from '../quantities/format';
 import type { Peak } from '../peaks/peaks';
-import type { AscentFigures, Photo, WholeAscent, WorkoutSnapshot } from './records';
+import type { AscentValues, Photo, WholeAscent, WorkoutSnapshot } from './records';
 import { distanceUnit, heightUnit, type Units } from '../quantities/units';
 
 const DISTANCE: LengthRule = { label: 'Distance', min: 0, max: 200_000, example: '12.5' };
 const GAIN: LengthRule = { label: 'Elevation gain', min: 0, max: 9000, example: '1100' };
 
-export interface AscentValues extends AscentFigures {
-  date: Day;
-  notes: string;
-}
 export type AscentText = Record<keyof AscentValues, string>;
 
 /** All that the editor holds. It is stored as it changes, so that it outlives the app. */
@@ -90,7 +86,7 @@ export function checkDraft(
     durationMin: untouched('durationMin') ?? readDuration(text.durationMin),
     distanceM: untouched('distanceM') ?? readLength(text.distanceM, DISTANCE, distanceUnit[units]),
     gainM: untouched('gainM') ?? readLength(text.gainM, GAIN, heightUnit[units]),
-    notes: readNotes(text.notes),
+    notes: untouched('notes') ?? readNotes(text.notes),
   });
 }
 

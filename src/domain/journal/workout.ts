@@ -1,5 +1,5 @@
 import { dayEitherSide, type Day } from '../quantities/day';
-import type { PulsePoint, RoutePoint, WorkoutSnapshot } from './records';
+import { workoutShape, type PulsePoint, type RoutePoint, type WorkoutSnapshot } from './records';
 
 export interface WorkoutSummary extends Pick<
   WorkoutSnapshot,
@@ -51,22 +51,16 @@ type PulseFigure = 'hrAvg' | 'hrMax';
 export function takeSnapshot(
   workout: Omit<WorkoutSnapshot, PulseFigure> & Partial<Record<PulseFigure, number>>,
 ): WorkoutSnapshot {
-  const { workoutId, start, end, durationMin, distanceM, activeKcal } = workout;
-  const pulse = workout.heartRate.filter(
-    (point) => point[0] >= start && point[0] <= end && point[1] > 0,
-  );
+  const sound = workoutShape.parse(workout);
+  const { start, end, route, heartRate } = sound;
+  const pulse = heartRate.filter((point) => point[0] >= start && point[0] <= end && point[1] > 0);
   const mean = pulse.reduce((sum, point) => sum + point[1], 0) / pulse.length;
   const highest = pulse.reduce((max, point) => Math.max(max, point[1]), 0);
   return {
-    workoutId,
-    start,
-    end,
-    durationMin,
-    distanceM,
-    activeKcal,
-    hrAvg: knownAmount(Math.round(workout.hrAvg ?? mean)),
-    hrMax: knownAmount(Math.round(workout.hrMax ?? highest)),
-    route: thinRoute([...workout.route].sort((a, b) => a[2] - b[2])),
+    ...sound,
+    hrAvg: knownAmount(Math.round(sound.hrAvg ?? mean)),
+    hrMax: knownAmount(Math.round(sound.hrMax ?? highest)),
+    route: thinRoute(route.sort((a, b) => a[2] - b[2])),
     heartRate: thinPulse(pulse, start, end),
   };
 }

@@ -1,7 +1,7 @@
 // The system's dialogs, and the files behind them.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { deleteAsync } from 'expo-file-system/legacy';
+import { copyAsync, deleteAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import { appendTo } from '../append-to';
 import { messageOf, Problem } from '../problems';
@@ -70,8 +70,10 @@ export async function chooseSource(): Promise<Source | null> {
   if (!picked) return null;
   const copy = workingCopy();
   try {
-    // iOS hands over a copy. Android hands over the user's own file, perhaps as a stream that cannot seek.
-    await picked[Platform.OS === 'ios' ? 'move' : 'copy'](copy, { overwrite: true });
+    // iOS hands over a copy. Android hands over the user's own file, perhaps through a pipe, from
+    // which `File.copy` takes 0 bytes and succeeds.
+    if (Platform.OS === 'ios') await picked.move(copy, { overwrite: true });
+    else await copyAsync({ from: picked.uri, to: copy.uri });
   } catch (error) {
     await deleteWorkingCopy();
     throw error;

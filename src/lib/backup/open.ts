@@ -1,55 +1,43 @@
 // Reads a backup and checks it. A name in the zip is only ever a key to look up.
-import type { z } from 'zod';
-import { groupBy } from '@/domain/group-by';
-import type { Summit, WorkoutSnapshot } from '@/domain/journal/records';
+import { z } from 'zod';
+import { workoutShape, type WorkoutSnapshot } from '@/domain/journal/records';
 import { formatBytes } from '@/domain/quantities/format';
-import { giveWay, mapInSlices } from '@/domain/slices';
-import { workoutShape } from '../journal/shapes';
+import { giveWay } from '@/domain/slices';
 import { messageOf, Problem } from '../problems';
 import {
-  ascentShape,
+  APP,
+  checkRecords,
   FORMAT,
-  markShape,
   MAX_PHOTO_BYTES,
   MAX_RECORDS_BYTES,
   MAX_WORKOUT_BYTES,
   RECORDS_FILE,
-  recordsShape,
-  summitShape,
-  type BackedUpAscent,
+  type Records,
 } from './format';
 import type { Source } from './types';
 import { walkZip, type ZippedFile } from './zip';
 
-export interface OpenBackup {
-  summits: Summit[];
-  ascents: BackedUpAscent[];
-  /** Hands over the wanted photos one at a time, in the zip's order. */
-  readPhotos(
-    wanted: (file: string) => boolean,
-    take: (file: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>,
-  ): Promise<void>;
+export interface OpenBackup extends Records {
+  /** Hands over the files one at a time, in the zip's order. */
+  walkFiles(take: (name: string, size: number, read: ZippedFile['read']) => unknown): Promise<void>;
   readWorkout(file: string): Promise<WorkoutSnapshot>;
 }
+
+const MARK = z.object({ app: z.literal(APP), format: z.int() });
+const LISTS = z.object({ summits: z.array(z.unknown()), ascents: z.array(z.unknown()) });
 
 const DECODE_BYTES = 1 << 15;
 const FOREIGN = 'This zip file is not a Summit Journal backup.';
 
 const damaged = (detail: string): Problem => new Problem(`This backup is damaged: ${detail}.`);
 
-type Listed = Omit<ZippedFile, 'read'>;
-
 /** Only the JSON files stay ready to be read, which keeps memory from growing with the photos. */
-async function listFiles(source: Source): Promise<{ all: Listed[]; json: ZippedFile[] }> {
+async function listJsonFiles(source: Source): Promise<ZippedFile[]> {
   if (source.size === 0) throw new Problem('This file is empty.');
   try {
-    const all: Listed[] = [];
-    const json: ZippedFile[] = [];
-    await walkZip(source, ({ read, ...file }) => {
-      all.push(file);
-      if (file.name.endsWith('.json')) json.push({ ...file, read });
-    });
-    return { all, json };
+    const files: ZippedFile[] = [];
+    await walkZip(source, (file) => file.name.endsWith('.json') && files.push(file));
+    return files;
   } catch {
     const startsAsZip = String.fromCharCode(...(await source.read(0, 2))) === 'PK';
     throw new Problem(
@@ -68,20 +56,18 @@ function findRecords(files: ZippedFile[]): ZippedFile {
   return found;
 }
 
-function checkReadable(file: Listed, maxBytes: number): void {
+async function readBytes(file: ZippedFile, maxBytes: number): Promise<Uint8Array<ArrayBuffer>> {
   if (file.isEncrypted)
     throw new Problem('This zip file has a password. Zip it again without one.');
   if (file.size > maxBytes)
     throw new Problem(`${file.name} is larger than the ${formatBytes(maxBytes)} allowed.`);
-}
-
-const readBytes = (file: ZippedFile): Promise<Uint8Array<ArrayBuffer>> =>
-  file.read().catch((error: unknown) => {
+  return file.read().catch((error: unknown) => {
     throw damaged(`${file.name} cannot be unpacked (${messageOf(error)})`);
   });
+}
 
-async function readJson(file: ZippedFile): Promise<unknown> {
-  const bytes = await readBytes(file);
+async function readJson(file: ZippedFile, maxBytes: number): Promise<unknown> {
+  const bytes = await readBytes(file, maxBytes);
   const decoder = new TextDecoder('utf-8', { fatal: true });
   let text = '';
   try {
@@ -100,78 +86,36 @@ async function readJson(file: ZippedFile): Promise<unknown> {
   }
 }
 
-function checked<T>(shape: z.ZodType<T>, value: unknown, where: string): T {
-  const { data, error } = shape.safeParse(value);
-  if (!error) return data;
-  throw damaged(`${where} has a wrong or missing ${error.issues[0]!.path.join('.') || 'record'}`);
-}
-
-function checkLinks(summits: Summit[], ascents: BackedUpAscent[]): void {
-  const photos = ascents.flatMap((ascent) => ascent.photos);
-  const keys = {
-    summit: summits.map(({ id }) => id),
-    peak: summits.flatMap(({ osmId }) => osmId ?? []),
-    ascent: ascents.map(({ id }) => id),
-    photo: photos.map(({ id }) => id),
-    'photo file': photos.flatMap(({ file }) => file ?? []),
-  };
-  for (const [kind, ids] of Object.entries(keys)) {
-    if (new Set(ids).size < ids.length) throw damaged(`it lists one ${kind} twice`);
-  }
-  const summitIds = new Set(keys.summit);
-  const lone = ascents.find(({ summitId }) => !summitIds.has(summitId));
-  if (lone) throw damaged(`the summit of the ascent on ${lone.date} is missing`);
-}
-
-async function readRecords(file: ZippedFile): Promise<Pick<OpenBackup, 'summits' | 'ascents'>> {
-  checkReadable(file, MAX_RECORDS_BYTES);
-  const json = await readJson(file);
-  const mark = markShape.safeParse(json).data;
+async function readRecords(file: ZippedFile): Promise<Records> {
+  const json = await readJson(file, MAX_RECORDS_BYTES);
+  const mark = MARK.safeParse(json).data;
   if (!mark) throw new Problem(FOREIGN);
   if (mark.format > FORMAT)
     throw new Problem(
       'This backup was made by a newer version of the app. Update the app to restore it.',
     );
-  const records = checked(recordsShape, json, RECORDS_FILE);
-  const summits = await mapInSlices(records.summits, (it, i) =>
-    checked(summitShape, it, `summit ${i + 1}`),
-  );
-  const ascents = await mapInSlices(records.ascents, (it, i) =>
-    checked(ascentShape, it, `ascent ${i + 1}`),
-  );
-  checkLinks(summits, ascents);
-  return { summits, ascents };
+  const lists = LISTS.safeParse(json).data;
+  if (!lists) throw damaged(`${RECORDS_FILE} lacks its summits or ascents`);
+  return checkRecords(lists.summits, lists.ascents);
 }
 
-function finder<File extends Listed>(files: File[], folder: string): (name: string) => File {
-  const byName = groupBy(files, ({ name }) => name);
-  return (name) => {
-    const [file, another] = byName.get(folder + name) ?? [];
-    if (!file || another) throw damaged(`${name} is ${file ? 'there twice' : 'missing'}`);
-    return file;
-  };
-}
-
-/** Rejects with a message for the hiker unless the records are sound and every file they name is there. */
+/** Rejects with a message for the hiker unless the list of records can be read. */
 export async function openBackup(source: Source): Promise<OpenBackup> {
-  const { all, json } = await listFiles(source);
-  const recordsFile = findRecords(json);
-  const records = await readRecords(recordsFile);
+  const files = await listJsonFiles(source);
+  const recordsFile = findRecords(files);
   const folder = recordsFile.name.slice(0, -RECORDS_FILE.length);
-  const findPhoto = finder(all, folder);
-  const findWorkout = finder(json, folder);
-  await mapInSlices(records.ascents, ({ photos, workout }) => {
-    for (const { file } of photos)
-      if (file !== null) checkReadable(findPhoto(file), MAX_PHOTO_BYTES);
-    if (workout) checkReadable(findWorkout(workout.file), MAX_WORKOUT_BYTES);
-  });
+  const byName = new Map(files.map((file) => [file.name, file]));
   return {
-    ...records,
-    readWorkout: async (name) => checked(workoutShape, await readJson(findWorkout(name)), name),
-    readPhotos: (wanted, take) =>
-      walkZip(source, async (file) => {
+    ...(await readRecords(recordsFile)),
+    async readWorkout(name) {
+      const file = byName.get(folder + name);
+      return workoutShape.parse(file && (await readJson(file, MAX_WORKOUT_BYTES)));
+    },
+    walkFiles: (take) =>
+      walkZip(source, (file) => {
+        if (!file.name.startsWith(folder)) return;
         const name = file.name.slice(folder.length);
-        if (file.name.startsWith(folder) && wanted(name)) await take(name, await readBytes(file));
+        return take(name, file.size, () => readBytes(file, MAX_PHOTO_BYTES));
       }),
   };
 }

@@ -1,66 +1,78 @@
+import { photoFileName } from '@/domain/journal/records';
 import { mapInSlices } from '@/domain/slices';
+import { selectAllRecords } from '../journal/all-records';
+import { setJournalAside } from '../journal/damaged-files';
+import { DamagedJournal, journal } from '../journal/database';
 import { markLoose } from '../journal/loose-photos';
-import { mergeRecords, type Merged } from '../journal/merge';
-import { photoFileName } from '../journal/photos';
-import { listPhotoFiles, writePhotoFile } from '../photos/files';
+import { listPhotoFiles, photoFileSize, writePhotoFile } from '../photos/files';
 import { deletePhotoFiles } from '../photos/store';
+import { mergeBackup, type PhotoFiles } from './merge';
 import { openBackup, type OpenBackup } from './open';
 import type { OnProgress, Source } from './types';
+import type { Restored } from './wording';
 
-export interface Restored extends Merged {
-  photosAdded: number;
-}
-
-/** The name here for each photo that is missing, by its name in the zip. */
-async function photosToCopy({ ascents }: OpenBackup): Promise<Map<string, string>> {
-  const here = new Set(await listPhotoFiles());
-  const wanted = new Map<string, string>();
-  await mapInSlices(ascents, ({ photos }) => {
-    for (const { id, file } of photos) {
-      if (file !== null && !here.has(photoFileName(id))) wanted.set(file, photoFileName(id));
-    }
+async function restore(
+  backup: OpenBackup,
+  result: Restored,
+  onProgress: OnProgress,
+): Promise<void> {
+  const files: PhotoFiles = new Map((await listPhotoFiles()).map((name) => [name, 'was here']));
+  const namesHere = new Map<string, string>();
+  await mapInSlices(backup.ascents, ({ photos }) => {
+    for (const { id, file } of photos) if (file !== null) namesHere.set(file, photoFileName(id));
   });
-  return wanted;
-}
-
-async function restore(backup: OpenBackup, onProgress: OnProgress): Promise<Restored> {
-  const toCopy = await photosToCopy(backup);
-  const names = [...toCopy.values()];
-  const workouts = new Map(
-    backup.ascents.flatMap(({ id, workout }) => (workout ? [[id, workout.file]] : [])),
-  );
-  const ascents = await mapInSlices(backup.ascents, ({ photos, workout, ...ascent }) => ({
-    ...ascent,
-    workoutId: workout?.id ?? null,
-    photos: photos.map((photo) => ({ ...photo, fileUri: photoFileName(photo.id) })),
-  }));
+  const missing = [...namesHere.values()].filter((name) => !files.has(name));
+  const total = namesHere.size + backup.ascents.filter(({ workout }) => workout).length + 1;
   let done = 0;
-  const step = (): void => onProgress(done++, toCopy.size + workouts.size + 1);
+  const step = (): void => onProgress(done++, total);
 
   // Files come before the rows that name them. Until then they are loose, and so are swept if the app is ended.
-  await markLoose(names);
+  await markLoose(missing);
   try {
-    await backup.readPhotos(
-      (file) => toCopy.has(file),
-      (file, bytes) => {
-        step();
-        return writePhotoFile(toCopy.get(file)!, bytes);
-      },
-    );
-    step();
-    const merged = await mergeRecords({ summits: backup.summits, ascents }, (ascentId) => {
+    await backup.walkFiles(async (nameInZip, size, read) => {
+      const name = namesHere.get(nameInZip);
+      if (name === undefined) return;
       step();
-      return backup.readWorkout(workouts.get(ascentId)!);
+      // A photo never changes, so the shorter of two copies was cut.
+      if (size <= (files.has(name) ? await photoFileSize(name) : 0)) return;
+      const bytes = await read().catch(() => null);
+      if (!bytes) return void files.delete(name);
+      await writePhotoFile(name, bytes);
+      files.set(name, 'copied');
     });
-    return { ...merged, photosAdded: toCopy.size };
+    step();
+    await journal.write(async (sql) =>
+      mergeBackup({ sql, here: await selectAllRecords(sql), backup, files, result, step }),
+    );
   } catch (error) {
-    await deletePhotoFiles(names);
+    await deletePhotoFiles(missing);
     throw error;
   }
 }
 
-/** Adds a backup's records and photos. If it fails or is cancelled, the journal is as it was. */
-export const restoreBackup = (source: Source, onProgress: OnProgress): Promise<Restored> =>
-  openBackup(source)
-    .then((backup) => restore(backup, onProgress))
-    .finally(() => source.close().catch(() => undefined));
+/**
+ * Adds a backup's records and photos. If it fails or is cancelled, no record has changed.
+ * A damaged journal is first set aside, unless `confirmSetAside` rejects.
+ */
+export async function restoreBackup(
+  source: Source,
+  onProgress: OnProgress,
+  confirmSetAside: () => Promise<void>,
+): Promise<Restored> {
+  try {
+    const backup = await openBackup(source);
+    const isDamaged = (await journal.check().catch((it: unknown) => it)) instanceof DamagedJournal;
+    if (isDamaged) await confirmSetAside().then(setJournalAside);
+    const result: Restored = {
+      added: { summit: 0, ascent: 0, photo: 0 },
+      shared: [],
+      photosRepaired: 0,
+      leftOut: backup.leftOut,
+      wasJournalSetAside: isDamaged,
+    };
+    await restore(backup, result, onProgress);
+    return result;
+  } finally {
+    await source.close().catch(() => undefined);
+  }
+}

@@ -1,22 +1,17 @@
+import { groupBy } from '@/domain/group-by';
+import { photoFileName } from '@/domain/journal/records';
 import { formatBytes } from '@/domain/quantities/format';
 import { mapInSlices } from '@/domain/slices';
-import { readAllRecords, type AllRecords } from '../journal/all-records';
+import { selectAllRecords } from '../journal/all-records';
 import { journal } from '../journal/database';
 import { listLoose } from '../journal/loose-photos';
 import { getSnapshot } from '../journal/workouts';
 import { listPhotoFiles, readPhotoFile } from '../photos/files';
 import { isOutOfSpace, Problem } from '../problems';
-import { APP, FORMAT, MAX_RECORDS_BYTES, RECORDS_FILE, type BackedUpAscent } from './format';
+import { APP, checkRecords, FORMAT, MAX_RECORDS_BYTES, RECORDS_FILE, type Records } from './format';
 import type { Destination, OnProgress } from './types';
+import { leftOutLine, type Saved } from './wording';
 import { createZip, type NewZip } from './zip';
-
-export interface Saved {
-  summits: number;
-  ascents: number;
-  photos: number;
-  /** Photo records whose file is gone or cannot be read. */
-  photosMissing: number;
-}
 
 const encode = (text: string): Uint8Array => new TextEncoder().encode(text);
 
@@ -35,70 +30,67 @@ async function recordsAsJson(summits: object[], ascents: object[]): Promise<Uint
   );
 }
 
-/** Gives the name in the zip. One unreadable photo must not cost the whole backup. */
-async function addPhoto(zip: NewZip, fileUri: string, name: string): Promise<string | null> {
-  const bytes = await readPhotoFile(fileUri).catch(() => null);
-  if (!bytes) return null;
-  await zip.add(name, bytes);
-  return name;
+async function readRecords(): Promise<Records> {
+  const { summits, ascents, photos } = await journal.read(selectAllRecords);
+  const photosOf = groupBy(photos, ({ ascentId }) => ascentId);
+  const withFiles = await mapInSlices(ascents, (ascent) => {
+    const { id, date, workoutId } = ascent;
+    return {
+      ...ascent,
+      photos:
+        photosOf.get(id)?.map((it) => ({ ...it, file: `photos/${date}-${it.fileUri}` })) ?? [],
+      workout: workoutId === null ? null : { id: workoutId, file: `workouts/${id}.json` },
+    };
+  });
+  return checkRecords(summits, withFiles);
 }
 
-async function addWorkout(zip: NewZip, ascentId: string): Promise<BackedUpAscent['workout']> {
+async function readWorkoutFile(ascentId: string): Promise<Uint8Array | null> {
   const workout = await journal.read((sql) => getSnapshot(sql, ascentId));
-  if (!workout) return null;
-  const file = `workouts/${ascentId}.json`;
-  await zip.add(file, encode(JSON.stringify(workout)));
-  return { id: workout.workoutId, file };
-}
-
-/** What a lost journal or an unreadable draft left behind. */
-async function photosWithoutAscent({ ascents }: AllRecords): Promise<string[]> {
-  const files = new Set(await listPhotoFiles());
-  for (const name of await listLoose()) files.delete(name);
-  await mapInSlices(ascents, ({ photos }) =>
-    photos.forEach(({ fileUri }) => files.delete(fileUri)),
-  );
-  return [...files];
+  return workout && encode(JSON.stringify(workout));
 }
 
 async function writeZip(zip: NewZip, onProgress: OnProgress): Promise<Saved> {
-  const records = await readAllRecords();
+  const { summits, ascents, leftOut, titleOf } = await readRecords();
   // A journal past the limit is refused now, and not after its last photo.
-  await recordsAsJson(records.summits, records.ascents);
-  const others = await photosWithoutAscent(records);
-  const total = records.ascents.reduce((sum, it) => sum + 1 + it.photos.length, others.length);
+  await recordsAsJson(summits, ascents);
+  // What remains of these was left behind by a lost journal or an unreadable draft.
+  const withoutAscent = new Set(await listPhotoFiles());
+  for (const name of await listLoose()) withoutAscent.delete(name);
+  const total = withoutAscent.size + ascents.filter(({ workout }) => workout).length;
+  const saved = { summit: summits.length, ascent: ascents.length, photo: 0 };
   let done = 0;
-  const step = (): void => onProgress(done++, total);
+  /** False if there was nothing to read, which must not cost the whole backup. */
+  async function add(name: string, reading: Promise<Uint8Array | null>): Promise<boolean> {
+    const bytes = await reading.catch(() => null);
+    onProgress(done, total);
+    if (!bytes?.length) return false;
+    await zip.add(name, bytes);
+    done++;
+    return true;
+  }
 
-  const ascents: BackedUpAscent[] = [];
-  for (const { workoutId, photos, ...ascent } of records.ascents) {
-    step();
-    const workout = workoutId === null ? null : await addWorkout(zip, ascent.id);
-    const added: BackedUpAscent['photos'] = [];
-    for (const { id, fileUri, width, height, takenAt } of photos) {
-      step();
-      const file = await addPhoto(zip, fileUri, `photos/${ascent.date}-${fileUri}`);
-      added.push({ id, file, width, height, takenAt });
+  for (const ascent of ascents) {
+    if (ascent.workout && !(await add(ascent.workout.file, readWorkoutFile(ascent.id)))) {
+      ascent.workout = null;
+      leftOut.push(leftOutLine(titleOf(ascent), 'its workout'));
     }
-    ascents.push({ ...ascent, photos: added, workout });
+    for (const [i, photo] of ascent.photos.entries()) {
+      const name = photoFileName(photo.id);
+      withoutAscent.delete(name);
+      if (await add(photo.file!, readPhotoFile(name))) saved.photo++;
+      else {
+        photo.file = null;
+        leftOut.push(leftOutLine(titleOf(ascent), `photo ${i + 1}`));
+      }
+    }
   }
-  for (const fileUri of others) {
-    step();
-    await addPhoto(zip, fileUri, `photos-without-ascent/${fileUri}`);
-  }
+  for (const name of withoutAscent) await add(`photos-without-ascent/${name}`, readPhotoFile(name));
   // Last, so that what a repair tool makes of a cut file cannot be taken for a whole backup.
-  await zip.add(RECORDS_FILE, await recordsAsJson(records.summits, ascents));
-  step();
+  await zip.add(RECORDS_FILE, await recordsAsJson(summits, ascents));
+  onProgress(total, total);
   await zip.close();
-
-  const files = ascents.flatMap(({ photos }) => photos.map(({ file }) => file));
-  const photos = files.filter(Boolean).length;
-  return {
-    summits: records.summits.length,
-    ascents: ascents.length,
-    photos,
-    photosMissing: files.length - photos,
-  };
+  return { saved, leftOut };
 }
 
 /** Writes one photo at a time. If it fails or is cancelled, the file is removed. */

@@ -1,10 +1,10 @@
-import type { AscentValues } from '@/domain/journal/ascent-form';
 import type { Day } from '@/domain/quantities/day';
 import type { Peak } from '@/domain/peaks/peaks';
-import type { Ascent, WholeAscent } from '@/domain/journal/records';
+import type { Ascent, AscentValues, WholeAscent } from '@/domain/journal/records';
 import type { Sql } from '../sqlite/database';
-import { journal, later } from './database';
-import { listPhotos, replacePhotos } from './photos';
+import { insertRows } from '../sqlite/insert-rows';
+import { journal } from './database';
+import { deletePhotos, insertPhotos, listPhotos } from './photos';
 import { copyIntoJournal, dropIfUnused } from './summits';
 import { getSnapshot, replaceSnapshot } from './workouts';
 
@@ -36,6 +36,29 @@ export async function hasOtherAscentOn(date: Day, ascentId: string): Promise<boo
   return rows.length > 0;
 }
 
+export type AscentRow = Omit<Ascent, 'workoutId'>;
+
+export const writeAscents = (sql: Sql, ascents: AscentRow[]): Promise<void> =>
+  insertRows(
+    sql,
+    `INSERT INTO ascents (id, summit_id, date, duration_min, distance_m, gain_m, notes, created_at, updated_at)
+     VALUES ? ON CONFLICT (id) DO UPDATE SET summit_id = excluded.summit_id, date = excluded.date,
+       duration_min = excluded.duration_min, distance_m = excluded.distance_m,
+       gain_m = excluded.gain_m, notes = excluded.notes, updated_at = excluded.updated_at`,
+    ascents,
+    (it) => [
+      it.id,
+      it.summitId,
+      it.date,
+      it.durationMin,
+      it.distanceM,
+      it.gainM,
+      it.notes,
+      it.createdAt,
+      it.updatedAt,
+    ],
+  );
+
 export interface AscentToSave extends AscentValues, Pick<WholeAscent, 'id' | 'photos' | 'workout'> {
   summit: Peak;
 }
@@ -43,27 +66,23 @@ export interface AscentToSave extends AscentValues, Pick<WholeAscent, 'id' | 'ph
 /** Saves the ascent with its summit, photo records and snapshot. Gives the photo files to delete. */
 export const upsertAscent = (ascent: AscentToSave): Promise<string[]> =>
   journal.write(async (sql) => {
-    const { id, date, durationMin, distanceM, gainM, notes } = ascent;
+    const { id } = ascent;
     const [before] = await selectAscents(sql, 'id', id);
     const summitId = await copyIntoJournal(sql, ascent.summit);
     const now = Date.now();
-    await sql.run(
-      `INSERT INTO ascents (id, summit_id, date, duration_min, distance_m, gain_m, notes, created_at, updated_at)
-       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
-       ON CONFLICT (id) DO UPDATE SET summit_id = excluded.summit_id, date = excluded.date,
-         duration_min = excluded.duration_min, distance_m = excluded.distance_m,
-         gain_m = excluded.gain_m, notes = excluded.notes, updated_at = ${later('excluded.updated_at')}`,
-      [id, summitId, date, durationMin, distanceM, gainM, notes, now, now],
-    );
+    await writeAscents(sql, [{ ...ascent, summitId, createdAt: now, updatedAt: now }]);
     await replaceSnapshot(sql, id, ascent.workout);
     if (before) await dropIfUnused(sql, before.summitId);
-    return replacePhotos(sql, id, ascent.photos);
+    const files = await deletePhotos(sql, 'id', id);
+    const photos = ascent.photos.map((photo, sortIndex) => ({ ...photo, ascentId: id, sortIndex }));
+    await insertPhotos(sql, photos);
+    return files.filter((file) => !photos.some(({ fileUri }) => fileUri === file));
   });
 
 /** Gives the photo files to delete. */
 export const deleteAscent = ({ id, summitId }: Ascent): Promise<string[]> =>
   journal.write(async (sql) => {
-    const files = await replacePhotos(sql, id, []);
+    const files = await deletePhotos(sql, 'id', id);
     await sql.run('DELETE FROM ascents WHERE id = ?', [id]);
     await dropIfUnused(sql, summitId);
     return files;

@@ -59,14 +59,19 @@ const MIGRATIONS = [
   CREATE TRIGGER photo_removed AFTER DELETE ON photos BEGIN
     INSERT INTO loose_photos (file_uri) VALUES (old.file_uri) ON CONFLICT DO NOTHING;
   END`,
+  'ALTER TABLE summits ADD COLUMN merged_keys TEXT',
 ];
 
-function whyClosed(error: unknown): string {
+export const JOURNAL_FILE = 'journal.db';
+
+export class DamagedJournal extends Problem {}
+
+function whyUnopened(error: unknown): string {
   if (error instanceof NewerFormatError) {
     return 'It was saved by a newer version of this app. Update the app to open it.';
   }
   if (isDamaged(error))
-    return 'Its file is damaged. To start afresh or restore a backup, first delete all data in Settings.';
+    return 'Its file is damaged. In Settings, restore a backup, which keeps your photos, or delete all data.';
   if (isOutOfSpace(error)) return OUT_OF_SPACE;
   if (/Access ?Handle|Invalid VFS state/i.test(messageOf(error))) {
     return 'It is open in another tab. Close that tab and reload this one.';
@@ -75,11 +80,10 @@ function whyClosed(error: unknown): string {
 }
 
 export const journal = createDatabase({
-  name: 'journal.db',
+  name: JOURNAL_FILE,
   migrations: MIGRATIONS,
-  explainOpenFailure: (error) =>
-    new Problem(`Your journal could not be opened. ${whyClosed(error)} Nothing in it was changed.`),
+  explainOpenFailure(error) {
+    const message = `Your journal could not be opened. ${whyUnopened(error)} Nothing in it was changed.`;
+    return isDamaged(error) ? new DamagedJournal(message) : new Problem(message);
+  },
 });
-
-/** An edit's `updated_at`. It is later than the edit before, even if a clock was wrong. */
-export const later = (now: string): string => `max(${now}, updated_at + 1)`;

@@ -2,8 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import type { AscentDraft } from '@/domain/journal/ascent-form';
 import { isDay } from '@/domain/quantities/day';
-import { photoFileName } from './photos';
-import { dayShape, figuresShape, idShape, latLonShape, photoShape, workoutShape } from './shapes';
+import {
+  ascentValuesShape,
+  idShape,
+  latLonShape,
+  photoFileName,
+  photoShape,
+  workoutShape,
+} from '@/domain/journal/records';
 
 const KEY = 'ascent-draft';
 const VERSION = 2;
@@ -26,7 +32,7 @@ const DRAFT: z.ZodType<AscentDraft> = z
       })
       .nullable(),
     units: z.enum(['metric', 'imperial']),
-    stored: figuresShape.extend({ date: dayShape, notes: z.string() }),
+    stored: ascentValuesShape,
     text: z.record(z.enum(['date', 'durationMin', 'distanceM', 'gainM', 'notes']), z.string()),
     photos: z.array(photoShape.transform((it) => ({ ...it, fileUri: photoFileName(it.id) }))),
     workout: workoutShape.nullable(),

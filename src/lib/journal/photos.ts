@@ -1,20 +1,8 @@
 import type { Photo } from '@/domain/journal/records';
-import type { Sql, SqlValue } from '../sqlite/database';
+import type { Sql } from '../sqlite/database';
 import { insertRows } from '../sqlite/insert-rows';
 
-export const photoFileName = (photoId: string): string => `${photoId}.jpg`;
-
-export async function photoFilesWhere(
-  sql: Sql,
-  where: string,
-  params: SqlValue[],
-): Promise<string[]> {
-  const rows = await sql.all<{ file_uri: string }>(
-    `SELECT file_uri FROM photos WHERE ${where}`,
-    params,
-  );
-  return rows.map((row) => row.file_uri);
-}
+export type PhotoRow = Photo & { ascentId: string; sortIndex: number };
 
 export const PHOTO_COLUMNS = 'id, file_uri AS fileUri, width, height, taken_at AS takenAt';
 
@@ -23,19 +11,24 @@ export const listPhotos = (sql: Sql, ascentId: string): Promise<Photo[]> =>
     ascentId,
   ]);
 
-/** Gives the files that the ascent no longer names. */
-export async function replacePhotos(
-  sql: Sql,
-  ascentId: string,
-  photos: Photo[],
-): Promise<string[]> {
-  const before = await photoFilesWhere(sql, 'ascent_id = ?', [ascentId]);
-  await sql.run('DELETE FROM photos WHERE ascent_id = ?', [ascentId]);
-  await insertRows(
+export const insertPhotos = (sql: Sql, photos: PhotoRow[]): Promise<void> =>
+  insertRows(
     sql,
     'INSERT INTO photos (id, ascent_id, file_uri, width, height, taken_at, sort_index) VALUES ?',
     photos,
-    (photo, i) => [photo.id, ascentId, photo.fileUri, photo.width, photo.height, photo.takenAt, i],
+    (it) => [it.id, it.ascentId, it.fileUri, it.width, it.height, it.takenAt, it.sortIndex],
   );
-  return before.filter((file) => !photos.some(({ fileUri }) => fileUri === file));
+
+/** Deletes the photo records of one ascent, or of a summit's ascents, and gives their files. */
+export async function deletePhotos(
+  sql: Sql,
+  ascentColumn: 'id' | 'summit_id',
+  value: string,
+): Promise<string[]> {
+  const rows = await sql.all<{ file_uri: string }>(
+    `DELETE FROM photos WHERE ascent_id IN (SELECT id FROM ascents WHERE ${ascentColumn} = ?)
+     RETURNING file_uri`,
+    [value],
+  );
+  return rows.map((row) => row.file_uri);
 }

@@ -1,9 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { keyOfSummit, osmIdInKey, type Peak } from '@/domain/peaks/peaks';
+import type { Summit } from '@/domain/journal/records';
 import type { SummitValues } from '@/domain/journal/summit-form';
 import type { Sql, SqlValue } from '../sqlite/database';
-import { journal, later } from './database';
-import { photoFilesWhere } from './photos';
+import { insertRows } from '../sqlite/insert-rows';
+import { journal } from './database';
+import { deletePhotos } from './photos';
 
 async function selectSummits(where: string, params: SqlValue[]): Promise<Peak[]> {
   const rows = await journal.read((sql) =>
@@ -36,20 +38,33 @@ export async function getSummit(key: string): Promise<Peak | null> {
   return summit ?? null;
 }
 
-async function insertSummit(
-  sql: Sql,
-  id: string,
-  osmId: string | null,
-  { name, elevationM, lat, lon }: SummitValues,
-): Promise<void> {
-  const now = Date.now();
-  await sql.run(
-    `INSERT INTO summits (id, osm_id, name, elevation_m, lat, lon, is_favourite, source, created_at, updated_at)
-     VALUES (?, ?, ?, ?, ?, ?, 0, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET name = excluded.name, elevation_m = excluded.elevation_m,
-       lat = excluded.lat, lon = excluded.lon, updated_at = ${later('excluded.updated_at')}`,
-    [id, osmId, name, elevationM, lat, lon, osmId === null ? 'manual' : 'osm', now, now],
+/** A summit that is there already never loses its star or its merged keys by this. */
+export const writeSummits = (sql: Sql, summits: Omit<Summit, 'source'>[]): Promise<void> =>
+  insertRows(
+    sql,
+    `INSERT INTO summits (id, osm_id, name, elevation_m, lat, lon, is_favourite, source, merged_keys, created_at, updated_at)
+     VALUES ? ON CONFLICT (id) DO UPDATE SET name = excluded.name, elevation_m = excluded.elevation_m,
+       lat = excluded.lat, lon = excluded.lon, is_favourite = is_favourite OR excluded.is_favourite,
+       merged_keys = coalesce(excluded.merged_keys, merged_keys), updated_at = excluded.updated_at`,
+    summits,
+    (it) => [
+      it.id,
+      it.osmId,
+      it.name,
+      it.elevationM,
+      it.lat,
+      it.lon,
+      +it.isFavourite,
+      it.osmId === null ? 'manual' : 'osm',
+      it.mergedKeys,
+      it.createdAt,
+      it.updatedAt,
+    ],
   );
+
+function writeSummit(sql: Sql, summit: SummitValues & Pick<Summit, 'id' | 'osmId'>): Promise<void> {
+  const times = { createdAt: Date.now(), updatedAt: Date.now() };
+  return writeSummits(sql, [{ ...summit, ...times, isFavourite: false, mergedKeys: null }]);
 }
 
 /** The id of a peak's copy in the journal, which is made if there is none. */
@@ -60,21 +75,22 @@ export async function copyIntoJournal(sql: Sql, peak: Peak): Promise<string> {
   );
   if (saved) return saved.id;
   const id = peak.summitId ?? randomUUID();
-  await insertSummit(sql, id, peak.osmId, peak);
+  await writeSummit(sql, { ...peak, id });
   return id;
 }
 
 /** An OpenStreetMap summit stays in the journal only while it is a favourite or climbed. */
-export const IS_UNUSED = `source = 'osm' AND NOT is_favourite
-  AND NOT EXISTS (SELECT 1 FROM ascents WHERE summit_id = summits.id)`;
-
 export const dropIfUnused = (sql: Sql, summitId: string): Promise<void> =>
-  sql.run(`DELETE FROM summits WHERE id = ? AND ${IS_UNUSED}`, [summitId]);
+  sql.run(
+    `DELETE FROM summits WHERE id = ? AND source = 'osm' AND NOT is_favourite
+       AND NOT EXISTS (SELECT 1 FROM ascents WHERE summit_id = summits.id)`,
+    [summitId],
+  );
 
 export const setFavourite = (peak: Peak, isFavourite: boolean): Promise<void> =>
   journal.write(async (sql) => {
     const id = await copyIntoJournal(sql, peak);
-    await sql.run(`UPDATE summits SET is_favourite = ?, updated_at = ${later('?')} WHERE id = ?`, [
+    await sql.run('UPDATE summits SET is_favourite = ?, updated_at = ? WHERE id = ?', [
       +isFavourite,
       Date.now(),
       id,
@@ -83,16 +99,12 @@ export const setFavourite = (peak: Peak, isFavourite: boolean): Promise<void> =>
   });
 
 export const upsertManualSummit = (id: string, values: SummitValues): Promise<void> =>
-  journal.write((sql) => insertSummit(sql, id, null, values));
+  journal.write((sql) => writeSummit(sql, { ...values, id, osmId: null }));
 
 /** Cascades to ascents, photo records and snapshots. Gives the photo files to delete. */
 export const deleteSummit = (id: string): Promise<string[]> =>
   journal.write(async (sql) => {
-    const files = await photoFilesWhere(
-      sql,
-      'ascent_id IN (SELECT id FROM ascents WHERE summit_id = ?)',
-      [id],
-    );
+    const files = await deletePhotos(sql, 'summit_id', id);
     await sql.run('DELETE FROM summits WHERE id = ?', [id]);
     return files;
   });

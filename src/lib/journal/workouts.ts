@@ -1,15 +1,11 @@
-import type { PulsePoint, RoutePoint, WorkoutSnapshot } from '@/domain/journal/records';
+import { workoutShape, type WorkoutSnapshot } from '@/domain/journal/records';
 import { messageOf, Problem } from '../problems';
 import type { Sql } from '../sqlite/database';
-import { journal, later } from './database';
+import { journal } from './database';
 
-type SnapshotRow = Omit<WorkoutSnapshot, 'route' | 'heartRate'> & {
-  route: string;
-  heartRate: string;
-};
-
+/** Null for a damaged snapshot too, which must not cost its ascent. */
 export async function getSnapshot(sql: Sql, ascentId: string): Promise<WorkoutSnapshot | null> {
-  const [row] = await sql.all<SnapshotRow>(
+  const [row] = await sql.all<{ route: string; heartRate: string }>(
     `SELECT workout_id AS workoutId, started_at AS start, ended_at AS "end",
             duration_min AS durationMin, distance_m AS distanceM, active_kcal AS activeKcal,
             hr_avg AS hrAvg, hr_max AS hrMax, route, heart_rate AS heartRate
@@ -17,11 +13,12 @@ export async function getSnapshot(sql: Sql, ascentId: string): Promise<WorkoutSn
     [ascentId],
   );
   if (!row) return null;
-  return {
-    ...row,
-    route: JSON.parse(row.route) as RoutePoint[],
-    heartRate: JSON.parse(row.heartRate) as PulsePoint[],
-  };
+  try {
+    const [route, heartRate] = [row.route, row.heartRate].map((it): unknown => JSON.parse(it));
+    return workoutShape.parse({ ...row, route, heartRate });
+  } catch {
+    return null;
+  }
 }
 
 export async function replaceSnapshot(
@@ -57,13 +54,7 @@ export async function replaceSnapshot(
 }
 
 export const unlinkWorkout = (ascentId: string): Promise<void> =>
-  journal.write(async (sql) => {
-    await replaceSnapshot(sql, ascentId, null);
-    await sql.run(`UPDATE ascents SET updated_at = ${later('?')} WHERE id = ?`, [
-      Date.now(),
-      ascentId,
-    ]);
-  });
+  journal.write((sql) => replaceSnapshot(sql, ascentId, null));
 
 export async function workoutsLinkedElsewhere(ascentId: string): Promise<Set<string>> {
   const rows = await journal.read((sql) =>

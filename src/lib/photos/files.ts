@@ -13,7 +13,7 @@ const remove = ({ uri }: File | Directory): Promise<void> => deleteAsync(uri, { 
 export async function keepPhotoFile(temporaryUri: string, name: string): Promise<void> {
   const folder = photoFolder();
   folder.create({ idempotent: true, intermediates: true });
-  await new File(temporaryUri).move(new File(folder, name));
+  await new File(temporaryUri).move(new File(folder, name), { overwrite: true });
 }
 
 /** Under another name first, so that the photo folder never holds half a photo. */
@@ -31,6 +31,9 @@ export async function writePhotoFile(name: string, bytes: Uint8Array<ArrayBuffer
 
 export const readPhotoFile = (name: string): Promise<Uint8Array> =>
   new File(photoFolder(), name).bytes();
+
+export const photoFileSize = async (name: string): Promise<number> =>
+  new File(photoFolder(), name).size;
 
 /** Removes the picker's copy, and never a file that is the user's own. */
 export async function discardTemporaryFile(uri: string): Promise<void> {

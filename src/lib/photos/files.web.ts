@@ -12,6 +12,8 @@ const shownUris = new Map<string, string>();
 export const readPhotoFile = async (name: string): Promise<Uint8Array> =>
   new Uint8Array(await (await readFile(name)).arrayBuffer());
 
+export const photoFileSize = async (name: string): Promise<number> => (await readFile(name)).size;
+
 export async function writePhotoFile(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
   const handle = await (await folder()).getFileHandle(name, { create: true });
   try {

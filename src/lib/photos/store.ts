@@ -2,8 +2,7 @@ import { isValid, parse } from 'date-fns';
 import { randomUUID } from 'expo-crypto';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import type { ImagePickerAsset } from 'expo-image-picker';
-import type { Photo } from '@/domain/journal/records';
-import { photoFileName } from '../journal/photos';
+import { photoFileName, type Photo } from '@/domain/journal/records';
 import { forgetLoose, looseAmong, markLoose } from '../journal/loose-photos';
 import { deletePhotoFile, discardTemporaryFile, keepPhotoFile } from './files';
 
