@@ -6,6 +6,7 @@ import { fetchArea } from '@/lib/area-cache/fetch-area';
 import { rangeParams } from '@/lib/area-cache/in-range';
 import { readPlaces } from '@/lib/area-cache/places';
 import { readPathLines, readTrailLines } from '@/lib/area-cache/read-lines';
+import { readNames, readPaths } from '@/lib/area-cache/read-paths';
 import { readPeaks } from '@/lib/area-cache/read-peaks';
 import { readTrails } from '@/lib/area-cache/read-trails';
 import { selectWays, WAYS_IN_RANGE } from '@/lib/area-cache/way-rows';
@@ -42,6 +43,13 @@ export async function cachedIn(cells = range(46, 7.5, 47, 8.5)) {
       .map(({ trail }) => trail)
       .sort((a, b) => a.key.localeCompare(b.key, 'en', { numeric: true })),
   };
+}
+
+/** All that walks are made and named from. */
+export async function networkIn(area) {
+  const paths = await readPaths(cellsIn(area), []);
+  const routeIds = paths.ways.flatMap((way) => way.routeIds);
+  return { ...paths, ...(await readNames(cellsIn(area), [], routeIds)) };
 }
 
 const drawn = ({ features }) =>

@@ -10,8 +10,9 @@ export const queryClient = new QueryClient({
 });
 
 /** Every query key starts with what it reads. */
-export async function reread(source: 'journal' | 'cache' | 'photo' | 'storage'): Promise<void> {
-  const queryKey = [source];
+export async function reread(
+  ...queryKey: [source: 'journal' | 'cache' | 'photo' | 'storage', part?: string]
+): Promise<void> {
   // Invalidating alone would let a first read that is under way finish with what it saw before.
   await queryClient.cancelQueries({ queryKey, predicate: ({ state }) => state.data === undefined });
   await queryClient.invalidateQueries({ queryKey });

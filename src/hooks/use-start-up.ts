@@ -17,6 +17,7 @@ import { sweepStrayPhotos } from '@/lib/photos/sweep';
 import { withPhotoFolderLock } from '@/lib/photos/lock';
 import { explain } from '@/lib/problems';
 import { reportDisconnected } from '@/store/connectivity';
+import { loadWalkingDay } from '@/store/followed-walk';
 import { loadSettings } from '@/store/settings';
 import { restoreFromFile } from './use-backup';
 import { finishWipe } from './wipe';
@@ -32,7 +33,7 @@ async function loadFirst(): Promise<true> {
   await finishWipe().catch((error: unknown) => {
     void ask({ title: 'Not everything was deleted', message: explain(error) });
   });
-  await loadSettings();
+  await Promise.all([loadSettings(), loadWalkingDay()]);
   return true;
 }
 

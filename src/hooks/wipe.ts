@@ -1,15 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { NO_DAY } from '@/domain/walks/day';
 import { areaCache } from '@/lib/area-cache/database';
 import { deleteWorkingCopy } from '@/lib/backup/dialogs';
 import { keepOutOfBackups } from '@/lib/device/backup';
 import { clearTileCache } from '@/lib/device/mapbox';
+import { deleteSharedFile } from '@/lib/device/share-file';
 import { deleteDamagedJournals } from '@/lib/journal/damaged-files';
 import { journal } from '@/lib/journal/database';
 import { deleteReplyCopy } from '@/lib/overpass/text-of';
 import { deleteAllPhotoFiles, deleteTemporaryFiles } from '@/lib/photos/files';
 import { withPhotoFolderLock } from '@/lib/photos/lock';
+import { changeDay } from '@/store/followed-walk';
 import { resetSettings } from '@/store/settings';
-import { closeWay } from '@/store/way-up';
 import { dropSearch } from './discover/area-search';
 import { eraseSavedAreas } from './offline/download';
 
@@ -30,7 +32,7 @@ const STEPS: Record<string, () => Promise<void>> = {
   photos: () => deleteAllPhotoFiles().then(keepOutOfBackups),
   copies: () => deleteTemporaryFiles().then(deleteWorkingCopy),
   reply: deleteReplyCopy,
-  way: closeWay,
+  way: () => deleteSharedFile().finally(() => changeDay(() => NO_DAY)),
   async settings() {
     resetSettings();
     await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => key !== KEY));

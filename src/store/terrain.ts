@@ -1,8 +1,5 @@
 import { create } from 'zustand';
-import type { LatLon } from '@/domain/geo/geo';
-
-/** Null for ground that is out of view or not loaded. */
-export type HeightsAt = (places: LatLon[]) => Promise<(number | null)[]>;
+import type { HeightsAt } from '@/lib/walks/heights';
 
 interface Terrain {
   /** Null while the Map tab has no renderer. */

@@ -31,9 +31,3 @@ export const trailLines: Record<Scheme, Record<keyof ReturnType<typeof linesIn>,
   light: linesIn('light'),
   dark: linesIn('dark'),
 };
-
-const BY_GRADE = ['T1', 'T1', 'T2', 'T3', 'T4', 'T5', 'T6'] as const;
-
-/** The colour of a way up. Null or -1 is not mapped. */
-export const gradeColour = (grade: number | null, scheme: Scheme): string =>
-  difficultyColours[scheme][BY_GRADE[grade ?? -1] ?? 'unknown'];

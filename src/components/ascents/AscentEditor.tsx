@@ -21,6 +21,7 @@ import { StyledText } from '../ui/StyledText';
 import { WorkoutLink } from '../workouts/WorkoutLink';
 import { PhotoTray } from './PhotoTray';
 import { SummitChooser } from './SummitChooser';
+import { WalkFiguresButton } from './WalkFiguresButton';
 
 function AscentForm({ opened }: { opened: OpenedDraft }): ReactNode {
   const [refused, setRefused] = useState<AscentErrors>({});
@@ -85,6 +86,7 @@ function AscentForm({ opened }: { opened: OpenedDraft }): ReactNode {
           hint: heightUnit[draft.units].symbol,
           takes: 'amount',
         })}
+        <WalkFiguresButton draft={draft} change={change} />
         {field('notes', { label: 'Notes', multiline: true })}
         <PhotoTray photos={draft.photos} editing={photos} />
         <WorkoutLink draft={draft} change={change} />

@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Camera, Size } from '@/domain/map/camera';
 import type { Selection } from '@/domain/map/selection';
+import { keyOfWalk } from '@/domain/walks/walk';
 import { useMapPlace } from '@/hooks/discover/use-map-place';
 import { useMapSources } from '@/hooks/discover/use-map-sources';
 import { useMapTap } from '@/hooks/discover/use-map-tap';
@@ -12,9 +13,9 @@ import { usePosition } from '@/hooks/discover/use-position';
 import { useSelection } from '@/hooks/discover/use-selection';
 import { catchBackButton } from '@/lib/device/back-button';
 import { reportTile } from '@/store/connectivity';
+import { useWalkingDay } from '@/store/followed-walk';
 import { dispatch, useMapSession } from '@/store/map-session';
 import { reportTerrain } from '@/store/terrain';
-import { useWaysDrawn } from '@/store/way-up';
 import { TerrainMap } from '../map/TerrainMap';
 import { whenMeasured } from '../ui/when-measured';
 import { SelectionSheet } from './cards/SelectionSheet';
@@ -67,7 +68,7 @@ export function Discover(): ReactNode {
   const locate = usePosition();
   const selection = useSelection();
 
-  const followedWalk = useWaysDrawn((drawn) => drawn.chosen);
+  const followedWalk = useWalkingDay(({ followed }) => followed && keyOfWalk(followed));
   useEffect(() => dispatch({ type: 'walkChanged', hasWalk: !!followedWalk }), [followedWalk]);
 
   const canGoBack = useMapSession(({ cards, nameText }) => cards.length > 0 || nameText !== '');

@@ -1,6 +1,6 @@
 import type Mapbox from '@rnmapbox/maps';
-import { LEAST_TERRAIN_ZOOM } from '@/domain/trails/ways-up/profile';
-import type { HeightsAt } from '@/store/terrain';
+import { LEAST_TERRAIN_ZOOM } from '@/domain/walks/profile';
+import type { HeightsAt } from '@/lib/walks/heights';
 
 /** Mapbox answers for ground in view, at the detail of its zoom. Both systems reject where it has none. */
 export const heightsOn =

@@ -1,6 +1,6 @@
 import { LngLat, type Map as MapLibre } from 'maplibre-gl';
-import { LEAST_TERRAIN_ZOOM } from '@/domain/trails/ways-up/profile';
-import type { HeightsAt } from '@/store/terrain';
+import { LEAST_TERRAIN_ZOOM } from '@/domain/walks/profile';
+import type { HeightsAt } from '@/lib/walks/heights';
 
 // Past the terrain's own top zoom, so that the finest loaded tile answers.
 const FINEST_ZOOM = 16;

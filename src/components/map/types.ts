@@ -2,7 +2,7 @@ import type { Camera } from '@/domain/map/camera';
 import type { MapSources } from '@/domain/map/features';
 import type { MapTap } from '@/domain/map/tap';
 import type { TileNews } from '@/domain/map/tile-health';
-import type { HeightsAt } from '@/store/terrain';
+import type { HeightsAt } from '@/lib/walks/heights';
 
 /** Both renderers take these props and hold no rules. */
 export interface TerrainMapProps {

@@ -18,6 +18,10 @@ export const isOld = (fix: Fix, now: number): boolean => Math.abs(now - fix.at) 
 /** Both systems say "granted" for an approximate position, which can be kilometres off. */
 export const isRough = ({ accuracyM }: Fix): boolean => (accuracyM ?? 0) > ROUGH_OVER_M;
 
+/** Good enough to say where on a path someone is. */
+export const isGood = (fix: Fix | null, now: number): fix is Fix =>
+  fix !== null && !isOld(fix, now) && !isRough(fix);
+
 /** Fixes count in the order that they arrive, whatever the clock did between them. */
 export const isNews = (fix: Fix, last: Fix | null): boolean =>
   !last ||

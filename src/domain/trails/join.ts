@@ -1,3 +1,4 @@
+import { createDisjointSets, type DisjointSets } from '../disjoint-sets';
 import { degreeSize, distanceM, type LatLon, type Points } from '../geo/geo';
 import { groupBy } from '../group-by';
 import { foldName } from '../names/names';
@@ -12,21 +13,6 @@ export const pointKey = (points: Points, at: number): number =>
   points[at + 1]! * (1e7 * 2 ** 22) + points[at]! * 1e7;
 
 const endsOf = ({ points }: CachedWay): number[] => [0, points.length - 2];
-
-/** Sets of indices that can be united. */
-interface DisjointSets {
-  rootOf: (index: number) => number;
-  unite: (a: number, b: number) => void;
-}
-
-function createSets(count: number): DisjointSets {
-  const parents = Array.from({ length: count }, (_, index) => index);
-  const rootOf = (index: number): number => {
-    while (parents[index] !== index) index = parents[index] = parents[parents[index]!]!;
-    return index;
-  };
-  return { rootOf, unite: (a, b) => void (parents[rootOf(a)] = rootOf(b)) };
-}
 
 // Tiles are a gap high, and at least a gap wide up to 80° of latitude.
 const TILE_LAT = GAP_M / degreeSize(0).north;
@@ -66,7 +52,7 @@ async function joinNamesakes(
   ways: CachedWay[],
   stepsByEnd: Map<number, CachedWay[]>,
 ): Promise<CachedWay[][]> {
-  const { rootOf, unite } = createSets(ways.length);
+  const { rootOf, unite } = createDisjointSets(ways.length);
   const isOneTrail = (): boolean => ways.every((_, index) => rootOf(index) === rootOf(0));
   const wayAt = new Map<number, number>();
   const uniteAtShared = (which: 'ends' | 'points'): Promise<unknown> =>

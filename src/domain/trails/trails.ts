@@ -1,5 +1,4 @@
 import type { Box, LatLon, Points } from '../geo/geo';
-import type { TrailDescription } from './description';
 import type { WayKind, WayTraits } from './traits';
 
 export interface CachedWay {
@@ -30,7 +29,6 @@ export interface Trail {
   bounds: Box;
   /** Each combination of traits once, with the length that has it. */
   parts: { traits: WayTraits; lengthM: number }[];
-  description: TrailDescription;
 }
 
 export const ROUTE_KEY = 'route-';

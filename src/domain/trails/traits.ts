@@ -29,6 +29,8 @@ export const CAUTION = {
   ford: 2048,
   glacier: 4096,
   informal: 8192,
+  /** Never mapped: a walk spans a narrow gap between the ways of a trail. */
+  gap: 16384,
 } as const;
 
 /** More bits of `flags`, which matter to a route but warn of nothing. */

@@ -16,7 +16,7 @@ import { useMapSession } from '@/store/map-session';
 import { useOutline } from '../offline/use-saved-areas';
 import { useNow } from '../use-clock';
 import { useUnits } from '../use-units';
-import { useWayUpSource } from '../ways-up/use-chosen-way';
+import { useWalkSource } from '../walks/use-walk-source';
 import { useSearchedAreas } from '../use-searched-areas';
 import { NOTHING, useWindow } from './use-cache-window';
 import type { Markers } from './use-markers';
@@ -67,7 +67,7 @@ export function useMapSources({ peaks, places }: Markers, selection: Selection |
     veil: useMemo(() => veilFeatures(areas, window), [areas, window]),
     outline: useOutline(),
     trails: useWindow('path-lines', paths, readPathLines).data,
-    wayUp: useWayUpSource(),
+    wayUp: useWalkSource(selection),
     places: useMemo(() => placeFeatures(places), [places]),
     peaks: useMemo(() => peakFeatures(peaks, units, window.step), [peaks, units, window.step]),
     ...useChosenSources(selection),

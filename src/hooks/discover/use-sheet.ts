@@ -9,13 +9,16 @@ import {
   type PeakOrder,
   type Row,
 } from '@/domain/map/rows';
-import { passesFilter, type PathFilter } from '@/domain/trails/ways-up/grades';
+import type { Peak } from '@/domain/peaks/peaks';
+import { narrowByGrade, narrowPeaks, narrowsPeaks } from '@/domain/walks/filter';
+import { verdictOfParts } from '@/domain/walks/verdict';
 import { findByName } from '@/lib/area-cache/find-by-name';
 import { readTrails } from '@/lib/area-cache/read-trails';
 import { useMapSession } from '@/store/map-session';
+import { useWalkChoices } from '@/store/walk-choices';
 import { useSavedSummits } from '../journal/use-summits';
 import { useNow } from '../use-clock';
-import { useBestWays } from '../ways-up/use-best-ways';
+import { useListedWalks, type ListedWalks } from '../walks/use-listed-walks';
 import { NOTHING, usePeaksIn, useWindow } from './use-cache-window';
 import { useGround } from './use-ground';
 import { useReadFailure } from './use-read-failure';
@@ -23,7 +26,6 @@ import { useReadFailure } from './use-read-failure';
 export interface PeakListing {
   order: PeakOrder;
   unclimbedOnly: boolean;
-  path: PathFilter | null;
 }
 
 export interface Rows {
@@ -31,12 +33,12 @@ export interface Rows {
   hasMore: boolean;
   /** Until then, having no rows does not mean that there are none. */
   isRead: boolean;
+  isFiltered?: boolean;
+  /** How many a grade limit cannot judge. */
+  unknown?: number;
 }
 
 export type SheetTab = 'peaks' | 'trails' | 'places';
-
-export const isFiltered = ({ unclimbedOnly, path }: PeakListing, tab: SheetTab): boolean =>
-  tab === 'peaks' && (unclimbedOnly || path !== null);
 
 export interface SheetContent {
   frame: Frame;
@@ -48,8 +50,11 @@ export interface SheetContent {
   isByName: boolean;
   /** The frame has peaks, whatever the filters. */
   hasPeaks: boolean;
+  hasTrails: boolean;
+  /** Some peaks pass the limits, and each of them is left out for being climbed. */
+  isAllClimbed: boolean;
   tabs: Record<SheetTab, Rows>;
-  bestWays: ReturnType<typeof useBestWays>['ways'];
+  bestWalks: ListedWalks['byPeak'];
 }
 
 const NO_ROWS: Rows = { rows: NOTHING, hasMore: false, isRead: true };
@@ -81,7 +86,7 @@ function useMatches({ origin }: Frame): SheetContent['tabs'] | null {
 }
 
 /** All that the sheet says, from one frame: what is in it or, once a name is typed, what matches. */
-export function useSheet({ order, unclimbedOnly, path }: PeakListing): SheetContent {
+export function useSheet({ order, unclimbedOnly }: PeakListing): SheetContent {
   const frame = useMapSession((session) => session.frame);
   const now = useNow();
   const inView = usePeaksIn(frame.peaks.window);
@@ -91,15 +96,32 @@ export function useSheet({ order, unclimbedOnly, path }: PeakListing): SheetCont
     () => peaksOfFrame(frame, inView.data, aroundUser.data),
     [frame, inView.data, aroundUser.data],
   );
-  const { ways, isReady: hasWays } = useBestWays(frame.isTooWide ? NOTHING : peaks);
-  const wanted = useMemo(() => {
-    const kept = peaks.filter(
-      ({ key, ascentCount }) =>
-        !(unclimbedOnly && ascentCount > 0) && (!path || passesFilter(ways.get(key), path)),
-    );
-    return peakRows(kept, frame.origin, order);
-  }, [peaks, frame.origin, order, unclimbedOnly, path, ways]);
-  const trails = useMemo(() => trailRows(frame, near.data?.trails ?? NOTHING), [frame, near.data]);
+  const filter = useWalkChoices((choices) => choices.filter);
+  const needsWalks = narrowsPeaks(filter);
+  const { byPeak, isReady } = useListedWalks(frame.isTooWide ? NOTHING : peaks, filter);
+  const narrowed = useMemo(() => {
+    const { shown, unknown } = narrowPeaks(peaks, byPeak, filter);
+    const isWanted = ({ ascentCount }: Peak): boolean => !unclimbedOnly || ascentCount === 0;
+    return {
+      shown: shown.filter(isWanted),
+      unknown: unknown.filter(isWanted),
+      hasMatches: shown.length > 0,
+    };
+  }, [peaks, unclimbedOnly, filter, byPeak]);
+  const wanted = useMemo(
+    () => peakRows(narrowed.shown, frame.origin, order),
+    [narrowed, frame.origin, order],
+  );
+  const graded = useMemo(
+    () =>
+      narrowByGrade(
+        near.data?.trails ?? NOTHING,
+        ({ trail }) => verdictOfParts(trail.parts),
+        filter,
+      ),
+    [near.data, filter],
+  );
+  const trails = useMemo(() => trailRows(frame, graded.shown), [frame, graded]);
   const matches = useMatches(frame);
   return {
     frame,
@@ -108,14 +130,24 @@ export function useSheet({ order, unclimbedOnly, path }: PeakListing): SheetCont
     error: useReadFailure(),
     isByName: matches !== null,
     hasPeaks: peaks.length > 0,
-    bestWays: ways,
+    hasTrails: Boolean(near.data?.trails.length),
+    isAllClimbed: narrowed.hasMatches && wanted.length === 0,
+    bestWalks: byPeak,
     tabs: matches ?? {
       peaks: {
         rows: wanted,
         hasMore: false,
-        isRead: inView.isRead && aroundUser.isRead && (!path || hasWays),
+        isRead: inView.isRead && aroundUser.isRead && (!needsWalks || isReady),
+        isFiltered: unclimbedOnly || needsWalks,
+        unknown: narrowed.unknown.length,
       },
-      trails: { rows: trails, hasMore: near.data?.hasMore ?? false, isRead: near.isRead },
+      trails: {
+        rows: trails,
+        hasMore: near.data?.hasMore ?? false,
+        isRead: near.isRead,
+        isFiltered: filter.grade !== null,
+        unknown: graded.unknown.length,
+      },
       places: NO_ROWS,
     },
   };

@@ -17,6 +17,7 @@ import {
 } from '@/lib/journal/summits';
 import { deletePhotoFiles } from '@/lib/photos/store';
 import { showToast } from '@/store/toast';
+import { closeWalk, useWalkingDay } from '@/store/followed-walk';
 import { closeCards, useMapSession } from '@/store/map-session';
 import { queryClient, reread } from '../query-client';
 import { useAction, type Action } from '../use-action';
@@ -78,6 +79,7 @@ export const useDeleteSummit = (peak: Peak, onDeleted: () => void): Action<void>
     if (!isSure || peak.summitId === null) return;
     await deletePhotoFiles(await deleteSummit(peak.summitId));
     closeCards();
+    if (useWalkingDay.getState().followed?.subject.key === peak.key) await closeWalk();
     showToast('Summit deleted');
     onDeleted();
     await reread('journal');

@@ -1,5 +1,4 @@
 import type { NearTrail, TrailPart } from '@/domain/map/nearby';
-import { describeWays } from '@/domain/trails/description';
 import type { Trail } from '@/domain/trails/trails';
 import { DamagedError, type Sql, type SqlValue } from '../sqlite/database';
 import { linesIn, selectBlobs } from './blobs';
@@ -34,7 +33,6 @@ function toRow(facts: TrailFacts): TrailRow {
     isPartial: isPartial === 1,
     bounds: { south: edges[0], west: edges[1], north: edges[2], east: edges[3] },
     parts,
-    description: describeWays(parts.map(({ traits }) => traits)),
   };
   return { id, trail, cells };
 }

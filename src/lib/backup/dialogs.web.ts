@@ -1,18 +1,12 @@
+import { download } from '../device/download';
 import type { Destination, Source } from './types';
-
-// Nothing tells when a download has read its address.
-const DOWNLOAD_STARTS_WITHIN_MS = 60_000;
 
 /** A download that starts once the file is whole. The browser holds the parts, outside the page. */
 export async function chooseDestination(name: string): Promise<Destination | null> {
   const parts: Blob[] = [];
   return {
     append: (bytes) => void parts.push(new Blob([bytes])),
-    async finish() {
-      const href = URL.createObjectURL(new Blob(parts, { type: 'application/zip' }));
-      Object.assign(document.createElement('a'), { href, download: name }).click();
-      setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_STARTS_WITHIN_MS);
-    },
+    finish: async () => download(name, new Blob(parts, { type: 'application/zip' })),
     discard: async () => undefined,
   };
 }

@@ -1,25 +1,29 @@
-import { describeWays } from '@/domain/trails/description';
 import { ANY_CAUTION, CAUTION, USE } from '@/domain/trails/traits';
+import { lineOfVerdict, verdictOfParts } from '@/domain/walks/verdict';
 import { readNodeTraits, readWayTraits } from './tag-traits';
 
 // Tags as `key=value`, with ` | ` between them. A way is a path unless they say otherwise.
 const tagsOf = (tags) => Object.fromEntries(tags.split(' | ').map((tag) => tag.split(/=(.*)/s)));
 const traitsOf = (tags) => readWayTraits({ highway: 'path', ...tagsOf(tags) });
+function describeWays(ways) {
+  const verdict = verdictOfParts(ways.map((traits) => ({ traits, lengthM: 500 })));
+  return { ...verdict, line: lineOfVerdict(verdict) };
+}
 
 test.each([
-  ['sac_scale=strolling', 'Easy stroll'],
-  ['sac_scale=hiking', 'Easy hike (T1)'],
-  ['sac_scale=mountain_hiking', 'Mountain hike (T2)'],
-  ['sac_scale=Mountain Hiking', 'Mountain hike (T2)'],
-  ['sac_scale=demanding_mountain_hiking', 'Demanding mountain hike (T3)'],
-  ['sac_scale=T2-T3', 'Demanding mountain hike (T3)'],
-  ['sac_scale=alpine_hiking;hiking', 'Alpine route (T4)'],
-  ['sac_scale=T5+', 'Demanding alpine route (T5)'],
-  ['sac_scale=difficult_alpine_hiking', 'Difficult alpine route (T6)'],
-  ['sac_scale=yes', 'Difficulty not mapped'],
-  ['sac_scale=constructor', 'Difficulty not mapped'],
-  ['surface=asphalt', 'Difficulty not mapped'],
-  ['highway=track', 'Easy hike (T1)'],
+  ['sac_scale=strolling', 'T1'],
+  ['sac_scale=hiking', 'T1'],
+  ['sac_scale=mountain_hiking', 'T2'],
+  ['sac_scale=Mountain Hiking', 'T2'],
+  ['sac_scale=demanding_mountain_hiking', 'T3'],
+  ['sac_scale=T2-T3', 'T3'],
+  ['sac_scale=alpine_hiking;hiking', 'T4'],
+  ['sac_scale=T5+', 'T5'],
+  ['sac_scale=difficult_alpine_hiking', 'T6'],
+  ['sac_scale=yes', 'unknown'],
+  ['sac_scale=constructor', 'unknown'],
+  ['surface=asphalt', 'unknown'],
+  ['highway=track', 'T1'],
 ])('%s reads %j', (tags, difficulty) => {
   expect(describeWays([traitsOf(tags)])).toMatchObject({ difficulty, cautions: [] });
 });
@@ -84,10 +88,11 @@ test.each([
   ['trail_visibility=no', 'Hard to follow'],
   ['trail_visibility=intermediate;bad', 'Hard to follow'],
   ['overgrown=yes', 'Hard to follow'],
-  ['ford=stepping_stones', 'Ford'],
+  ['ford=stepping_stones', 'Stream crossing'],
 ])('an easy path with %s warns %j', (tags, ...cautions) => {
   const traits = traitsOf(`sac_scale=hiking | ${tags}`);
-  expect(describeWays([traits])).toMatchObject({ difficulty: 'Easy hike (T1)', cautions });
+  const told = describeWays([traits]);
+  expect(told.cautions.length > 0 ? told.cautions : told.severe).toEqual(cautions);
 });
 
 test.each([
@@ -223,13 +228,13 @@ describe('a trail', () => {
       [easy, hard],
       [easy, hard, easy],
     ]) {
-      expect(trail(...ways)).toMatchObject({ difficulty: 'Alpine route (T4)', line: 'alpine' });
+      expect(trail(...ways)).toMatchObject({ difficulty: 'T4', line: 'alpine' });
     }
   });
 
   test('with an ungraded part is never passed off as easy', () => {
     expect(trail('sac_scale=hiking', 'surface=rock')).toMatchObject({
-      difficulty: 'Easy hike (T1) where mapped',
+      difficulty: 'unknown',
       line: 'unknown',
     });
   });
@@ -244,7 +249,7 @@ describe('a trail', () => {
         'Closed to walkers in part',
         'Closed at times: Dec-Apr',
         'Hard to follow in part',
-        'Ford',
+        'Stream crossing',
       ],
     });
   });

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import type { Peak } from '@/domain/peaks/peaks';
 import { formatCount, formatElevation } from '@/domain/quantities/format';
 import { useUnits } from '@/hooks/use-units';
-import { useMapSession } from '@/store/map-session';
 import { LogAscentButton } from '../../summits/LogAscentButton';
 import { Button } from '../../ui/Button';
 import { StyledText } from '../../ui/StyledText';
-import { WaysUp } from '../ways-up/WaysUp';
+import { CardWalks } from '../walks/CardWalks';
 import { FromUser } from './CardParts';
 import { TrailsNearby } from './TrailsNearby';
 
@@ -32,7 +31,7 @@ export function ChosenPeak({ peak }: { peak: Peak }): ReactNode {
           onPress={() => router.navigate(`/summit/${peak.key}`)}
         />
       </View>
-      <WaysUp peak={peak} fix={useMapSession((session) => session.fix)} />
+      <CardWalks selection={{ kind: 'peak', peak }} />
       <TrailsNearby place={peak} />
     </>
   );

@@ -4,8 +4,9 @@ import { formatHeight } from '@/domain/quantities/format';
 import { useUnits } from '@/hooks/use-units';
 import { Panel } from '../../ui/Panel';
 import { StyledText } from '../../ui/StyledText';
+import { CardWalks } from '../walks/CardWalks';
 import { FromUser } from './CardParts';
-import { CoordinatesLine } from './CoordinatesLine';
+import { CoordinatesLine } from '../../ui/CoordinatesLine';
 import { TrailsNearby } from './TrailsNearby';
 
 export function ChosenPlace({ place }: { place: Place }): ReactNode {
@@ -16,6 +17,7 @@ export function ChosenPlace({ place }: { place: Place }): ReactNode {
   ].filter(Boolean);
   return (
     <>
+      <CardWalks selection={{ kind: 'place', place }} />
       <Panel className="!gap-1">
         {facts.length > 0 && <StyledText>{facts.join(' · ')}</StyledText>}
         <FromUser place={place} />

@@ -9,7 +9,7 @@ import { useMapSession } from '@/store/map-session';
 import { Panel } from '../../ui/Panel';
 import { Readings } from '../../ui/Readings';
 import { StyledText } from '../../ui/StyledText';
-import { CoordinatesLine } from './CoordinatesLine';
+import { CoordinatesLine } from '../../ui/CoordinatesLine';
 
 function FixFacts({ fix }: { fix: Fix }): ReactNode {
   const units = useUnits();

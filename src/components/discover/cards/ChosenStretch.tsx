@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Selection } from '@/domain/map/selection';
-import { describeWays } from '@/domain/trails/description';
+import { verdictOfParts } from '@/domain/walks/verdict';
 import { Panel } from '../../ui/Panel';
 import { RowEntry } from '../list/RowEntry';
 import { SectionTitle } from './NearbySection';
@@ -11,11 +11,7 @@ export function ChosenStretch(selection: Extract<Selection, { kind: 'stretch' }>
   return (
     <>
       <Panel className="gap-2">
-        <PathFacts
-          lengthM={stretch.lengthM}
-          extent="between junctions"
-          description={describeWays([stretch.traits])}
-        />
+        <PathFacts lengthM={stretch.lengthM} verdict={verdictOfParts([stretch])} />
       </Panel>
       {trails.length > 0 && <SectionTitle>Trails that follow it</SectionTitle>}
       {trails.map((trail) => (

@@ -23,7 +23,7 @@ function Card({ selection }: { selection: Selection }): ReactNode {
     case 'peak':
       return <ChosenPeak peak={selection.peak} />;
     case 'trail':
-      return <ChosenTrail trail={selection.trail} />;
+      return <ChosenTrail {...selection} />;
     case 'stretch':
       return <ChosenStretch {...selection} />;
     case 'place':

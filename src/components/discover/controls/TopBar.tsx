@@ -10,7 +10,7 @@ import { StyledText } from '../../ui/StyledText';
 import { useDepth } from '../../ui/depth';
 import { whenMeasured } from '../../ui/when-measured';
 import { PILL_MARGIN } from '../sheet/sheet-layout';
-import { ChosenWayBar } from '../ways-up/ChosenWayBar';
+import { WalkBar } from '../walks/WalkBar';
 import { RoundButton } from './RoundButton';
 
 /** Fades the map out under the status bar, where labels would tangle with the clock. */
@@ -41,7 +41,6 @@ interface TopBarProps {
 
 export function TopBar({ safeTop, hasCard, onPillHeight, onHeight }: TopBarProps): ReactNode {
   const text = useMapSession((session) => session.nameText);
-  const fix = useMapSession((session) => session.fix);
   const floating = useDepth('floating');
   return (
     <>
@@ -70,7 +69,7 @@ export function TopBar({ safeTop, hasCard, onPillHeight, onHeight }: TopBarProps
             <Icon name="layers" />
           </RoundButton>
         </View>
-        {!hasCard && text === '' && <ChosenWayBar fix={fix} />}
+        {!hasCard && text === '' && <WalkBar />}
         {demo && (
           <View pointerEvents="none" className="self-start rounded bg-ink px-1.5 py-0.5">
             <StyledText as="credit" tone="ground">

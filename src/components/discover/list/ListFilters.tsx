@@ -4,7 +4,7 @@ import type { PeakListing } from '@/hooks/discover/use-sheet';
 import { Touchable } from '../../ui/Button';
 import { Chip, Chips } from '../../ui/Choices';
 import { Icon } from '../../ui/Icon';
-import { PathFilterChips } from '../ways-up/PathFilterChips';
+import { WalkFilters } from '../walks/WalkFilters';
 import type { ListProps } from './NoRows';
 
 export function FilterButton(props: {
@@ -29,8 +29,7 @@ export function FilterButton(props: {
 export function ListFilters(
   props: ListProps & { onList: (listing: PeakListing) => void },
 ): ReactNode {
-  const { content, tab, listing, onList } = props;
-  const knowsPaths = content.ground !== null && content.ground.closelySearched.extent !== 'none';
+  const { tab, listing, onList } = props;
   return (
     <View className="flex-row flex-wrap gap-x-2">
       {tab === 'peaks' && (
@@ -51,9 +50,7 @@ export function ListFilters(
           />
         </>
       )}
-      {tab === 'peaks' && (knowsPaths || listing.path) && (
-        <PathFilterChips value={listing.path} onChange={(path) => onList({ ...listing, path })} />
-      )}
+      {tab !== 'places' && <WalkFilters of={tab} />}
     </View>
   );
 }

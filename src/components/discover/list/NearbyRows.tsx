@@ -4,7 +4,6 @@ import { Keyboard, View } from 'react-native';
 import { whereFrom } from '@/domain/map/origin';
 import type { Row } from '@/domain/map/rows';
 import { keyOf, placeOf } from '@/domain/map/selection';
-import { wordsOfBestWay } from '@/domain/trails/ways-up/words';
 import { useUnits } from '@/hooks/use-units';
 import { useMapSession } from '@/store/map-session';
 import { ListNote, NoRows, type ListProps } from './NoRows';
@@ -25,7 +24,7 @@ export function NearbyRows({ subject, header, outOfSight, ...listed }: NearbyRow
   // What is framed on the map is spoken of in the header.
   const framed = useMapSession((session) => session.framed);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject, framed]);
-  const { frame, isByName, tabs, bestWays } = listed.content;
+  const { frame, isByName, tabs, bestWalks } = listed.content;
   const { rows, hasMore } = tabs[listed.tab];
   const more = `There are more. ${isByName ? 'Type on' : 'Zoom in'} to narrow them down.`;
   return (
@@ -34,19 +33,16 @@ export function NearbyRows({ subject, header, outOfSight, ...listed }: NearbyRow
       testID="nearby-rows"
       data={rows}
       keyExtractor={keyOf}
-      renderItem={({ item }) => {
-        const way = item.kind === 'peak' && bestWays.get(item.peak.key);
-        return (
-          <View testID="nearby-row" className="pb-1.5">
-            <RowEntry
-              row={item}
-              from="list"
-              whereabouts={whereFrom(frame.origin, placeOf(item), units)}
-              wayUp={way ? wordsOfBestWay(way, units).join(' · ') : undefined}
-            />
-          </View>
-        );
-      }}
+      renderItem={({ item }) => (
+        <View testID="nearby-row" className="pb-1.5">
+          <RowEntry
+            row={item}
+            from="list"
+            whereabouts={whereFrom(frame.origin, placeOf(item), units)}
+            walk={bestWalks.get(keyOf(item))}
+          />
+        </View>
+      )}
       ListHeaderComponent={header}
       ListEmptyComponent={<NoRows {...listed} />}
       ListFooterComponent={hasMore ? <ListNote>{more}</ListNote> : null}

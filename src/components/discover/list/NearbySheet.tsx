@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { wouldFetch } from '@/domain/map/ground-words';
-import { isFiltered, useSheet, type PeakListing, type SheetTab } from '@/hooks/discover/use-sheet';
+import { useSheet, type PeakListing, type SheetTab } from '@/hooks/discover/use-sheet';
 import { useMapSession } from '@/store/map-session';
 import { Segments } from '../../ui/Choices';
 import { AreaSearchButton } from '../controls/AreaSearchButton';
@@ -15,7 +15,7 @@ import { NearbyRows } from './NearbyRows';
 
 const TITLES: Record<SheetTab, string> = { peaks: 'Peaks', trails: 'Trails', places: 'Places' };
 const BY_PRIORITY: SheetTab[] = ['peaks', 'places', 'trails'];
-const EVERY_PEAK: PeakListing = { order: 'nearest', unclimbedOnly: false, path: null };
+const EVERY_PEAK: PeakListing = { order: 'nearest', unclimbedOnly: false };
 
 /** It stays mounted under a card, and so keeps its height and its place in the list. */
 export function NearbySheet(props: OverMapProps & { isHidden: boolean }): ReactNode {
@@ -67,7 +67,7 @@ export function NearbySheet(props: OverMapProps & { isHidden: boolean }): ReactN
             </View>
             {!isByName && (
               <FilterButton
-                isOn={isFiltered(listing, tab)}
+                isOn={tabs[tab].isFiltered === true}
                 isOpen={showsFilters}
                 onPress={() => {
                   setShowsFilters(!showsFilters);

@@ -4,6 +4,9 @@ import type { Row } from '@/domain/map/rows';
 import type { PickedFrom } from '@/domain/map/session';
 import { PLACE_WORDS, titleOfPlace } from '@/domain/places/places';
 import { formatTrailLength } from '@/domain/quantities/format';
+import { lineOfVerdict, verdictOfParts } from '@/domain/walks/verdict';
+import type { Walk } from '@/domain/walks/walk';
+import { summaryOf } from '@/domain/walks/words';
 import { useUnits } from '@/hooks/use-units';
 import { tick } from '@/lib/device/haptics';
 import { pick } from '@/store/map-session';
@@ -16,11 +19,12 @@ interface RowEntryProps {
   row: Row;
   from: PickedFrom;
   whereabouts?: string;
-  wayUp?: string;
+  /** A peak's best way up. */
+  walk?: Walk;
 }
 
 /** A peak, trail or place as a row that opens its card. */
-export function RowEntry({ row, from, whereabouts, wayUp }: RowEntryProps): ReactNode {
+export function RowEntry({ row, from, whereabouts, walk }: RowEntryProps): ReactNode {
   const units = useUnits();
   const alsoCalled = row.otherName ? `Also called ${row.otherName}` : undefined;
   const onPress = (): void => {
@@ -29,7 +33,7 @@ export function RowEntry({ row, from, whereabouts, wayUp }: RowEntryProps): Reac
     pick(row, from);
   };
   if (row.kind === 'peak') {
-    const note = alsoCalled ?? (wayUp && `Way up: ${wayUp}`);
+    const note = alsoCalled ?? (walk && summaryOf(walk, units));
     return <PeakEntry peak={row.peak} whereabouts={whereabouts} note={note} onPress={onPress} />;
   }
   const where = (
@@ -57,8 +61,10 @@ export function RowEntry({ row, from, whereabouts, wayUp }: RowEntryProps): Reac
       </ListRow>
     );
   }
-  const { lengthM, isPartial, description } = row.trail;
-  const { difficulty, cautions, line } = description;
+  const { lengthM, isPartial, parts } = row.trail;
+  const verdict = verdictOfParts(parts);
+  const { label: difficulty, cautions } = verdict;
+  const line = lineOfVerdict(verdict);
   const length = `${formatTrailLength(lengthM, units)} ${isPartial ? 'known' : 'long'}`;
   return (
     <ListRow

@@ -1,7 +1,8 @@
 import type { LineLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { groundColours, VEIL_BORDER, VEIL_OPACITY, WAYMARK_OPACITY } from '@/theme/ground';
 import { palettes } from '@/theme/tokens';
-import { gradeColour, trailLines } from '@/theme/trail-lines';
+import { difficultyColours } from '@/theme/difficulty';
+import { trailLines } from '@/theme/trail-lines';
 import { byZoom, isAmong, isTrue, ROUND, type Expression, type Layer, type Look } from './layer';
 
 type Stroke = LineLayerSpecification;
@@ -62,9 +63,9 @@ function wayUp({ scheme }: Look): Layer[] {
   const { ink, card } = palettes[scheme];
   const byGrade = [
     'match',
-    ['get', 'grade'],
-    ...[0, 1, 2, 3, 4, 5, 6].flatMap((grade) => [grade, gradeColour(grade, scheme)]),
-    gradeColour(null, scheme),
+    ['get', 'difficulty'],
+    ...Object.entries(difficultyColours[scheme]).flat(),
+    difficultyColours[scheme].unknown,
   ] as unknown as Expression;
   const isOffered: Expression = ['==', ['get', 'chosen'], false];
   const offered = [
