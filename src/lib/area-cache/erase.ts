@@ -3,7 +3,7 @@ import { LIST } from '../sqlite/list';
 import { keepSearched } from './area-rows';
 import { updateBlockTops } from './block-tops';
 import { areaCache } from './database';
-import { fileAllWays } from './file-ways';
+import { indexAllWays } from './index-ways';
 import { dropEmptyRoutes } from './store-ways';
 import { WAYS_IN_CELLS } from './way-rows';
 
@@ -20,7 +20,7 @@ export function eraseAreaCache({ keep }: { keep: CellRange[] } = { keep: [] }): 
     await sql.run(`DELETE FROM ways WHERE id NOT IN (${WAYS_IN_CELLS})`, kept);
     await sql.exec('DELETE FROM block_tops; DELETE FROM heights');
     await updateBlockTops(sql, cells);
-    await fileAllWays(sql);
+    await indexAllWays(sql);
     await dropEmptyRoutes(sql);
   });
 }

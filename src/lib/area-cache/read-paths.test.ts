@@ -124,7 +124,7 @@ test('close ground of format 2 can be walked, and is due until it is searched ag
   expect((await networkIn(old)).ways).toHaveLength(4);
   const { extent, toFetch } = await coverage();
   expect([extent, old]).toMatchObject(['whole', { ...toFetch, hasObstacles: false }]);
-  await searchClose(valley(), toFetch);
+  await search(valley(), toFetch, 'close', { acceptsLoss: true });
   expect(coverageOf(old, await readSearchedAreas(), Date.now(), 'close').toFetch).toBeNull();
 });
 

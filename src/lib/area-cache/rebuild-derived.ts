@@ -1,7 +1,7 @@
 import { cellsOf, cutAtCells } from '@/domain/geo/grid';
 import { mapInSlices } from '@/domain/slices';
 import type { Sql } from '../sqlite/database';
-import { fileAllWays } from './file-ways';
+import { indexAllWays } from './index-ways';
 import { nextId, selectWays } from './way-rows';
 
 const WAYS_PER_UPDATE = 5000;
@@ -23,5 +23,5 @@ async function findCellsAgain(sql: Sql): Promise<void> {
 /** Works out, by this release's rules, all that follows from the stored ways. */
 export async function rebuildDerived(sql: Sql): Promise<void> {
   await findCellsAgain(sql);
-  await fileAllWays(sql);
+  await indexAllWays(sql);
 }

@@ -18,7 +18,7 @@ const isUnnamedSteps = ({ name, traits }: CachedWay): boolean =>
   name === null && traits.kind === 'steps';
 
 /** Gathers the ways that may be part of a trail, and reads and simplifies each only once. */
-class Gathering {
+class TrailCandidates {
   readonly ways: CachedWay[] = [];
   private readonly seen = new Set<number>();
   private readonly cuts = new Map<CachedWay, CutWay>();
@@ -67,24 +67,24 @@ export async function rejoinTrails(sql: Sql, cells: number[], theirWays: CutWay[
     `SELECT trail FROM trail_lines WHERE cell IN ${LIST}`,
     wider,
   );
-  const gathering = new Gathering();
-  await mapInSlices(theirWays, (cut) => gathering.add(cut));
-  await gathering.load(
+  const candidates = new TrailCandidates();
+  await mapInSlices(theirWays, (cut) => candidates.add(cut));
+  await candidates.load(
     sql,
     WAYS_IN_CELLS,
     wider.filter((cell) => !own.has(cell)),
   );
-  await gathering.load(sql, waysOfTrails(`route_id IS NULL AND trails.id IN ${LIST}`), entering);
+  await candidates.load(sql, waysOfTrails(`route_id IS NULL AND trails.id IN ${LIST}`), entering);
   // The far ways of routes come next, and the named trails that they are part of stay as they are.
-  const ofNamed = gathering.ways.slice();
+  const ofNamed = candidates.ways.slice();
 
   const routesOfTrails = `SELECT route_id FROM trails WHERE route_id NOT NULL AND id IN ${LIST}`;
   const routeIds = new Set(await selectFor(sql, routesOfTrails, entering));
   await mapInSlices(ofNamed, (way) => way.routeIds.forEach((id) => routeIds.add(id)));
   const routeKeys = [...routeIds].map(routeKey);
-  await gathering.load(sql, waysOfTrails(`trails.key IN ${LIST}`), routeKeys);
+  await candidates.load(sql, waysOfTrails(`trails.key IN ${LIST}`), routeKeys);
   const routes = await selectRoutes(sql, [...routeIds]);
-  await mapInSlices(gathering.ways, (way) =>
+  await mapInSlices(candidates.ways, (way) =>
     way.routeIds.forEach((id) => routes.get(id)?.ways.push(way)),
   );
 
@@ -99,6 +99,6 @@ export async function rejoinTrails(sql: Sql, cells: number[], theirWays: CutWay[
   await sql.run(`DELETE FROM trails WHERE id IN (${replaced})`, params);
   const followed = [...routes.values()].filter(({ ways }) => ways.length > 0);
   await insertTrails(sql, [...followed, ...named.map((ways) => ({ ways }))], (way) =>
-    gathering.cut(way),
+    candidates.cut(way),
   );
 }

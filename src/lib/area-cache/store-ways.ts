@@ -12,7 +12,7 @@ import type { Sql } from '../sqlite/database';
 import { insertRows } from '../sqlite/insert-rows';
 import { LIST } from '../sqlite/list';
 import { insertBlobs } from './blobs';
-import { fileWays } from './file-ways';
+import { indexWays } from './index-ways';
 import { rangeParams } from './in-range';
 import {
   factsOf,
@@ -149,7 +149,7 @@ export async function replaceWays(sql: Sql, area: SearchedArea, found: FoundArea
       [way.points],
     ];
   });
-  await fileWays(sql, [...changed], added);
+  await indexWays(sql, [...changed], added);
 }
 
 /** A route that no way follows any more. */

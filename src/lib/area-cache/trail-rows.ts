@@ -3,53 +3,28 @@ import type { Trail } from '@/domain/trails/trails';
 import { DamagedError, type Sql, type SqlValue } from '../sqlite/database';
 import { linesIn, selectBlobs } from './blobs';
 
-type TrailFacts = [
-  id: number,
-  key: string,
-  name: string,
-  ref: string | null,
-  routeId: number | null,
-  lengthM: number,
-  isPartial: number,
-  bounds: [south: number, west: number, north: number, east: number],
-  parts: Trail['parts'],
-  cells: number[],
-];
-
 export interface TrailRow {
   id: number;
   trail: Trail;
   cells: number[];
 }
 
-function toRow(facts: TrailFacts): TrailRow {
-  const [id, key, name, ref, routeId, lengthM, isPartial, edges, parts, cells] = facts;
-  const trail = {
-    key,
-    name,
-    ref,
-    isRoute: routeId !== null,
-    lengthM,
-    isPartial: isPartial === 1,
-    bounds: { south: edges[0], west: edges[1], north: edges[2], east: edges[3] },
-    parts,
-  };
-  return { id, trail, cells };
-}
+const asBoolean = (condition: string): string => `json(iif(${condition}, 'true', 'false'))`;
 
 export async function selectTrails(
   sql: Sql,
   from: string,
   params: SqlValue[],
 ): Promise<TrailRow[]> {
-  const [row] = await sql.all<{ facts: string }>(
-    `SELECT json_group_array(json_array(trails.id, trails.key, trails.name, ref, route_id,
-              trails.length_m, is_partial, json_array(south, west, north, east), json(traits),
-              json(trails.cells))) AS facts
-     FROM ${from}`,
+  const [found] = await sql.all<{ json: string }>(
+    `SELECT json_group_array(json_object('id', trails.id, 'cells', json(trails.cells), 'trail', json_object(
+       'key', trails.key, 'name', trails.name, 'ref', ref, 'lengthM', trails.length_m, 'parts', json(traits),
+       'isRoute', ${asBoolean('route_id NOT NULL')}, 'isPartial', ${asBoolean('is_partial')},
+       'bounds', json_object('south', south, 'west', west, 'north', north, 'east', east)
+     ))) AS json FROM ${from}`,
     params,
   );
-  return (JSON.parse(row!.facts) as TrailFacts[]).map(toRow);
+  return JSON.parse(found!.json) as TrailRow[];
 }
 
 /** The trails with their lines in the cells that `choose` picks of theirs, in that order. */

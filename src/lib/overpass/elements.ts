@@ -113,28 +113,20 @@ export function readObstacle(element: Element, tags: Tags): Obstacle | null {
   return point && traits.flags !== 0 ? { ...point, ...traits } : null;
 }
 
-const NOT_IN_USE = [
-  'proposed',
-  'planned',
-  'construction',
-  'abandoned',
-  'disused',
-  'removed',
-  'obsolete',
-];
-const isStateNotInUse = oneOf(...NOT_IN_USE);
+const NOT_IN_USE = ['proposed', 'planned', 'construction', 'abandoned', 'disused', 'removed'];
+const isHiking = oneOf('hiking', 'foot');
 
-const isInUse = (tags: Tags): boolean =>
-  ![tags.state, tags.status].some(isStateNotInUse) &&
-  !NOT_IN_USE.some(
-    (state) => isSet(tags[state]) || (tags.route && tags[`${state}:route`] === tags.route),
-  );
+const hasState = (tags: Tags, state: string): boolean =>
+  [tags.state, tags.status].includes(state) ||
+  isSet(tags[state]) ||
+  isHiking(tags[`${state}:route`]);
 
 export function readRoute({ id, members }: Element, tags: Tags): GradedRoute | null {
   const ref = cleanName(tagText(tags.ref)) || null;
   const { name: ownName, otherNames } = readNames(tags);
   const name = ownName ?? ref;
-  if (!isId(id) || !Array.isArray(members) || !isInUse(tags)) return null;
+  if (!isId(id) || !Array.isArray(members)) return null;
+  if (NOT_IN_USE.some((state) => hasState(tags, state))) return null;
   const wayIds = new Set<number>();
   for (const member of members as (Element | null)[]) {
     if (member?.type === 'way' && isId(member.ref)) wayIds.add(member.ref);

@@ -124,20 +124,14 @@ const isSolid = oneOf('wall', 'retaining_wall', 'city_wall', 'fence', 'wire_fenc
 // Locked or not, a walker steps over, under or round these.
 const isForCars = oneOf('lift_gate', 'swing_gate', 'bollard', 'chain', 'rope', 'bar', 'block');
 
-const lockStopsWalkers = (tags: Tags): boolean =>
-  !isForCars(tags.barrier) && !isOpen(tags.foot) && !isPermit(tags.foot ?? tags.access);
-
 const readBarrier: Rule = (raise, value, tags) => {
-  const hasWayThrough = isOpen(tags.foot ?? tags.access) || [tags.stile, tags.entrance].some(isSet);
-  if (isSolid(value) && !hasWayThrough) raise('closed', spelled(value));
-  if (!lockStopsWalkers(tags)) return;
-  const lockedWhen = tagText(tags['locked:conditional']);
-  if (lockedWhen)
-    raise(
-      'closedAtTimes',
-      `locked ${lockedWhen.replace(/^yes *@ */, '').replace(/^no *@/, 'except')}`,
-    );
+  const access = tags.foot ?? tags.access;
+  if (isForCars(value) || isOpen(tags.foot) || isPermit(access)) return;
+  if (isSet(tags.stile) || isSet(tags.ladder)) return;
+  const lockedWhen = tagText(tags['locked:conditional']).replace(/^yes *@ */, '');
+  if (lockedWhen) raise('closedAtTimes', `locked ${lockedWhen.replace(/^no *@/, 'except')}`);
   else if (isSet(tags.locked)) raise('closed', 'locked gate');
+  else if (isSolid(value) && !isOpen(access) && !tags.entrance) raise('closed', spelled(value));
 };
 
 export const BARRIER_RULES = new Map([...NODE_RULES, ...ACCESS_RULES, ['barrier', readBarrier]]);

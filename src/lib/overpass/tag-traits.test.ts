@@ -199,6 +199,7 @@ test.each([
   ['barrier=kissing_gate', 'carsBarred'],
   ['barrier=stile | ladder=yes', 'carsBarred'],
   ['barrier=fence', 'closed carsBarred'],
+  ['barrier=fence | ladder=yes', 'aided carsBarred'],
   ['barrier=fence | foot=yes', 'carsBarred'],
 ])('a node with %s has the flags %j', (tags, names) => {
   expect(namesOf(readNodeTraits(tagsOf(tags)))).toBe(names);

@@ -9,7 +9,7 @@ import { insertBlobs } from './blobs';
 import { rejoinTrails } from './rejoin-trails';
 import { selectNumbers, selectWays, WAYS_IN_CELLS } from './way-rows';
 
-const FILING_BLOCK = 20;
+const BATCH_SIDE_CELLS = 20;
 
 interface CellContent {
   ways: number[];
@@ -56,7 +56,7 @@ async function writeCells(sql: Sql, cells: number[], ways: CutWay[]): Promise<vo
  * Works out again all that follows from the ways of these cells: which they are, their simplified
  * lines and their trails. `added` are ways that the cells do not list yet.
  */
-export async function fileWays(sql: Sql, cells: number[], added: CutWay[]): Promise<void> {
+export async function indexWays(sql: Sql, cells: number[], added: CutWay[]): Promise<void> {
   const kept = await selectWays(sql, `SELECT id FROM ways WHERE id IN (${WAYS_IN_CELLS})`, [
     JSON.stringify(cells),
   ]);
@@ -66,14 +66,14 @@ export async function fileWays(sql: Sql, cells: number[], added: CutWay[]): Prom
 }
 
 /** The same for the whole cache, a part at a time. */
-export async function fileAllWays(sql: Sql): Promise<void> {
+export async function indexAllWays(sql: Sql): Promise<void> {
   await sql.exec(
     `DELETE FROM cell_ways; DELETE FROM cell_lines; DELETE FROM trails; DELETE FROM trail_lines;
      INSERT INTO cell_ways SELECT cell.value, json_group_array(ways.id)
      FROM ways CROSS JOIN json_each(ways.cells) AS cell GROUP BY cell.value`,
   );
   const cells = await selectNumbers(sql, 'SELECT cell FROM cell_ways', []);
-  for (const part of groupBy(cells, (cell) => blockOf(cell, FILING_BLOCK)).values()) {
-    await fileWays(sql, part, []);
+  for (const part of groupBy(cells, (cell) => blockOf(cell, BATCH_SIDE_CELLS)).values()) {
+    await indexWays(sql, part, []);
   }
 }
