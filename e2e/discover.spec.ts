@@ -86,7 +86,7 @@ test('a peak and its trail lead to each other and back, and a card keeps its hei
 test('unsearched ground is veiled, and a trail that runs out of the searched ground says so', async ({
   app,
 }) => {
-  await app.search('/?lat=46.47&lon=7.97&zoom=15');
+  await app.search('/?lat=46.47&lon=7.9&zoom=15');
   const veiled = () =>
     app.onMap((map) => map.queryRenderedFeatures([195, 400], { layers: ['veil'] }).length > 0);
   await expect.poll(veiled).toBe(false);
@@ -225,8 +225,11 @@ test.describe('with a position', () => {
       dispatchEvent(new DeviceOrientationEvent('deviceorientationabsolute', { alpha: 270 })),
     );
     await expect.poll(() => app.held('position')).toMatchObject([{ isOld: false, heading: 90 }]);
+    const list = page.getByTestId('nearby-rows');
+    await list.evaluate((it) => (it.scrollTop = 20));
     await app.press('Locate me');
     await expect.poll(() => app.onMap((map) => map.getBearing())).toBe(90);
+    expect(await list.evaluate((it) => it.scrollTop)).toBe(20);
     await app.tapMap(46.51, 8);
     await expect(app.reading('Accuracy: ±800 m')).toBeVisible();
   });

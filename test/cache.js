@@ -1,14 +1,13 @@
 import { join } from 'node:path';
 import { cellsIn, rangeAround } from '@/domain/geo/grid';
-import { trailWindowFor } from '@/domain/map/windows';
 import { areaCache } from '@/lib/area-cache/database';
 import { fetchArea } from '@/lib/area-cache/fetch-area';
-import { rangeParams } from '@/lib/area-cache/in-range';
+import { inRange, rangeParams } from '@/lib/area-cache/in-range';
 import { readPlaces } from '@/lib/area-cache/places';
 import { readPathLines, readTrailLines } from '@/lib/area-cache/read-lines';
 import { readNames, readPaths } from '@/lib/area-cache/read-paths';
 import { readPeaks } from '@/lib/area-cache/read-peaks';
-import { readTrails } from '@/lib/area-cache/read-trails';
+import { selectTrails } from '@/lib/area-cache/trail-rows';
 import { selectWays, WAYS_IN_RANGE } from '@/lib/area-cache/way-rows';
 import { createStandIn } from '@tools/demo/stand-in';
 import { sqliteTwin } from '@tools/node-twins/expo-sqlite';
@@ -35,7 +34,8 @@ export async function storeRegion(region, kind = 'wide') {
 export async function cachedIn(cells = range(46, 7.5, 47, 8.5)) {
   const peaks = await readPeaks({ ...cells, step: 1 });
   const ways = await areaCache.read((sql) => selectWays(sql, WAYS_IN_RANGE, rangeParams(cells)));
-  const { trails } = await readTrails(trailWindowFor(cells, { lat: 46.5, lon: 8 }));
+  const inCells = `trails WHERE id IN (SELECT trail FROM ${inRange('trail_lines')})`;
+  const trails = await areaCache.read((sql) => selectTrails(sql, inCells, rangeParams(cells)));
   return {
     peaks: peaks.sort((a, b) => a.osmId - b.osmId),
     ways: ways.map(({ id, ...way }) => way).sort((a, b) => a.osmId - b.osmId),

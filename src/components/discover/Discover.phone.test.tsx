@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import { BackHandler, NativeModules } from 'react-native';
 import { useSettings } from '@/store/settings';
-import { search, VALLEY } from '@test/cache';
+import { crowd, search, VALLEY } from '@test/cache';
 import { node, place, route, valley, way } from '@test/osm';
 import {
   act,
@@ -15,6 +15,7 @@ import {
   drawnLines,
   endApp,
   find,
+  fireEvent,
   launch,
   markerStates,
   openTab,
@@ -149,6 +150,45 @@ test('back leads from a trail to its peak, to the matches, to the ground that is
   back();
   await find('button', /^Mittelhorn, 2,945 m, at the centre/);
   expect(screen.getByText(/^(Only partly searched|Peaks and paths saved)$/)).toBeOnTheScreen();
+});
+
+test('the name field opens its best match of any kind, finds water, and takes coordinates', async () => {
+  const enter = () => act(async () => fireEvent(screen.getByLabelText(PILL), 'submitEditing'));
+  world.overpass.standIn.elements.push(
+    place(20, 46.53, 8, { tourism: 'alpine_hut', name: 'Refuge du Mittelhorn' }),
+    place(21, 46.51, 8, { natural: 'spring' }),
+  );
+  await searchValley();
+  await type(PILL, 'water');
+  await find('button', 'Spring, Not mapped as drinkable, 1.1 km N');
+  await type(PILL, 'refuge du mittelhorn');
+  await screen.findByRole('tab', { name: 'Peaks (1)', selected: false });
+  await find('button', /^Refuge du Mittelhorn, Hut/);
+  // Before the list has caught up.
+  await type(PILL, 'feuerberk');
+  await enter();
+  await find('heading', 'Feuerberg');
+
+  await type(PILL, '42.5795, 1.4790');
+  await cameraAt({ lat: 42.5795, lon: 1.479 });
+  await type(PILL, '47.5, ');
+  await type(PILL, '47.5, 9');
+  await find('button', 'Go to 47.50000° N, 9.00000° E');
+  await enter();
+  await cameraAt({ lat: 47.5, lon: 9 });
+});
+
+test('a search from close up brings a day’s walk, and the list says where that ends', async () => {
+  await search(crowd(260), { ...VALLEY, top: VALLEY.bottom + 1 });
+  await launch('/?lat=46.5&lon=8&zoom=16');
+  await press('Search this area');
+  await find('button', /^Unnamed peak, Height unknown, 2.7 km NW/);
+  expect(screen.getAllByTestId('nearby-row')[4]).toHaveTextContent(
+    /^Not all searched past 6.1 km.*Tower/,
+  );
+  await find('tab', 'Peaks (250+)');
+  await press('Look farther');
+  await find('tab', 'Peaks (264)');
 });
 
 test('a link works each time that it is opened', async () => {

@@ -71,10 +71,17 @@ interface NameFilterProps {
   name: string;
   value: string;
   onChange: (text: string) => void;
+  onSubmit?: () => void;
   className?: string;
 }
 
-export function NameFilter({ name, value, onChange, className = '' }: NameFilterProps): ReactNode {
+export function NameFilter({
+  name,
+  value,
+  onChange,
+  onSubmit,
+  className = '',
+}: NameFilterProps): ReactNode {
   return (
     <View
       className={`min-h-12 flex-row items-center rounded-full border border-edge bg-card pl-4 pr-1 ${className}`}
@@ -86,7 +93,7 @@ export function NameFilter({ name, value, onChange, className = '' }: NameFilter
         placeholderTextColor={usePalette().muted}
         value={value}
         onChangeText={onChange}
-
+        onSubmitEditing={onSubmit}
         maxLength={MAX_NAME_LENGTH}
         autoCapitalize="none"
         autoComplete="off"

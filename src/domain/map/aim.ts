@@ -1,6 +1,7 @@
 import { searchKindFor } from '../geo/coverage';
 import type { Box } from '../geo/geo';
 import { placeToFit, searchBox, type Destination, type MapView, type Size } from './camera';
+import { searchKindAt } from './search-plan';
 import { placeOf, type Selection } from './selection';
 import { TRAIL_ZOOM } from './windows';
 
@@ -19,10 +20,11 @@ const CLOSEST_FIT = 14.5;
 const ZOOM_TO_SPARE = 0.2;
 const CARD_MARGIN = 24;
 
-/** The widest zoom, from the one at which paths draw, whose search box gets the close search. */
+/** The widest zoom, from the one at which paths draw, at which all in view gets the close search. */
 function closeZoom(view: MapView): number {
   let tenths = 10 * TRAIL_ZOOM;
-  const isWide = (zoom: number): boolean => searchKindFor(searchBox({ ...view, zoom })) === 'wide';
+  const isWide = (zoom: number): boolean =>
+    [searchKindAt({ ...view, zoom }), searchKindFor(searchBox({ ...view, zoom }))].includes('wide');
   while (isWide(tenths / 10 - ZOOM_TO_SPARE)) tenths++;
   return tenths / 10;
 }

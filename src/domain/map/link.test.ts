@@ -1,4 +1,4 @@
-import { readMapLink } from './link';
+import { readMapLink, readPlace } from './link';
 
 test('a link gives a place, or the reason why not', () => {
   expect(readMapLink({})).toBeNull();
@@ -10,4 +10,17 @@ test('a link gives a place, or the reason why not', () => {
     error: 'Latitude must be between −90 and 90.',
   });
   expect(readMapLink({ lat: '42' })).toEqual({ error: expect.stringContaining('Longitude') });
+});
+
+test.each([
+  ['42.5795, 1.4790', { place: { lat: 42.5795, lon: 1.479 } }],
+  ['-32.6532 -70.0109', { place: { lat: -32.6532, lon: -70.0109 } }],
+  ['46.48500° N, 7.98500° W', { place: { lat: 46.485, lon: -7.985 } }],
+  ['95.1, 8.2', { error: 'Latitude must be between −90 and 90.' }],
+  ['GR 11', null],
+  ['E5 12', null],
+  ['42.5795', null],
+  ['', null],
+])('%j in the name field is read as %j', (text, read) => {
+  expect(readPlace(text)).toEqual(read);
 });

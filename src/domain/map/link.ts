@@ -1,5 +1,5 @@
 import { MAX_ZOOM, type Destination } from './camera';
-import { readCoordinate } from '../quantities/fields';
+import { readCoordinate, splitCoordinates } from '../quantities/fields';
 import { clamp } from '../geo/geo';
 import { readNumber, tidyTyping } from '../quantities/typed-number';
 
@@ -20,4 +20,13 @@ export function readMapLink(params: LinkParams): { place: Destination } | { erro
       zoom: zoom.kind === 'number' ? clamp(zoom.value, 0, MAX_ZOOM) : undefined,
     },
   };
+}
+
+// Plainly meant as coordinates, so it gets a reason if it is no place.
+const DECIMAL_PAIR = /^(-?\d+\.\d+)[ ,;]+(-?\d+\.\d+)$/;
+
+/** The same for a line of text. Null unless it is a pair of coordinates. */
+export function readPlace(text: string): ReturnType<typeof readMapLink> {
+  const [, lat, lon] = DECIMAL_PAIR.exec(tidyTyping(text)) ?? [];
+  return readMapLink(splitCoordinates(text) ?? { lat, lon });
 }

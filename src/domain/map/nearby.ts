@@ -1,10 +1,14 @@
-import type { LatLon } from '../geo/geo';
-import { holdsCell, type CellRange } from '../geo/grid';
+import { unsearchedGround } from '../geo/coverage';
+import { boxAround, clamp, distanceM, type LatLon } from '../geo/geo';
+import { boxOf, overlaps, rangeAround, type CellRange } from '../geo/grid';
 import { NearestPoint } from '../geo/nearest';
 import { tryLines, type PackedLines } from '../trails/lines';
 import type { Trail } from '../trails/trails';
 
-const SCRAP_M = 100;
+/** How far from their origin the lists go. */
+export const LIST_REACH_M = 50_000;
+/** How far the origin may move before the lists are read again. */
+export const ORIGIN_DRIFT_M = 500;
 export const PASSES_WITHIN_M = 250;
 
 export interface Measured<T> {
@@ -47,13 +51,38 @@ export const measureTrail = (origin: LatLon, { trail, parts }: NearTrail): Measu
   ...nearestOfParts(origin, parts),
 });
 
-const isScrap = ({ item }: MeasuredTrail): number => Number(item.lengthM < SCRAP_M);
+/** Enough to list the nearest from anywhere within a drift of where it was read for. */
+export interface Surroundings<T> {
+  items: T[];
+  /** Nothing is missing up to this far from the origin. */
+  reachM: number;
+}
 
-/** The trails that enter the range, nearest first and scraps last. */
-export function listTrails(trails: NearTrail[], range: CellRange, origin: LatLon): MeasuredTrail[] {
-  const isInRange = (cell: number): boolean => holdsCell(range, cell);
-  return trails
-    .filter(({ cells }) => cells.some(isInRange))
-    .map((trail) => measureTrail(origin, trail))
-    .sort((a, b) => isScrap(a) - isScrap(b) || byMetres(a, b));
+export const measurePoint = <T extends LatLon>(origin: LatLon, item: T): Measured<T> => ({
+  item,
+  metres: distanceM(origin, item),
+});
+
+export const nearestFirst = <T, M extends Measured<unknown>>(
+  { items, reachM }: Surroundings<T>,
+  origin: LatLon,
+  measure: (origin: LatLon, item: T) => M,
+): M[] =>
+  items
+    .map((item) => measure(origin, item))
+    .filter(({ metres }) => metres <= reachM)
+    .sort(byMetres);
+
+/** The rectangles that no area covers, for lists whose origin is near the anchor. */
+export function unsearchedAround(anchor: LatLon, areas: CellRange[]): CellRange[] {
+  const near = rangeAround(boxAround(anchor, LIST_REACH_M + ORIGIN_DRIFT_M));
+  return unsearchedGround(areas.filter((area) => overlaps(area, near)));
+}
+
+export function distanceToRangesM(origin: LatLon, ranges: CellRange[]): number {
+  return ranges.reduce((least, range) => {
+    const { south, west, north, east } = boxOf(range);
+    const nearest = { lat: clamp(origin.lat, south, north), lon: clamp(origin.lon, west, east) };
+    return Math.min(least, distanceM(origin, nearest));
+  }, Infinity);
 }

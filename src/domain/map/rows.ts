@@ -1,9 +1,6 @@
-import { boxHolds, distanceM, type LatLon } from '../geo/geo';
-import { boxOf, type CellRange } from '../geo/grid';
-import { byHeight } from '../peaks/elevation';
 import type { Peak } from '../peaks/peaks';
-import type { Frame } from './frame';
-import { byMetres, listTrails, type MeasuredTrail, type NearTrail } from './nearby';
+import type { Place } from '../places/places';
+import type { Measured, MeasuredTrail } from './nearby';
 import type { Selection } from './selection';
 
 /** One row of the sheet. */
@@ -12,34 +9,24 @@ export type Row = Extract<Selection, { kind: 'peak' | 'place' | 'trail' }> & {
   otherName?: string | null;
 };
 
-export type PeakOrder = 'nearest' | 'highest';
+export type SheetTab = 'peaks' | 'trails' | 'places';
 
-function within(range: CellRange, peaks: Peak[]): Peak[] {
-  const box = boxOf(range);
-  return peaks.filter((peak) => boxHolds(box, peak));
+export interface Rows {
+  rows: Row[];
+  hasMore: boolean;
+  /** Until then, having no rows does not mean that there are none. */
+  isRead: boolean;
+  isFiltered?: boolean;
+  /** How many a grade limit cannot judge. */
+  unknown?: number;
 }
 
-/** The frame's peaks, each once, from what was read for its two windows. */
-export function peaksOfFrame(frame: Frame, inView: Peak[], aroundUser: Peak[]): Peak[] {
-  const listed = within(frame.peaks.range, inView);
-  if (!frame.aroundUser) return listed;
-  const keys = new Set(listed.map(({ key }) => key));
-  return listed.concat(
-    within(frame.aroundUser.range, aroundUser).filter(({ key }) => !keys.has(key)),
-  );
-}
+export const peakRow = ({ item }: Measured<Peak>): Row => ({ kind: 'peak', peak: item });
 
-export function peakRows(peaks: Peak[], origin: LatLon, order: PeakOrder): Row[] {
-  const measured = peaks.map((item) => ({ item, metres: distanceM(origin, item) })).sort(byMetres);
-  if (order === 'highest') measured.sort((a, b) => byHeight(a.item, b.item));
-  return measured.map(({ item }) => ({ kind: 'peak', peak: item }));
-}
+export const placeRow = ({ item }: Measured<Place>): Row => ({ kind: 'place', place: item });
 
 export const trailRow = ({ item, place }: MeasuredTrail): Row => ({
   kind: 'trail',
   trail: item,
   at: place,
 });
-
-export const trailRows = ({ trails, origin }: Frame, read: NearTrail[]): Row[] =>
-  trails ? listTrails(read, trails.range, origin).map(trailRow) : [];

@@ -3,6 +3,7 @@ import { aimAt, aimAtBox, aimAtSelection, isCovered, type Screen } from './aim';
 import { OPENING_PITCH, type Camera, type Destination, type MapView } from './camera';
 import { isNewHeading, isNews, isOld, type Fix } from './fix';
 import { frameOf, type Frame } from './frame';
+import { readPlace } from './link';
 import { keyOf, type Selection } from './selection';
 import { windowsForMap, type ViewWindows } from './windows';
 
@@ -29,6 +30,8 @@ interface State {
   /** The last box that was asked for, which the sheet must not cover. */
   framed: Box | null;
   nameText: string;
+  /** The user has asked for lists from the map's centre, although their position is known. */
+  listsFromCentre: boolean;
   fix: Fix | null;
   heading: number | null;
 }
@@ -51,6 +54,7 @@ export type MapEvent =
   | { type: 'back' }
   | { type: 'closed' }
   | { type: 'typed'; text: string }
+  | { type: 'originChosen'; listsFromCentre: boolean }
   | { type: 'went'; to: Destination }
   | { type: 'returned'; to: Camera }
   | { type: 'zoomedIn' }
@@ -82,6 +86,7 @@ function startAt(screen: Screen, place: Destination): State {
     hasWalk: false,
     framed: null,
     nameText: '',
+    listsFromCentre: false,
     fix: null,
     heading: null,
   };
@@ -138,7 +143,11 @@ function turn(session: State, heading: number | null): Step {
 function locate(session: State): Step {
   const { view, steering, heading, fix, cards, screen } = session;
   const turns = steering === 'position' && heading !== null;
-  const next: State = { ...withNoReturn(session), steering: turns ? 'compass' : 'position' };
+  const next: State = {
+    ...withNoReturn(session),
+    steering: turns ? 'compass' : 'position',
+    listsFromCentre: false,
+  };
   if (!fix) return stay(next);
   const bearing = steering === 'compass' ? 0 : view.bearing;
   const lift = cards.length > 0 ? screen.lift : 0;
@@ -176,7 +185,16 @@ function close(session: State): Step {
   return next ? move(closed, next) : stay(closed);
 }
 
+const goTo = (session: State, place: Destination): Step =>
+  move(
+    { ...inHand(session), cards: [], nameText: '', listSlide: { to: 'peek' } },
+    aimAt({ ...session.view, lift: 0 }, place),
+  );
+
 function type(session: State, nameText: string): Step {
+  // Coordinates that come a digit at a time may be unfinished, and wait for Enter.
+  const pasted = Math.abs(nameText.length - session.nameText.length) > 1 && readPlace(nameText);
+  if (pasted && 'place' in pasted) return goTo(session, pasted.place);
   const listSlide = { to: nameText === '' ? 'half' : 'full' } as const;
   return stay({ ...withNoReturn(claimed(session)), cards: [], nameText, listSlide });
 }
@@ -228,11 +246,10 @@ function act(session: State, event: MapEvent): Step {
       return close(session);
     case 'typed':
       return type(session, event.text);
+    case 'originChosen':
+      return stay({ ...session, listsFromCentre: event.listsFromCentre });
     case 'went':
-      return move(
-        { ...inHand(session), cards: [], nameText: '', listSlide: { to: 'peek' } },
-        aimAt({ ...view, lift: 0 }, event.to),
-      );
+      return goTo(session, event.to);
     case 'returned':
       return move(inHand(session), { ...event.to, width: view.width, height: view.height });
     case 'zoomedIn':
@@ -262,12 +279,17 @@ function act(session: State, event: MapEvent): Step {
 
 /** Works out what is drawn and listed. What is in memory is kept while it serves. */
 function settle(state: State, last?: MapSession): MapSession {
-  const { view, listView, fix } = state;
+  const { view, listView, fix, listsFromCentre } = state;
   const drawn = last?.view === view ? last.drawn : windowsForMap(view, last?.drawn);
-  const isSame = last?.listView === null && last.view === view && last.fix === fix;
+  const isSame =
+    last?.listView === null &&
+    last.view === view &&
+    last.fix === fix &&
+    last.listsFromCentre === listsFromCentre;
   // A list that will be returned to keeps its rows, and is framed anew when its view is back.
   const kept = listView || isSame ? last?.frame : undefined;
-  return { ...state, drawn, frame: kept ?? frameOf(view, fix, drawn, last?.frame) };
+  const frame = kept ?? frameOf(view, listsFromCentre ? null : fix, drawn, last?.frame);
+  return { ...state, drawn, frame };
 }
 
 export const startSession = (screen: Screen, place: Destination): MapSession =>

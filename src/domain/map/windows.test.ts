@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { cellAt, holdsRange, rangeAround } from '../geo/grid';
 import { groundInView, isTooWideToSearch, searchBox } from './camera';
-import { trailWindowFor, windowsForMap } from './windows';
+import { windowsForMap } from './windows';
 
 const real = (min, max) => fc.integer({ min: min * 1e4, max: max * 1e4 }).map((n) => n / 1e4);
 const anyView = fc.record({
@@ -93,10 +93,4 @@ test('far out, peaks thin with each zoom level, but not for a drift', () => {
     2, 4, 8,
   ]);
   expect([8.95, 8.9].map((zoom) => after({ zoom: 9 }, { zoom }).peaks.step)).toEqual([2, 4]);
-});
-
-test('trails are read again once the origin has moved far enough to change their nearest parts', () => {
-  const held = trailWindowFor(searchBox(view), view);
-  const isKept = (lat) => trailWindowFor(searchBox(view), { lat, lon: 8 }, held) === held;
-  expect([46.51, 46.54].map(isKept)).toEqual([true, false]);
 });

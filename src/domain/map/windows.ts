@@ -1,6 +1,5 @@
-import { boxAround, clamp, distanceM, wrapLon, type LatLon } from '../geo/geo';
+import { boxAround, wrapLon } from '../geo/geo';
 import {
-  boxOf,
   COLUMNS,
   holdsRange,
   rangeAround,
@@ -94,30 +93,3 @@ export const windowsForMap = (view: MapView, held?: ViewWindows): ViewWindows =>
   peaks: peakWindowFor(view, held?.peaks),
   paths: pathWindowFor(view, held?.paths),
 });
-
-/** How far the origin may move before the trails are read again. */
-export const ORIGIN_DRIFT_M = 2500;
-
-/** The ground whose trails are listed. */
-export interface TrailWindow extends CellRange {
-  /** Distances are measured from here, or from nearby. */
-  origin: LatLon;
-  /** The listed place nearest to the origin. Of too many trails, those around it are read. */
-  focus: LatLon;
-}
-
-export function trailWindowFor(
-  range: CellRange,
-  { lat, lon }: LatLon,
-  held?: TrailWindow | null,
-): TrailWindow {
-  const origin = { lat, lon };
-  const box = boxOf(range);
-  const focus = { lat: clamp(lat, box.south, box.north), lon: clamp(lon, box.west, box.east) };
-  const isHeld =
-    held &&
-    holdsRange(held, range) &&
-    distanceM(held.origin, origin) <= ORIGIN_DRIFT_M &&
-    distanceM(held.focus, focus) <= ORIGIN_DRIFT_M;
-  return isHeld ? held : { ...withMargin(range), origin, focus };
-}

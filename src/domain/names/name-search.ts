@@ -1,4 +1,6 @@
+import type { PlaceKind } from '../places/places';
 import { isGeneric } from './generic-words';
+import { kindsCalled } from './kind-words';
 import { cutName, foldName } from './names';
 
 /** Every spelling of a thing's names between bars: with spaces around each word, and with none. */
@@ -51,6 +53,8 @@ export interface NameQuery {
   needed: string[];
   /** The closest kinds of match first. The rest come after them all. */
   tiers: Tier[];
+  /** Places of these kinds match too, and before any name. */
+  kinds: PlaceKind[];
 }
 
 /** The words that tell a name from others. In "Pic de la" there are none, so all count. */
@@ -73,7 +77,7 @@ export function nameQuery(text: string): NameQuery | null {
     tiers.push(wholeWords(typed), wordStarts(typed), ['letters', [typed.join('')]]);
   if (needed.length < typed.length)
     tiers.push(wholeName(needed), wholeWords(needed), wordStarts(needed));
-  return { needed, tiers };
+  return { needed, tiers, kinds: kindsCalled(phrase) };
 }
 
 export const isMatch = ({ letters }: NameKeys, { needed }: NameQuery): boolean =>

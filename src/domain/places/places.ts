@@ -1,4 +1,6 @@
 import type { LatLon } from '../geo/geo';
+import { formatHeight } from '../quantities/format';
+import type { Units } from '../quantities/units';
 
 export const PLACE_WORDS = {
   hut: 'Hut',
@@ -25,3 +27,11 @@ export interface Place extends LatLon {
 
 /** Most car parks have no name. */
 export const titleOfPlace = ({ name, kind }: Place): string => name ?? PLACE_WORDS[kind];
+
+/** What there is to say under its title. */
+export const factsOfPlace = ({ name, kind, elevationM }: Place, units: Units): string[] =>
+  [
+    name !== null && PLACE_WORDS[kind],
+    elevationM !== null && formatHeight(elevationM, units),
+    kind === 'spring' && 'Not mapped as drinkable',
+  ].filter((fact) => fact !== false);

@@ -88,6 +88,51 @@ test('trails, routes by their ref, and places are found too', async () => {
   expect(await found('komahuette', 'places')).toEqual(['Refugi de Coma (Komahütte)']);
 });
 
+test.each(['mittelhorm', 'nittelhorn', 'mitelhorn', 'mittelhhorn', 'mount mittlhorn'])(
+  '%j finds the name that is one letter off, in the cache and the journal',
+  async (text) => {
+    await search(valley());
+    const found = await findByName(text, HERE, [manual('Kleines Mittelhorn', 46.5)]);
+    expect([said(found.peaks), found.allowsTypo]).toEqual([
+      ['Mittelhorn', 'Kleines Mittelhorn'],
+      true,
+    ]);
+  },
+);
+
+test('no typo is assumed where anything matches as typed, nor in a number, nor twice in a word', async () => {
+  await search([
+    ...valley(),
+    node(8, 46.55, 8, { name: 'Talberg' }),
+    node(9, 46.56, 8, { name: 'Punkt 2011' }),
+  ]);
+  expect(await peaksFor('talwerg')).toEqual(['Talberg']);
+  for (const text of ['talwe', 'punkt 2012', 'mitelhorm']) expect(await peaksFor(text)).toEqual([]);
+});
+
+test('a kind of place is found by its plain words, nearest first, named or not', async () => {
+  await searchClose([
+    node(1, 46.5, 8, { name: 'Water' }),
+    place(2, 46.501, 8, { place: 'village', name: 'Waterloo' }),
+    place(3, 46.53, 8, { amenity: 'drinking_water' }),
+    place(4, 46.52, 8, { natural: 'spring', name: 'Font Freda' }),
+    place(5, 46.55, 8, { amenity: 'shelter' }),
+    place(6, 46.54, 8, { tourism: 'alpine_hut', name: 'Cabane' }),
+    place(7, 46.56, 8, { amenity: 'parking' }),
+  ]);
+  for (const [text, kinds] of [
+    ['Water', ['spring', 'water', 'village']],
+    ['drinking water', ['water']],
+    ['shelter', ['hut', 'shelter']],
+    ['huts', ['hut']],
+    ['parking', ['parking']],
+    ['car park', ['parking']],
+  ]) {
+    const { best, places } = await findByName(text, HERE, []);
+    expect([best, places.items.map(({ item }) => item.kind)]).toEqual(['places', kinds]);
+  }
+});
+
 test('a long list of matches holds the nearest, and says that there are more', async () => {
   await search(
     Array.from({ length: 150 }, (_, i) => node(i + 1, 46.59 - i / 1e4, 8, { name: `Tower ${i}` })),
@@ -125,6 +170,16 @@ describeWithShared('on real ground', () => {
     expect(await first('GRP', 'trails')).toBe('GRP La volta a Andorra');
     expect(await first('refugi', 'places')).toMatch(/^Refugi /);
     expect(await first('Arinsal', 'places')).toBe('Arinsal');
+    for (const [text, name] of [
+      ['Refugi de Comapedrosa', /^Refugi de Comapedrosa$/],
+      ['refugi de comapedrossa', /^Refugi de Comapedrosa$/],
+      ['cami del canal', /^Cam. del Canal$/i],
+      ['comapedrossa', /^Pic de Comapedrosa$/],
+      ['serera', /^Pic de (la )?Serrera$/],
+    ]) {
+      const found = await findByName(text, ARINSAL, []);
+      expect(said(found[found.best])[0]).toMatch(name);
+    }
   });
 
   test('every peak of Andorra is found without its de, del and la, and backwards', async () => {

@@ -8,9 +8,10 @@ import {
   type NameQuery,
   type Tier,
 } from '@/domain/names/name-search';
+import { correctionsOf, halvesOf, mayHaveTypo } from '@/domain/names/typos';
 import { showCached } from '@/domain/peaks/pairing';
 import { isNamed, type CachedPeak, type Peak } from '@/domain/peaks/peaks';
-import type { Place } from '@/domain/places/places';
+import type { Place, PlaceKind } from '@/domain/places/places';
 import type { Trail } from '@/domain/trails/trails';
 import type { SqlValue } from '../sqlite/database';
 import { areaCache } from './database';
@@ -22,9 +23,11 @@ import { splitNames } from './way-rows';
 const PEAK_LIMIT = 100;
 const TRAIL_LIMIT = 30;
 const PLACE_LIMIT = 30;
+// Between equal matches. Trails are named after the rest, so come last.
+const BY_PRIORITY = ['peaks', 'places', 'trails'] as const;
 
 interface Ranked {
-  /** 0 is the closest match. */
+  /** The lowest is the closest match. */
   rank: number;
 }
 
@@ -43,27 +46,43 @@ export interface NameMatches {
   /** `place` is the trail's nearest point. */
   trails: Matches<Match<Trail> & { place: LatLon }>;
   places: Matches<Match<Place>>;
+  /** Which of the three begins with the best match of all. */
+  best: (typeof BY_PRIORITY)[number] | null;
+  /** Nothing matched as typed, and these are a letter off. */
+  allowsTypo: boolean;
 }
 
 interface Search {
   query: NameQuery;
   origin: LatLon;
+  allowsTypo: boolean;
   signal?: AbortSignal;
 }
 
 /** The only ranking: by the query's tiers, then by nearness on a flat map. One over the limit tells of more. */
 async function selectBest<Row>(
-  { query, origin, signal }: Search,
+  { query, origin, allowsTypo, signal }: Search,
   columns: string,
   [from, ...fromParams]: [from: string, ...params: SqlValue[]],
   limit: number,
+  kinds: PlaceKind[] = [],
 ): Promise<(Row & Ranked)[]> {
   function select(filter: Tier, tiers: Tier[]): Promise<(Row & Ranked)[]> {
     const params = [...fromParams];
     const bound = (value: SqlValue): string => `?${params.push(value)}`;
+    function holdsText(key: string, text: string): string {
+      if (!allowsTypo || text.length === 1) return `instr(${key}, ${bound(text)})`;
+      const halves = halvesOf(text).map((half) => `instr(${key}, ${bound(half)})`);
+      const meant = correctionsOf(text).map((each) => `${key} GLOB ${bound(`*${each}*`)}`);
+      return `(${halves.join(' OR ')}) AND (${meant.join(' OR ')})`;
+    }
     const holds = ([key, texts]: Tier): string =>
-      texts.map((text) => `instr(${key}, ${bound(text)})`).join(' AND ');
-    const ranks = tiers.map((tier, rank) => `WHEN ${holds(tier)} THEN ${rank}`);
+      texts.map((text) => holdsText(key, text)).join(' AND ');
+    const ofKind = kinds.map((kind) => `kind = ${bound(kind)}`);
+    const ranks = [
+      ...ofKind.map((test) => `WHEN ${test} THEN -1`),
+      ...tiers.map((tier, rank) => `WHEN ${holds(tier)} THEN ${rank}`),
+    ];
     const north = `(lat - ${bound(origin.lat)})`;
     const lon = bound(origin.lon);
     // The short way round the earth.
@@ -73,7 +92,7 @@ async function selectBest<Row>(
     const rank = `CASE ${ranks.join(' ')} ELSE ${ranks.length} END`;
     // The inner query needs only the keys and places, which an index holds apart from the wide rows.
     const statement = `SELECT ${columns}, ${rank} AS rank FROM ${from} WHERE rowid IN (
-      SELECT rowid FROM ${from} WHERE ${holds(filter)}
+      SELECT rowid FROM ${from} WHERE ${[...ofKind, holds(filter)].join(' OR ')}
       ORDER BY ${rank}, ${north} * ${north} + ${east} * ${east} * ${squeeze} LIMIT ${limit + 1})`;
     // A keystroke that was overtaken does not keep the database from the next one.
     return areaCache.read(async (sql) => (signal?.aborted ? [] : sql.all(statement, params)));
@@ -94,7 +113,12 @@ const SAVED = `(SELECT key AS rowid, value ->> 0 AS letters, value ->> 1 AS word
   value ->> 2 AS lat, value ->> 3 AS lon FROM json_each(?1))`;
 
 async function rankSaved(search: Search, saved: Peak[]): Promise<[Peak, number][]> {
-  const matching = saved.filter((summit) => isMatch(keysOf(summit), search.query));
+  const halves = halvesOf(search.query.needed[0]!);
+  const matching = saved.filter((summit) =>
+    search.allowsTypo
+      ? halves.some((half) => keysOf(summit).letters.includes(half))
+      : isMatch(keysOf(summit), search.query),
+  );
   if (matching.length === 0) return [];
   const table = matching.map((summit) => {
     const { letters, words } = keysOf(summit);
@@ -171,6 +195,7 @@ async function findPlaces(search: Search): Promise<NameMatches['places']> {
     `${PLACE_COLUMNS}, other_names AS others`,
     ['places'],
     PLACE_LIMIT,
+    search.query.kinds,
   );
   const matches = rows.map(({ rank, others, ...item }) => ({
     item,
@@ -179,6 +204,19 @@ async function findPlaces(search: Search): Promise<NameMatches['places']> {
     otherName: otherNameMatched(item.name, splitNames(others), search.query),
   }));
   return bestOf(matches, PLACE_LIMIT);
+}
+
+async function findAll(search: Search, saved: Peak[]): Promise<NameMatches> {
+  const found = {
+    peaks: await findPeaks(search, saved),
+    trails: await findTrails(search),
+    places: await findPlaces(search),
+  };
+  if (search.signal?.aborted) throw new Error('The name search was overtaken');
+  const [best = null] = BY_PRIORITY.filter((kind) => found[kind].items.length > 0).sort(
+    (a, b) => found[a].items[0]!.rank - found[b].items[0]!.rank,
+  );
+  return { ...found, best, allowsTypo: search.allowsTypo };
 }
 
 const NONE = { items: [], hasMore: false };
@@ -191,13 +229,8 @@ export async function findByName(
   signal?: AbortSignal,
 ): Promise<NameMatches> {
   const query = nameQuery(text);
-  if (!query) return { peaks: NONE, trails: NONE, places: NONE };
-  const search = { query, origin, signal };
-  const found = {
-    peaks: await findPeaks(search, saved),
-    trails: await findTrails(search),
-    places: await findPlaces(search),
-  };
-  if (signal?.aborted) throw new Error('The name search was overtaken');
-  return found;
+  if (!query) return { peaks: NONE, trails: NONE, places: NONE, best: null, allowsTypo: false };
+  const exact = await findAll({ query, origin, allowsTypo: false, signal }, saved);
+  if (exact.best || query.kinds.length > 0 || !mayHaveTypo(query.needed)) return exact;
+  return findAll({ query, origin, allowsTypo: true, signal }, saved);
 }

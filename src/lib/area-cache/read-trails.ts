@@ -1,5 +1,5 @@
-import { EQUATOR_DEGREE_M, RADIANS, type LatLon } from '@/domain/geo/geo';
-import { CELL_DEGREES, cellAt, cellsNear, COLUMNS, withNeighbours } from '@/domain/geo/grid';
+import { EQUATOR_DEGREE_M, type LatLon } from '@/domain/geo/geo';
+import { CELL_DEGREES, cellAt, cellsNear, withNeighbours } from '@/domain/geo/grid';
 import { NearestPoint } from '@/domain/geo/nearest';
 import {
   byMetres,
@@ -8,9 +8,7 @@ import {
   PASSES_WITHIN_M,
   type Measured,
   type MeasuredTrail,
-  type NearTrail,
 } from '@/domain/map/nearby';
-import { ORIGIN_DRIFT_M, type TrailWindow } from '@/domain/map/windows';
 import { showCached } from '@/domain/peaks/pairing';
 import type { Peak } from '@/domain/peaks/peaks';
 import { mapInSlices } from '@/domain/slices';
@@ -18,14 +16,11 @@ import { wayInKey, type Trail } from '@/domain/trails/trails';
 import type { Sql } from '../sqlite/database';
 import { LIST } from '../sqlite/list';
 import { areaCache } from './database';
-import { inRange, rangeParams } from './in-range';
 import { readPeaksInCells } from './read-peaks';
 import { selectTrails, withLines, type TrailRow } from './trail-rows';
 
-const MOST_LISTED = 300;
-
 /** Picks the cells that can hold a trail's nearest point from anywhere within a drift of the origin. */
-function nearestCells(origin: LatLon, driftM: number): (cells: number[]) => number[] {
+export function nearestCells(origin: LatLon, driftM: number): (cells: number[]) => number[] {
   const from = new NearestPoint(origin);
   const slack = Math.SQRT2 * CELL_DEGREES + (2 * driftM) / EQUATOR_DEGREE_M;
   return (cells) => {
@@ -38,31 +33,6 @@ function nearestCells(origin: LatLon, driftM: number): (cells: number[]) => numb
       .map(({ cell }) => cell);
   };
 }
-
-export interface TrailsInWindow {
-  trails: NearTrail[];
-  /** There are too many to list, and these are the nearest. */
-  hasMore: boolean;
-}
-
-export const readTrails = (window: TrailWindow): Promise<TrailsInWindow> =>
-  areaCache.read(async (sql) => {
-    const focus = cellAt(window.focus.lat, window.focus.lon);
-    const north = `(cell / ${COLUMNS} - ${Math.floor(focus / COLUMNS)})`;
-    const east = `(cell % ${COLUMNS} - ${focus % COLUMNS})`;
-    const rows = await selectTrails(
-      sql,
-      `(SELECT trail FROM ${inRange('trail_lines')} GROUP BY trail
-        ORDER BY min(${north} * ${north} + ${east} * ${east} * ?) LIMIT ${MOST_LISTED + 1}
-       ) CROSS JOIN trails ON trails.id = trail`,
-      [...rangeParams(window), Math.cos(window.focus.lat * RADIANS) ** 2],
-    );
-    const choose = nearestCells(window.origin, ORIGIN_DRIFT_M);
-    return {
-      trails: await withLines(sql, rows.slice(0, MOST_LISTED), choose),
-      hasMore: rows.length > MOST_LISTED,
-    };
-  });
 
 /** The trails that a way is part of, routes first. */
 export async function selectTrailsOn(sql: Sql, osmId: number): Promise<TrailRow[]> {

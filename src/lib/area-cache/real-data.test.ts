@@ -1,10 +1,9 @@
-import { rangeAround } from '@/domain/geo/grid';
-import { listTrails } from '@/domain/map/nearby';
-import { trailWindowFor } from '@/domain/map/windows';
+import { measureTrail, nearestFirst } from '@/domain/map/nearby';
 import { CAUTION } from '@/domain/trails/traits';
 import { cachedIn, storeRegion, wholeCache } from '@test/cache';
 import { describeWithShared, REGIONS } from '@test/shared-data';
-import { readTrail, readTrails } from './read-trails';
+import { readNearestTrails } from './read-nearest';
+import { readTrail } from './read-trails';
 
 const sumOf = (items, measure) => items.reduce((sum, item) => sum + measure(item), 0);
 const expectLength = ({ lengthM }, metres) =>
@@ -100,12 +99,8 @@ describeWithShared('real regions', () => {
   test('standing on the Northville-Placid Trail, it is underfoot', async () => {
     await storeRegion('adirondacks');
     const here = { lat: 44.1343727, lon: -74.1704102 };
-    const cells = rangeAround({ south: 44, north: 44.3, west: -74.3, east: -74 });
-    const [nearest] = listTrails(
-      (await readTrails(trailWindowFor(cells, here))).trails,
-      cells,
-      here,
-    );
+    const read = await readNearestTrails({ anchor: here, count: 5 });
+    const [nearest] = nearestFirst(read, here, measureTrail);
     expect(nearest.item.name).toMatch(/Northville.Placid/);
     expect(nearest.metres).toBeLessThan(5);
   });

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { PLACE_WORDS, type Place } from '@/domain/places/places';
-import { formatHeight } from '@/domain/quantities/format';
+import { factsOfPlace, type Place } from '@/domain/places/places';
 import { useUnits } from '@/hooks/use-units';
 import { Panel } from '../../ui/Panel';
 import { StyledText } from '../../ui/StyledText';
@@ -10,11 +9,7 @@ import { CoordinatesLine } from '../../ui/CoordinatesLine';
 import { TrailsNearby } from './TrailsNearby';
 
 export function ChosenPlace({ place }: { place: Place }): ReactNode {
-  const units = useUnits();
-  const facts = [
-    place.name !== null && PLACE_WORDS[place.kind],
-    place.elevationM !== null && formatHeight(place.elevationM, units),
-  ].filter(Boolean);
+  const facts = factsOfPlace(place, useUnits());
   return (
     <>
       <CardWalks selection={{ kind: 'place', place }} />

@@ -38,12 +38,12 @@ export function AreaSearchButton({
     if (isSearching) return { label: 'Cancel search', icon: 'x', act: cancelSearch };
     if (restSeconds > 0) return { label: `Search again in ${restSeconds} s`, icon: 'clock' };
     if (!frame) return null;
-    const { isTooWide, box } = frame;
+    const { isTooWide, box, kind } = frame;
     if (isTooWide) {
       const act = (): void => dispatch({ type: 'zoomedIn' });
       return { label: 'Zoom in to search', icon: 'zoom-in', act };
     }
-    const act = (): void => void searchArea(box, { refresh: isUpToDate });
+    const act = (): void => void searchArea(box, { kind, refresh: isUpToDate });
     if (isUpToDate) return { label: 'Refresh', icon: 'refresh-cw', act };
     return { label: 'Search this area', icon: 'download', act, isUrged: true };
   }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useSubmitName } from '@/hooks/discover/use-name-search';
 import { usePalette } from '@/hooks/use-palette';
 import { demo } from '@/lib/demo/demo';
 import { dispatch, pick, useMapSession } from '@/store/map-session';
@@ -31,6 +32,12 @@ function StatusBarHaze({ height }: { height: number }): ReactNode {
   );
 }
 
+function onType(text: string): void {
+  dispatch({ type: 'typed', text });
+  // Pasted coordinates have moved the map and emptied the field.
+  if (useMapSession.getState().nameText !== text) Keyboard.dismiss();
+}
+
 interface TopBarProps {
   safeTop: number;
   hasCard: boolean;
@@ -41,6 +48,7 @@ interface TopBarProps {
 
 export function TopBar({ safeTop, hasCard, onPillHeight, onHeight }: TopBarProps): ReactNode {
   const text = useMapSession((session) => session.nameText);
+  const submit = useSubmitName();
   const floating = useDepth('floating');
   return (
     <>
@@ -62,7 +70,8 @@ export function TopBar({ safeTop, hasCard, onPillHeight, onHeight }: TopBarProps
             <NameFilter
               name="Search peaks and trails"
               value={text}
-              onChange={(next) => dispatch({ type: 'typed', text: next })}
+              onChange={onType}
+              onSubmit={submit}
             />
           </View>
           <RoundButton name="Map key" onPress={() => pick({ kind: 'key' }, 'map')}>

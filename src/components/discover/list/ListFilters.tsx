@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { PeakListing } from '@/hooks/discover/use-sheet';
+import { dispatch, useMapSession } from '@/store/map-session';
 import { Touchable } from '../../ui/Button';
 import { Chip, Chips } from '../../ui/Choices';
 import { Icon } from '../../ui/Icon';
@@ -26,10 +26,8 @@ export function FilterButton(props: {
 }
 
 /** The order and the limits of the list, which the filter button opens. */
-export function ListFilters(
-  props: ListProps & { onList: (listing: PeakListing) => void },
-): ReactNode {
-  const { tab, listing, onList } = props;
+export function ListFilters({ content, tab, listing, onList }: ListProps): ReactNode {
+  const fromCentre = useMapSession((session) => session.listsFromCentre);
   return (
     <View className="flex-row flex-wrap gap-x-2">
       {tab === 'peaks' && (
@@ -50,6 +48,22 @@ export function ListFilters(
           />
         </>
       )}
+      {(fromCentre || content.frame.origin.fix) && (
+        <Chip
+          label="From the map’s centre"
+          isOn={fromCentre}
+          onPress={() => dispatch({ type: 'originChosen', listsFromCentre: !fromCentre })}
+        />
+      )}
+      {tab === 'places' &&
+        ['Water', 'Shelter', 'Parking'].map((text) => (
+          <Chip
+            key={text}
+            label={text}
+            isOn={false}
+            onPress={() => dispatch({ type: 'typed', text })}
+          />
+        ))}
       {tab !== 'places' && <WalkFilters of={tab} />}
     </View>
   );

@@ -11,27 +11,28 @@ export function ListHeader({
   tab,
   children,
 }: ListProps & { children: ReactNode }): ReactNode {
-  const { frame, isByName, tabs, now } = content;
+  const { frame, byName, tabs, now } = content;
+  const { rows, isFiltered, unknown = 0 } = tabs[tab];
+  const remark = byName
+    ? byName.allowsTypo && 'Similar names'
+    : isFiltered
+      ? 'Filtered'
+      : tab === 'peaks' && content.isByHeight && 'Highest in view';
   return (
     <View>
-      {!isByName && <SaveForOffline box={frame.isTooWide ? null : frame.box} />}
+      {!byName && <SaveForOffline box={frame.isTooWide ? null : frame.box} />}
       {children}
-      {tabs[tab].isFiltered && (
-        <UnknownDifficulty
-          count={tabs[tab].unknown ?? 0}
-          noun={tab === 'peaks' ? 'peak' : 'trail'}
-        />
+      {isFiltered && (
+        <UnknownDifficulty count={unknown} noun={tab === 'peaks' ? 'peak' : 'trail'} />
       )}
-      {tabs[tab].rows.length > 0 && (
+      {rows.length > 0 && (
         <View className="flex-row flex-wrap justify-between gap-x-2 px-1 pb-1">
           <StyledText as="caption" tone="muted">
             Distances from {nameOfOrigin(frame.origin, now)}
           </StyledText>
-          {tabs[tab].isFiltered && (
-            <StyledText as="caption" tone="action">
-              Filtered
-            </StyledText>
-          )}
+          <StyledText as="caption" tone="accent">
+            {remark}
+          </StyledText>
         </View>
       )}
     </View>

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { wouldFetch } from '@/domain/map/ground-words';
-import { useSheet, type PeakListing, type SheetTab } from '@/hooks/discover/use-sheet';
+import type { SheetTab } from '@/domain/map/rows';
+import { FIRST_LISTING, useSheet } from '@/hooks/discover/use-sheet';
 import { useMapSession } from '@/store/map-session';
 import { Segments } from '../../ui/Choices';
 import { AreaSearchButton } from '../controls/AreaSearchButton';
@@ -14,8 +15,7 @@ import { ListHeader } from './ListHeader';
 import { NearbyRows } from './NearbyRows';
 
 const TITLES: Record<SheetTab, string> = { peaks: 'Peaks', trails: 'Trails', places: 'Places' };
-const BY_PRIORITY: SheetTab[] = ['peaks', 'places', 'trails'];
-const EVERY_PEAK: PeakListing = { order: 'nearest', unclimbedOnly: false };
+const TABS = Object.keys(TITLES) as SheetTab[];
 
 /** It stays mounted under a card, and so keeps its height and its place in the list. */
 export function NearbySheet(props: OverMapProps & { isHidden: boolean }): ReactNode {
@@ -23,41 +23,42 @@ export function NearbySheet(props: OverMapProps & { isHidden: boolean }): ReactN
   const sheet = useRef<SheetHandle>(null);
   const text = useMapSession((session) => session.nameText);
   const [choice, setChoice] = useState<{ tab: SheetTab; text: string }>({ tab: 'peaks', text });
-  const [listing, setListing] = useState(EVERY_PEAK);
+  const [listing, setListing] = useState(FIRST_LISTING);
   const [showsFilters, setShowsFilters] = useState(false);
   const content = useSheet(listing);
-  const { frame, ground, tabs, isByName, error } = content;
+  const { frame, ground, tabs, byName, error } = content;
 
   const slide = useMapSession((session) => session.listSlide);
   useEffect(() => sheet.current?.snapToIndex(STOPS[slide.to]), [slide]);
 
   const hasRows = (tab: SheetTab): boolean => tabs[tab].rows.length > 0;
-  const offered: SheetTab[] = hasRows('places')
-    ? ['peaks', 'trails', 'places']
-    : ['peaks', 'trails'];
-  const chosen = offered.includes(choice.tab) ? choice.tab : 'peaks';
-  // A newly typed name shows a tab that has matches. Trails are named after the rest, so come last.
-  const tab = isByName && choice.text !== text ? (BY_PRIORITY.find(hasRows) ?? chosen) : chosen;
-  // A count is a claim about the ground, which takes a search and a read to make.
-  const isKnown = isByName || (ground !== null && ground.searched.extent !== 'none');
+  // A newly typed name shows the tab of its best match.
+  const tab = (choice.text !== text && byName?.best) || choice.tab;
+  // A count of none is a claim about the area, which takes a search and a read to make.
+  const isKnown = (each: SheetTab): boolean => {
+    const coverage = each === 'places' ? ground?.closelySearched : ground?.searched;
+    return !!byName || (!!coverage && coverage.extent !== 'none' && !content.isOverview);
+  };
   const titleOf = (each: SheetTab): string => {
     const { rows, hasMore, isRead } = tabs[each];
-    const isListed = isByName || each === 'peaks' || frame.trails !== null;
-    const hasCount = hasRows(each) || (isRead && isKnown && isListed && !error);
+    const hasCount = hasRows(each) || (isRead && isKnown(each) && !error);
     return hasCount ? `${TITLES[each]} (${rows.length}${hasMore ? '+' : ''})` : TITLES[each];
   };
+  // Neither a step nor a turn of the user makes it another list.
+  const listedFrom = !byName && !frame.origin.fix && frame.anchor;
+  const list = { content, tab, listing, onList: setListing };
 
   const head = (
     <>
       {!isHidden && <Notices box={frame.box} />}
       <View className="px-3 pb-1">
-        {!isByName && <StatusLine content={content} />}
-        {(isKnown || content.hasPeaks || offered.some(hasRows)) && (
+        {!byName && <StatusLine content={content} />}
+        {(isKnown('peaks') || content.hasPeaks || TABS.some(hasRows)) && (
           <View className="flex-row items-center gap-1">
             <View className="flex-1">
               <Segments
                 name="What to list"
-                options={offered.map((each) => [each, titleOf(each)])}
+                options={TABS.map((each) => [each, titleOf(each)])}
                 value={tab}
                 onChange={(next) => {
                   setChoice({ tab: next, text });
@@ -65,7 +66,7 @@ export function NearbySheet(props: OverMapProps & { isHidden: boolean }): ReactN
                 }}
               />
             </View>
-            {!isByName && (
+            {!byName && (
               <FilterButton
                 isOn={tabs[tab].isFiltered === true}
                 isOpen={showsFilters}
@@ -107,15 +108,17 @@ export function NearbySheet(props: OverMapProps & { isHidden: boolean }): ReactN
       >
         {(outOfSight) => (
           <NearbyRows
-            content={content}
-            tab={tab}
-            listing={listing}
-            subject={JSON.stringify([tab, text, listing, showsFilters, !isByName && frame.box])}
+            {...list}
+            subject={JSON.stringify([
+              tab,
+              text,
+              { ...listing, pages: 0 },
+              showsFilters,
+              listedFrom,
+            ])}
             header={
-              <ListHeader content={content} tab={tab} listing={listing}>
-                {showsFilters && !isByName && (
-                  <ListFilters content={content} tab={tab} listing={listing} onList={setListing} />
-                )}
+              <ListHeader {...list}>
+                {showsFilters && !byName && <ListFilters {...list} />}
               </ListHeader>
             }
             outOfSight={outOfSight}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import type { Row } from '@/domain/map/rows';
 import type { PickedFrom } from '@/domain/map/session';
-import { PLACE_WORDS, titleOfPlace } from '@/domain/places/places';
+import { factsOfPlace, titleOfPlace } from '@/domain/places/places';
 import { formatTrailLength } from '@/domain/quantities/format';
 import { lineOfVerdict, verdictOfParts } from '@/domain/walks/verdict';
 import type { Walk } from '@/domain/walks/walk';
@@ -47,15 +47,15 @@ export function RowEntry({ row, from, whereabouts, walk }: RowEntryProps): React
     </StyledText>
   );
   if (row.kind === 'place') {
-    const kind = PLACE_WORDS[row.place.kind];
+    const facts = factsOfPlace(row.place, units);
     return (
       <ListRow
         title={titleOfPlace(row.place)}
-        spoken={[kind, whereabouts ?? false, alsoCalled ?? false]}
+        spoken={[...facts, whereabouts ?? false, alsoCalled ?? false]}
         mark={<PlaceMark kind={row.place.kind} />}
         onPress={onPress}
       >
-        <StyledText as="small">{kind}</StyledText>
+        <StyledText as="small">{facts.join(' · ')}</StyledText>
         {where}
         {note}
       </ListRow>
@@ -75,7 +75,7 @@ export function RowEntry({ row, from, whereabouts, walk }: RowEntryProps): React
     >
       <StyledText as="smallFigure">{length}</StyledText>
       {where}
-      <StyledText as="small" tone={line === 'alpine' ? 'danger' : 'muted'} className="w-full">
+      <StyledText as="caption" tone={line === 'alpine' ? 'danger' : 'muted'} className="w-full">
         {difficulty}
       </StyledText>
       {cautions.length > 0 && (

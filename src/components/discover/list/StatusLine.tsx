@@ -9,7 +9,7 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { StyledText } from '../../ui/StyledText';
 
 function wordsFor({ frame, ground, now }: SheetContent): GroundWords {
-  if (frame.isTooWide) return { headline: 'The highest peaks in view, and your own', details: [] };
+  if (frame.isTooWide) return { headline: 'Zoom in to see what is saved', details: [] };
   return ground ? describeGround(ground, now) : { headline: '', details: [] };
 }
 
