@@ -143,7 +143,7 @@ test.describe('andorra', () => {
       await searchAround(app, { lat: 42.59194, lon: 1.45569 }, 11);
       await app.onMap((map, to) => void map.jumpTo(to), view);
       await app.settle();
-      // The middle of the words: all that the label covers above its marker.
+      // The middle of the words: all that the label covers above its marker, or else below.
       const labels = await app.onMap((map) => {
         const isOn = (key, x, y) =>
           map
@@ -151,9 +151,17 @@ test.describe('andorra', () => {
             .some(({ properties }) => properties.key === key);
         return map.queryRenderedFeatures({ layers: ['peak-labels'] }).map((label) => {
           const { x, y } = map.project(label.geometry.coordinates);
-          let top = y - 12;
-          while (isOn(label.properties.key, x, top - 2)) top -= 2;
-          return { name: label.properties.name || 'Unnamed peak', x, y: (top + y - 4) / 2 };
+          const reach = (side) => {
+            let far = 12;
+            while (isOn(label.properties.key, x, y + side * (far + 2))) far += 2;
+            return far;
+          };
+          const side = reach(-1) >= reach(1) ? -1 : 1;
+          return {
+            name: label.properties.name || 'Unnamed peak',
+            x,
+            y: y + (side * (reach(side) + 4)) / 2,
+          };
         });
       });
       // Lower down a tap moves the map, and at the edges there are controls.

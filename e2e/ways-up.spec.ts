@@ -14,7 +14,9 @@ test('from a fresh start to the profile of Comapedrosa, and again offline', asyn
   const profile = app.named('img', /^Elevation profile \(m\): from 1,5\d\d m .* to 2,943 m/);
   const chosenGrades = async () =>
     new Set(
-      (await app.held('way-up')).flatMap(({ chosen, grade }) => (chosen ? (grade ?? []) : [])),
+      (await app.held('way-up')).flatMap(({ chosen, difficulty }) =>
+        chosen ? (difficulty ?? []) : [],
+      ),
     );
 
   await app.search('/?lat=42.585&lon=1.46&zoom=10');
@@ -27,7 +29,7 @@ test('from a fresh start to the profile of Comapedrosa, and again offline', asyn
   await expect(profile).toBeVisible();
   await expect(app.reading(/^Follows: .*GR 11 for /)).toBeVisible();
   await expect(app.reading(/^Huts: Refugi de Comapedrosa after/)).toBeVisible();
-  await expect.poll(chosenGrades).toEqual(new Set([-1, 1, 2, 3]));
+  await expect.poll(chosenGrades).toEqual(new Set(['unknown', 'T1', 'T2', 'T3']));
   const { violations } = await new AxeBuilder({ page })
     .include('[data-testid="ways-up"]')
     .analyze();

@@ -28,7 +28,6 @@ const light = {
   road: '#FFFDF6',
   roadEdge: '#8A7F6E',
   halo: '#F7F2E4',
-  waymark: '#FFD23F',
   veil: '#EFEAE2',
   sky: '#86B4DC',
   haze: '#E6EDF0',
@@ -63,7 +62,6 @@ const dark: GroundColours = {
   road: '#858580',
   roadEdge: '#12171A',
   halo: '#14191D',
-  waymark: '#A3640F',
   veil: '#0B0D12',
   sky: '#0C1630',
   haze: '#46566F',
@@ -71,9 +69,3 @@ const dark: GroundColours = {
 
 /** The colours of the land itself: a survey map by day, and the same under the moon. */
 export const groundColours: Record<Scheme, GroundColours> = { light, dark };
-
-export const BASE_PATH_DASHES = [3, 3];
-export const VEIL_OPACITY = 0.26;
-/** A soft band along the veil's edge, which no path could be taken for. */
-export const VEIL_BORDER = { width: 8, opacity: 0.25 };
-export const WAYMARK_OPACITY = 0.6;

@@ -20,7 +20,7 @@ const linesIn = (scheme: Scheme) => {
     T3: { colour: T3, width: 2.2, dashes: [2.2, 1.1] },
     alpine: { colour: T4, width: 2.4, dashes: [1, 0.9] },
     unknown: { colour: unknown, width: 1.9, dashes: [3.5, 1, 1, 1] },
-    track: { colour: T1, width: 0.9, gap: 1.6 },
+    track: { colour: T1, width: 0.9, gap: 1.6, opacity: 0.75 },
     bikeRun: { colour: peak, width: 1.2, dashes: [5, 2, 1, 2, 1, 2] },
     closed: { colour: peak, width: 1.2, dashes: [1, 2.5] },
   } as const satisfies Record<string, Stroke>;

@@ -124,6 +124,12 @@ test('a tap opens what is under the finger: a label, a trail, a shared way, a ba
   );
   await press('Map key');
   await find('heading', 'Map key');
+  await press('Close the key');
+  expect(screen.queryByText('Mountain hike (T2)')).toBeNull();
+  await find('heading', 'Hornweg');
+  await drag(46.48, 8.01, 15);
+  expect(screen.getByLabelText('Scale: 100 m').props.style.width).toBeCloseTo(60.8, 0);
+  await waitFor(() => expect(drawnLines('trail-labels')).toContainEqual({ name: 'Hornweg' }));
 });
 
 test('back leads from a trail to its peak, to the matches, to the ground that is now in view', async () => {
@@ -236,7 +242,7 @@ describe('a read that fails', () => {
   test('of a chosen trail’s line is told above its card, and goes with the card', async () => {
     await searchValley();
     await waitFor(() => expect(drawnLines('trails')).not.toEqual([]));
-    failReads(/medium, coarse/);
+    failReads(/trails.key = \?2/);
     await tapMap(46.48, 8.01);
     await find('heading', 'Hornweg');
     await screen.findByText(UNREAD);

@@ -10,8 +10,12 @@ import { Credits, CREDITS_MARGIN } from './Credits';
 import { lookAround } from './look-around';
 import { MapLayers, STYLE_JSON } from './style/mapbox-layers';
 import { NoMap } from './NoMap';
+import { ScaleBar, type ShowScale } from './ScaleBar';
 import { MOVE_MS, type TerrainMapProps } from './types';
 import { useMapboxEvents } from './use-mapbox-events';
+
+// Mapbox's logo and its button, which its terms keep on screen.
+const LOGO_ROOM = 136;
 
 const toStop = ({ lat, lon, zoom, bearing, pitch, lift = 0 }: Camera): Mapbox.CameraStop => ({
   centerCoordinate: [lon, lat],
@@ -25,6 +29,7 @@ function MapboxMap(props: TerrainMapProps): ReactNode {
   const { sources, command, isStill = false, covered = 0, onTap } = props;
   const [opening] = useState(() => toStop(props.opening));
   const map = useRef<Mapbox.MapView>(null);
+  const showScale = useRef<ShowScale>(null);
   // The library mounts the camera only after its first layout, so a move may have to wait for it.
   const [camera, setCamera] = useState<Mapbox.Camera | null>(null);
   const sent = useRef<typeof command>(null);
@@ -72,12 +77,14 @@ function MapboxMap(props: TerrainMapProps): ReactNode {
         rotateEnabled={!isStill}
         pitchEnabled={!isStill}
         onPress={onPress}
-        {...useMapboxEvents(props, map)}
+        {...useMapboxEvents(props, map, showScale)}
       >
         <Mapbox.Camera ref={setCamera} defaultSettings={opening} maxZoomLevel={MAX_ZOOM} />
         <MapLayers sources={sources} />
       </Mapbox.MapView>
-      <Credits covered={covered} />
+      <Credits covered={covered} left={LOGO_ROOM}>
+        {!isStill && <ScaleBar ref={showScale} opening={props.opening} />}
+      </Credits>
     </View>
   );
 }

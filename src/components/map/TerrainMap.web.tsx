@@ -8,10 +8,11 @@ import { useUnits } from '@/hooks/use-units';
 import { webTiles } from '@/lib/web-tiles';
 import type { Scheme } from '@/theme/tokens';
 import { Credits } from './Credits';
-import { createMap, fly } from './maplibre-map';
+import { cameraOf, createMap, fly } from './maplibre-map';
 import { showUnits } from './style/maplibre-style';
 import { OVERLAY_SOURCES } from './style/overlays';
 import { NoMap } from './NoMap';
+import { ScaleBar, type ShowScale } from './ScaleBar';
 import { type TerrainMapProps } from './types';
 
 interface MapLibreMapProps extends TerrainMapProps {
@@ -23,18 +24,24 @@ interface MapLibreMapProps extends TerrainMapProps {
 function MapLibreMap(props: MapLibreMapProps): ReactNode {
   const { sources, command, scheme, flownRef, covered } = props;
   const container = useRef<HTMLDivElement>(null);
+  const showScale = useRef<ShowScale>(null);
   const [map, setMap] = useState<MapLibre | 'failed' | null>(null);
-  const latest = useRef(props);
+  const currentProps = useRef(props);
   useEffect(() => {
-    latest.current = props;
+    currentProps.current = props;
   });
 
   useEffect(() => {
     let isCurrent = true;
     let made: MapLibre | undefined;
     const make = async (): Promise<MapLibre> => {
-      const { map: created, ready } = createMap(container.current!, scheme, () => latest.current);
+      const { map: created, ready } = createMap(
+        container.current!,
+        scheme,
+        () => currentProps.current,
+      );
       made = created;
+      created.on('move', () => showScale.current?.(cameraOf(created)));
       await ready;
       // A canvas has no elements to inspect, so browser tests and the benchmark ask the map itself.
       if (isCurrent) Object.assign(container.current!, { map: created });
@@ -78,7 +85,9 @@ function MapLibreMap(props: MapLibreMapProps): ReactNode {
   return (
     <View className="flex-1">
       <div ref={container} data-testid="map" style={{ position: 'absolute', inset: 0 }} />
-      <Credits covered={covered} also={webTiles?.credit} />
+      <Credits covered={covered} also={webTiles?.credit}>
+        {!props.isStill && <ScaleBar ref={showScale} opening={props.opening} />}
+      </Credits>
     </View>
   );
 }

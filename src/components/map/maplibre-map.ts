@@ -45,6 +45,15 @@ function reportTiles(map: MapLibre, report: (news: TileNews) => void): void {
   });
 }
 
+export const cameraOf = (map: MapLibre): Camera => ({
+  lat: map.getCenter().lat,
+  lon: map.getCenter().lng,
+  zoom: map.getZoom(),
+  bearing: map.getBearing(),
+  pitch: map.getPitch(),
+  lift: (map.getPadding().bottom ?? 0) / 2,
+});
+
 export function fly(map: MapLibre, { lat, lon, zoom, bearing, pitch, lift = 0 }: Camera): void {
   const padding = { bottom: 2 * lift };
   map.flyTo({ center: [lon, lat], zoom, bearing, pitch, padding, duration: MOVE_MS });
@@ -81,15 +90,7 @@ export function createMap(
     // A flight also ends when the next one begins, which is no rest.
     await Promise.resolve();
     if (map.isMoving()) return;
-    const { lat, lng: lon } = map.getCenter();
-    props().onCameraRest?.({
-      lat,
-      lon,
-      zoom: map.getZoom(),
-      bearing: map.getBearing(),
-      pitch: map.getPitch(),
-      lift: (map.getPadding().bottom ?? 0) / 2,
-    });
+    props().onCameraRest?.(cameraOf(map));
     offerTerrain();
   });
   map.on('idle', offerTerrain);

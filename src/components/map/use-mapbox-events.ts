@@ -2,6 +2,7 @@ import type Mapbox from '@rnmapbox/maps';
 import type { MapState } from '@rnmapbox/maps';
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import { STALL_MS } from '@/domain/map/tile-health';
+import type { ShowScale } from './ScaleBar';
 import { heightsOn } from './terrain-heights';
 import type { TerrainMapProps } from './types';
 
@@ -19,6 +20,7 @@ interface MapboxEvents {
 export function useMapboxEvents(
   { onGesture, onCameraRest, onTile, onTerrain }: TerrainMapProps,
   map: RefObject<Mapbox.MapView | null>,
+  showScale: RefObject<ShowScale | null>,
 ): MapboxEvents {
   const rest = useRef<ReturnType<typeof setTimeout>>(undefined);
   const stall = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -46,6 +48,8 @@ export function useMapboxEvents(
   return {
     // Not onMapIdle, which may wait for tiles that never come.
     onCameraChanged({ properties: { center, zoom, heading, pitch }, gestures }) {
+      const camera = { lon: center[0]!, lat: center[1]!, zoom, bearing: heading, pitch };
+      showScale.current?.(camera);
       if (gestures.isGestureActive && !isInHand.current) onGesture?.();
       isInHand.current = gestures.isGestureActive;
       lastError.current.hasMovedSince = true;
@@ -53,7 +57,7 @@ export function useMapboxEvents(
       clearTimeout(rest.current);
       rest.current = setTimeout(() => {
         isInHand.current = false;
-        onCameraRest?.({ lon: center[0]!, lat: center[1]!, zoom, bearing: heading, pitch });
+        onCameraRest?.(camera);
         offerTerrain();
       }, REST_MS);
     },

@@ -42,7 +42,7 @@ export const aimAtBox = (view: MapView, screen: Screen, box: Box): MapView => ({
 
 export function aimAtSelection(view: MapView, screen: Screen, selection: Selection): MapView {
   const lifted = { ...view, lift: screen.lift };
-  if (selection.kind === 'key' || selection.kind === 'position') return view;
+  if (selection.kind === 'position') return view;
   if (selection.kind === 'trail') {
     const whole = aimAtBox(view, screen, selection.trail.bounds);
     // Fitting a long trail would take every other path off the map.

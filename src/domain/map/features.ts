@@ -27,6 +27,7 @@ export type MapSources = Partial<
     | 'veil'
     | 'outline'
     | 'trails'
+    | 'trailLabels'
     | 'chosenTrail'
     | 'wayUp'
     | 'route'

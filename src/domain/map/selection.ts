@@ -11,8 +11,7 @@ export type Selection =
   | { kind: 'place'; place: Place }
   | { kind: 'trail'; trail: Trail; at: LatLon }
   | { kind: 'stretch'; stretch: Stretch; trails: Trail[]; at: LatLon }
-  | { kind: 'position' }
-  | { kind: 'key' };
+  | { kind: 'position' };
 
 export function keyOf(selection: Selection): string {
   switch (selection.kind) {
@@ -41,12 +40,10 @@ export function titleOf(selection: Selection): string {
       return selection.stretch.name ?? WAY_WORDS[selection.stretch.traits.kind];
     case 'position':
       return 'Your position';
-    case 'key':
-      return 'Map key';
   }
 }
 
-export function placeOf(selection: Exclude<Selection, { kind: 'position' | 'key' }>): LatLon {
+export function placeOf(selection: Exclude<Selection, { kind: 'position' }>): LatLon {
   if (selection.kind === 'peak') return selection.peak;
   return selection.kind === 'place' ? selection.place : selection.at;
 }

@@ -86,21 +86,25 @@ export function tryLines(nearest: NearestPoint, lines: PackedLines): void {
   }
 }
 
+export function unpack(lines: PackedLines, each: (style: number, line: Position[]) => void): void {
+  const perDegree = SIMPLE_PER_DEGREE;
+  for (let at = 0, end = lines.length; at < end;) {
+    const style = lines[at++]!;
+    const count = lines[at++]! / 2;
+    const line = new Array<Position>(count);
+    for (let i = 0; i < count; i++) {
+      line[i] = [lines[at++]! / perDegree, lines[at++]! / perDegree];
+    }
+    each(style, line);
+  }
+}
+
 /** Gathers lines into one feature for each style. */
 export class LineDrawing {
   private readonly byStyle: (Position[][] | undefined)[] = [];
 
   addPacked(lines: PackedLines): void {
-    const perDegree = SIMPLE_PER_DEGREE;
-    for (let at = 0, end = lines.length; at < end;) {
-      const style = lines[at++]!;
-      const count = lines[at++]! / 2;
-      const line = new Array<Position>(count);
-      for (let i = 0; i < count; i++) {
-        line[i] = [lines[at++]! / perDegree, lines[at++]! / perDegree];
-      }
-      this.add(style, line);
-    }
+    unpack(lines, (style, line) => this.add(style, line));
   }
 
   addWhole(style: number, points: Points): void {

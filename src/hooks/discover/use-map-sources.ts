@@ -11,7 +11,7 @@ import {
 import { isOld } from '@/domain/map/fix';
 import type { Selection } from '@/domain/map/selection';
 import { stretchLines } from '@/domain/trails/stretch';
-import { readPathLines, readTrailLines } from '@/lib/area-cache/read-lines';
+import { readPathLines, readTrailLabels, readTrailLines } from '@/lib/area-cache/read-lines';
 import { useMapSession } from '@/store/map-session';
 import { useOutline } from '../offline/use-saved-areas';
 import { useNow } from '../use-clock';
@@ -68,6 +68,7 @@ export function useMapSources({ peaks, places }: Markers, selection: Selection |
     outline: useOutline(),
     trails: useWindow('path-lines', paths, readPathLines).data,
     wayUp: useWalkSource(selection),
+    trailLabels: useWindow('trail-labels', paths, readTrailLabels).data,
     places: useMemo(() => placeFeatures(places), [places]),
     peaks: useMemo(() => peakFeatures(peaks, units, window.step), [peaks, units, window.step]),
     ...useChosenSources(selection),

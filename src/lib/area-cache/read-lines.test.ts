@@ -1,9 +1,10 @@
 import { distanceM, placesOf } from '@/domain/geo/geo';
 import { distanceToLineM } from '@/domain/geo/nearest';
 import { windowsForMap } from '@/domain/map/windows';
+import { TRAIL_NAME_ZOOM } from '@/domain/trails/labels';
 import { searchClose } from '@test/cache';
 import { route, way } from '@test/osm';
-import { readPathLines, readTrailLines } from './read-lines';
+import { readPathLines, readTrailLabels, readTrailLines } from './read-lines';
 
 const windowAt = (zoom, pitch = 0) =>
   windowsForMap({ lat: 46.5, lon: 8, zoom, bearing: 0, pitch, width: 390, height: 784 }).paths;
@@ -90,6 +91,39 @@ test('a chosen trail is drawn whole and alone, also from far out', async () => {
       distanceM(...placesOf(line.flat())),
     );
     expect(lengths.reduce((sum, metres) => sum + metres)).toBeCloseTo(10_008, -1);
+  }
+});
+
+test('a label runs along the whole trail, across ways and cells, and from afar only refs are read', async () => {
+  const between = (id, name, ...lons) =>
+    way(
+      id,
+      name,
+      lons.map((lon) => [46.501, lon]),
+    );
+  await searchClose([
+    between(1, 'Camí "Ral"', 8.001, 7.999),
+    between(2, 'Camí "Ral"', 8.003, 8.001),
+    between(3, 'Camí "Ral"', 7.997, 7.999),
+    route(1, [1], { name: 'Stage 1', ref: 'GR 11' }),
+    route(2, [2], { name: 'Stage 2', ref: 'GR 11' }),
+    route(3, [3], { name: 'Lakes Tour' }),
+  ]);
+  const spansAt = async (zoom) =>
+    Object.fromEntries(
+      (await readTrailLabels(windowAt(zoom))).features.map(({ properties, geometry }) => [
+        Object.entries(properties).join(),
+        geometry.coordinates.map((line) => [line[0][0], line.at(-1)[0]].sort()),
+      ]),
+    );
+  const refs = { 'ref,GR 11': [[7.999, 8.003]] };
+  expect(await spansAt(11)).toEqual(refs);
+  for (const zoom of [TRAIL_NAME_ZOOM, 15]) {
+    expect(await spansAt(zoom)).toEqual({
+      ...refs,
+      'name,Camí "Ral"': [[7.997, 8.003]],
+      'name,Lakes Tour': [[7.997, 7.999]],
+    });
   }
 });
 

@@ -2,6 +2,7 @@ import type { FeatureCollection } from 'geojson';
 import { cutAtCells } from '@/domain/geo/grid';
 import { TRAIL_ZOOM, type PathWindow } from '@/domain/map/windows';
 import { mapInSlices } from '@/domain/slices';
+import { labelFeatures } from '@/domain/trails/labels';
 import { LineDrawing, styleOf } from '@/domain/trails/lines';
 import { STANDINGS, type CachedWay } from '@/domain/trails/trails';
 import type { Sql, SqlValue } from '../sqlite/database';
@@ -72,6 +73,35 @@ export const readPathLines = ({
        ) AS fitting CROSS JOIN cell_lines ON cell_lines.rowid = fitting.id WHERE total <= ?3`,
       [JSON.stringify([...medium, ...coarse]), medium.length, room - used],
     );
+  });
+
+/** What a view's labels may take, in bytes of packed lines. The nearest get it. */
+const LABEL_BYTES = 30_000;
+const LABELLED_CELLS = 100;
+
+/** Lines to letter: every trail's where paths are drawn finely, and farther off only those with a ref. */
+export const readTrailLabels = ({ full, medium, coarse }: PathWindow): Promise<FeatureCollection> =>
+  areaCache.read(async (sql) => {
+    const lines = 'iif(wanted.key < ?2, medium, coarse)';
+    const parts = await selectBlobs(
+      sql,
+      {
+        facts: ['json_quote(name)', 'json_quote(ref)'],
+        blob: 'lines',
+        from: `(SELECT name, ref, ${lines} AS lines,
+                  sum(length(${lines})) OVER (ORDER BY wanted.key ROWS UNBOUNDED PRECEDING) AS total
+                FROM json_each(?1) AS wanted CROSS JOIN trail_lines ON cell = wanted.value
+                CROSS JOIN trails ON trails.id = trail WHERE wanted.key < ?3 OR ref NOT NULL
+               ) WHERE total <= ${LABEL_BYTES}`,
+      },
+      [
+        JSON.stringify([...full, ...medium, ...coarse].slice(0, LABELLED_CELLS)),
+        full.length,
+        full.length + medium.length,
+      ],
+      ([name, ref]: [string, string | null], ...where) => ({ name, ref, lines: linesIn(...where) }),
+    );
+    return { type: 'FeatureCollection', features: labelFeatures(parts) };
   });
 
 /** The whole of a trail: as fine as the paths under it in the window, and coarse beyond. */

@@ -4,8 +4,6 @@ import { AccessibilityInfo, View } from 'react-native';
 import { searchBox } from '@/domain/map/camera';
 import { keyOf, titleOf, type Selection } from '@/domain/map/selection';
 import { useMapSession } from '@/store/map-session';
-import { MapKey } from '../../map/MapKey';
-import { Panel } from '../../ui/Panel';
 import { ScrollContent } from '../../ui/Reveal';
 import { AreaSearchButton } from '../controls/AreaSearchButton';
 import { MapControls } from '../controls/MapControls';
@@ -30,12 +28,6 @@ function Card({ selection }: { selection: Selection }): ReactNode {
       return <ChosenPlace place={selection.place} />;
     case 'position':
       return <ChosenPosition />;
-    case 'key':
-      return (
-        <Panel>
-          <MapKey />
-        </Panel>
-      );
   }
 }
 

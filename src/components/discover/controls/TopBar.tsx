@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useSubmitName } from '@/hooks/discover/use-name-search';
 import { usePalette } from '@/hooks/use-palette';
 import { demo } from '@/lib/demo/demo';
-import { dispatch, pick, useMapSession } from '@/store/map-session';
+import { dispatch, useMapSession } from '@/store/map-session';
+import { MapKey } from '../../map/MapKey';
 import { NameFilter } from '../../ui/Field';
 import { Icon } from '../../ui/Icon';
 import { StyledText } from '../../ui/StyledText';
@@ -49,9 +50,11 @@ interface TopBarProps {
 export function TopBar({ safeTop, hasCard, onPillHeight, onHeight }: TopBarProps): ReactNode {
   const text = useMapSession((session) => session.nameText);
   const submit = useSubmitName();
+  const [isKeyOpen, setIsKeyOpen] = useState(false);
   const floating = useDepth('floating');
   return (
     <>
+      {isKeyOpen && <MapKey onClose={() => setIsKeyOpen(false)} />}
       {safeTop > 0 && <StatusBarHaze height={1.5 * safeTop} />}
       <View
         // Flattened away, Android would draw the shadowed controls above the sheet.
@@ -74,7 +77,7 @@ export function TopBar({ safeTop, hasCard, onPillHeight, onHeight }: TopBarProps
               onSubmit={submit}
             />
           </View>
-          <RoundButton name="Map key" onPress={() => pick({ kind: 'key' }, 'map')}>
+          <RoundButton name="Map key" onPress={() => setIsKeyOpen(true)}>
             <Icon name="layers" />
           </RoundButton>
         </View>

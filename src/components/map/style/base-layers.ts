@@ -1,6 +1,7 @@
-import { BASE_PATH_DASHES, groundColours } from '@/theme/ground';
-import { palettes } from '@/theme/tokens';
-import { byZoom, isAmong, ROUND, type Expression, type Layer, type Look } from './layer';
+import { groundColours } from '@/theme/ground';
+import { byZoom, isAmong, type Expression, type Layer, type Look } from './layer';
+import { layersOf } from './symbol-layers';
+import { symbolsFor, type MapSymbol } from './symbols';
 
 /** A layer of Mapbox's Streets v8 or Terrain v2. */
 export const inBase = (layer: string) => ({ source: 'base', 'source-layer': layer }) as const;
@@ -15,19 +16,11 @@ const IS_ABOVE_GROUND: Expression = ['!=', ['get', 'structure'], 'tunnel'];
 
 function land({ scheme }: Look): Layer[] {
   const ground = groundColours[scheme];
-  const cover = (
-    id: string,
-    layer: string,
-    kind: string,
-    colour: string,
-    opacity: number,
-  ): Layer => ({
-    id,
-    type: 'fill',
-    ...inBase(layer),
-    filter: isAmong('class', kind),
-    paint: { 'fill-color': colour, 'fill-opacity': opacity, 'fill-antialias': false },
-  });
+  const { Land } = symbolsFor(scheme);
+  const cover = (layer: string, kind: string, symbol: Partial<MapSymbol>): Layer[] =>
+    layersOf(symbol, { ...inBase(layer), filter: isAmong('class', kind) });
+  const tint = (kind: string, colour: string, opacity: number): Layer[] =>
+    cover('landcover', kind, { fills: { [kind]: { colour, opacity } } });
   return [
     { id: 'ground', type: 'background', paint: { 'background-color': ground.heights[1]![1] } },
     // Contours are nested polygons. Filling them tints by height, which Mapbox cannot do from the terrain.
@@ -46,19 +39,12 @@ function land({ scheme }: Look): Layer[] {
         'fill-antialias': false,
       },
     },
-    cover('grass', 'landcover', 'grass', ground.grass, 0.3),
-    cover('scrub', 'landcover', 'scrub', ground.scrub, 0.35),
-    cover('woods', 'landcover', 'wood', ground.wood, 0.5),
-    cover('scree', 'landuse', 'rock', ground.rock, 0.4),
-    cover('snow', 'landcover', 'snow', ground.ice, 0.6),
-    cover('glaciers', 'landuse', 'glacier', ground.ice, 0.9),
-    {
-      id: 'glacier-edges',
-      type: 'line',
-      ...inBase('landuse'),
-      filter: isAmong('class', 'glacier'),
-      paint: { 'line-color': ground.iceEdge, 'line-width': 0.8 },
-    },
+    ...tint('grass', ground.grass, 0.3),
+    ...tint('scrub', ground.scrub, 0.35),
+    ...cover('landcover', 'wood', Land.wood),
+    ...cover('landuse', 'rock', Land.scree),
+    ...tint('snow', ground.ice, 0.6),
+    ...cover('landuse', 'glacier', Land.glacier),
     {
       id: 'relief',
       type: 'hillshade',
@@ -72,101 +58,56 @@ function land({ scheme }: Look): Layer[] {
         'hillshade-highlight-color': ground.sunlit,
       },
     },
-    {
-      id: 'contours',
-      type: 'line',
-      ...inBase('contour'),
-      minzoom: 10.5,
+    ...layersOf(
+      Land.contour,
       // An index of -1 is the coast.
-      filter: ['>', ['get', 'index'], 0],
-      paint: {
-        'line-color': ground.contour,
-        'line-width': ['case', IS_INDEX_CONTOUR, 0.9, 0.5],
-        'line-opacity': ['case', IS_INDEX_CONTOUR, 0.5, 0.3],
-      },
-    },
+      { ...inBase('contour'), minzoom: 10.5, filter: ['>', ['get', 'index'], 0] },
+      (width) => ['case', IS_INDEX_CONTOUR, width, 0.35 * width],
+    ),
   ];
 }
 
 function water({ scheme }: Look): Layer[] {
-  const ground = groundColours[scheme];
-  const isRiver = isAmong('class', 'river', 'canal');
+  const { stream, lake } = symbolsFor(scheme).Land;
+  const byClass = (width: number): Expression => [
+    'case',
+    isAmong('class', 'river', 'canal'),
+    2.4 * width,
+    width,
+  ];
   return [
-    {
-      id: 'streams',
-      type: 'line',
-      ...inBase('waterway'),
-      layout: ROUND,
-      paint: {
-        'line-color': ground.shore,
-        'line-opacity': 0.85,
-        'line-width': byZoom(9, ['case', isRiver, 0.8, 0.2], 15, ['case', isRiver, 2.6, 1.2]),
-      },
-    },
-    { id: 'lakes', type: 'fill', ...inBase('water'), paint: { 'fill-color': ground.water } },
-    {
-      id: 'shores',
-      type: 'line',
-      ...inBase('water'),
-      minzoom: 10,
-      paint: { 'line-color': ground.shore, 'line-width': byZoom(10, 0.4, 15, 1.2) },
-    },
+    ...layersOf(stream, inBase('waterway'), (it) => byZoom(9, byClass(it / 5), 15, byClass(it))),
+    ...layersOf(lake, inBase('water'), (width) => byZoom(8, 0, 15, width)),
   ];
 }
 
 function built({ scheme }: Look): Layer[] {
-  const ground = groundColours[scheme];
+  const { Land, Paths } = symbolsFor(scheme);
+  const buildings = { colour: groundColours[scheme].building, opacity: 1 };
+  const isPath: Expression = [
+    'any',
+    isAmong('class', 'track', 'service'),
+    ['all', isAmong('class', 'path'), isAmong('type', ...FOOTPATHS)],
+  ];
+  const isRoad = isAmong('class', ...MAIN_ROADS, ...SMALL_ROADS);
   const isMain = isAmong('class', ...MAIN_ROADS);
-  const road = (id: string, colour: string, wider: number, opacity: number): Layer => ({
-    id,
-    type: 'line',
-    ...inBase('road'),
-    filter: ['all', isAmong('class', ...MAIN_ROADS, ...SMALL_ROADS), IS_ABOVE_GROUND],
-    layout: { 'line-join': 'round' },
-    paint: {
-      'line-color': colour,
-      'line-opacity': opacity,
-      'line-width': byZoom(
-        9,
-        ['case', isMain, 0.5 + wider / 2, 0],
-        12,
-        ['case', isMain, 1.5 + wider, 0.6 + wider / 2],
-        16,
-        ['case', isMain, 5 + wider, 3 + wider],
-      ),
-    },
-  });
+  const byClass = (width: number, small: number): Expression => [
+    'case',
+    isMain,
+    width,
+    small * width,
+  ];
   return [
-    {
-      id: 'buildings',
-      type: 'fill',
-      ...inBase('building'),
-      minzoom: 12,
-      paint: { 'fill-color': ground.building },
-    },
+    ...layersOf({ fills: { buildings } }, { ...inBase('building'), minzoom: 12 }),
     // A hint of what a search would bring. Where one has, its own lines cover these.
-    {
-      id: 'base-paths',
-      type: 'line',
+    ...layersOf(Paths.unsearched, {
       ...inBase('road'),
       minzoom: 12.5,
-      filter: [
-        'all',
-        [
-          'any',
-          isAmong('class', 'track', 'service'),
-          ['all', isAmong('class', 'path'), isAmong('type', ...FOOTPATHS)],
-        ],
-        IS_ABOVE_GROUND,
-      ],
-      paint: {
-        'line-color': palettes[scheme].edge,
-        'line-width': 0.8,
-        'line-dasharray': BASE_PATH_DASHES,
-      },
-    },
-    road('road-edges', ground.roadEdge, 1.3, 0.65),
-    road('roads', ground.road, 0, 1),
+      filter: ['all', isPath, IS_ABOVE_GROUND],
+    }),
+    ...layersOf(Land.road, { ...inBase('road'), filter: ['all', isRoad, IS_ABOVE_GROUND] }, (it) =>
+      byZoom(9, byClass(0.22 * it, 0), 12, byClass(0.6 * it, 0.45), 16, byClass(1.6 * it, 0.6)),
+    ),
   ];
 }
 

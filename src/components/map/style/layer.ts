@@ -1,8 +1,4 @@
-import type {
-  ExpressionSpecification,
-  LayerSpecification,
-  LineLayerSpecification,
-} from '@maplibre/maplibre-gl-style-spec';
+import type { ExpressionSpecification, LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { Units } from '@/domain/quantities/units';
 import type { Scheme } from '@/theme/tokens';
 
@@ -29,11 +25,6 @@ export const isAmong = (field: string, ...values: string[] | number[]): Expressi
 ];
 
 export const isTrue = (field: string): Expression => ['==', ['get', field], true];
-
-export const ROUND: LineLayerSpecification['layout'] = {
-  'line-cap': 'round',
-  'line-join': 'round',
-};
 
 export const lettering = (colour: string, halo: string, haloWidth = 1.5) =>
   ({ 'text-color': colour, 'text-halo-color': halo, 'text-halo-width': haloWidth }) as const;

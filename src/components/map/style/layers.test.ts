@@ -1,7 +1,10 @@
 import { featureFilter, validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { NO_FEATURES } from '@/domain/map/features';
+import { DIFFICULTIES } from '@/domain/trails/difficulty';
+import { difficultyColours } from '@/theme/difficulty';
 import { layersFor } from './layers';
 import { OVERLAY_SOURCES, TAPPABLE } from './overlays';
+import { SIGNED_PLACES, symbolsFor } from './symbols';
 
 const fonts = { plain: ['Plain'], strong: ['Strong'], slanted: ['Slanted'] };
 const layers = layersFor({ scheme: 'light', units: 'metric', fonts });
@@ -66,10 +69,46 @@ test.each([
 });
 
 test('a way that is not for walking never stands out, even on a marked route', () => {
-  expect(drawing('trails', { line: 'walk', standing: 'route' })).toContain('waymarks');
+  expect(drawing('trails', { line: 'T1', standing: 'route' })).toContain('trail-casing');
   for (const line of ['closed', 'bikeRun']) {
     expect(drawing('trails', { line, standing: 'route' })).toEqual([`trails-${line}`]);
   }
+});
+
+const layerCalled = (id) => layers.find((layer) => layer.id === id);
+
+test('the key explains every line, area and dot, and nothing that is not drawn', () => {
+  const inKey = Object.values(symbolsFor('light'))
+    .flatMap(Object.values)
+    .flatMap(({ fills, strokes, discs }) => Object.keys({ ...fills, ...strokes, ...discs }));
+  // Tints, a selection's highlight, a workout's own map, and lines that repeat those of paths.
+  const needsNoKey =
+    /^(heights|grass|scrub|snow|buildings|trail-casing|chosen-|offered-walk|route)/;
+  const drawn = layers.filter(
+    ({ id, type }) => /line|fill|circle/.test(type) && !needsNoKey.test(id),
+  );
+  expect(inKey.sort()).toEqual(drawn.map(({ id }) => id).sort());
+});
+
+test.each(['unknown', ...DIFFICULTIES])(
+  'a %s walk has that colour, and is solid only if T1',
+  (difficulty) => {
+    for (const chosen of [true, false]) {
+      const { paint } = layerCalled(drawing('way-up', { difficulty, chosen }).at(-1));
+      expect(paint['line-color']).toBe(difficultyColours.light[difficulty]);
+      expect('line-dasharray' in paint).toBe(difficulty !== 'T1');
+    }
+  },
+);
+
+test('every place’s sign can be tapped, and a hut’s alone gives way to nothing', () => {
+  for (const kind of SIGNED_PLACES) {
+    const [id] = drawing('places', { kind }, 13, 'Point');
+    expect(TAPPABLE.markers).toContain(id);
+    expect(layerCalled(id).layout['icon-allow-overlap'] === true).toBe(kind === 'hut');
+  }
+  expect(drawing('places', { kind: 'spring' }, 12, 'Point')).toEqual([]);
+  expect(drawing('places', { kind: 'locality' }, 16, 'Point')).toEqual([]);
 });
 
 test('a minor peak is named only from close by, unless it is saved', () => {

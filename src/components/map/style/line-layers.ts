@@ -1,125 +1,95 @@
-import type { LineLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
-import { groundColours, VEIL_BORDER, VEIL_OPACITY, WAYMARK_OPACITY } from '@/theme/ground';
+import { LINE_OF_DIFFICULTY, TRAIL_LINES } from '@/domain/trails/trail-line';
+import { groundColours } from '@/theme/ground';
 import { palettes } from '@/theme/tokens';
-import { difficultyColours } from '@/theme/difficulty';
 import { trailLines } from '@/theme/trail-lines';
-import { byZoom, isAmong, isTrue, ROUND, type Expression, type Layer, type Look } from './layer';
-
-type Stroke = LineLayerSpecification;
-
-const stroke = (
-  id: string,
-  source: string,
-  colour: string | Expression,
-  width: number | Expression,
-  more: Stroke['paint'] = {},
-): Stroke => ({
-  id,
-  type: 'line',
-  source,
-  // Round caps would close the gaps between dashes.
-  layout: more['line-dasharray'] ? { 'line-join': 'round' } : ROUND,
-  paint: { 'line-color': colour, 'line-width': width, ...more },
-});
-
-const wash = (source: string, colour: string, opacity: number): Layer => ({
-  id: source,
-  type: 'fill',
-  source,
-  filter: ['!', isTrue('edge')],
-  paint: { 'fill-color': colour, 'fill-opacity': opacity, 'fill-antialias': false },
-});
+import { byZoom, isAmong, isTrue, type Expression, type Layer, type Look } from './layer';
+import { layersOf } from './symbol-layers';
+import { symbolsFor } from './symbols';
 
 const IS_FOR_WALKING: Expression = ['!', isAmong('line', 'closed', 'bikeRun')];
+const IS_TRAIL: Expression = ['all', isAmong('standing', 'route', 'named'), IS_FOR_WALKING];
 
-/** Routes and named trails are wider than other paths, and those than tracks. */
-function byStanding(margin: number): Expression {
-  const width = (scale: number): Expression => [
-    '+',
-    margin,
-    ['*', scale, ['match', ['get', 'standing'], ['route', 'named'], 1.7, 'track', 0.85, 1.1]],
-  ];
-  return byZoom(11, width(0.95), 15, width(1.8));
-}
+/** Routes and named trails are wider than other paths. */
+const pathWidth = (width: number): Expression => {
+  const times = (scale: number): Expression => ['*', width * scale, ['case', IS_TRAIL, 1.4, 1]];
+  return byZoom(11, times(0.55), 15, times(1));
+};
 
 /** A layer for each kind of line, since maplibre cannot take dashes from the data. */
-const trails = (
-  { scheme }: Look,
-  source: string,
-  width: (isQuiet: boolean) => number | Expression,
-): Layer[] =>
-  Object.entries(trailLines[scheme]).map(([line, { colour, dashes }]) => ({
-    ...stroke(
-      `${source}-${line}`,
-      source,
-      colour,
-      width(line === 'closed' || line === 'bikeRun'),
-      dashes && { 'line-dasharray': dashes },
-    ),
-    filter: isAmong('line', line),
-  }));
-
-function wayUp({ scheme }: Look): Layer[] {
-  const { ink, card } = palettes[scheme];
-  const byGrade = [
-    'match',
-    ['get', 'difficulty'],
-    ...Object.entries(difficultyColours[scheme]).flat(),
-    difficultyColours[scheme].unknown,
-  ] as unknown as Expression;
-  const isOffered: Expression = ['==', ['get', 'chosen'], false];
-  const offered = [
-    stroke('other-ways-casing', 'way-up', card, 5),
-    stroke('other-ways', 'way-up', byGrade, 2.4, { 'line-opacity': 0.85 }),
-  ];
-  const chosen = [
-    stroke('way-up-edge', 'way-up', ink, 11),
-    stroke('way-up-casing', 'way-up', card, 8),
-    stroke('way-up', 'way-up', byGrade, 4.6),
-  ];
+function paths({ scheme }: Look): Layer[] {
+  const { Paths } = symbolsFor(scheme);
+  const source = 'trails';
+  const casing = { colour: groundColours[scheme].halo, width: 4.4, opacity: 0.65 };
   return [
-    ...offered.map((layer): Layer => ({ ...layer, filter: isOffered })),
-    ...chosen.map((layer): Layer => ({ ...layer, filter: ['!', isOffered] })),
+    ...layersOf(
+      { strokes: { 'trail-casing': casing } },
+      { source, filter: IS_FOR_WALKING },
+      pathWidth,
+    ),
+    ...TRAIL_LINES.flatMap((line) =>
+      layersOf(Paths[line], { source, filter: isAmong('line', line) }, pathWidth),
+    ),
+  ];
+}
+
+function chosenTrail({ scheme }: Look): Layer[] {
+  const { ink, card } = palettes[scheme];
+  const source = 'chosen-trail';
+  const casing = {
+    'chosen-trail-glow': { colour: ink, width: 8.5 },
+    'chosen-trail-casing': { colour: card, width: 6 },
+  };
+  return [
+    ...layersOf({ strokes: casing }, { source }),
+    ...TRAIL_LINES.flatMap((line) => {
+      const strokes = { [`${source}-${line}`]: trailLines[scheme][line] };
+      return layersOf({ strokes }, { source, filter: isAmong('line', line) }, (it) => 1.4 * it);
+    }),
+  ];
+}
+
+function walks({ scheme }: Look, role: 'offered' | 'chosen', width: number): Layer[] {
+  const source = 'way-up';
+  const hasRole: Expression = ['==', ['get', 'chosen'], role === 'chosen'];
+  const lines = Object.entries(LINE_OF_DIFFICULTY);
+  return [
+    ...layersOf(symbolsFor(scheme).Walks[role], { source, filter: hasRole }),
+    ...[...new Set(Object.values(LINE_OF_DIFFICULTY))].flatMap((line) => {
+      const difficulties = lines.flatMap(([difficulty, its]) => (its === line ? difficulty : []));
+      return layersOf(
+        { strokes: { [`${role}-walk-${line}`]: { ...trailLines[scheme][line], width } } },
+        { source, filter: ['all', hasRole, isAmong('difficulty', ...difficulties)] },
+      );
+    }),
   ];
 }
 
 /** What the app lays on the ground, bottom first. */
 export function lineLayers(look: Look): Layer[] {
-  const { ink, card, muted, action, position } = palettes[look.scheme];
-  const { veil, halo, waymark } = groundColours[look.scheme];
+  const { card, ink } = palettes[look.scheme];
+  const { Paths, Areas, You } = symbolsFor(look.scheme);
+  // In ink, since a recorded route says nothing of difficulty.
+  const workout = {
+    'route-casing': { colour: card, width: 7 },
+    route: { colour: ink, width: 3.5 },
+  };
   return [
-    wash('veil', veil, VEIL_OPACITY),
-    {
-      ...stroke('veil-border', 'veil', muted, VEIL_BORDER.width, {
-        'line-opacity': VEIL_BORDER.opacity,
-      }),
-      filter: isTrue('edge'),
-    },
-    {
-      ...stroke('veil-edge', 'veil', muted, 1.2),
-      filter: isTrue('edge'),
-    },
-    {
-      ...stroke('trail-casing', 'trails', halo, byStanding(1.6), { 'line-opacity': 0.6 }),
-      filter: IS_FOR_WALKING,
-    },
-    {
-      ...stroke('waymarks', 'trails', waymark, byZoom(11, 5, 15, 9), {
-        'line-opacity': WAYMARK_OPACITY,
-      }),
-      filter: ['all', isAmong('standing', 'route'), IS_FOR_WALKING],
-    },
-    ...trails(look, 'trails', (isQuiet) => (isQuiet ? byZoom(11, 0.7, 15, 1.4) : byStanding(0))),
-    stroke('chosen-trail-glow', 'chosen-trail', ink, 10),
-    stroke('chosen-trail-casing', 'chosen-trail', card, 7),
-    ...trails(look, 'chosen-trail', () => 3.4),
-    ...wayUp(look),
-    stroke('route-casing', 'route', card, 7),
-    stroke('route', 'route', action, 3.5),
-    wash('outline', action, 0.1),
-    stroke('outline-casing', 'outline', card, 6),
-    stroke('outline-edge', 'outline', action, 3),
-    wash('accuracy', position, 0.14),
-    stroke('accuracy-edge', 'accuracy', position, 1, { 'line-opacity': 0.6 }),
+    ...layersOf({ fills: Areas.veil.fills }, { source: 'veil', filter: ['!', isTrue('edge')] }),
+    ...layersOf({ strokes: Areas.veil.strokes }, { source: 'veil', filter: isTrue('edge') }),
+    ...paths(look),
+    ...chosenTrail(look),
+    ...walks(look, 'offered', 2.6),
+    ...walks(look, 'chosen', 4.4),
+    // Over the walks, so that choosing one never hides a caution.
+    ...(['faint', 'warning'] as const).flatMap((mark) =>
+      layersOf(
+        Paths[mark],
+        { source: 'trails', filter: ['all', isAmong('mark', mark), IS_FOR_WALKING] },
+        pathWidth,
+      ),
+    ),
+    ...layersOf({ strokes: workout }, { source: 'route' }),
+    ...layersOf(Areas.outline, { source: 'outline' }),
+    ...layersOf(You.accuracy, { source: 'accuracy' }),
   ];
 }

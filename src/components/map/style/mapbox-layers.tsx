@@ -10,7 +10,7 @@ import { palettes } from '@/theme/tokens';
 import type { Layer, Look } from './layer';
 import { layersFor } from './layers';
 import { markerImages } from './marker-images';
-import { OVERLAY_SOURCES } from './overlays';
+import { OVERLAY_SOURCES, SOURCE_OPTIONS } from './overlays';
 
 /** A map's children appear only once its style's own sources have loaded, so this has none. */
 export const STYLE_JSON = JSON.stringify({
@@ -62,7 +62,7 @@ function toElement(layer: Layer): ReactElement {
 
 /** Memoised, since a ShapeSource serialises its shape whenever it renders. */
 const Overlay = memo(function Overlay(props: { id: string; shape: FeatureCollection }) {
-  return <Mapbox.ShapeSource {...props} />;
+  return <Mapbox.ShapeSource {...props} {...SOURCE_OPTIONS[props.id]} />;
 });
 
 const TRUE_HEIGHT = { exaggeration: 1 };

@@ -8,7 +8,7 @@ import { fonts, type Scheme } from '@/theme/tokens';
 import { CONTOUR_LABELS, contourText } from './base-labels';
 import { layersFor } from './layers';
 import { markerImages } from './marker-images';
-import { OVERLAY_SOURCES } from './overlays';
+import { OVERLAY_SOURCES, SOURCE_OPTIONS } from './overlays';
 
 /** With no glyph server, maplibre letters in the page's own fonts, and slants one that is called italic. */
 const FONTS = { plain: [fonts.words], strong: [fonts.strong], slanted: ['Italic', fonts.words] };
@@ -36,7 +36,7 @@ export const TILE_SOURCES = Object.keys(tileSources());
 export function styleFor(scheme: Scheme, units: Units): StyleSpecification {
   const sources = tileSources();
   for (const id of Object.keys(OVERLAY_SOURCES))
-    sources[id] = { type: 'geojson', data: NO_FEATURES };
+    sources[id] = { type: 'geojson', data: NO_FEATURES, ...SOURCE_OPTIONS[id] };
   const { sky, haze } = groundColours[scheme];
   return {
     version: 8,

@@ -1,11 +1,8 @@
-import type { PeakState } from '@/domain/peaks/peaks';
-import type { placeShapes } from '@/theme/marker-shapes';
+import type { SignName } from '@/theme/signs';
 import type { Scheme } from '@/theme/tokens';
 
-type Sign = PeakState | keyof typeof placeShapes | 'heading';
-
 /** The files are named `…@3x.png`. An iOS release build reads the scale there, and ignores one passed to it. */
-export const markerImages: Record<`${Scheme}-${Sign}`, number> = {
+export const markerImages: Record<`${Scheme}-${SignName}`, number> = {
   'light-other': require('../../../../assets/markers/light-other.png') as number,
   'light-favourite': require('../../../../assets/markers/light-favourite.png') as number,
   'light-climbed': require('../../../../assets/markers/light-climbed.png') as number,
@@ -14,6 +11,11 @@ export const markerImages: Record<`${Scheme}-${Sign}`, number> = {
   'light-pass': require('../../../../assets/markers/light-pass.png') as number,
   'light-parking': require('../../../../assets/markers/light-parking.png') as number,
   'light-trailhead': require('../../../../assets/markers/light-trailhead.png') as number,
+  'light-shelter': require('../../../../assets/markers/light-shelter.png') as number,
+  'light-spring': require('../../../../assets/markers/light-spring.png') as number,
+  'light-water': require('../../../../assets/markers/light-water.png') as number,
+  'light-plate': require('../../../../assets/markers/light-plate.png') as number,
+  'light-blank': require('../../../../assets/markers/light-blank.png') as number,
   'light-heading': require('../../../../assets/markers/light-heading.png') as number,
   'dark-other': require('../../../../assets/markers/dark-other.png') as number,
   'dark-favourite': require('../../../../assets/markers/dark-favourite.png') as number,
@@ -23,5 +25,10 @@ export const markerImages: Record<`${Scheme}-${Sign}`, number> = {
   'dark-pass': require('../../../../assets/markers/dark-pass.png') as number,
   'dark-parking': require('../../../../assets/markers/dark-parking.png') as number,
   'dark-trailhead': require('../../../../assets/markers/dark-trailhead.png') as number,
+  'dark-shelter': require('../../../../assets/markers/dark-shelter.png') as number,
+  'dark-spring': require('../../../../assets/markers/dark-spring.png') as number,
+  'dark-water': require('../../../../assets/markers/dark-water.png') as number,
+  'dark-plate': require('../../../../assets/markers/dark-plate.png') as number,
+  'dark-blank': require('../../../../assets/markers/dark-blank.png') as number,
   'dark-heading': require('../../../../assets/markers/dark-heading.png') as number,
 };

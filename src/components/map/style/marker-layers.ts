@@ -1,18 +1,16 @@
-import type {
-  CircleLayerSpecification,
-  SymbolLayerSpecification,
-} from '@maplibre/maplibre-gl-style-spec';
+import type { SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { groundColours } from '@/theme/ground';
-import { placeShapes } from '@/theme/marker-shapes';
 import { palettes } from '@/theme/tokens';
 import { villageLettering } from './base-labels';
 import { isAmong, isTrue, lettering, type Expression, type Layer, type Look } from './layer';
+import { layersOf } from './symbol-layers';
+import { SIGNED_PLACES, symbolsFor } from './symbols';
 
 type Layout = SymbolLayerSpecification['layout'];
 
 const ALWAYS: Layout = { 'icon-allow-overlap': true, 'icon-ignore-placement': true };
 const IS_SAVED = isTrue('saved');
-const HAS_SIGN = isAmong('kind', ...Object.keys(placeShapes));
+const HAS_SIGN = isAmong('kind', ...SIGNED_PLACES);
 
 const byStature = (major: number, usual: number, minor: number): Expression => [
   'match',
@@ -23,25 +21,6 @@ const byStature = (major: number, usual: number, minor: number): Expression => [
   minor,
   usual,
 ];
-
-const disc = (
-  id: string,
-  source: string,
-  radius: number | Expression,
-  fill: string | Expression,
-  [edge, edgeWidth]: [string, number],
-): CircleLayerSpecification => ({
-  id,
-  type: 'circle',
-  source,
-  paint: {
-    'circle-radius': radius,
-    'circle-color': fill,
-    'circle-stroke-color': edge,
-    'circle-stroke-width': edgeWidth,
-    'circle-pitch-scale': 'viewport',
-  },
-});
 
 const symbol = (
   id: string,
@@ -59,15 +38,18 @@ const symbol = (
 const placeSign = ({ scheme }: Look): Layout => ({
   'icon-image': ['case', HAS_SIGN, ['concat', `${scheme}-`, ['get', 'kind']], ''],
   'icon-padding': 3,
-  'symbol-sort-key': ['match', ['get', 'kind'], 'hut', 0, 'pass', 1, 2],
+  'symbol-sort-key': ['match', ['get', 'kind'], 'shelter', 0, 'pass', 1, 'parking', 3, 2],
 });
 
-const peakSign = ({ scheme }: Look): Layout => ({
-  'icon-image': ['concat', `${scheme}-`, ['get', 'state']],
-  'icon-size': ['case', IS_SAVED, 1, byStature(0.95, 0.68, 0.48)],
-  'icon-padding': 0,
-  'symbol-sort-key': ['get', 'rank'],
-});
+function peakSign({ scheme }: Look): Layout {
+  const { major, usual, minor } = symbolsFor(scheme).Peaks;
+  return {
+    'icon-image': ['concat', `${scheme}-`, ['get', 'state']],
+    'icon-size': ['case', IS_SAVED, 1, byStature(major.scale, usual.scale, minor.scale)],
+    'icon-padding': 0,
+    'symbol-sort-key': ['get', 'rank'],
+  };
+}
 
 // A label brings its own copy of the marker, so no other label can be placed on top of it.
 function placeLabel(
@@ -114,8 +96,6 @@ function peakLabel(
       ],
       'text-font': look.fonts.plain,
       'text-size': byStature(13.5, 12, 10.5),
-      'text-anchor': 'bottom',
-      'text-offset': [0, -0.85],
       'text-max-width': 9,
       'text-line-height': 1.1,
       'text-padding': 7,
@@ -125,16 +105,34 @@ function peakLabel(
   };
 }
 
+const IS_HUT = isAmong('kind', 'hut');
+
 function places(look: Look): Layer[] {
-  // Car parks are many and matter only from close by.
-  const fromZoom = (hutsAndPasses: number, others: number): Expression => [
+  // Car parks and taps are many, and matter only from close by.
+  const fromZoom = (passes: number, water: number, others: number): Expression => [
     'all',
     HAS_SIGN,
-    ['>=', ['zoom'], ['case', isAmong('kind', 'hut', 'pass'), hutsAndPasses, others]],
+    ['!', IS_HUT],
+    [
+      '>=',
+      ['zoom'],
+      ['match', ['get', 'kind'], 'pass', passes, ['spring', 'water'], water, others],
+    ],
   ];
   return [
-    symbol('place-markers', 'places', fromZoom(11, 12), placeSign(look)),
-    placeLabel(look, 'place-labels', 'place-labels', fromZoom(12, 14)),
+    symbol('place-markers', 'places', fromZoom(11, 13, 12), placeSign(look)),
+    placeLabel(look, 'place-labels', 'place-labels', fromZoom(12, 14, 14)),
+    placeLabel(look, 'hut-labels', 'place-labels', ['all', IS_HUT, ['>=', ['zoom'], 12]], {
+      ...ALWAYS,
+      'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+      'text-radial-offset': 1.05,
+      'text-padding': 1,
+    }),
+    symbol('hut-markers', 'places', IS_HUT, {
+      ...placeSign(look),
+      'icon-allow-overlap': true,
+      'icon-padding': 0,
+    }),
     {
       id: 'village-labels',
       type: 'symbol',
@@ -147,7 +145,6 @@ function places(look: Look): Layer[] {
 }
 
 function peaks(look: Look): Layer[] {
-  const { peak, card } = palettes[look.scheme];
   const leads: Expression = ['any', IS_SAVED, isAmong('stature', 'major')];
   const isWorthNaming: Expression = [
     'any',
@@ -156,11 +153,21 @@ function peaks(look: Look): Layer[] {
   ];
   return [
     // Every peak has a dot. Where there is room, its marker covers it.
-    disc('peak-dots', 'peaks', 1.8, peak, [card, 0.8]),
+    ...layersOf(symbolsFor(look.scheme).Peaks.crowded, { source: 'peaks' }),
     symbol('peak-markers', 'peaks', ['!', IS_SAVED], peakSign(look)),
     symbol('saved-markers', 'peaks', IS_SAVED, { ...peakSign(look), ...ALWAYS }),
     peakLabel(look, 'peak-labels', 'labels', ['any', leads, isWorthNaming], {
       'text-font': ['case', leads, ['literal', look.fonts.strong], ['literal', look.fonts.plain]],
+      'text-variable-anchor': ['bottom', 'top'],
+      // In ems, to the label's padding.
+      'text-radial-offset': 0.25,
+      'icon-allow-overlap': true,
+    }),
+    // Sends a label to its peak's other side. It is so small that a hut on the summit leaves a side free.
+    symbol('hut-clearance', 'places', IS_HUT, {
+      'icon-image': `${look.scheme}-blank`,
+      'icon-allow-overlap': true,
+      'icon-padding': 0,
     }),
   ];
 }
@@ -173,15 +180,16 @@ function chosen(look: Look): Layer[] {
     'icon-allow-overlap': true,
     'text-allow-overlap': true,
   };
+  const ring = (id: string, source: string, radius: number, filter: Expression = any): Layer[] =>
+    layersOf(
+      { discs: { [id]: { radius, colour: card, edge: ink, edgeWidth: 2.5 } } },
+      { source, filter },
+    );
+  const isPoint: Expression = ['==', ['geometry-type'], 'Point'];
   return [
-    {
-      ...disc('way-up-start', 'way-up', ['case', ['==', ['get', 'chosen'], false], 3, 5.5], card, [
-        ink,
-        3,
-      ]),
-      filter: ['==', ['geometry-type'], 'Point'],
-    },
-    disc('chosen-place-ring', 'chosen-place', ['case', HAS_SIGN, 15, 5], card, [ink, 2.5]),
+    ...layersOf(symbolsFor(look.scheme).Walks.start, { source: 'way-up', filter: isPoint }),
+    ...ring('chosen-place-ring', 'chosen-place', 15, HAS_SIGN),
+    ...ring('chosen-place-dot', 'chosen-place', 5, ['!', HAS_SIGN]),
     symbol('chosen-place-marker', 'chosen-place', HAS_SIGN, { ...placeSign(look), ...ALWAYS }),
     placeLabel(look, 'chosen-place-label', 'chosen-place-label', any, {
       ...onTop,
@@ -189,20 +197,21 @@ function chosen(look: Look): Layer[] {
       'text-size': 13,
       'text-offset': [0, 1.6],
     }),
-    disc('chosen-ring', 'chosen-peak', 16, card, [ink, 2.5]),
+    ...ring('chosen-ring', 'chosen-peak', 16),
     symbol('chosen-marker', 'chosen-peak', any, { ...peakSign(look), ...ALWAYS, 'icon-size': 1 }),
     peakLabel(look, 'chosen-label', 'chosen-label', any, {
       ...onTop,
       'icon-size': 1,
       'text-font': look.fonts.strong,
       'text-size': 14,
+      'text-anchor': 'bottom',
       'text-offset': [0, -1.6],
     }),
   ];
 }
 
 function position({ scheme }: Look): Layer[] {
-  const colours = palettes[scheme];
+  const { You } = symbolsFor(scheme);
   return [
     symbol('heading', 'position', ['==', ['typeof', ['get', 'heading']], 'number'], {
       ...ALWAYS,
@@ -211,13 +220,8 @@ function position({ scheme }: Look): Layer[] {
       'icon-rotation-alignment': 'map',
       'icon-pitch-alignment': 'map',
     }),
-    disc(
-      'position',
-      'position',
-      7,
-      ['case', isTrue('isOld'), colours.edge, colours.position],
-      ['#FFFFFF', 3],
-    ),
+    ...layersOf(You.position, { source: 'position', filter: ['!', isTrue('isOld')] }),
+    ...layersOf(You.old, { source: 'position', filter: isTrue('isOld') }),
   ];
 }
 

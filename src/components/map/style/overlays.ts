@@ -8,6 +8,7 @@ export const OVERLAY_SOURCES: Record<string, keyof MapSources> = {
   veil: 'veil',
   outline: 'outline',
   trails: 'trails',
+  'trail-labels': 'trailLabels',
   'chosen-trail': 'chosenTrail',
   'way-up': 'wayUp',
   route: 'route',
@@ -23,6 +24,11 @@ export const OVERLAY_SOURCES: Record<string, keyof MapSources> = {
   position: 'position',
 };
 
+/** Lettering cannot follow a path's every bend, so its line may stray by so many points. */
+export const SOURCE_OPTIONS: Record<string, { tolerance: number }> = {
+  'trail-labels': { tolerance: 5 },
+};
+
 /** The layers that a tap is looked up in. */
 export const TAPPABLE = {
   markers: [
@@ -30,9 +36,19 @@ export const TAPPABLE = {
     'saved-markers',
     'chosen-marker',
     'place-markers',
+    'hut-markers',
     'chosen-place-ring',
+    'chosen-place-dot',
     'position',
+    'old-position',
   ],
-  labels: ['peak-labels', 'chosen-label', 'place-labels', 'village-labels', 'chosen-place-label'],
+  labels: [
+    'peak-labels',
+    'chosen-label',
+    'place-labels',
+    'hut-labels',
+    'village-labels',
+    'chosen-place-label',
+  ],
   dots: ['peak-dots'],
 };
