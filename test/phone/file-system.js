@@ -108,7 +108,7 @@ export class Directory extends Entry {
     if (!files.folder) throw new Error('File picking was cancelled by the user');
     return new Directory(chosenUri(files.folder));
   }
-  create({ idempotent }) {
+  create({ idempotent } = {}) {
     if (this.exists && !idempotent) throw new Error('The folder exists');
     fs.mkdirSync(this.path, { recursive: true });
   }

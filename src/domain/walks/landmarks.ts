@@ -22,11 +22,10 @@ const IN_THE_VILLAGE_M = 400;
  */
 const LANDMARKS: [Place['kind'], withinM: number][] = [
   ['pass', 400],
-  ['village', IN_THE_VILLAGE_M],
-  ['trailhead', 300],
-  ['hut', 300],
   ['village', NAMESAKE_M],
+  ['trailhead', 300],
   ['parking', 300],
+  ['hut', 300],
   ['locality', 400],
   ['pass', 800],
   // Further off, a village helps a driver more than a pass, which may be for walkers only.
@@ -45,8 +44,10 @@ function landmarkFor(end: LatLon, places: Place[]): Landmark | null {
     if (!found || found.metres > withinM) continue;
     const { place, metres } = found;
     const heading = headingTo(place, end);
-    const village = withinM === NAMESAKE_M ? { lat: place.lat, lon: place.lon } : undefined;
-    return { name: place.name!, metres, heading, isNamesake: withinM <= NAMESAKE_M, village };
+    const isNamesake = withinM <= NAMESAKE_M;
+    const isOutside = kind === 'village' && isNamesake && metres > IN_THE_VILLAGE_M;
+    const village = isOutside ? { lat: place.lat, lon: place.lon } : undefined;
+    return { name: place.name!, metres, heading, isNamesake, village };
   }
   return null;
 }

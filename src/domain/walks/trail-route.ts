@@ -111,6 +111,8 @@ export async function routeOfTrail(
   const { gaps, pieces } = piecesOf(network);
   if (gaps.length > 0) network = await buildNetwork([...ways, ...gaps], obstacles);
   const roadsides = new Set(roadJunctions.flatMap((junction) => stopsAt(network, junction)));
+  // A ring that is one way has no junction to be farthest at.
+  if (ways.length === 1) network.isStop.fill(1);
   const [main, ...others] = pieces;
   const [oneEnd] = await fromFarthest(network, network.wayOf.indexOf(main!.way));
   let stops = await fromFarthest(network, oneEnd!);

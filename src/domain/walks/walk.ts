@@ -87,6 +87,10 @@ export function goalOf({ subject, line }: Walk): Subject {
 export const keyOfWalk = ({ subject, startKind, line, lengthM }: Walk): string =>
   [subject.key, startKind, line[0]!.lat, line[0]!.lon, line[1]!.lat, Math.round(lengthM)].join();
 
+const SHORTEST_WALK_M = 30;
+
+export const isWorthWalking = ({ lengthM }: Walk): boolean => lengthM >= SHORTEST_WALK_M;
+
 const ONE_WAY = USE.forwardOnly | USE.backwardOnly;
 
 /** A way's traits for someone who walks it against the order of its points. */

@@ -8,6 +8,7 @@ import type { Walk } from './walk';
 export interface WaysUp {
   /** Whether all paths at the peak itself have been searched for. */
   isSearched: boolean;
+  hasRoadToTop: boolean;
   /** Best first. */
   walks: Walk[];
   /** How near any path comes, open or not, if one is close by. */
@@ -18,7 +19,7 @@ export interface WaysUp {
 
 /** What stands between a peak and its ways, or more of them. */
 export function whatIsMissing(
-  { isSearched, walks, nearestPathM, toSearch }: WaysUp,
+  { isSearched, hasRoadToTop, walks, nearestPathM, toSearch }: WaysUp,
   units: Units,
 ): string | null {
   if (!isSearched) return 'The paths around this peak are not searched yet.';
@@ -27,6 +28,7 @@ export function whatIsMissing(
   }
   if (walks.length > 0)
     return toSearch && 'Other paths leave the searched area, so there may be more ways.';
+  if (hasRoadToTop) return 'A road leads right to the top.';
   if (toSearch) return 'No road or car park in the searched area leads to this peak’s path.';
   if (nearestPathM === null) return 'No mapped path reaches this peak.';
   return nearestPathM > GOAL_REACH_M

@@ -10,7 +10,11 @@ onNewHeights(() => void reread('cache', 'heights'));
 
 /** Some walks with the profiles that are known. `isRead` is false until those have been looked for. */
 export function useWithHeights(walks: Walk[]): { walks: Walk[]; isRead: boolean } {
-  const keys = useMemo(() => walks.map(keyOfWalk).join(), [walks]);
+  // A list's walk has no names, and so no village to measure.
+  const keys = useMemo(
+    () => walks.map((walk) => [keyOfWalk(walk), walk.startLandmark?.name]).join(),
+    [walks],
+  );
   const { data } = useQuery({
     queryKey: ['cache', 'heights', keys],
     queryFn: () => readWithHeights(walks),
@@ -18,7 +22,10 @@ export function useWithHeights(walks: Walk[]): { walks: Walk[]; isRead: boolean 
     structuralSharing: false,
   });
   const measured = useMemo(
-    () => data?.map(({ profile, startLandmark }, i) => ({ ...walks[i]!, profile, startLandmark })),
+    () =>
+      data?.map(({ profile, startLandmark }, i) =>
+        profile ? { ...walks[i]!, profile, startLandmark } : walks[i]!,
+      ),
     [data, walks],
   );
   return { walks: measured ?? walks, isRead: data !== undefined || walks.length === 0 };

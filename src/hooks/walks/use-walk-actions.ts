@@ -1,5 +1,6 @@
 import { isGood } from '@/domain/map/fix';
 import { osmIdInKey } from '@/domain/peaks/peaks';
+import { GOAL_REACH_M } from '@/domain/walks/approaches';
 import { gpxOf } from '@/domain/walks/gpx';
 import type { Subject, Walk } from '@/domain/walks/walk';
 import { nameOfFinish, nameOfStart } from '@/domain/walks/words';
@@ -11,10 +12,11 @@ import { readWithHeights } from '@/lib/walks/heights';
 import { readWalkFrom } from '@/lib/walks/read-from-here';
 import { closeWalk, followWalk } from '@/store/followed-walk';
 import { pick, useMapSession } from '@/store/map-session';
+import { showToast } from '@/store/toast';
 import { useAction, type Action } from '../use-action';
 import { useUnits } from '../use-units';
 import { showWalks } from './use-card-walks';
-import { boundsOf } from '@/domain/geo/geo';
+import { boundsOf, distanceM } from '@/domain/geo/geo';
 
 export const useFollowWalk = (): Action<Walk> =>
   useAction('This way will not be kept when the app ends', (walk) => {
@@ -34,6 +36,7 @@ export const useFollowFromHere = (): Action<Subject> =>
       throw new Problem('Your position is uncertain. Wait for a better one, and try again.');
     }
     const walk = await readWalkFrom(fix, goal);
+    if (!walk && distanceM(fix, goal) < GOAL_REACH_M) return showToast('You are there');
     if (!walk) throw new Problem('No searched path leads there from near where you stand.');
     const [measured] = await readWithHeights([walk]);
     showWalks([walk]);

@@ -6,7 +6,7 @@ import { mapInSlices } from '@/domain/slices';
 import { findApproaches, GOAL_REACH_M } from '@/domain/walks/approaches';
 import { findBestRoutes } from '@/domain/walks/best-routes';
 import type { GradeLimit } from '@/domain/walks/verdict';
-import type { Subject, Walk } from '@/domain/walks/walk';
+import { isWorthWalking, type Subject, type Walk } from '@/domain/walks/walk';
 import { readSearchedAreas } from '../area-cache/searched-areas';
 import { markUnchecked } from './describe';
 import { FARTHEST_REACH_M, REACHES_M, readNearbyNetwork } from './nearby-network';
@@ -63,5 +63,5 @@ export async function readBestWalks(
   for (const group of inGroups(searched)) {
     walks.push(...(await searchTogether(group, limit, areas, signal)));
   }
-  return markUnchecked(walks, areas);
+  return markUnchecked(walks.filter(isWorthWalking), areas);
 }

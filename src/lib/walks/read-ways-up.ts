@@ -6,7 +6,7 @@ import { findApproaches, GOAL_REACH_M } from '@/domain/walks/approaches';
 import { findRoutes, type RoutesFound } from '@/domain/walks/find-routes';
 import { buildNetwork, stopsAt } from '@/domain/walks/network';
 import type { GradeLimit } from '@/domain/walks/verdict';
-import { keyOfWalk, type Subject } from '@/domain/walks/walk';
+import { isWorthWalking, keyOfWalk, type Subject } from '@/domain/walks/walk';
 import type { WaysUp } from '@/domain/walks/ways-up';
 import { readExits, readPaths } from '../area-cache/read-paths';
 import { readSearchedAreas } from '../area-cache/searched-areas';
@@ -40,8 +40,11 @@ async function searchOutward(
     const goal = { subject, approaches: findApproaches(network, subject) };
     const any = await findRoutes({ network, starts, goal, exits, limit: null, most: 3 });
     const within = limit && (await findRoutes({ network, starts, goal, limit, most: 1 }));
-    const routes = [...(within?.routes.slice(0, 1) ?? []), ...any.routes];
-    found = { ...any, routes: [...new Map(routes.map((it) => [keyOfWalk(it.walk), it])).values()] };
+    const lead = within?.routes[0];
+    const others = any.routes.filter(
+      ({ walk }) => !lead || keyOfWalk(walk) !== keyOfWalk(lead.walk),
+    );
+    found = { ...any, routes: lead ? [lead, ...others] : others };
     const mayHaveMore = any.mayHaveMore && reachM < SEARCH_REACH_M;
     if (!any.needsMorePaths && !within?.needsMorePaths && !mayHaveMore) break;
   }
@@ -70,10 +73,20 @@ export async function readWaysUp(peak: Subject, limit: GradeLimit | null = null)
   const lacksPaths = (reachM: number): boolean =>
     leavesSearchedGround(cellsNear(peak, reachM), areas, 'close');
   if (lacksPaths(GOAL_REACH_M)) {
-    return { isSearched: false, walks: [], nearestPathM: null, toSearch: rangeToSearch(peak) };
+    return {
+      isSearched: false,
+      hasRoadToTop: false,
+      walks: [],
+      nearestPathM: null,
+      toSearch: rangeToSearch(peak),
+    };
   }
   const found = await searchOutward(peak, limit, areas);
-  const walks = await describeRoutes(found?.routes ?? [], areas);
+  const routes = found?.routes ?? [];
+  const walks = await describeRoutes(
+    routes.filter(({ walk }) => isWorthWalking(walk)),
+    areas,
+  );
   const pathM = walks[0]?.shortM ?? (await nearestPathM(peak, areas));
   const hasPath = pathM !== null && pathM <= GOAL_REACH_M;
   const exit = found || !hasPath ? found?.exit : await nearestExit(peak, areas);
@@ -82,5 +95,11 @@ export async function readWaysUp(peak: Subject, limit: GradeLimit | null = null)
   if (exit && lacksPaths(SEARCH_REACH_M)) toSearch = rangeToSearch(peak);
   else if (exit?.mayBeBest) toSearch = rangeToSearch(exit.place);
   else if (unchecked) toSearch = rangeAround(boxAroundAll(unchecked.line, GOAL_REACH_M));
-  return { isSearched: true, walks, nearestPathM: pathM, toSearch };
+  return {
+    isSearched: true,
+    hasRoadToTop: walks.length < routes.length,
+    walks,
+    nearestPathM: pathM,
+    toSearch,
+  };
 }

@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { impactAsync } from 'expo-haptics';
+import { selectionAsync } from 'expo-haptics';
 import { shared } from 'expo-sharing';
 import { Linking, NativeModules } from 'react-native';
 import { useWalkingDay } from '@/store/followed-walk';
@@ -26,7 +26,7 @@ import { device } from '@test/phone/device';
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
-  impactAsync: jest.fn(async () => {}),
+  selectionAsync: jest.fn(async () => {}),
 }));
 // Both systems take only a readable file of the app's, and Android only one at a time.
 jest.mock('expo-sharing', () => {
@@ -163,7 +163,7 @@ test('from a wide search to a way up, which is walked after a restart with no si
     /^No peak here has a way up that is known to be T2 or easier and within 8 h/,
   );
 
-  impactAsync.mockClear();
+  selectionAsync.mockClear();
   standAt(46.49, 8.003);
   await bar('2.1 mi');
   standAt(46.49, 8.0003);
@@ -172,10 +172,10 @@ test('from a wide search to a way up, which is walked after a restart with no si
   await bar('Position uncertain');
   standAt(46.491, 8, { timestamp: Date.now() - 600_000 });
   await bar('Position uncertain');
-  expect(impactAsync).not.toHaveBeenCalled();
+  expect(selectionAsync).not.toHaveBeenCalled();
   for (const lon of [8.002, 8.0017]) standAt(46.491, lon);
   await bar('430 ft off your way, it lies to the W');
-  expect(impactAsync).toHaveBeenCalledTimes(1);
+  expect(selectionAsync).toHaveBeenCalledTimes(1);
   await press('New way from here');
   await bar('0.6 mi');
   await find('button', 'Back to the car');
@@ -210,9 +210,7 @@ test('a hard way says so first, and goes with its summit', async () => {
   await screen.findByText('T5: no easier way found');
   await press(/^From the roadside, T5: no easier way found/);
   await waitFor(() => expect(followedLine()).toEqual(['T5']));
-  await press(/Favourite/, 'switch');
-  await press('Details');
-  await press(/^Delete/);
+  for (const button of ['Log ascent', 'Save', 'Delete summit']) await press(button);
   await answer('Delete Mittelhorn?', 'Delete');
   await waitFor(() => expect(useWalkingDay.getState().followed).toBeNull());
 });
