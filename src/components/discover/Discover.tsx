@@ -24,12 +24,14 @@ import { NearbySheet } from './list/NearbySheet';
 import { PILL_MARGIN, screenOf, sheetLayout } from './sheet/sheet-layout';
 
 const onGesture = (): void => dispatch({ type: 'gesture' });
+const onCover = (height: number): void => dispatch({ type: 'covered', height });
 const onCameraRest = (camera: Camera): void => dispatch({ type: 'rested', camera });
 
 /** A component of its own, so that a turn of the compass redraws nothing but the map. */
-function SessionMap(props: { selection: Selection | null; covered: number }): ReactNode {
+function SessionMap(props: { selection: Selection | null }): ReactNode {
   const [{ view: opening, command: made }] = useState(useMapSession.getState);
   const command = useMapSession((session) => session.command);
+  const covered = useMapSession((session) => session.covered);
   const markers = useMarkers();
   const tap = useMapTap(markers, props.selection);
   return (
@@ -37,7 +39,7 @@ function SessionMap(props: { selection: Selection | null; covered: number }): Re
       opening={opening}
       sources={useMapSources(markers, props.selection)}
       command={command === made ? null : command}
-      covered={props.covered}
+      covered={covered}
       onGesture={onGesture}
       onCameraRest={onCameraRest}
       onTap={(found) => {
@@ -54,7 +56,6 @@ export function Discover(): ReactNode {
   const [size, setSize] = useState<Size | null>(null);
   const [pillHeight, setPillHeight] = useState(48);
   const [topBarHeight, setTopBarHeight] = useState(48);
-  const [covered, setCovered] = useState(0);
   const { top } = useSafeAreaInsets();
   const screen = useMemo(
     () => size && screenOf(size, top + PILL_MARGIN + pillHeight),
@@ -82,12 +83,12 @@ export function Discover(): ReactNode {
     if (next.width !== size?.width || next.height !== size.height) setSize(next);
   });
 
-  const sheet = layout && { layout, locate, onCover: setCovered };
+  const sheet = layout && { layout, locate, onCover };
   return (
     <View testID="discover" className="flex-1 overflow-hidden" onLayout={onLayout}>
       {isPlaced && sheet && (
         <>
-          <SessionMap selection={selection} covered={covered} />
+          <SessionMap selection={selection} />
           <TopBar
             safeTop={top}
             hasCard={selection !== null}

@@ -10,7 +10,7 @@ export function PeakBadge({ peak }: { peak: Peak }): ReactNode {
   const isClimbed = peak.ascentCount > 0;
   return (
     <View aria-hidden className="items-center">
-      <Portrait seed={peak.key} size={44} isMedal={isClimbed} />
+      <Portrait seed={peak.key} size={36} isMedal={isClimbed} />
       {isClimbed && (
         <View className="absolute -bottom-1 rounded-full border border-card bg-action px-1.5">
           <StyledText

@@ -35,6 +35,7 @@ export const PeakEntry = memo(function PeakEntry({
         peak.isFavourite && 'favourite',
         note ?? false,
       ]}
+      note={note}
       seed={peak.key}
       mark={<PeakBadge peak={peak} />}
       onPress={() => onPress(peak)}
@@ -49,11 +50,6 @@ export const PeakEntry = memo(function PeakEntry({
       <StyledText as="smallFigure" tone={isClimbed && !whereabouts ? 'action' : 'muted'}>
         {whereabouts ?? ascents}
       </StyledText>
-      {note !== undefined && (
-        <StyledText as="caption" tone="muted" className="w-full">
-          {note}
-        </StyledText>
-      )}
     </ListRow>
   );
 });

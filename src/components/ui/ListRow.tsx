@@ -12,6 +12,9 @@ interface ListRowProps {
   mark?: ReactNode;
   /** With a seed the row carries contour lines in its corner. */
   seed?: string;
+  /** A last line in small print, as wide as the row. */
+  note?: ReactNode;
+  titleLines?: number;
   disabled?: boolean;
   onPress: () => void;
   children: ReactNode;
@@ -22,13 +25,15 @@ export function ListRow({
   spoken,
   mark,
   seed,
+  note,
+  titleLines,
   children,
   ...press
 }: ListRowProps): ReactNode {
   return (
     <Touchable
       name={[title, ...spoken].filter(Boolean).join(', ')}
-      className="flex-row items-center gap-2.5 rounded-card bg-card px-2.5 py-1.5"
+      className="justify-center rounded-card bg-card px-2.5 py-1.5"
       style={useDepth('row')}
       {...press}
     >
@@ -37,15 +42,22 @@ export function ListRow({
           <Contours seed={seed} rings={5} />
         </Backdrop>
       )}
-      {mark}
-      <View className="flex-1">
-        <StyledText as="strong" className="leading-tight">
-          {title}
-        </StyledText>
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-          {children}
+      <View className="flex-row items-center gap-2.5">
+        {mark}
+        <View className="flex-1">
+          <StyledText as="strong" className="leading-tight" numberOfLines={titleLines}>
+            {title}
+          </StyledText>
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+            {children}
+          </View>
         </View>
       </View>
+      {note && (
+        <StyledText as="caption" tone="muted">
+          {note}
+        </StyledText>
+      )}
     </Touchable>
   );
 }

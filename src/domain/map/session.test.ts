@@ -63,6 +63,7 @@ test.each([
   ['locating with no fix waits for one', [GESTURE, LOCATE], null, { steering: 'position' }],
   ['and goes there', [GESTURE, LOCATE, fix(47, 9)], { lat: 47, lon: 9 }, {}],
   ['after locating the map follows', [fix(47, 9), LOCATE, fix(47.01, 9)], { lat: 47.01 }, {}],
+  ['and keeps the user above a raised list', [fix(47, 9), LOCATE, { type: 'covered', height: 400 }], { lat: 47, lift: 200 }, {}],
   ['until it is moved', [fix(47, 9), LOCATE, GESTURE, fix(47.01, 9)], null, { steering: 'user' }],
   ['locating from far out zooms in', [rested(46, 7, 4), GESTURE, fix(47, 9), LOCATE], { zoom: expect.closeTo(11.6, 0) }, {}],
   ['a heading alone turns nothing', [fix(47, 9), LOCATE, heading(90)], null, { heading: 90 }],

@@ -25,6 +25,8 @@ interface State {
   paused: Steering | null;
   /** The list slides to this stop each time that the object is a new one. */
   listSlide: { to: SheetStop };
+  /** How much of the map's height a sheet covers. */
+  covered: number;
   /** A walk is being followed, and its bar is on the map. */
   hasWalk: boolean;
   /** The last box that was asked for, which the sheet must not cover. */
@@ -47,6 +49,7 @@ export type PickedFrom = 'map' | 'list' | 'card' | 'elsewhere';
 export type MapEvent =
   | { type: 'measured'; screen: Screen; lastPlace: Destination }
   | { type: 'rested'; camera: Camera }
+  | { type: 'covered'; height: number }
   | { type: 'gesture' }
   /** The user acted on what is in view, so no late fix may take it away. */
   | { type: 'stayed' }
@@ -83,6 +86,7 @@ function startAt(screen: Screen, place: Destination): State {
     listView: null,
     paused: null,
     listSlide: { to: 'peek' },
+    covered: 0,
     hasWalk: false,
     framed: null,
     nameText: '',
@@ -118,10 +122,12 @@ const lentToCard = (session: State): State => ({
 
 /** Brings the camera to the user, if it is they who steer it. */
 function follow(session: State): Step {
-  const { view, fix, heading, steering } = session;
+  const { view, fix, heading, steering, cards, covered, screen } = session;
   if (!fix || !isFollowing(session)) return stay(session);
   const bearing = steering === 'compass' && heading !== null ? heading : view.bearing;
-  return move(session, { ...view, lat: fix.lat, lon: fix.lon, bearing });
+  const aboveList = covered > screen.height / 3 ? covered / 2 : 0;
+  const lift = cards.length > 0 ? screen.lift : aboveList;
+  return move(session, { ...view, lat: fix.lat, lon: fix.lon, bearing, lift });
 }
 
 function takeFix(session: State, fix: Fix | null, now: number): Step {
@@ -141,7 +147,7 @@ function turn(session: State, heading: number | null): Step {
 
 /** Follows the user; pressed again it turns with them, and then faces north. */
 function locate(session: State): Step {
-  const { view, steering, heading, fix, cards, screen } = session;
+  const { view, steering, heading, fix } = session;
   const turns = steering === 'position' && heading !== null;
   const next: State = {
     ...withNoReturn(session),
@@ -150,8 +156,7 @@ function locate(session: State): Step {
   };
   if (!fix) return stay(next);
   const bearing = steering === 'compass' ? 0 : view.bearing;
-  const lift = cards.length > 0 ? screen.lift : 0;
-  return follow({ ...next, view: aimAt({ ...view, bearing, lift }, fix, 'orCloser') });
+  return follow({ ...next, view: aimAt({ ...view, bearing }, fix, 'orCloser') });
 }
 
 function pick(session: State, event: Extract<MapEvent, { type: 'picked' }>): Step {
@@ -181,7 +186,7 @@ function close(session: State): Step {
   if (hasWalk) closed.listSlide = { to: 'peek' };
   // A walk's bar comes back where the card had lifted the walk to.
   const next = listView ?? (hasWalk && view.lift ? { ...view, lift: 0 } : null);
-  if (paused && session.fix) return follow({ ...closed, view: next ?? { ...view, lift: 0 } });
+  if (paused && session.fix) return follow({ ...closed, view: next ?? view });
   return next ? move(closed, next) : stay(closed);
 }
 
@@ -191,7 +196,7 @@ const goTo = (session: State, place: Destination): Step =>
     aimAt({ ...session.view, lift: 0 }, place),
   );
 
-function type(session: State, nameText: string): Step {
+function changeText(session: State, nameText: string): Step {
   // Coordinates that come a digit at a time may be unfinished, and wait for Enter.
   const pasted = Math.abs(nameText.length - session.nameText.length) > 1 && readPlace(nameText);
   if (pasted && 'place' in pasted) return goTo(session, pasted.place);
@@ -202,7 +207,7 @@ function type(session: State, nameText: string): Step {
 function back(session: State): Step {
   const cards = session.cards.slice(0, -1);
   const uncovered = cards[cards.length - 1];
-  if (session.cards.length === 0) return type(session, '');
+  if (session.cards.length === 0) return changeText(session, '');
   if (!uncovered) return close(session);
   const view = aimAtSelection(session.view, session.screen, uncovered);
   return move({ ...lentToCard(session), cards }, view);
@@ -234,6 +239,8 @@ function act(session: State, event: MapEvent): Step {
         ...session,
         view: { ...view, ...event.camera, lon: wrapLon(event.camera.lon) },
       });
+    case 'covered':
+      return follow({ ...session, covered: event.height });
     case 'gesture':
       return stay(inHand(session));
     case 'stayed':
@@ -245,7 +252,7 @@ function act(session: State, event: MapEvent): Step {
     case 'closed':
       return close(session);
     case 'typed':
-      return type(session, event.text);
+      return changeText(session, event.text);
     case 'originChosen':
       return stay({ ...session, listsFromCentre: event.listsFromCentre });
     case 'went':
@@ -272,7 +279,7 @@ function act(session: State, event: MapEvent): Step {
       return locate(session);
     case 'reset': {
       const fresh = startAt(screen, event.place);
-      return move(fresh, fresh.view);
+      return move({ ...fresh, covered: session.covered }, fresh.view);
     }
   }
 }

@@ -19,6 +19,8 @@ interface Offer {
   icon: IconName;
   act?: () => void;
   isUrged?: boolean;
+  /** It is seldom needed, so only its icon covers the map. */
+  isSmall?: boolean;
 }
 
 /** Without a frame it offers no new search, and shows only one that is running or resting. */
@@ -44,11 +46,11 @@ export function AreaSearchButton({
       return { label: 'Zoom in to search', icon: 'zoom-in', act };
     }
     const act = (): void => void searchArea(box, { kind, refresh: isUpToDate });
-    if (isUpToDate) return { label: 'Refresh', icon: 'refresh-cw', act };
+    if (isUpToDate) return { label: 'Refresh', icon: 'refresh-cw', act, isSmall: true };
     return { label: 'Search this area', icon: 'download', act, isUrged: true };
   }
 
-  const { label, icon, act, isUrged } = offer() ?? {};
+  const { label, icon, act, isUrged, isSmall } = offer() ?? {};
   if (!label || !icon) return null;
   const tone = isUrged ? 'onAction' : 'ink';
   return (
@@ -59,13 +61,15 @@ export function AreaSearchButton({
         tick();
         act?.();
       }}
-      className={`max-w-full flex-row items-center gap-2 rounded-[22px] px-4 ${isUrged ? 'bg-action' : 'bg-card'}`}
+      className={`max-w-full flex-row items-center gap-2 rounded-[22px] ${isSmall ? 'px-3.5' : 'px-4'} ${isUrged ? 'bg-action' : 'bg-card'}`}
       style={floating}
     >
       <Icon name={icon} tone={tone} size={16} />
-      <StyledText as="label" tone={tone} className="shrink" maxFontSizeMultiplier={1.3}>
-        {label}
-      </StyledText>
+      {!isSmall && (
+        <StyledText as="label" tone={tone} className="shrink" maxFontSizeMultiplier={1.3}>
+          {label}
+        </StyledText>
+      )}
     </Touchable>
   );
 }
