@@ -7,7 +7,12 @@ import { createStandIn } from '@tools/demo/stand-in';
 
 /** A real HTTP server around the stand-in. Set `respond` to answer in any other way. */
 export async function startOverpass(elements = [], closeElements = undefined) {
-  const overpass = { standIn: createStandIn(elements, closeElements), requests: [], respond: null };
+  const overpass = {
+    standIn: createStandIn(elements, closeElements),
+    requests: [],
+    respond: null,
+    clockAheadMs: 0,
+  };
   const server = createServer(async (request, response) => {
     const body = await text(request);
     overpass.requests.push({
@@ -17,6 +22,8 @@ export async function startOverpass(elements = [], closeElements = undefined) {
       box: boxInRequest(body),
       kind: kindOfRequest(body),
     });
+    // Node's own Date header would not follow a test's pretend time.
+    response.setHeader('Date', new Date(Date.now() + overpass.clockAheadMs).toUTCString());
     if (overpass.respond) overpass.respond(response);
     else await interpret(overpass.standIn, Readable.from([body]), response);
   });

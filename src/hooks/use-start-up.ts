@@ -10,6 +10,7 @@ import { areaCache } from '@/lib/area-cache/database';
 import { deleteWorkingCopy, discardUnfinished } from '@/lib/backup/dialogs';
 import { ask } from '@/lib/device/ask';
 import { keepOutOfBackups } from '@/lib/device/backup';
+import { clock } from '@/lib/device/clock';
 import { watchDisconnected } from '@/lib/device/connection';
 import { readStoredDraft } from '@/lib/journal/draft';
 import { findLoss, hasRecords, rememberHasRecords } from '@/lib/backup/lost-journal';
@@ -19,6 +20,7 @@ import { explain } from '@/lib/problems';
 import { reportDisconnected } from '@/store/connectivity';
 import { loadWalkingDay } from '@/store/followed-walk';
 import { loadSettings } from '@/store/settings';
+import { watchSavedAreas } from './offline/upkeep';
 import { restoreFromFile } from './use-backup';
 import { finishWipe } from './wipe';
 
@@ -33,7 +35,7 @@ async function loadFirst(): Promise<true> {
   await finishWipe().catch((error: unknown) => {
     void ask({ title: 'Not everything was deleted', message: explain(error) });
   });
-  await Promise.all([loadSettings(), loadWalkingDay()]);
+  await Promise.all([loadSettings(), loadWalkingDay(), clock.persist.rehydrate()]);
   return true;
 }
 
@@ -84,6 +86,7 @@ export function useStartUp(): boolean {
   const isReady = (hasFonts || fontError !== null) && !first.isPending;
 
   useEffect(() => watchDisconnected(reportDisconnected), []);
+  useEffect(() => (isReady ? watchSavedAreas() : undefined), [isReady]);
 
   useEffect(() => {
     keepOutOfBackups().catch((error: unknown) =>

@@ -6,6 +6,7 @@ export const device = {
       overpassUrl: '',
       connected: true,
       network: 'wifi',
+      keptAwakeBy: new Set(),
       access: 'denied',
       lastFix: null,
       watchers: new Set(),
@@ -15,7 +16,11 @@ export const device = {
   netListeners: new Set(),
   setConnected(connected) {
     device.connected = connected;
-    device.netListeners.forEach((listener) => listener({ isConnected: connected }));
+    device.netListeners.forEach((listener) => listener(networkState()));
+  },
+  setNetwork(network) {
+    device.network = network;
+    device.setConnected(true);
   },
   sendFix: (lat, lon, { timestamp = Date.now(), ...coords } = {}) =>
     device.watchers.forEach((watcher) =>
@@ -45,12 +50,18 @@ export const buildSettings = {
   },
 };
 
+const networkState = () => ({
+  isConnected: device.connected,
+  type: device.connected ? device.network : 'none',
+  details: device.connected ? { isConnectionExpensive: false } : null,
+});
+
 export const netInfo = {
   configure: jest.fn(),
-  fetch: async () => ({ type: device.network, details: { isConnectionExpensive: false } }),
+  fetch: async () => networkState(),
   addEventListener: jest.fn((listener) => {
     device.netListeners.add(listener);
-    listener({ isConnected: device.connected });
+    listener(networkState());
     return () => device.netListeners.delete(listener);
   }),
 };
@@ -72,6 +83,11 @@ export const location = {
     device.watchers.add(watcher);
     return { remove: () => device.watchers.delete(watcher) };
   },
+};
+
+export const keepAwake = {
+  activateKeepAwakeAsync: async (tag) => void device.keptAwakeBy.add(tag),
+  deactivateKeepAwake: async (tag) => void device.keptAwakeBy.delete(tag),
 };
 
 export const backupExclusion = { exclude: jest.fn(async () => {}) };

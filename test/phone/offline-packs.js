@@ -36,12 +36,15 @@ const row = (lat, z) =>
     (0.5 - Math.log(Math.tan(Math.PI / 4 + (lat * Math.PI) / 360)) / (2 * Math.PI)) * 2 ** z,
   );
 
+// A composite source is packed for each of its tilesets.
+const tilesetsOf = (url) => url.replace('mapbox://', '').split(',');
+
 function tilePacksOf({ styleURL, tilesets = [], bounds, minZoom, maxZoom }) {
   const [[east, north], [west, south]] = JSON.parse(bounds).features.map(
     ({ geometry }) => geometry.coordinates,
   );
   const keys = [];
-  for (const source of [...STYLES[styleURL].sources, ...tilesets]) {
+  for (const source of [...STYLES[styleURL].sources, ...tilesets].flatMap(tilesetsOf)) {
     for (const [z] of BANDS.filter(([, from, to]) => from <= maxZoom && to >= minZoom)) {
       for (let x = column(west, z); x <= column(east, z); x++) {
         for (let y = row(north, z); y <= row(south, z); y++) keys.push(`${source} ${z}/${x}/${y}`);
@@ -61,6 +64,8 @@ export const packs = {
       tiles: new Set(),
       styles: new Set(),
       fetched: 0,
+      /** Calls of getPacks, each of which holds Android's UI thread. */
+      listings: 0,
       limit: 750,
       roomFor: Infinity,
       /** After so many more tile packs nothing arrives, and no error either. */
@@ -83,6 +88,7 @@ export const packs = {
       ...fonts.filter((font) => !styles.some((style) => style.fonts.includes(font))),
       ...sources.filter((url) => !styles.some((style) => style.sources.includes(url))),
       ...sources
+        .flatMap(tilesetsOf)
         .flatMap((url) => [6, 11].map((z) => `${url} ${z}/${column(lon, z)}/${row(lat, z)}`))
         .filter((key) => !packs.tiles.has(key)),
     ];
@@ -180,7 +186,12 @@ Object.assign(NativeModules.RNMBXOfflineModule, {
   },
   async getPacks() {
     needToken();
-    return [...packs.regions.keys()].map((name) => {
+    packs.listings++;
+    const names = [...packs.regions.keys()];
+    // Each region's geometry is read afterwards, and one that has gone by then fails the whole.
+    await new Promise(setImmediate);
+    if (names.some((name) => !packs.regions.has(name))) throw new Error('Does not exist');
+    return names.map((name) => {
       if (!packs.known.has(name)) packs.known.set(name, { timers: [] });
       const counts = countsOf(name);
       const state = counts.state === 'complete' ? 'complete' : isIos ? 'unknown' : 'unkown';
@@ -201,7 +212,9 @@ Object.assign(NativeModules.RNMBXOfflineModule, {
     if (load.isDeleted) throw new Error(`Pack: ${name} has already been deleted`);
     load.cancel?.();
     load.isDeleted = true;
-    packs.regions.delete(name);
+    // iOS does not wait for the removal.
+    if (isIos) setImmediate(() => packs.regions.delete(name));
+    else packs.regions.delete(name);
   },
   async resetDatabase() {
     needToken();
@@ -216,6 +229,8 @@ Object.assign(NativeModules.RNMBXTileStoreModule, {
   shared: async () => 1,
   async setOption(_, key, domain, { value }) {
     if (key !== 'disk-quota' || domain !== 'Maps') return;
+    // The store works through its calls in order.
+    await new Promise(setImmediate);
     packs.quota = value;
     const used = inUse();
     for (const tile of packs.tiles) {

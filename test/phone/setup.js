@@ -15,6 +15,7 @@ jest.mock(
 jest.mock('@react-native-community/netinfo', () => require('./device').netInfo);
 // expo-router's test library swaps in Reanimated's mock, which the real sheet cannot run on.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+jest.mock('expo-keep-awake', () => require('./device').keepAwake);
 jest.mock('expo-location', () => require('./device').location);
 jest.mock('expo-image-picker', () => require('./photos').picker);
 jest.mock('@kingstinct/react-native-healthkit', () => require('./health').healthKitModule);

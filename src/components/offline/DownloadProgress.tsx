@@ -17,8 +17,10 @@ export function DownloadProgress(): ReactNode {
   const progress = useDownloads((state) => state.progress);
   const share = progress?.part === 'paths' ? progress.done / progress.total : progress?.share;
   return (
-    <View className="gap-2">
-      <StyledText as="small">{describe(progress, useRestSeconds())}</StyledText>
+    <View className="gap-1">
+      <StyledText as="small" numberOfLines={1}>
+        {describe(progress, useRestSeconds())}
+      </StyledText>
       <ProgressBar name="Saving for offline" share={share || null} />
     </View>
   );

@@ -1,10 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { expiresSoon, type AreaState } from '@/domain/offline/saved-area';
-import { describeDates, describeMissing, titleOfArea } from '@/domain/offline/words';
+import {
+  describeDates,
+  describeMissing,
+  nextStepOf,
+  NOTHING_FOUND,
+  titleOfArea,
+} from '@/domain/offline/words';
 import { formatBytes } from '@/domain/quantities/format';
 import { stopDownload, useDownloads } from '@/hooks/offline/download';
 import { showArea, useDeleteArea, useDownloadAgain } from '@/hooks/offline/use-area-actions';
+import { useIsEmpty } from '@/hooks/offline/use-saved-areas';
 import { Button } from '../ui/Button';
 import { CancelButton } from '../ui/CancelButton';
 import { StyledText } from '../ui/StyledText';
@@ -12,29 +19,21 @@ import { AreaHeading } from './AreaHeading';
 import { DownloadProgress } from './DownloadProgress';
 import { Remark } from './Remark';
 
-function nextStep({ area, isReady, map }: AreaState): string {
-  if (isReady) return area.nextMap ? 'Resume update' : 'Update';
-  return map === 'unfinished' ? 'Resume' : 'Fetch what is missing';
-}
-
-function Standing({ state, now }: { state: AreaState; now: number }): ReactNode {
-  const { map } = state.area;
+function Readiness({ state, now }: { state: AreaState; now: number }): ReactNode {
+  const { map, range } = state.area;
+  const isEmpty = useIsEmpty(range);
+  if (!state.isReady || !map) return <Remark kind="warning">{describeMissing(state)}</Remark>;
   return (
     <>
-      {state.isReady ? (
-        <Remark kind="good">Ready offline</Remark>
+      <Remark kind="good">Ready offline</Remark>
+      {isEmpty && <Remark kind="warning">{NOTHING_FOUND}</Remark>}
+      {expiresSoon(map, now) ? (
+        <Remark kind="warning">{`${describeDates(map)} Renew it before you set out.`}</Remark>
       ) : (
-        <Remark kind="warning">{`Not ready. ${describeMissing(state)}`}</Remark>
+        <StyledText as="small" tone="muted">
+          {describeDates(map)}
+        </StyledText>
       )}
-      {map &&
-        state.map === 'whole' &&
-        (expiresSoon(map, now) ? (
-          <Remark kind="warning">{`${describeDates(map)} Update it before you set out.`}</Remark>
-        ) : (
-          <StyledText as="small" tone="muted">
-            {describeDates(map)}
-          </StyledText>
-        ))}
     </>
   );
 }
@@ -49,7 +48,7 @@ interface SavedAreaEntryProps {
 export function SavedAreaEntry({ state, now, corner }: SavedAreaEntryProps): ReactNode {
   const { area, isReady, bytes } = state;
   const runningId = useDownloads(({ running }) => running?.areaId);
-  const cause = useDownloads(({ failure }) => (failure?.areaId === area.id ? failure.cause : null));
+  const failure = useDownloads(({ failure }) => (failure?.areaId === area.id ? failure : null));
   const again = useDownloadAgain(area);
   const remove = useDeleteArea(area);
   const isRunning = runningId === area.id;
@@ -65,11 +64,17 @@ export function SavedAreaEntry({ state, now, corner }: SavedAreaEntryProps): Rea
         </>
       ) : (
         <>
-          <Standing state={state} now={now} />
-          {cause && <Remark kind="failure">{cause}</Remark>}
+          <Readiness state={state} now={now} />
+          {failure && <Remark kind="failure">{failure.cause}</Remark>}
+          {!!failure?.doubtedPieces.length && (
+            <Button
+              label="Load it anyway"
+              onPress={() => again.run({ acceptedPieces: failure.doubtedPieces })}
+            />
+          )}
           <View className="mt-1 flex-row flex-wrap gap-2">
             <Button
-              label={nextStep(state)}
+              label={nextStepOf(state, now)}
               kind={isReady ? 'outline' : 'primary'}
               className="grow"
               disabled={runningId !== undefined || again.isRunning}

@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { within } from '@testing-library/react-native';
+import { format } from 'date-fns';
 import { NativeModules } from 'react-native';
 import {
   act,
@@ -24,6 +25,7 @@ import {
 } from '@test/phone/app';
 import { device } from '@test/phone/device';
 import { packs } from '@test/phone/offline-packs';
+import { replyText } from '@tools/demo/stand-in';
 import { disk } from '@tools/node-twins/disk';
 
 const DAY = 86_400_000;
@@ -33,11 +35,14 @@ const area = (name) => screen.findByLabelText(`Saved area ${name}`);
 const asked = () => world.overpass.requests.map(({ box }) => JSON.stringify(box));
 const isCalledReady = () => screen.queryAllByText('Ready offline').length > 0;
 
+const isSaving = () =>
+  screen.queryAllByRole('progressbar', { name: 'Saving for offline' }).length > 0;
+
 /** Lets Mapbox's tiles arrive, while Overpass answers in real time. */
 async function untilStopped() {
-  await find('button', 'Cancel download');
-  while (screen.queryByRole('button', { name: 'Cancel download' })) {
-    await pass(packs.isLoading() ? 2000 : 50);
+  await waitFor(() => expect(isSaving()).toBe(true));
+  while (isSaving()) {
+    await pass(screen.queryByText(/^Terrain and base map, /) ? 2000 : 50);
     await act(() => new Promise(setImmediate));
   }
 }
@@ -69,15 +74,57 @@ function needsOfMap() {
   return { sources: props.flatMap(({ url }) => url ?? []), fonts };
 }
 
-test('after “Download” the map is back where it was, and the first line says when that is ready', async () => {
+test('saving needs a connection, survives a double tap, makes no twin and asks before a loss', async () => {
+  device.connected = false;
   await launch(AT_VALLEY);
   const before = camera();
   await press('Save for offline');
   await waitFor(() => expect(camera().zoom).toBeLessThan(11));
   await press('Download');
+  expect(await answer('The area was not saved', 'OK')).toMatch(/no connection/);
+  expect((await AsyncStorage.getAllKeys()).join()).not.toMatch(/saved-area/);
+
+  act(() => device.setConnected(true));
+  packs.silentAfter = 2;
+  await press('Download');
+  fireEvent.press(screen.getByText('Cancel'));
+  await sees(/^Terrain and base map, /);
+  expect(device.keptAwakeBy.size).toBe(1);
+
+  await act(async () => device.setNetwork('cellular'));
+  await sees('Not ready: Große Zinne');
+  expect([packs.isLoading(), device.keptAwakeBy.size]).toEqual([false, 0]);
+  packs.silentAfter = Infinity;
+  await answer('Go on with mobile data?', 'Go on');
   await untilStopped();
   expect(camera()).toEqual(before);
-  await waitFor(() => expect(screen.getAllByText('Ready offline')).toHaveLength(2));
+  await sees('Große Zinne is ready offline.');
+  await sees('Ready offline');
+
+  await drag(46.54, 8);
+  await press('Save for offline');
+  await sees('Includes and replaces Große Zinne.');
+  await press('Download');
+  await untilStopped();
+  await drag(46.5, 8);
+  await sees('Ready offline');
+  expect(packs.regions.size).toBe(2);
+
+  // All that was here has really gone from OpenStreetMap, which only the hiker may accept.
+  world.overpass.respond = (response) => response.end(replyText([]));
+  jest.setSystemTime(Date.now() + 2 * DAY);
+  await openTab('Settings');
+  await press('Update');
+  await answer('Download now?', 'Download');
+  fireEvent.press(screen.getByText('Cancel download'));
+  await untilStopped();
+  expect(await answer('Große Zinne was not fully updated', 'OK')).toMatch(
+    /no longer lists 4 peaks/,
+  );
+  expect(screen.queryByText(/found no peaks or paths/)).toBeNull();
+  await press('Load it anyway');
+  await answer('Download now?', 'Download');
+  await sees(/found no peaks or paths/);
 });
 
 test('a large area comes in pieces, stops and resumes only for a press, and ends ready', async () => {
@@ -106,13 +153,14 @@ test('a large area comes in pieces, stops and resumes only for a press, and ends
   const total = Number((await sees(/piece 2 of/)).props.children.match(/\d+$/)[0]);
   expect(total).toBeGreaterThan(2);
   await waitFor(() => expect(asked()).toHaveLength(2));
-  await find('button', 'Saving…');
   await openTab('Settings');
+  await find('button', 'Cancel download');
+  await pass(500);
   await press('Cancel download');
   await sees('Not ready. Some peaks and paths are missing. Terrain and base map are missing.');
 
   await restart(AT_VALLEY);
-  await find('button', 'Finish saving');
+  await find('button', 'Not ready: Große Zinne');
   await pass(60_000);
   expect([asked().length, packs.regions.size, isCalledReady()]).toEqual([2, 0, false]);
   expect(screen.queryByRole('button', { name: 'Save for offline' })).toBeNull();
@@ -125,13 +173,16 @@ test('a large area comes in pieces, stops and resumes only for a press, and ends
   expect(overpass.requests.every(({ kind }) => kind === 'close')).toBe(true);
 
   act(() => device.setConnected(false));
-  await sees('You have no connection. Resume when you have signal.');
+  expect(await answer('Große Zinne is not ready', 'OK')).toMatch(/connection was lost/);
+  await press('Not ready: Große Zinne');
+  await sees(/connection was lost/);
   Object.assign(device, { network: 'wifi' });
   packs.silentAfter = Infinity;
   act(() => device.setConnected(true));
   await pass(60_000);
   expect([packs.fetched, isCalledReady()]).toEqual([5, false]);
   await sees('Peaks and paths saved');
+  expect(screen.queryByText(/connection/)).toBeNull();
 
   await press('Resume');
   await untilStopped();
@@ -151,35 +202,35 @@ test('each failure is named and loses nothing; Settings shows, updates and delet
   const { standIn } = world.overpass;
   await launch(AT_VALLEY);
   standIn.failure = 'tooMuch';
+  packs.roomFor = 3;
   await save();
-  await sees(/too much to load at once. Resume to load them in smaller pieces/);
+  expect(await answer('Unnamed area is not ready', 'OK')).toMatch(/smaller pieces.*out of storage/);
+  await press('Not ready: Unnamed area');
   await area('Unnamed area');
 
   standIn.failure = 'rateLimited';
   await press('Resume');
-  await sees(/asked for a short rest/);
-  standIn.failure = null;
-  packs.roomFor = 3;
-  await press('Resume');
   await sees(/^Letting the map server rest, \d+ s$/);
   expect(asked()).toHaveLength(2);
+  standIn.failure = null;
   await pass(30_000);
-  await untilStopped();
-  expect(asked()).toHaveLength(4);
-  await sees(/out of storage/);
+  await sees(/short rest.*out of storage.*1 of 2 pieces were not loaded/);
   packs.roomFor = Infinity;
   await press('Resume');
   await untilStopped();
   await within(await area('Große Zinne')).findByText('Ready offline');
+  await press('Dismiss');
   const ofValley = new Set(packs.tiles);
 
   await drag(46.5, 8.3);
   packs.limit = packs.tiles.size + 1;
   await save();
-  await sees(/Mapbox allows 750 tile packs/);
+  expect(await answer('Unnamed area is not ready', 'OK')).toMatch(/allows 750 tile packs/);
   packs.limit = 750;
   await press('Resume');
   await untilStopped();
+  await answer('Only the map was saved', 'OK');
+  await sees('No peaks or paths found here');
 
   await openTab('Settings');
   const counted = (await find('group', /^Offline maps: /)).props['aria-label'];
@@ -188,6 +239,7 @@ test('each failure is named and loses nothing; Settings shows, updates and delet
   expect(megabytes).toBeGreaterThan(0.7 * packs.tiles.size);
   expect(megabytes).toBeLessThan([...packs.regions.values()].flat().length - 2);
   const second = within(await area('Unnamed area'));
+  await second.findByText(/found no peaks or paths/);
   await second.findByText(/km · \d+ MB$/);
   await second.findByText(/^Saved \d+ \w+ \d+, map kept until/);
   await act(async () => fireEvent.press(second.getByRole('button', { name: 'Delete' })));
@@ -201,25 +253,27 @@ test('each failure is named and loses nothing; Settings shows, updates and delet
   await drag(46.5, 8.3);
   await sees('Nothing saved here yet');
 
-  // An update that fails leaves the area ready; one that works starts its 30 days again.
-  await restart(AT_VALLEY, 25);
-  await sees(/Update it before you set out/);
-  await find('button', 'Map expires soon');
-  await find('tab', 'Peaks (4)');
+  // The reminder comes wherever the map is, and a busy server does not keep the map back.
+  await restart('/?lat=40&lon=0&zoom=6', 25);
+  await sees(/^Map expires in [34] days: Große Zinne$/);
   standIn.failure = 'busy';
-  await press('Update');
-  await sees(/server is busy. Resume in a moment/);
-  expect(isCalledReady()).toBe(true);
-  standIn.failure = null;
-  await pass(30_000);
-  await press('Resume update');
+  await press('Renew');
   await untilStopped();
-  await sees('Searched today');
-  expect(packs.regions.size).toBe(2);
-  await restart(AT_VALLEY, 20);
+  expect(await answer('Große Zinne was not fully updated', 'OK')).toMatch(/server is busy/);
+  expect([packs.regions.size, screen.queryByText(/^Map expires/)]).toEqual([2, null]);
+
+  // The clock jumps ahead, and the date in a reply shows that it has.
+  standIn.failure = null;
+  await restart('/?lat=46.5&lon=8.3&zoom=12');
+  jest.setSystemTime(Date.now() + 100 * DAY);
+  world.overpass.clockAheadMs = -100 * DAY;
+  await press('Search this area');
+  await sees('Peaks and paths saved');
+  await restart(AT_VALLEY, 15);
   await sees('Ready offline');
 
   await openTab('Settings');
+  await sees(/date seems wrong/);
   packs.silentAfter = 0;
   packs.tiles.clear();
   await press('Update');
@@ -237,11 +291,13 @@ test('an area is ready only while the device has it: not after damage, a loss or
   await save();
   async function expectWanting(words, daysLater = 0) {
     await restart(AT_VALLEY, daysLater);
+    await press(/^(Not ready|Map expired): |could not be checked/);
     await sees(words);
     expect(isCalledReady()).toBe(false);
   }
   async function mend() {
-    await press('Fetch what is missing');
+    await press(/^(Resume|Repair)$/);
+    await untilStopped();
     await waitFor(() => expect(screen.getAllByText('Ready offline')).toHaveLength(2));
   }
 
@@ -264,7 +320,8 @@ test('an area is ready only while the device has it: not after damage, a loss or
   await press('Check again');
   await sees('Ready offline');
 
-  await expectWanting(/Mapbox allows keeping them for 30 days/, 31);
+  await expectWanting(/^Map expired.*30 days/, 31);
+  expect(await answer('Map expired', 'OK')).toMatch(`date was ${format(Date.now(), 'd MMM yyyy')}`);
   expect(packs.tiles.size).toBe(0);
   await find('tab', 'Peaks (4)');
 });

@@ -43,6 +43,8 @@ const TILE_PX = 512;
 const CAMERA_DISTANCE = 1.5;
 // In view heights. A steep view reaches the horizon, and what is read for it must not.
 const FARTHEST_AHEAD = 3;
+// Strips of the view to leave out, in points.
+const NOT_COVERED = { top: 0, bottom: 0 };
 
 const worldPx = (zoom: number): number => TILE_PX * 2 ** zoom;
 export const mercatorY = (lat: number): number =>
@@ -89,13 +91,10 @@ const shifted = (from: LatLon, east: number, north: number): LatLon => ({
  * Bounds of the flat ground under the view's corners. Longitudes may pass ±180°. Toward the
  * horizon it ends three view heights ahead, or at `reachM` if that is farther.
  */
-export function groundInView(view: MapView, reachM = 0): Box {
+export function groundInView(view: MapView, reachM = 0, covered = NOT_COVERED): Box {
   const corners = [-0.5, 0.5].flatMap((x) =>
-    [-0.5, 0.5].map((y) =>
-      shifted(
-        view,
-        ...groundOffset(view, x * view.width, y * view.height - (view.lift ?? 0), reachM),
-      ),
+    [covered.bottom - view.height / 2, view.height / 2 - covered.top].map((y) =>
+      shifted(view, ...groundOffset(view, x * view.width, y - (view.lift ?? 0), reachM)),
     ),
   );
   return boundsOf([...corners, { lat: view.lat, lon: wrapLon(view.lon) }]);
@@ -109,9 +108,9 @@ const flatSpanM = (view: MapView): number =>
 export const isTooWideToSearch = (view: MapView): boolean => flatSpanM(view) > MAX_SEARCH_M;
 
 /** The ground that "Search this area" asks for and the sheet lists. */
-export function searchBox(view: MapView): CellRange {
+export function searchBox(view: MapView, covered = NOT_COVERED): CellRange {
   // Tilting up to see the skyline must not turn a close search into a wide one.
-  const ground = groundInView({ ...view, pitch: Math.min(view.pitch, OPENING_PITCH) });
+  const ground = groundInView({ ...view, pitch: Math.min(view.pitch, OPENING_PITCH) }, 0, covered);
   const halfLat = SEARCH_SQUARE_M / 2 / EQUATOR_DEGREE_M;
   // The box is widest along the edge nearest the equator.
   const halfLon = halfLat / Math.cos(Math.max(0, Math.abs(view.lat) - halfLat - 0.02) * RADIANS);

@@ -1,5 +1,7 @@
 import { coverageOf } from '../geo/coverage';
-import { describeGround, wouldFetch } from './ground-words';
+import { holdsRange } from '../geo/grid';
+import { searchBox } from './camera';
+import { describeGround, rangeInSight, wouldFetch } from './ground-words';
 
 const DAY = 86_400_000;
 const NOW = new Date(2026, 5, 15, 12).getTime();
@@ -11,7 +13,7 @@ test.each([
   [
     [area('close', { top: 101 })],
     {},
-    /^Only partly searched · The veiled ground is unknown$/,
+    /^Only partly searched · Search to fill in the dimmed part$/,
     true,
   ],
   [
@@ -23,8 +25,10 @@ test.each([
   [[area('wide')], {}, /^Peaks and named trails saved · Searched today · search for every/, true],
   [[area('wide'), area('close', { top: 105 })], {}, /^Peaks and named trails saved/, true],
   [[area('close')], {}, /^Peaks and paths saved · Searched today · map needs signal$/, false],
-  [[area('close')], { isReadyOffline: true }, /^Ready offline · Searched today$/, false],
-  [[], { isReadyOffline: true }, /^Nothing saved/, true],
+  [[area('close')], { readyOffline: 'whole' }, /^Ready offline · Searched today$/, false],
+  [[area('close')], { readyOffline: 'part' }, /map partly saved$/, false],
+  [[area('close')], { readyOffline: 'whole', isEmpty: true }, /^No peaks or paths found/, false],
+  [[], { readyOffline: 'whole' }, /^Nothing saved/, true],
   [[area('close', { searchedAt: NOW - 31 * DAY })], {}, /31 days ago · may be out of date/, true],
 ])('%#: the first line says what is saved, and no more', (areas, more, words, isWorthAPress) => {
   const ground = {
@@ -36,4 +40,12 @@ test.each([
   const { headline, details } = describeGround(ground, NOW);
   expect([headline, ...details].join(' · ')).toMatch(words);
   expect(wouldFetch(ground)).toBe(isWorthAPress);
+});
+
+test('what the search pill hides does not count, and what is in sight does', () => {
+  const view = { lat: 42.59, lon: 1.47, zoom: 12, pitch: 45, bearing: 0, width: 390, height: 784 };
+  const saved = searchBox(view);
+  expect(holdsRange(saved, searchBox({ ...view, lat: 42.599 }))).toBe(false);
+  expect(holdsRange(saved, rangeInSight({ ...view, lat: 42.599 }))).toBe(true);
+  expect(holdsRange(saved, rangeInSight({ ...view, lat: 42.62 }))).toBe(false);
 });

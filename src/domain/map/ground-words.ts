@@ -1,15 +1,25 @@
 import { isDue, type Coverage, type SearchKind } from '../geo/coverage';
+import type { CellRange } from '../geo/grid';
 import { formatAge } from '../quantities/format';
+import { searchBox, type MapView } from './camera';
 
-/** What is known of the search box. */
+// The least that the search pill and the lowered sheet cover, in points.
+const COVERED = { top: 56, bottom: 68 };
+
+/** The search box without the strips that are hidden, of which the far one is kilometres deep. */
+export const rangeInSight = (view: MapView): CellRange => searchBox(view, COVERED);
+
+/** What is known of the range in sight. */
 export interface Ground {
   /** By searches of either kind, and by close ones alone. */
   searched: Coverage;
   closelySearched: Coverage;
   /** The kind of search that a press would run. */
   kind: SearchKind;
-  /** Its terrain and base map are confirmed on the device too. */
-  isReadyOffline: boolean;
+  /** How much of it has its terrain and base map confirmed on the device too. */
+  readyOffline: Coverage['extent'];
+  /** It lies in a saved area in which nothing was found. */
+  isEmpty: boolean;
 }
 
 export const wouldFetch = ({ searched, closelySearched, kind }: Ground): boolean =>
@@ -29,7 +39,7 @@ export function describeGround(ground: Ground, now: number): GroundWords {
       details: ['One search finds the peaks and paths, and keeps them'],
     };
   if (extent === 'part') {
-    return { headline: 'Only partly searched', details: ['The veiled ground is unknown'] };
+    return { headline: 'Only partly searched', details: ['Search to fill in the dimmed part'] };
   }
   const age = [`Searched ${formatAge(oldest, now)}`];
   if (isDue(oldest, now)) age.push('may be out of date');
@@ -40,6 +50,8 @@ export function describeGround(ground: Ground, now: number): GroundWords {
       details: [...age, `${how} for every path`],
     };
   }
-  if (ground.isReadyOffline) return { headline: 'Ready offline', details: age };
-  return { headline: 'Peaks and paths saved', details: [...age, 'map needs signal'] };
+  if (ground.isEmpty) return { headline: 'No peaks or paths found here', details: age };
+  if (ground.readyOffline === 'whole') return { headline: 'Ready offline', details: age };
+  const map = ground.readyOffline === 'part' ? 'map partly saved' : 'map needs signal';
+  return { headline: 'Peaks and paths saved', details: [...age, map] };
 }

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { boxAround, distanceM } from '../geo/geo';
 import { boxOf, holdsRange, overlaps, rangeAround } from '../geo/grid';
-import { piecesToFetch } from './pieces';
+import { piecesToFetch, rangeToSave } from './pieces';
 import { DAY_MS } from './saved-area';
 
 const NOW = Date.UTC(2026, 6, 1);
@@ -77,4 +77,11 @@ test.each([
   expect(piecesToFetch(ALPS, [search], NOW, isUpdate)).toEqual(
     isFetched ? piecesToFetch(ALPS, [], NOW) : [],
   );
+});
+
+test('a new area takes in one that it mostly covers, up to 50 km', () => {
+  const rows = (south, north) => rangeAround({ south, north, west: 1.4, east: 1.6 });
+  const saved = [rows(42.5, 42.7), rows(42.7, 42.9)];
+  expect(rangeToSave(rows(42.52, 42.72), saved)).toEqual(rows(42.5, 42.72));
+  expect(rangeToSave(rows(42.6, 43), [rows(42.5, 42.9)])).toEqual(rows(42.6, 43));
 });

@@ -1,10 +1,11 @@
 import { areaKm2, coverageOf, searchKindFor, type SearchedArea } from '../geo/coverage';
 import { clamp, degreeSize } from '../geo/geo';
-import { boxOf, type CellRange } from '../geo/grid';
+import { boxOf, overlaps, rangeOfBoth, sharedRange, type CellRange } from '../geo/grid';
 import { DAY_MS, type SavedArea } from './saved-area';
 
 // A sixteenth of a close search. Less than that fails for want of signal, not for its size.
-const MOST_HALVINGS = 4;
+export const MOST_HALVINGS = 4;
+const LONGEST_SIDE_M = 50_000;
 // As measured on Andorra's close reply; ground near a city has several times more.
 const PATH_BYTES_PER_KM2 = 6000;
 
@@ -13,6 +14,15 @@ export function sidesOf(range: CellRange): { widthM: number; heightM: number } {
   const degree = degreeSize((south + north) / 2);
   return { widthM: (east - west) * degree.east, heightM: (north - south) * degree.north };
 }
+
+/** Grows a range to take in each saved one that it mostly covers, so that a small pan makes no twin. */
+export const rangeToSave = (asked: CellRange, saved: CellRange[]): CellRange =>
+  saved
+    .filter((old) => overlaps(old, asked) && areaKm2(sharedRange(old, asked)) > areaKm2(old) / 2)
+    .reduce((range, old) => {
+      const both = rangeOfBoth(range, old);
+      return Math.max(...Object.values(sidesOf(both))) > LONGEST_SIDE_M ? range : both;
+    }, asked);
 
 /** About equal pieces, cut across the longer side; fewer if the cells run out. */
 function split(range: CellRange, count: number): CellRange[] {

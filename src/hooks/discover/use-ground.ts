@@ -1,24 +1,29 @@
 import { useMemo } from 'react';
 import { coverageOf } from '@/domain/geo/coverage';
+import { holdsRange } from '@/domain/geo/grid';
 import type { Frame } from '@/domain/map/frame';
 import type { Ground } from '@/domain/map/ground-words';
-import { useOfflineCover } from '../offline/use-saved-areas';
+import { offlineCoverOf } from '@/domain/offline/saved-area';
+import { useIsEmpty, useRangeInSight, useSavedAreas } from '../offline/use-saved-areas';
 import { useSearchedAreas } from '../use-searched-areas';
 
-/** What is known of a frame's search box. Null until the cache has been read. */
-export function useGround({ box, kind }: Frame, now: number): Ground | null {
+/** What is known of the part of the map that is in sight. Null until the cache has been read. */
+export function useGround({ kind }: Frame, now: number): Ground | null {
   const { data: areas, isError } = useSearchedAreas();
-  const isReadyOffline = useOfflineCover(box) === 'ready';
+  const { states } = useSavedAreas();
+  const range = useRangeInSight();
+  const isEmpty = useIsEmpty(states?.find(({ area }) => holdsRange(area.range, range))?.area.range);
   return useMemo(
     () =>
       areas && !isError
         ? {
-            searched: coverageOf(box, areas, now, 'wide'),
-            closelySearched: coverageOf(box, areas, now, 'close'),
+            searched: coverageOf(range, areas, now, 'wide'),
+            closelySearched: coverageOf(range, areas, now, 'close'),
             kind,
-            isReadyOffline,
+            readyOffline: offlineCoverOf(range, states ?? []),
+            isEmpty,
           }
         : null,
-    [box, kind, areas, isError, now, isReadyOffline],
+    [range, kind, areas, isError, now, states, isEmpty],
   );
 }

@@ -1,33 +1,35 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { create } from 'zustand';
+import type { CellRange } from '@/domain/geo/grid';
 import type { Camera } from '@/domain/map/camera';
 import type { SavedArea } from '@/domain/offline/saved-area';
-import { downloadArea, type Progress } from '@/lib/offline-maps/download';
+import { NOTHING_FOUND, titleOfArea } from '@/domain/offline/words';
+import { readIsEmpty } from '@/lib/area-cache/is-empty';
+import { ask } from '@/lib/device/ask';
+import { watchChangeToMobileData } from '@/lib/device/connection';
+import { deleteSavedArea, deleteSavedAreas } from '@/lib/offline-maps/changes';
+import { downloadArea, type DownloadOptions, type Progress } from '@/lib/offline-maps/download';
 import { CAUSES } from '@/lib/offline-maps/failure';
-import { mapStore } from '@/lib/offline-maps/map-store';
 import type { Proposal } from '@/lib/offline-maps/proposal';
-import { deleteSavedArea, deleteSavedAreas } from '@/lib/offline-maps/saved-areas';
+import { readAreaStates } from '@/lib/offline-maps/saved-areas';
 import { overpass } from '@/lib/overpass/overpass';
 import { explain, Problem } from '@/lib/problems';
 import { useConnectivity } from '@/store/connectivity';
 import { showToast } from '@/store/toast';
 import { refreshAfterSearch } from '../after-search';
-import { queryClient, reread } from '../query-client';
-
-interface Running {
-  areaId: string;
-  stop: AbortController;
-  ended: Promise<void>;
-}
+import { expireMaps, recheckSavedAreas } from './upkeep';
 
 interface Downloads {
   /** Waiting for "Download", with where the map was before it drew back to show the outline. */
   proposal: (Proposal & { cameFrom: Camera }) | null;
-  running: Running | null;
+  running: { areaId: string; stop: AbortController; ended: Promise<void> } | null;
   progress: Progress | null;
-  /** Why the last download ended early. */
-  failure: { areaId: string; cause: string } | null;
-  /** The area that the Map tab outlines and describes. */
+  /** What the last download did not get, and why. */
+  failure: { areaId: string; cause: string; doubtedPieces: CellRange[] } | null;
+  /** The area that the Map tab outlines and describes in full. */
   shownId: string | null;
+  /** Areas whose reminder was put away until the next start. */
+  dismissedIds: string[];
 }
 
 export const useDownloads = create<Downloads>(() => ({
@@ -36,49 +38,98 @@ export const useDownloads = create<Downloads>(() => ({
   progress: null,
   failure: null,
   shownId: null,
+  dismissedIds: [],
 }));
 
-export const SAVED_AREAS = ['saved-areas'];
+function forgetPastOutage(): void {
+  const wasOutage = useDownloads.getState().failure?.cause === CAUSES.connectionLost;
+  if (wasOutage && !useConnectivity.getState().disconnected)
+    useDownloads.setState({ failure: null });
+}
+useConnectivity.subscribe(forgetPastOutage);
 
-export const recheckSavedAreas = (): Promise<unknown> =>
-  Promise.all([queryClient.invalidateQueries({ queryKey: SAVED_AREAS }), reread('storage')]);
+const HOW_TO_ACCEPT = 'To accept the change, choose “Load it anyway” in Settings.';
 
-mapStore.onLoss(() => void recheckSavedAreas());
+const GO_ON_WITH_MOBILE_DATA = {
+  title: 'Go on with mobile data?',
+  message: 'You have left Wi-Fi, so the download has paused.',
+  confirm: 'Go on',
+  cancel: 'Not now',
+};
 
-async function run(area: SavedArea, isUpdate: boolean, stop: AbortController): Promise<void> {
-  let cause: string | null = null;
-  const stopWatching = useConnectivity.subscribe(({ disconnected }) => {
-    if (!disconnected || stop.signal.aborted) return;
-    cause = CAUSES.offline;
-    stop.abort();
-  });
-  try {
-    if (useConnectivity.getState().disconnected) throw new Problem(CAUSES.offline);
-    await downloadArea(area, {
-      overpass,
-      isUpdate,
-      signal: stop.signal,
-      onProgress: (progress) => useDownloads.setState({ progress }),
-      onPaths: refreshAfterSearch,
-      onNoted: recheckSavedAreas,
-    });
-    // The hiker may be on another screen by now.
-    if (!stop.signal.aborted) showToast('The download has finished.');
-  } catch (error) {
-    if (!stop.signal.aborted) cause = explain(error);
+/** The hiker may be on another screen by now, or may have put the phone down. */
+async function announce(asked: SavedArea, cause: string): Promise<unknown> {
+  const state = (await readAreaStates()).find(({ area }) => area.id === asked.id);
+  if (!state) return ask({ title: 'The area was not saved', message: cause });
+  const name = titleOfArea(state.area);
+  if (!state.isReady) return ask({ title: `${name} is not ready`, message: cause });
+  if (cause) return ask({ title: `${name} was not fully updated`, message: cause });
+  if (await readIsEmpty(asked.range)) {
+    return ask({ title: 'Only the map was saved', message: NOTHING_FOUND });
   }
-  stopWatching();
+  return showToast(`${name} is ready offline.`);
+}
+
+async function run(
+  area: SavedArea,
+  options: DownloadOptions,
+  stop: AbortController,
+): Promise<void> {
+  const causes = new Set<string>();
+  const doubtedPieces: CellRange[] = [];
+  let interruption: 'offline' | 'mobileData' | undefined;
+  const interrupt = (reason: typeof interruption): void => {
+    if (!stop.signal.aborted) interruption = reason;
+    stop.abort();
+  };
+  const watchers = [
+    useConnectivity.subscribe(({ disconnected }) => disconnected && interrupt('offline')),
+    watchChangeToMobileData(() => interrupt('mobileData')),
+  ];
+  // A locked phone stops the download. A browser may refuse to stay awake.
+  const awake = activateKeepAwakeAsync(area.id).catch(() => undefined);
+  await downloadArea(area, {
+    ...options,
+    overpass,
+    signal: stop.signal,
+    onProgress: (progress) => useDownloads.setState({ progress }),
+    onPaths: refreshAfterSearch,
+    onNoted: expireMaps,
+    onFailure(cause, doubtedPiece) {
+      causes.add(cause);
+      if (doubtedPiece) doubtedPieces.push(doubtedPiece);
+    },
+  }).catch((error: unknown) => causes.add(explain(error)));
+  awake.then(() => deactivateKeepAwake(area.id)).catch(() => undefined);
+  watchers.forEach((stopWatching) => stopWatching());
   await recheckSavedAreas();
-  const failure = cause === null ? null : { areaId: area.id, cause };
+
+  const ofStop = interruption === 'offline' ? CAUSES.connectionLost : '';
+  const cause = stop.signal.aborted ? ofStop : [...causes].join(' ');
+  const failure = cause ? { areaId: area.id, cause, doubtedPieces } : null;
   useDownloads.setState({ running: null, progress: null, failure });
+  forgetPastOutage();
+  if (interruption === 'mobileData') {
+    void ask(GO_ON_WITH_MOBILE_DATA).then((isWanted) => isWanted && launch(area, options));
+  } else if (cause || !stop.signal.aborted) {
+    // If the areas cannot be read, the sheet and Settings say so.
+    announce(area, doubtedPieces.length > 0 ? `${cause} ${HOW_TO_ACCEPT}` : cause).catch(
+      () => undefined,
+    );
+  }
+}
+
+function launch(area: SavedArea, options: DownloadOptions): void {
+  if (useDownloads.getState().running) return;
+  const stop = new AbortController();
+  const running = { areaId: area.id, stop, ended: run(area, options, stop) };
+  useDownloads.setState({ running, failure: null, dismissedIds: [] });
 }
 
 /** One download at a time, and only for a press. It goes on whichever screen is open. */
-export function startDownload(area: SavedArea, { isUpdate = false } = {}): void {
-  if (useDownloads.getState().running) return;
-  const stop = new AbortController();
-  const running = { areaId: area.id, stop, ended: run(area, isUpdate, stop) };
-  useDownloads.setState({ running, proposal: null, failure: null, shownId: area.id });
+export function startDownload(area: SavedArea, options: DownloadOptions = {}): void {
+  if (useConnectivity.getState().disconnected) throw new Problem(CAUSES.offline);
+  launch(area, options);
 }
 
 /** What has arrived stays, for a later "Resume". */

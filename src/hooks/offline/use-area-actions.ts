@@ -4,12 +4,12 @@ import { boxOf, type CellRange } from '@/domain/geo/grid';
 import type { SavedArea } from '@/domain/offline/saved-area';
 import { titleOfArea } from '@/domain/offline/words';
 import { ask } from '@/lib/device/ask';
+import type { DownloadOptions } from '@/lib/offline-maps/download';
 import { mapStore } from '@/lib/offline-maps/map-store';
 import { propose, type Proposal } from '@/lib/offline-maps/proposal';
-import { writeSavedArea } from '@/lib/offline-maps/records';
 import { dispatch, showBox, useMapSession } from '@/store/map-session';
 import { useAction, type Action } from '../use-action';
-import { eraseSavedArea, recheckSavedAreas, startDownload, useDownloads } from './download';
+import { eraseSavedArea, startDownload, useDownloads } from './download';
 
 const NOT_SAVED = 'The area was not saved';
 
@@ -32,21 +32,18 @@ export function closeProposal(): void {
 
 export const useAcceptProposal = (): Action<Proposal> =>
   useAction(NOT_SAVED, async ({ range, name }) => {
-    const area = { id: randomUUID(), name, range, map: null, nextMap: null, halvings: 0 };
-    await writeSavedArea(area);
-    await recheckSavedAreas();
+    startDownload({ id: randomUUID(), name, range, map: null, nextMap: null, halvings: 0 });
     closeProposal();
-    startDownload(area);
   });
 
-export const useDownloadAgain = (area: SavedArea): Action<{ isUpdate: boolean }> =>
+export const useDownloadAgain = (area: SavedArea): Action<DownloadOptions> =>
   useAction(NOT_SAVED, async (options) => {
     const { warnings } = await propose(area.range);
     const question = { title: 'Download now?', message: warnings.join(' '), confirm: 'Download' };
     if (warnings.length === 0 || (await ask(question))) startDownload(area, options);
   });
 
-export const useDeleteArea = (area: SavedArea): Action<void> =>
+export const useDeleteArea = (area: Pick<SavedArea, 'id' | 'name'>): Action<void> =>
   useAction('The area was not deleted', async () => {
     const isSure = await ask({
       title: `Delete ${titleOfArea(area)}?`,
@@ -57,10 +54,14 @@ export const useDeleteArea = (area: SavedArea): Action<void> =>
     if (isSure) await eraseSavedArea(area.id);
   });
 
-export function showArea({ id, range }: SavedArea): void {
+export const openArea = ({ id }: SavedArea): void =>
   useDownloads.setState({ proposal: null, shownId: id });
+
+export function showArea(area: SavedArea): void {
+  openArea(area);
   router.navigate('/');
-  showBox(boxOf(range));
+  showBox(boxOf(area.range));
 }
 
-export const hideOutline = (): void => useDownloads.setState({ shownId: null });
+export const dismissArea = ({ id }: SavedArea): void =>
+  useDownloads.setState((state) => ({ shownId: null, dismissedIds: [...state.dismissedIds, id] }));

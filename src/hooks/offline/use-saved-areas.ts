@@ -1,54 +1,74 @@
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import type { FeatureCollection } from 'geojson';
 import { useMemo } from 'react';
-import { AppState } from 'react-native';
+import { useStore } from 'zustand';
 import type { CellRange } from '@/domain/geo/grid';
 import { NO_FEATURES, outlineFeatures } from '@/domain/map/features';
-import {
-  areaStateOf,
-  offlineCoverOf,
-  type AreaState,
-  type OfflineCover,
-} from '@/domain/offline/saved-area';
+import { rangeInSight } from '@/domain/map/ground-words';
+import { correctedTime } from '@/domain/offline/clock';
+import { areaStateOf, areaToMind, DAY_MS, type AreaState } from '@/domain/offline/saved-area';
+import { readIsEmpty } from '@/lib/area-cache/is-empty';
+import { clock } from '@/lib/device/clock';
 import { inspectSavedAreas } from '@/lib/offline-maps/saved-areas';
-import { useSearchedAreas } from '../use-searched-areas';
+import { useMapSession } from '@/store/map-session';
 import { useNow } from '../use-clock';
-import { recheckSavedAreas, SAVED_AREAS, useDownloads } from './download';
+import { useSearchedAreas } from '../use-searched-areas';
+import { useDownloads } from './download';
+import { SAVED_AREAS } from './upkeep';
 
 const onDevice = { queryKey: SAVED_AREAS, queryFn: inspectSavedAreas };
 
-// While the app was away, a map may have expired, or the system may have made room.
-AppState.addEventListener('change', (state) => state === 'active' && void recheckSavedAreas());
-
-/** Each area as the device and the area cache hold it now. None until both have answered. */
-export function useSavedAreas(): {
+interface SavedAreas {
+  /** Undefined until the device and the area cache have both answered. */
   states: AreaState[] | undefined;
+  damagedIds: string[];
   error: Error | null;
+  /** By the corrected clock. */
   now: number;
-} {
+  isClockWrong: boolean;
+}
+
+export function useSavedAreas(): SavedAreas {
   const device = useQuery(onDevice);
   const cache = useSearchedAreas();
-  const now = useNow();
+  const phoneTime = useNow();
+  const now = correctedTime(phoneTime, useStore(clock).check);
   // After a failed check, the last good answer is no longer known to be true.
   const error = device.error ?? cache.error;
   const [data, searched] = error ? [] : [device.data, cache.data];
   const states = useMemo(
-    () => searched && data?.map((found) => areaStateOf(found, searched, now)),
+    () => searched && data?.areas.map((found) => areaStateOf(found, searched, now)),
     [data, searched, now],
   );
-  return { states, error, now };
+  const isClockWrong = Math.abs(now - phoneTime) > DAY_MS;
+  // A cache that cannot be read says so itself, and matters here only to those who saved an area.
+  const told = device.data?.areas.length === 0 ? device.error : error;
+  return { states, damagedIds: data?.damagedIds ?? [], error: told, now, isClockWrong };
 }
 
-export function useOfflineCover(range: CellRange | null): OfflineCover {
-  const { states } = useSavedAreas();
-  return useMemo(() => (range && states ? offlineCoverOf(range, states) : 'none'), [range, states]);
+export function useRangeInSight(): CellRange {
+  const view = useMapSession(({ frame }) => frame.view);
+  return useMemo(() => rangeInSight(view), [view]);
 }
 
-/** The ground that is about to be saved, is being saved, or was asked to be shown. */
+export function useAreaToMind(): AreaState | undefined {
+  const { states = [], now } = useSavedAreas();
+  const dismissedIds = useDownloads((state) => state.dismissedIds);
+  return areaToMind(useRangeInSight(), states, now, dismissedIds);
+}
+
+/** Whether the area cache is known to hold no peak and no path in a range. */
+export const useIsEmpty = (range: CellRange | undefined): boolean =>
+  useQuery({
+    queryKey: ['cache', 'is-empty', range],
+    queryFn: range ? () => readIsEmpty(range) : skipToken,
+  }).data === true;
+
+/** The area that is about to be saved, is being saved, or was asked to be shown. */
 export function useOutline(): FeatureCollection {
   const proposed = useDownloads(({ proposal }) => proposal?.range);
-  const shownId = useDownloads((state) => state.shownId);
-  const shown = useQuery(onDevice).data?.find(({ area }) => area.id === shownId)?.area.range;
+  const id = useDownloads(({ shownId, running }) => shownId ?? running?.areaId);
+  const shown = useQuery(onDevice).data?.areas.find(({ area }) => area.id === id)?.area.range;
   const range = proposed ?? shown;
   return useMemo(() => (range ? outlineFeatures(range) : NO_FEATURES), [range]);
 }

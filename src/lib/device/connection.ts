@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 
 /** Reports whether the phone says that it has no network at all. Returns a function that stops it. */
 export function watchDisconnected(report: (disconnected: boolean) => void): () => void {
@@ -8,7 +8,16 @@ export function watchDisconnected(report: (disconnected: boolean) => void): () =
 }
 
 /** Mobile data, a shared hotspot or any other network that the system says is metered. */
-export async function isOnMobileData(): Promise<boolean> {
-  const { type, details } = await NetInfo.fetch();
-  return (type as string) === 'cellular' || details?.isConnectionExpensive === true;
+const isMetered = ({ type, details }: NetInfoState): boolean =>
+  (type as string) === 'cellular' || details?.isConnectionExpensive === true;
+
+export const isOnMobileData = async (): Promise<boolean> => isMetered(await NetInfo.fetch());
+
+/** The listener's first call tells the network as it is, which is no change. */
+export function watchChangeToMobileData(report: () => void): () => void {
+  let wasMetered = true;
+  return NetInfo.addEventListener((state) => {
+    if (isMetered(state) && !wasMetered) report();
+    wasMetered = isMetered(state);
+  });
 }

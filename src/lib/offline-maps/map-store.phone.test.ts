@@ -7,7 +7,7 @@ import { mapStore } from './map-store';
 
 const between = (west, east) => rangeAround({ south: 46.4, north: 46.6, west, east });
 const [WEST, EAST] = [between(7.8, 8.1), between(8, 8.3)];
-const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
+const pass = (ms) => jest.advanceTimersByTimeAsync(ms).then(() => new Promise(setImmediate));
 const isWhole = async (id) => (await mapStore.list()).get(id)?.isWhole ?? false;
 
 function start(id, range = WEST) {
@@ -36,13 +36,13 @@ test('a "complete" of 0 of 0 is not the end, and a pack is whole only with its l
   await pass(150);
   expect([...packs.regions.values()]).toEqual([[], []]);
   expect(await isWhole('a')).toBe(false);
-  packs.silentAfter = 8;
+  packs.silentAfter = 16;
   await pass(5000);
   expect(download.outcome).toBeNull();
   expect(download.shares.at(-1)).toBeGreaterThan(0.3);
   expect(await isWhole('a')).toBe(false);
   packs.silentAfter = Infinity;
-  await pass(5000);
+  await pass(15_000);
   expect(download.outcome).toBe('done');
   expect(await isWhole('a')).toBe(true);
 });
@@ -96,16 +96,36 @@ test('deleting frees only what no other pack needs, and later downloads still fi
   packs.endApp();
   await Promise.all([mapStore.remove('east'), mapStore.remove('east')]);
   expect(packs.tiles).toEqual(ofWest);
+  // Browsed tiles share the store, so the quota must not stay low.
+  expect(packs.quota).toBeGreaterThan(1e11);
 
   const download = start('east', EAST);
   await pass(250);
   await mapStore.remove('west');
-  await pass(5000);
+  await pass(15_000);
   expect(download.outcome).toBe('done');
 
   await mapStore.removeAll();
   await pass(1000);
   expect([packs.regions.size, packs.tiles.size, packs.styles.size]).toEqual([0, 0, 0]);
+});
+
+test('the largest area fits seven times into the limit, and is listed only when a region ends', async () => {
+  await finish('a', rangeAround({ south: 46.3, north: 46.7, west: 7.7, east: 8.3 }));
+  expect(Math.floor(packs.limit / packs.tiles.size)).toBe(7);
+  expect(packs.listings).toBeLessThanOrEqual(2);
+});
+
+test('a listing does not fail for regions that are deleted beside it', async () => {
+  for (const id of ['a', 'b', 'c']) await finish(id);
+  let isRemoving = true;
+  const removing = mapStore
+    .remove('a')
+    .then(() => mapStore.remove('b'))
+    .finally(() => (isRemoving = false));
+  while (isRemoving) expect(await isWhole('c')).toBe(true);
+  await removing;
+  expect([...(await mapStore.list()).keys()]).toEqual(['c']);
 });
 
 test('a build with no token has nothing to save', () => {

@@ -10,25 +10,25 @@ import { CAUSES } from './failure';
 import {
   deleteAllRegions,
   deleteRegion,
+  freeUnusedTiles,
   listRegions,
   loadRegion,
-  setDiskQuota,
   stopRegion,
   watchRegions,
   type Counts,
   type Region,
   type RegionOrder,
 } from './mapbox-regions';
-import type { MapStore, Watch } from './types';
+import type { MapStore, PackOptions } from './types';
 
 // Mapbox's tile packs hang from a tile of zoom 6 (up to 10) or 11 (up to 14). The sizes are guesses.
 const WIDE = { zoom: 6, bytes: 60e6 };
 const CLOSE = { zoom: 11, bytes: 10e6 };
 const STYLES_BYTES = 20e6;
-const NO_QUOTA = 1e12;
-const LOOK_EVERY_MS = 1000;
-// Counted in looks, so that time spent in the background is not held against the download.
-const LOOKS_UNTIL_STALLED = 180;
+const TICK_MS = 1000;
+// Counted in ticks, so that time spent in the background is not held against the download.
+const TICKS_UNTIL_STALLED = 180;
+const QUIET_TICKS_PER_LISTING = 5;
 
 const regionNames = (id: string): [string, string] => [`${id}/map`, `${id}/terrain-index`];
 const packOf = (regionName: string): string => regionName.split('/')[0]!;
@@ -63,8 +63,8 @@ function regionsFor(id: string, range: CellRange): RegionOrder[] {
 const hasAll = (region: Counts): boolean =>
   region.requiredResourceCount > 0 && region.completedResourceCount >= region.requiredResourceCount;
 
-const sum = (regions: Counts[], count: keyof Counts): number =>
-  regions.reduce((total, region) => total + region[count], 0);
+const bytesOf = (regions: Counts[]): number =>
+  regions.reduce((total, region) => total + region.completedResourceSize, 0);
 
 const isWhole = (id: string, regions: Region[]): boolean =>
   regionNames(id).every((name) => regions.some((region) => region.name === name && hasAll(region)));
@@ -72,10 +72,15 @@ const isWhole = (id: string, regions: Region[]): boolean =>
 interface Loading {
   id: string;
   failure: Error | null;
-  quietLooks: number;
+  share: number;
+  /** A region has reported its end since the device was last asked. */
+  hasEnded: boolean;
+  quietTicks: number;
 }
 
 let loading: Loading | null = null;
+/** Packs that found the styles on disk, and so lose nothing if loading them again fails. */
+const withEarlierStyles = new Set<string>();
 let isWatching = false;
 let reportLoss = (): void => undefined;
 
@@ -85,18 +90,22 @@ function watchOnce(): void {
   watchRegions(
     (region) => {
       if (packOf(region.name) !== loading?.id) return;
-      loading.quietLooks = 0;
-      // A load in which some tiles failed ends as "complete" too.
-      if (region.state === 'complete' && region.requiredResourceCount > 0 && !hasAll(region)) {
-        loading.failure ??= new Problem(CAUSES.incomplete);
+      loading.quietTicks = 0;
+      if (region.requiredResourceCount === 0) return;
+      if (region.name === regionNames(loading.id)[0]) {
+        loading.share = region.completedResourceCount / region.requiredResourceCount;
       }
+      if (region.state !== 'complete') return;
+      loading.hasEnded = true;
+      // A load in which some tiles failed ends as "complete" too.
+      if (!hasAll(region)) loading.failure ??= new Problem(CAUSES.incomplete);
     },
     ({ name, message }) => {
       // The echo of a stop, which may come after the next start.
       if (/cancel/i.test(message)) return;
       if (packOf(name) === loading?.id) loading.failure ??= new Error(message);
       // On iOS the style pack, with the glyphs, can fail after the tiles are complete.
-      else void dropIfWhole(name).catch(console.error);
+      else if (!withEarlierStyles.has(packOf(name))) dropIfWhole(name).catch(console.error);
     },
   );
 }
@@ -104,6 +113,7 @@ function watchOnce(): void {
 async function dropIfWhole(name: string): Promise<void> {
   if (!isWhole(packOf(name), await listRegions())) return;
   await deleteRegion(name);
+  withEarlierStyles.clear();
   reportLoss();
 }
 
@@ -114,27 +124,27 @@ const pause = (signal: AbortSignal): Promise<void> =>
       signal.removeEventListener('abort', end);
       resume();
     };
-    const timer = setTimeout(end, LOOK_EVERY_MS);
+    const timer = setTimeout(end, TICK_MS);
     signal.addEventListener('abort', end);
   });
 
-/** Asks the device, since a load that has nothing left to fetch sends no event at all. */
-async function untilWhole(state: Loading, { signal, onProgress }: Watch): Promise<void> {
+/**
+ * Listing holds Android's UI thread, so it waits for a region's end, or for silence: a load that
+ * has nothing left to fetch sends no event at all.
+ */
+async function untilWhole(state: Loading, { signal, onProgress }: PackOptions): Promise<void> {
   while (!signal.aborted) {
-    const regions = (await listRegions()).filter(({ name }) => packOf(name) === state.id);
+    if (++state.quietTicks > TICKS_UNTIL_STALLED) throw new Problem(CAUSES.stalled);
+    const mayBeWhole = state.hasEnded || state.quietTicks % QUIET_TICKS_PER_LISTING === 0;
+    state.hasEnded = false;
+    const isDone = mayBeWhole && isWhole(state.id, await listRegions());
     if (state.failure) throw state.failure;
-    if (isWhole(state.id, regions)) return;
-    if (++state.quietLooks > LOOKS_UNTIL_STALLED) throw new Problem(CAUSES.stalled);
-    onProgress(
-      sum(regions, 'completedResourceCount') / (sum(regions, 'requiredResourceCount') || 1),
-    );
+    if (isDone) return;
+    onProgress(state.share);
     await pause(signal);
   }
   throw new Error('Stopped');
 }
-
-// A quota of nothing would refuse the tiles of a running download.
-const freeUnusedTiles = async (): Promise<void> => (loading ? undefined : setDiskQuota(0));
 
 export const mapStore: MapStore = {
   isAvailable: () => MAPBOX_TOKEN !== '',
@@ -152,18 +162,18 @@ export const mapStore: MapStore = {
     return new Map(
       [...packs].map(([id, regions]) => [
         id,
-        { isWhole: isWhole(id, regions), bytes: sum(regions, 'completedResourceSize') },
+        { isWhole: isWhole(id, regions), bytes: bytesOf(regions) },
       ]),
     );
   },
 
-  async download(id, range, watch) {
-    const state = (loading = { id, failure: null, quietLooks: 0 });
+  async download(id, range, options) {
+    const state = (loading = { id, failure: null, share: 0, hasEnded: false, quietTicks: 0 });
+    if (options.hasEarlierMap) withEarlierStyles.add(id);
     try {
-      await setDiskQuota(NO_QUOTA);
       watchOnce();
       for (const region of regionsFor(id, range)) await loadRegion(region);
-      await untilWhole(state, watch);
+      await untilWhole(state, options);
     } catch (error) {
       // Left alone, Mapbox would go on by itself when the signal came back.
       await Promise.all(regionNames(id).map(stopRegion));
@@ -175,7 +185,8 @@ export const mapStore: MapStore = {
 
   async remove(id) {
     for (const { name } of await listRegions()) if (packOf(name) === id) await deleteRegion(name);
-    await freeUnusedTiles();
+    // Freeing would refuse the tiles of a running download.
+    if (!loading) await freeUnusedTiles();
   },
 
   async removeAll() {

@@ -4,6 +4,9 @@ import type { Box } from '@/domain/geo/geo';
 import { TOP_ZOOM } from '@/domain/offline/mapbox-sources';
 import { prepareMapbox } from '../device/mapbox';
 import { messageOf } from '../problems';
+import { createQueue } from '../sqlite/connection';
+
+const NO_QUOTA = 1e12;
 
 export interface Counts {
   requiredResourceCount: number;
@@ -38,9 +41,14 @@ const { OfflineCallbackName } = NativeModules.RNMBXModule as {
   OfflineCallbackName: Record<'Progress' | 'Error', string>;
 };
 
+// A listing fails as a whole if a region vanishes meanwhile, so listing and deleting take turns.
+const enqueue = createQueue();
+
 export async function listRegions(): Promise<Region[]> {
   await prepareMapbox();
-  return (await native.getPacks()).map((region) => ({
+  // iOS says that a region is deleted before it is gone.
+  const regions = await enqueue(() => native.getPacks().catch(() => native.getPacks()));
+  return regions.map((region) => ({
     ...region,
     name: (JSON.parse(region.metadata) as { name: string }).name,
   }));
@@ -66,20 +74,23 @@ export const stopRegion = (name: string): Promise<void> =>
 
 /** Does nothing for a region that has not been listed or loaded since the app started. */
 export const deleteRegion = (name: string): Promise<void> =>
-  native.deletePack(name).catch((error: unknown) => {
+  enqueue(() => native.deletePack(name)).catch((error: unknown) => {
     if (!/already been deleted/.test(messageOf(error))) throw error;
   });
 
 /** The style packs go too. */
 export async function deleteAllRegions(): Promise<void> {
   await prepareMapbox();
-  await native.resetDatabase();
+  await enqueue(() => native.resetDatabase());
 }
 
 /** Mapbox keeps the tiles of a deleted region until a quota pushes them out. It spares those in use. */
-export async function setDiskQuota(bytes: number): Promise<void> {
+export async function freeUnusedTiles(): Promise<void> {
   await prepareMapbox();
-  await (await Mapbox.TileStore.shared()).setOption('disk-quota', 'Maps', bytes);
+  const store = await Mapbox.TileStore.shared();
+  await store.setOption('disk-quota', 'Maps', 0);
+  // The store also caches the tiles that are browsed, and would go on refusing those.
+  await store.setOption('disk-quota', 'Maps', NO_QUOTA);
 }
 
 export function watchRegions(

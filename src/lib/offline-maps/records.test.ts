@@ -1,7 +1,7 @@
 import '@test/phone/storage';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import released from '@test/fixtures/format-2/saved-areas.json';
-import { forgetSavedAreas, readSavedAreas } from './records';
+import { deleteAllRecords, readRecords } from './records';
 
 jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 
@@ -10,7 +10,8 @@ test('saved areas of format 2 open whole, beside damaged ones, and are forgotten
   for (const [key, text] of Object.entries({ ...others, ...released })) {
     await AsyncStorage.setItem(key, text);
   }
-  expect(await readSavedAreas()).toEqual(Object.values(released).map((text) => JSON.parse(text)));
-  await forgetSavedAreas();
+  const areas = Object.values(released).map((text) => JSON.parse(text));
+  expect(await readRecords()).toEqual({ areas, toRewrite: areas, damagedIds: ['cut', 'odd'] });
+  await deleteAllRecords();
   expect(await AsyncStorage.getAllKeys()).toEqual(['settings']);
 });

@@ -1,49 +1,47 @@
-import type { CellRange } from '@/domain/geo/grid';
+import { holdsRange, type CellRange } from '@/domain/geo/grid';
 import {
+  areaStateOf,
   nameOfHighest,
-  packsToKeep,
+  type AreaState,
   type AreaWithPacks,
   type SavedArea,
 } from '@/domain/offline/saved-area';
 import { titleOfArea } from '@/domain/offline/words';
 import { readPeaks } from '../area-cache/read-peaks';
+import { readSearchedAreas } from '../area-cache/searched-areas';
+import { correctedNow } from '../device/clock';
+import { Problem } from '../problems';
+import { CAUSES } from './failure';
 import { mapStore } from './map-store';
-import { forgetSavedArea, forgetSavedAreas, readSavedAreas } from './records';
+import { readRecords } from './records';
 
 const byTitle = (a: SavedArea, b: SavedArea): number =>
   titleOfArea(a).localeCompare(titleOfArea(b));
 
-/** Every area with what the device holds of it. Packs that are expired or no area's are deleted. */
-export async function inspectSavedAreas(): Promise<AreaWithPacks[]> {
-  if (!mapStore.isAvailable()) return [];
-  // Packs first: a record is written before its pack, so a new pack is never taken for a stray.
+/** Every area with what the device holds of it. */
+export async function inspectSavedAreas(): Promise<{
+  areas: AreaWithPacks[];
+  damagedIds: string[];
+}> {
+  if (!mapStore.isAvailable()) return { areas: [], damagedIds: [] };
+  const { areas, damagedIds } = await readRecords();
   const packs = await mapStore.list();
-  const areas = await readSavedAreas();
-  const wanted = packsToKeep(areas, Date.now());
-  for (const id of [...packs.keys()].filter((id) => !wanted.includes(id))) {
-    await mapStore.remove(id);
-    packs.delete(id);
-  }
-  return areas.sort(byTitle).map((area) => ({
+  const withPacks = (area: SavedArea): AreaWithPacks => ({
     area,
     held: area.map ? packs.get(area.map.id) : undefined,
     nextHeld: area.nextMap ? packs.get(area.nextMap.id) : undefined,
-  }));
+  });
+  return { areas: areas.sort(byTitle).map(withPacks), damagedIds };
 }
 
-export async function deleteSavedArea(id: string): Promise<void> {
-  await forgetSavedArea(id);
-  await inspectSavedAreas();
-}
-
-export async function deleteSavedAreas(): Promise<void> {
-  await forgetSavedAreas();
-  if (mapStore.isAvailable()) await mapStore.removeAll();
+export async function readAreaStates(): Promise<AreaState[]> {
+  const [{ areas }, searched] = await Promise.all([inspectSavedAreas(), readSearchedAreas()]);
+  return areas.map((found) => areaStateOf(found, searched, correctedNow()));
 }
 
 /** Areas may share tiles, and each counts those in its own size. */
 export async function readOfflineMapBytes(): Promise<number> {
-  const areas = await inspectSavedAreas();
+  const { areas } = await inspectSavedAreas();
   const counted = areas.reduce(
     (sum, { held, nextHeld }) => sum + (held?.bytes ?? 0) + (nextHeld?.bytes ?? 0),
     0,
@@ -56,8 +54,15 @@ export async function readOfflineMapBytes(): Promise<number> {
 }
 
 /** Ground whose peaks and paths "Clear searched areas" must leave. */
-export const readRangesToKeep = async (): Promise<CellRange[]> =>
-  (await readSavedAreas()).map(({ range }) => range);
+export async function readRangesToKeep(): Promise<CellRange[]> {
+  const { areas, damagedIds } = await readRecords();
+  if (damagedIds.length > 0) throw new Problem(CAUSES.damaged);
+  return areas.map(({ range }) => range);
+}
 
-export const readNameFor = async (range: CellRange): Promise<string | null> =>
-  nameOfHighest(await readPeaks({ ...range, step: 1 }));
+/** The highest peak that no other area is named after, leaving aside areas that this one covers. */
+export async function readNameFor(range: CellRange): Promise<string | null> {
+  const others = (await readRecords()).areas.filter((area) => !holdsRange(range, area.range));
+  const peaks = await readPeaks({ ...range, step: 1 });
+  return nameOfHighest(peaks.filter((peak) => !others.some(({ name }) => name === peak.name)));
+}

@@ -11,7 +11,7 @@ export interface MapStore {
   /** Every pack on the device, whole or not, by id. */
   list(): Promise<Map<string, HeldPack>>;
   /** Fetches what the pack lacks, and resolves once the device says that it is whole. */
-  download(id: string, range: CellRange, watch: Watch): Promise<void>;
+  download(id: string, range: CellRange, options: PackOptions): Promise<void>;
   /** Spares what other packs need. */
   remove(id: string): Promise<void>;
   removeAll(): Promise<void>;
@@ -19,7 +19,9 @@ export interface MapStore {
   onLoss(listener: () => void): void;
 }
 
-export interface Watch {
+export interface PackOptions {
+  /** A finished map is on the device, and with it the style and glyphs that all maps share. */
+  hasEarlierMap: boolean;
   signal: AbortSignal;
   /** From 0 to 1. */
   onProgress: (share: number) => void;

@@ -12,7 +12,7 @@ beforeEach(async () => (overpass = await startOverpass(valley())));
 afterEach(() => overpass.close());
 
 const ask = (signal = new AbortController().signal, timeoutMs = undefined, kind = 'wide') =>
-  fetchArea(overpassAt(overpass.url, timeoutMs), VALLEY, kind, signal);
+  fetchArea(overpassAt(overpass.url, { timeoutMs }), VALLEY, kind, signal);
 const askClose = () => ask(undefined, undefined, 'close');
 const answer = (status, body) => (response) => response.writeHead(status).end(body);
 

@@ -33,9 +33,15 @@ async function readBody(response: Response, signal: AbortSignal): Promise<string
   });
 }
 
+interface Options {
+  timeoutMs?: number;
+  /** Told the date that a reply carries. */
+  onServerTime?: (time: number) => void;
+}
+
 /** One POST for each call, with no retry. The time limit covers the body. */
 export const overpassAt =
-  (url: string, timeoutMs = TIME_LIMIT_S * 1000): OverpassSource =>
+  (url: string, { timeoutMs = TIME_LIMIT_S * 1000, onServerTime }: Options = {}): OverpassSource =>
   async (box, kind, signal) => {
     const request = new AbortController();
     const stop = (): void => request.abort();
@@ -51,6 +57,8 @@ export const overpassAt =
         credentials: 'omit',
         signal: request.signal,
       });
+      const serverTime = Date.parse(response.headers.get('date') ?? '');
+      if (serverTime > 0) onServerTime?.(serverTime);
       if (!response.ok) throw new SearchFailure(reasonForStatus(response.status));
       return await readBody(response, request.signal);
     } catch (error) {

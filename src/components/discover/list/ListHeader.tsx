@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { nameOfOrigin } from '@/domain/map/origin';
-import { SaveForOffline } from '../../offline/SaveForOffline';
 import { StyledText } from '../../ui/StyledText';
 import { UnknownDifficulty } from '../walks/WalkFilters';
 import type { ListProps } from './NoRows';
@@ -20,7 +19,6 @@ export function ListHeader({
       : tab === 'peaks' && content.isByHeight && 'Highest in view';
   return (
     <View>
-      {!byName && <SaveForOffline box={frame.isTooWide ? null : frame.box} />}
       {children}
       {isFiltered && (
         <UnknownDifficulty count={unknown} noun={tab === 'peaks' ? 'peak' : 'trail'} />

@@ -4,6 +4,7 @@ import { wouldFetch } from '@/domain/map/ground-words';
 import type { SheetTab } from '@/domain/map/rows';
 import { FIRST_LISTING, useSheet } from '@/hooks/discover/use-sheet';
 import { useMapSession } from '@/store/map-session';
+import { SavedAreaStatus } from '../../offline/SavedAreaStatus';
 import { Segments } from '../../ui/Choices';
 import { AreaSearchButton } from '../controls/AreaSearchButton';
 import { MapControls } from '../controls/MapControls';
@@ -50,6 +51,7 @@ export function NearbySheet(props: OverMapProps & { isHidden: boolean }): ReactN
 
   const head = (
     <>
+      {!byName && <SavedAreaStatus />}
       {!isHidden && <Notices box={frame.box} />}
       <View className="px-3 pb-1">
         {!byName && <StatusLine content={content} />}
