@@ -53,6 +53,8 @@ export interface NameQuery {
   needed: string[];
   /** The closest kinds of match first. The rest come after them all. */
   tiers: Tier[];
+  /** Fewer, since each costs far more with a typo allowed. */
+  typoTiers: Tier[];
   /** Places of these kinds match too, and before any name. */
   kinds: PlaceKind[];
 }
@@ -77,7 +79,8 @@ export function nameQuery(text: string): NameQuery | null {
     tiers.push(wholeWords(typed), wordStarts(typed), ['letters', [typed.join('')]]);
   if (needed.length < typed.length)
     tiers.push(wholeName(needed), wholeWords(needed), wordStarts(needed));
-  return { needed, tiers, kinds: kindsCalled(phrase) };
+  const typoTiers = [wholeName(typed), wholeWords([phrase]), wholeWords(needed)];
+  return { needed, tiers, typoTiers, kinds: kindsCalled(phrase) };
 }
 
 export const isMatch = ({ letters }: NameKeys, { needed }: NameQuery): boolean =>

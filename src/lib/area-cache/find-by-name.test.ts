@@ -49,7 +49,13 @@ test('a match on another name shows that name, and typed text stays text', async
   await search(valley());
   expect(await peaksFor('grande cima')).toEqual(['Große Zinne (Cima Grande)']);
   expect(await peaksFor('zinne')).toEqual(['Große Zinne']);
-  for (const text of ["x' OR 1=1 --", '%', 'horn '.repeat(5000) + 'x']) {
+  for (const text of [
+    "x' OR 1=1 --",
+    '%',
+    '*?[a]zzz',
+    'abcdefghij'.repeat(12),
+    'horn '.repeat(5000) + 'x',
+  ]) {
     expect((await peaksFor(text)).length).toBe(text.startsWith('horn') ? 1 : 0);
   }
 });
@@ -108,6 +114,25 @@ test('no typo is assumed where anything matches as typed, nor in a number, nor t
   ]);
   expect(await peaksFor('talwerg')).toEqual(['Talberg']);
   for (const text of ['talwe', 'punkt 2012', 'mitelhorm']) expect(await peaksFor(text)).toEqual([]);
+});
+
+test('a typo is forgiven from anywhere, but in a very large cache only nearby', async () => {
+  const FAR = { lat: 50, lon: 0 };
+  const hut = place(1, 46.55, 8, { tourism: 'alpine_hut', name: 'Konkordia' });
+  const kindsFound = (from) =>
+    Promise.all(
+      ['mitelhorn', 'talwek', 'concordia', 'konkordja'].map(
+        async (text) => (await findByName(text, from, [])).best,
+      ),
+    );
+  await searchClose([...valley(), hut]);
+  expect(await kindsFound(FAR)).toEqual(['peaks', 'trails', null, 'places']);
+  const hills = Array.from({ length: 20_000 }, (_, i) =>
+    node(100 + i, (i % 200) / 500, i / 50_000),
+  );
+  await search(hills, range(0, 0, 0.4, 0.4));
+  expect(await kindsFound(HERE)).toEqual(['peaks', 'trails', null, 'places']);
+  expect(await kindsFound(FAR)).toEqual([null, null, null, null]);
 });
 
 test('a kind of place is found by its plain words, nearest first, named or not', async () => {

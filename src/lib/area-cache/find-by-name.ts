@@ -1,4 +1,5 @@
-import { distanceM, RADIANS, type LatLon } from '@/domain/geo/geo';
+import { boxAround, distanceM, RADIANS, type LatLon } from '@/domain/geo/geo';
+import { COLUMNS, rangeAround, type CellRange } from '@/domain/geo/grid';
 import type { Measured } from '@/domain/map/nearby';
 import {
   isMatch,
@@ -23,6 +24,8 @@ import { splitNames } from './way-rows';
 const PEAK_LIMIT = 100;
 const TRAIL_LIMIT = 30;
 const PLACE_LIMIT = 30;
+// Looking for typos takes twice as long, so a very large cache is searched for them only nearby.
+const TYPOS = { everywhereUpToPeaks: 20_000, reachM: 100_000 };
 // Between equal matches. Trails are named after the rest, so come last.
 const BY_PRIORITY = ['peaks', 'places', 'trails'] as const;
 
@@ -56,12 +59,20 @@ interface Search {
   query: NameQuery;
   origin: LatLon;
   allowsTypo: boolean;
+  /** The part of the cache to look in, if not all. */
+  range?: CellRange;
   signal?: AbortSignal;
+}
+
+function isInRange(table: string, { bottom, top, left, right }: CellRange): string {
+  const filed = table === 'trails' ? 'trail FROM trail_lines' : `rowid FROM ${table}`;
+  return `rowid IN (SELECT ${filed} WHERE cell >= ${bottom * COLUMNS} AND cell < ${top * COLUMNS}
+    AND cell % ${COLUMNS} BETWEEN ${left} AND ${right - 1})`;
 }
 
 /** The only ranking: by the query's tiers, then by nearness on a flat map. One over the limit tells of more. */
 async function selectBest<Row>(
-  { query, origin, allowsTypo, signal }: Search,
+  { query, origin, allowsTypo, range, signal }: Search,
   columns: string,
   [from, ...fromParams]: [from: string, ...params: SqlValue[]],
   limit: number,
@@ -83,6 +94,8 @@ async function selectBest<Row>(
       ...ofKind.map((test) => `WHEN ${test} THEN -1`),
       ...tiers.map((tier, rank) => `WHEN ${holds(tier)} THEN ${rank}`),
     ];
+    const wanted = [`(${[...ofKind, holds(filter)].join(' OR ')})`];
+    if (range && from !== SAVED) wanted.push(isInRange(from, range));
     const north = `(lat - ${bound(origin.lat)})`;
     const lon = bound(origin.lon);
     // The short way round the earth.
@@ -92,11 +105,12 @@ async function selectBest<Row>(
     const rank = `CASE ${ranks.join(' ')} ELSE ${ranks.length} END`;
     // The inner query needs only the keys and places, which an index holds apart from the wide rows.
     const statement = `SELECT ${columns}, ${rank} AS rank FROM ${from} WHERE rowid IN (
-      SELECT rowid FROM ${from} WHERE ${[...ofKind, holds(filter)].join(' OR ')}
+      SELECT rowid FROM ${from} WHERE ${wanted.join(' AND ')}
       ORDER BY ${rank}, ${north} * ${north} + ${east} * ${east} * ${squeeze} LIMIT ${limit + 1})`;
     // A keystroke that was overtaken does not keep the database from the next one.
     return areaCache.read(async (sql) => (signal?.aborted ? [] : sql.all(statement, params)));
   }
+  if (allowsTypo) return select(['letters', query.needed], query.typoTiers);
   // One letter is in nearly every name. If enough words start with it, the rest need no ranking.
   const { needed, tiers } = query;
   const isLetter = needed.join('').length === 1;
@@ -232,5 +246,9 @@ export async function findByName(
   if (!query) return { peaks: NONE, trails: NONE, places: NONE, best: null, allowsTypo: false };
   const exact = await findAll({ query, origin, allowsTypo: false, signal }, saved);
   if (exact.best || query.kinds.length > 0 || !mayHaveTypo(query.needed)) return exact;
-  return findAll({ query, origin, allowsTypo: true, signal }, saved);
+  const [isLarge] = await areaCache.read((sql) =>
+    sql.all(`SELECT 1 FROM peaks LIMIT 1 OFFSET ${TYPOS.everywhereUpToPeaks}`),
+  );
+  const range = isLarge ? rangeAround(boxAround(origin, TYPOS.reachM)) : undefined;
+  return findAll({ query, origin, allowsTypo: true, range, signal }, saved);
 }
