@@ -1,4 +1,4 @@
-import { distanceM, type LatLon } from '../geo/geo';
+import { boundsOf, boxAround, distanceM, type LatLon } from '../geo/geo';
 import { NearestPoint } from '../geo/nearest';
 import { CAUTION, USE, type WayTraits } from '../trails/traits';
 import { eachPointNear, placeOf, type Network } from './network';
@@ -44,6 +44,15 @@ function candidatesNear(
     eachPointNear(network, place, reachM + LONG_STEP_M, (point, metres) =>
       around.set(point, metres),
     );
+    const { south, west, north, east } = boxAround(place, reachM);
+    for (const point of network.sparsePoints) {
+      if (wayOf[point + 1] !== wayOf[point]) continue;
+      const step = boundsOf([placeOf(network, point), placeOf(network, point + 1)]);
+      if (step.south > north || step.north < south || step.west > east || step.east < west)
+        continue;
+      for (const end of [point, point + 1])
+        around.set(end, distanceM(placeOf(network, end), place));
+    }
   }
   const candidates = new Map<number, Approach>();
   around.forEach((gapM, point) => {

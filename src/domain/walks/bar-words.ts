@@ -60,14 +60,12 @@ export function statusOf(
   if (hasGoodFix === false || (atM !== null && (!hasGoodFix || isUncertain))) {
     return { state: 'uncertain', words: ['Position uncertain'], ahead: null };
   }
-  if (atM === null) return { state: 'notJoined', words: inBrief(walk, units), ahead: null };
-  if (off) {
-    const words = [
-      `${formatRoughSpan(off.metres, units)} off your way`,
-      `it lies to the ${formatCompass(off.heading)}`,
-    ];
-    return { state: 'off', words, ahead: null };
+  if (off && (atM !== null || walk.startKind === 'here')) {
+    const far = `${formatRoughSpan(off.metres, units)} ${atM === null ? 'to the path' : 'off your way'}`;
+    const words = [far, `it lies to the ${formatCompass(off.heading)}`];
+    return { state: atM === null ? 'notJoined' : 'off', words, ahead: null };
   }
+  if (atM === null) return { state: 'notJoined', words: inBrief(walk, units), ahead: null };
   const next = nextWarning(walk, atM, isReturning);
   const when = next && (next.inM < 5 ? 'here' : `in ${formatRoughSpan(next.inM, units)}`);
   return {

@@ -30,6 +30,8 @@ export interface Network {
   isStop: Uint8Array;
   obstacleLevel: Uint8Array;
   obstacles: Map<number, Obstacle>;
+  /** The points of ways that are drawn in long steps, which may pass a place far from any point. */
+  sparsePoints: number[];
   /** A hash table of small squares of the map, whose buckets are linked lists of points. */
   firstInBucket: Int32Array;
   nextInBucket: Int32Array;
@@ -39,6 +41,7 @@ export interface Network {
 const SQUARES_PER_DEGREE = 4000;
 const ROW_STRIDE = 40_503;
 const POINTS_PER_SLICE = 4000;
+const SPARSE_STEP_M = 150;
 // Data of two dates may have moved a node a little.
 const SAME_SPOT_M = 2;
 export const NONE = -1;
@@ -84,6 +87,7 @@ export async function buildNetwork(ways: MappedWay[], obstacles: Obstacle[]): Pr
     isStop: new Uint8Array(count),
     obstacleLevel: new Uint8Array(count),
     obstacles: new Map(),
+    sparsePoints: [],
     firstInBucket: new Int32Array(2 ** Math.ceil(Math.log2(2 * count + 1024))).fill(NONE),
     nextInBucket: new Int32Array(count),
   };
@@ -93,7 +97,11 @@ export async function buildNetwork(ways: MappedWay[], obstacles: Obstacle[]): Pr
     network.effort[index] = effortOf(way);
     network.level[index] = levelOf(way.traits);
     network.points.set(way.points, 2 * laid);
-    network.wayOf.fill(index, laid, (laid += way.points.length / 2));
+    const own = way.points.length / 2;
+    if (way.lengthM > (own - 1) * SPARSE_STEP_M) {
+      for (let point = laid; point < laid + own; point++) network.sparsePoints.push(point);
+    }
+    network.wayOf.fill(index, laid, (laid += own));
     if (laid - joined < POINTS_PER_SLICE) continue;
     joinPoints(network, joined, (joined = laid));
     await giveWay();

@@ -177,7 +177,7 @@ test('from a wide search to a way up, which is walked after a restart with no si
   await bar('430 ft off your way, it lies to the W');
   expect(selectionAsync).toHaveBeenCalledTimes(1);
   await press('New way from here');
-  await bar('0.6 mi');
+  await bar('430 ft to the path');
   await find('button', 'Back to the car');
   standAt(46.5, 8);
   await bar('You are at the top');
