@@ -18,7 +18,8 @@ export async function findBestRoutes(
   goals: Goal[],
   limit: GradeLimit | null,
 ): Promise<Map<Goal, Walk | 'needsMorePaths'>> {
-  const paths = new ShortestPaths(network, starts.values());
+  const paths = new ShortestPaths(network).from(starts.values());
+  const pathsBack = new ShortestPaths(network);
   const totalOf = ({ point, cost }: Approach): number => paths.cost[point]! + cost;
 
   async function answerFor(
@@ -35,7 +36,7 @@ export async function findBestRoutes(
       if (!limit || passesLimit(verdictOf(walk), limit)) return walk;
     }
     // What is a stroll, and what is the last kilometre, depend on the goal.
-    const own = await findRoutes({ network, starts, goal, limit, most: 1 });
+    const own = await findRoutes({ network, starts, goal, limit, most: 1 }, pathsBack);
     return own.needsMorePaths ? 'needsMorePaths' : own.routes[0]?.walk;
   }
 

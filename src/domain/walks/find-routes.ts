@@ -68,11 +68,12 @@ const preferringGraded =
 /** One search back from the goal, to the best starts that are truly different. */
 async function searchBack(
   { network, starts, goal, most, exits }: Question,
+  paths: ShortestPaths,
   level: number,
   prefersGraded: boolean,
 ): Promise<RoutesFound & { stroll: Route | undefined }> {
   const ends = approachesUpTo(network, goal.approaches.open, level);
-  const paths = new ShortestPaths(network, ends);
+  paths.from(ends);
   const walking = walkingCost(network, level, 'backward');
   const totalOf = ({ point, cost }: { point: number; cost: number }): number =>
     paths.cost[point]! + cost;
@@ -127,7 +128,10 @@ async function searchBack(
 }
 
 /** The best routes to one goal. Under a limit, they are those that pass it. */
-export async function findRoutes(question: Question): Promise<RoutesFound> {
+export async function findRoutes(
+  question: Question,
+  paths = new ShortestPaths(question.network),
+): Promise<RoutesFound> {
   const { limit } = question;
   const passes = (route?: Route): route is Route =>
     route !== undefined && (!limit || passesLimit(verdictOf(route.walk), limit));
@@ -136,7 +140,7 @@ export async function findRoutes(question: Question): Promise<RoutesFound> {
   let found: RoutesFound | undefined;
   let stroll: Route | undefined;
   for (const { level, prefersGraded } of attempts) {
-    const search = await searchBack(question, level, prefersGraded);
+    const search = await searchBack(question, paths, level, prefersGraded);
     found = { ...search, routes: search.routes.filter(passes), exit: found?.exit ?? search.exit };
     if (passes(search.stroll)) stroll ??= search.stroll;
     if (found.routes.length > 0 || found.needsMorePaths) break;

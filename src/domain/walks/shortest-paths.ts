@@ -34,22 +34,31 @@ export class ShortestPaths {
   readonly cost: Float64Array;
   readonly metres: Float32Array;
   private readonly previous: Int32Array;
+  private readonly reached: number[] = [];
   private readonly queue = new FlatQueue<number>();
   private readonly network: Network;
 
-  constructor(network: Network, seeds: Iterable<{ point: number; cost: number }>) {
+  constructor(network: Network) {
     const count = network.wayOf.length;
     this.network = network;
     this.cost = new Float64Array(count).fill(Infinity);
     this.metres = new Float32Array(count);
     this.previous = new Int32Array(count);
+  }
+
+  /** Begins afresh. Many small searches on a large network cost far less so than with new arrays. */
+  from(seeds: Iterable<{ point: number; cost: number }>): this {
+    for (const point of this.reached.splice(0)) this.cost[point] = Infinity;
+    this.queue.clear();
     for (const { point, cost } of seeds) {
       if (this.improve(point, cost, 0, NONE)) this.reopen(point);
     }
+    return this;
   }
 
   private improve(point: number, cost: number, metres: number, from: number): boolean {
     if (cost >= this.cost[point]!) return false;
+    this.reached.push(point);
     this.cost[point] = cost;
     this.metres[point] = metres;
     this.previous[point] = from;

@@ -38,20 +38,25 @@ function doubtOf({ kind, flags }: WayTraits): number | null {
   return isRoad || flags & USE.carsAllowed ? OPEN_DRIVE_SHARE : 1;
 }
 
-async function driveFrom(network: Network, points: number[]): Promise<(point: number) => boolean> {
-  const drive = new ShortestPaths(
-    network,
-    points.map((point) => ({ point, cost: 0 })),
-  );
-  const canReach = (point: number): boolean => drive.cost[point]! <= DOUBTFUL_DRIVE_M;
-  await drive.search(
+/** The stops that a car gets to from some points. */
+async function driveFrom(
+  network: Network,
+  drive: ShortestPaths,
+  points: number[],
+): Promise<Set<number>> {
+  const reached = new Set<number>();
+  await drive.from(points.map((point) => ({ point, cost: 0 }))).search(
     (way, from, _, metres) =>
       (network.obstacles.get(from)?.flags ?? 0) & USE.carsBarred
         ? Infinity
         : (metres + 1) * (doubtOf(network.ways[way]!.traits) ?? Infinity),
-    canReach,
+    (point) => {
+      if (drive.cost[point]! > DOUBTFUL_DRIVE_M) return false;
+      reached.add(point);
+      return true;
+    },
   );
-  return canReach;
+  return reached;
 }
 
 export function addStart(starts: Starts, start: Start): void {
@@ -71,12 +76,17 @@ export async function findStarts(network: Network, paths: MappedPaths): Promise<
     );
 
   const carParks = await mapInSlices(paths.places.filter(isCarPark), (place) => {
-    const around: Approach[] = [];
-    const driveways: number[] = [];
+    const nearestByWay = new Map<number, Approach>();
     eachPointNear(network, place, PARKING_REACH_M, (point, gapM) => {
+      const way = network.wayOf[point]!;
+      if (gapM >= (nearestByWay.get(way)?.gapM ?? Infinity)) return;
+      nearestByWay.set(way, { point, gapM, cost: gapM * OFF_PATH_EFFORT });
+    });
+    const around = [...nearestByWay.values()];
+    const driveways: number[] = [];
+    nearestByWay.forEach(({ point }, way) => {
       network.isStop[point] = 1;
-      around.push({ point, gapM, cost: gapM * OFF_PATH_EFFORT });
-      if (doubtOf(network.ways[network.wayOf[point]!]!.traits) !== null) driveways.push(point);
+      if (doubtOf(network.ways[way]!.traits) !== null) driveways.push(point);
     });
     // With no way for cars beside it, it lies on one that a search does not ask for.
     const isOnOpenRoad =
@@ -87,16 +97,17 @@ export async function findStarts(network: Network, paths: MappedPaths): Promise<
     return { place, around, driveways, isOnOpenRoad };
   });
 
-  const isDrivable = await driveFrom(network, roadsides);
-  const mayBeDrivable = await driveFrom(network, unread);
+  const drive = new ShortestPaths(network);
+  const drivable = await driveFrom(network, drive, roadsides);
+  const perhapsDrivable = await driveFrom(network, drive, unread);
   const starts: Starts = new Map();
   for (const point of unread) addStart(starts, { point, cost: 0, gapM: 0, kind: 'unread' });
   for (const point of roadsides) {
     addStart(starts, { point, cost: ROADSIDE_COST, gapM: 0, kind: 'road' });
   }
   for (const { place, around, driveways, isOnOpenRoad } of carParks) {
-    const isSure = isOnOpenRoad || driveways.some(isDrivable);
-    if (!isSure && !driveways.some(mayBeDrivable)) continue;
+    const isSure = isOnOpenRoad || driveways.some((point) => drivable.has(point));
+    if (!isSure && !driveways.some((point) => perhapsDrivable.has(point))) continue;
     const kind = isSure ? (place.kind as StartKind) : 'unread';
     for (const approach of around) addStart(starts, { ...approach, kind });
   }

@@ -71,7 +71,7 @@ const byLength: StepCost = (_way, _from, _to, metres) => metres;
 /** The stops from the point that is farthest along the ways from a given one, back to it. */
 async function fromFarthest(network: Network, point: number): Promise<number[]> {
   let farthest = point;
-  const paths = new ShortestPaths(network, [{ point, cost: 0 }]);
+  const paths = new ShortestPaths(network).from([{ point, cost: 0 }]);
   await paths.search(byLength, (reached) => {
     farthest = reached;
     return true;
@@ -83,9 +83,11 @@ async function fromFarthest(network: Network, point: number): Promise<number[]> 
 async function loopOf(network: Network, line: number[]): Promise<number[] | null> {
   const keyOfStep = (a: number, b: number): string => `${Math.min(a, b)}-${Math.max(a, b)}`;
   const walked = new Set(line.slice(1).map((to, i) => keyOfStep(line[i]!, to)));
-  const paths = await new ShortestPaths(network, [{ point: line[0]!, cost: 0 }]).search(
-    (_, from, to, metres) => metres * (walked.has(keyOfStep(from, to)) ? WALKED_TWICE_COST : 1),
-  );
+  const paths = await new ShortestPaths(network)
+    .from([{ point: line[0]!, cost: 0 }])
+    .search(
+      (_, from, to, metres) => metres * (walked.has(keyOfStep(from, to)) ? WALKED_TWICE_COST : 1),
+    );
   const end = line[line.length - 1]!;
   const sharedM = (paths.cost[end]! - paths.metres[end]!) / (WALKED_TWICE_COST - 1);
   if (!(sharedM < LOOP_TAIL_SHARE * paths.metres[end]!)) return null;

@@ -32,6 +32,13 @@ export const hasRoadOrCarPark = (cells: number[]): Promise<boolean> =>
     return Boolean(junction ?? (await selectIn(sql, `${CAR_PARKS} LIMIT 1`, cells))[0]);
   });
 
+/** Roughly, since a way counts in each cell that it enters. */
+export const countWays = (cells: number[]): Promise<number> =>
+  areaCache.read(async (sql) => {
+    const query = `SELECT total(json_array_length(ways)) AS ways FROM cell_ways WHERE cell IN ${LIST}`;
+    return (await selectIn<{ ways: number }>(sql, query, cells))[0]!.ways;
+  });
+
 function borderOf(
   cells: number[],
   areas: SearchedArea[],

@@ -1,6 +1,7 @@
 import { unsearchedCells, type SearchedArea } from '@/domain/geo/coverage';
 import type { LatLon } from '@/domain/geo/geo';
-import { cellsNear, withNeighbours } from '@/domain/geo/grid';
+import { cellsIn, cellsNear, rangeAround, withNeighbours } from '@/domain/geo/grid';
+import { boxAroundAll } from '@/domain/geo/line';
 import { buildNetwork, type MappedPaths, type Network } from '@/domain/walks/network';
 import { findStarts, type Starts } from '@/domain/walks/starts';
 import { hasRoadOrCarPark, readPaths } from '../area-cache/read-paths';
@@ -9,11 +10,22 @@ import { hasRoadOrCarPark, readPaths } from '../area-cache/read-paths';
 export const REACHES_M = [1000, 3000, 8000, 14_000, 24_000];
 export const FARTHEST_REACH_M = Math.max(...REACHES_M);
 
+// Boxes that would cover the whole this many times over leave little of it out.
+const OVERLAP = 10;
+
 /** Those of some cells in which the cache holds every path. */
 export function cellsWithAllPaths(cells: number[], areas: SearchedArea[]): number[] {
   const wanted = new Set(cells);
   for (const cell of unsearchedCells([...wanted], areas, 'close')) wanted.delete(cell);
   return [...wanted];
+}
+
+/** The cells within reach of some peaks, some of them perhaps twice. */
+export function cellsAround(peaks: LatLon[], reachM: number): number[] {
+  const inOneBox = cellsIn(rangeAround(boxAroundAll(peaks, reachM)));
+  if (peaks.length * cellsNear(peaks[0]!, reachM).length > OVERLAP * inOneBox.length)
+    return inOneBox;
+  return peaks.flatMap((peak) => cellsNear(peak, reachM));
 }
 
 export interface NearbyNetwork {
@@ -28,8 +40,7 @@ export async function readNearbyNetwork(
   reachM: number,
   areas: SearchedArea[],
 ): Promise<NearbyNetwork | null> {
-  const near = peaks.flatMap((peak) => cellsNear(peak, reachM));
-  const cells = cellsWithAllPaths(near, areas);
+  const cells = cellsWithAllPaths(cellsAround(peaks, reachM), areas);
   if (!(await hasRoadOrCarPark(withNeighbours(cells)))) return null;
   const paths = await readPaths(cells, areas);
   if (reachM === FARTHEST_REACH_M) paths.exits.unread = [];

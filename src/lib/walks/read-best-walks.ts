@@ -7,9 +7,10 @@ import { findApproaches, GOAL_REACH_M } from '@/domain/walks/approaches';
 import { findBestRoutes } from '@/domain/walks/best-routes';
 import type { GradeLimit } from '@/domain/walks/verdict';
 import { isWorthWalking, type Subject, type Walk } from '@/domain/walks/walk';
+import { countWays } from '../area-cache/read-paths';
 import { readSearchedAreas } from '../area-cache/searched-areas';
 import { markUnchecked } from './describe';
-import { FARTHEST_REACH_M, REACHES_M, readNearbyNetwork } from './nearby-network';
+import { cellsAround, FARTHEST_REACH_M, REACHES_M, readNearbyNetwork } from './nearby-network';
 
 // One search takes in the peaks of a close view. Matches for a name may be a continent apart.
 const TOGETHER_M = 50_000;
@@ -30,7 +31,10 @@ async function searchTogether(
 ): Promise<Walk[]> {
   const walks: Walk[] = [];
   let waiting = peaks;
-  for (const reachM of REACHES_M) {
+  const near = await countWays(cellsAround(peaks, REACHES_M[1]!));
+  const all = await countWays(cellsAround(peaks, FARTHEST_REACH_M));
+  // Where the cache holds little more than what is near, one reading is cheaper than several.
+  for (const reachM of all < 1.5 * near ? [FARTHEST_REACH_M] : REACHES_M) {
     if (signal?.aborted) throw new Error('No longer wanted');
     const nearby = waiting.length > 0 && (await readNearbyNetwork(waiting, reachM, areas));
     if (!nearby) continue;

@@ -8,7 +8,7 @@ import { buildNetwork, stopsAt } from '@/domain/walks/network';
 import type { GradeLimit } from '@/domain/walks/verdict';
 import { isWorthWalking, keyOfWalk, type Subject } from '@/domain/walks/walk';
 import type { WaysUp } from '@/domain/walks/ways-up';
-import { readExits, readPaths } from '../area-cache/read-paths';
+import { countWays, readExits, readPaths } from '../area-cache/read-paths';
 import { readSearchedAreas } from '../area-cache/searched-areas';
 import { describeRoutes } from './describe';
 import {
@@ -21,6 +21,7 @@ import {
 // Snapped to cells, this is the 18 × 18 km that "Find ways up" asks for.
 const SEARCH_REACH_M = 8000;
 const NEAREST_PATH_M = 1000;
+const MANY_WAYS = 6000;
 
 const rangeToSearch = (place: LatLon): CellRange => rangeAround(boxAround(place, SEARCH_REACH_M));
 
@@ -31,8 +32,9 @@ async function searchOutward(
   areas: SearchedArea[],
 ): Promise<RoutesFound | null> {
   let found: RoutesFound | null = null;
-  // The first reach is for many peaks together. One peak's starts are seldom that near.
-  for (const reachM of REACHES_M.slice(1)) {
+  // Starts are seldom nearer than the usual reach, unless paths are so dense that it is slow to read.
+  const isDense = (await countWays(cellsNear(subject, SEARCH_REACH_M))) > MANY_WAYS;
+  for (const reachM of REACHES_M.filter((each) => isDense || each >= SEARCH_REACH_M)) {
     const nearby = await readNearbyNetwork([subject], reachM, areas);
     if (!nearby) continue;
     const { network, starts } = nearby;
