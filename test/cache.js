@@ -54,8 +54,8 @@ export async function networkIn(area) {
 
 const drawn = ({ features }) =>
   features
-    .flatMap(({ properties: { line, standing }, geometry }) =>
-      geometry.coordinates.map((points) => `${line} ${standing} ${points}`),
+    .flatMap(({ properties: { line, wayClass }, geometry }) =>
+      geometry.coordinates.map((points) => `${line} ${wayClass} ${points}`),
     )
     .sort();
 

@@ -4,7 +4,7 @@ import { CELL_DEGREES, cutAtCells } from '../geo/grid';
 import type { NearestPoint } from '../geo/nearest';
 import { simplify } from '../geo/simplify';
 import { LINE_MARKS, lineOf, markOf, TRAIL_LINES } from './trail-line';
-import { STANDINGS, standingOf, type CachedWay } from './trails';
+import { WAY_CLASSES, wayClassOf, type CachedWay } from './trails';
 
 export type Detail = 'full' | 'medium' | 'coarse';
 
@@ -22,17 +22,19 @@ export type PackedLines = ArrayLike<number>;
 
 /** The properties of each style, by its stored number. */
 const STYLES = LINE_MARKS.flatMap((mark) =>
-  TRAIL_LINES.flatMap((line) => STANDINGS.map((standing) => ({ line, mark, standing }))),
+  TRAIL_LINES.flatMap((line) => WAY_CLASSES.map((wayClass) => ({ line, mark, wayClass }))),
 );
 
 export function styleOf(way: CachedWay): number {
   const mark = LINE_MARKS.indexOf(markOf(way.traits));
   const line = TRAIL_LINES.indexOf(lineOf(way.traits));
-  return (mark * TRAIL_LINES.length + line) * STANDINGS.length + STANDINGS.indexOf(standingOf(way));
+  return (
+    (mark * TRAIL_LINES.length + line) * WAY_CLASSES.length + WAY_CLASSES.indexOf(wayClassOf(way))
+  );
 }
 
-/** An index into `STANDINGS`. */
-export const standingIn = (style: number): number => style % STANDINGS.length;
+/** An index into `WAY_CLASSES`. */
+export const wayClassIn = (style: number): number => style % WAY_CLASSES.length;
 
 interface SimplePiece {
   cell: number;

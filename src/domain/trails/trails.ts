@@ -48,10 +48,10 @@ export const hasTrailName = (way: CachedWay): boolean =>
   way.name !== null && !isStreet(way.traits.kind);
 
 /** How much a way stands out on the map, most first. Their order is stored. */
-export const STANDINGS = ['route', 'named', 'path', 'track'] as const;
-export type Standing = (typeof STANDINGS)[number];
+export const WAY_CLASSES = ['route', 'named', 'path', 'track'] as const;
+export type WayClass = (typeof WAY_CLASSES)[number];
 
-export function standingOf(way: CachedWay): Standing {
+export function wayClassOf(way: CachedWay): WayClass {
   if (way.routeIds.length > 0) return 'route';
   if (hasTrailName(way)) return 'named';
   return way.traits.kind === 'track' || isStreet(way.traits.kind) ? 'track' : 'path';

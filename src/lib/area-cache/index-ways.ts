@@ -1,7 +1,7 @@
 import { blockOf } from '@/domain/geo/grid';
 import { groupBy } from '@/domain/group-by';
 import { mapInSlices } from '@/domain/slices';
-import { cutWay, standingIn, type CutWay } from '@/domain/trails/lines';
+import { cutWay, wayClassIn, type CutWay } from '@/domain/trails/lines';
 import type { Sql } from '../sqlite/database';
 import { insertRows } from '../sqlite/insert-rows';
 import { LIST } from '../sqlite/list';
@@ -13,7 +13,7 @@ const BATCH_SIDE_CELLS = 20;
 
 interface CellContent {
   ways: number[];
-  /** By standing. */
+  /** By class. */
   medium: number[][][];
   coarse: number[][][];
 }
@@ -27,10 +27,10 @@ async function writeCells(sql: Sql, cells: number[], ways: CutWay[]): Promise<vo
       const { cell, medium, coarse } = pieces[i]!;
       const content = contents.get(cell);
       if (!content) continue;
-      const standing = standingIn(medium[0]!);
+      const wayClass = wayClassIn(medium[0]!);
       if (content.ways[content.ways.length - 1] !== way.id) content.ways.push(way.id);
-      (content.medium[standing] ??= []).push(medium);
-      (content.coarse[standing] ??= []).push(coarse);
+      (content.medium[wayClass] ??= []).push(medium);
+      (content.coarse[wayClass] ??= []).push(coarse);
     }
   });
   for (const table of ['cell_ways', 'cell_lines']) {
@@ -43,10 +43,10 @@ async function writeCells(sql: Sql, cells: number[], ways: CutWay[]): Promise<vo
   ]);
   for (const detail of ['coarse', 'medium'] as const) {
     const rows = used.flatMap(([cell, content]) =>
-      content[detail].map((lines, standing) => ({ cell, standing, lines })),
+      content[detail].map((lines, wayClass) => ({ cell, wayClass, lines })),
     );
-    await insertBlobs(sql, 'cell_lines', Int32Array, rows, ({ cell, standing, lines }) => [
-      [cell, detail, standing],
+    await insertBlobs(sql, 'cell_lines', Int32Array, rows, ({ cell, wayClass, lines }) => [
+      [cell, detail, wayClass],
       lines,
     ]);
   }

@@ -138,6 +138,7 @@ const FORMAT_2 = `
   CREATE INDEX trail_lines_by_trail ON trail_lines (trail, cell)`;
 
 const FORMAT_3 = `
+  ALTER TABLE cell_lines RENAME COLUMN standing TO way_class;
   ALTER TABLE searched_areas ADD COLUMN has_obstacles INTEGER NOT NULL DEFAULT 0;
   CREATE TABLE obstacles (
     cell INTEGER NOT NULL, lon REAL NOT NULL, lat REAL NOT NULL, flags INTEGER NOT NULL, notes TEXT,

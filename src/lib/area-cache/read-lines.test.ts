@@ -14,7 +14,7 @@ const BENDS = Array.from({ length: 400 }, (_, i) => [
   +(8 + Math.sin(i / 9) / 3000).toFixed(7),
 ]);
 
-test('many ways make one feature for each line and standing', async () => {
+test('many ways make one feature for each line and class', async () => {
   const at = (id, name, tags) =>
     way(
       id,
@@ -40,7 +40,7 @@ test('many ways make one feature for each line and standing', async () => {
     expect(
       features.map(({ properties, geometry }) => [
         properties.line,
-        properties.standing,
+        properties.wayClass,
         geometry.coordinates.length,
       ]),
     ).toEqual([

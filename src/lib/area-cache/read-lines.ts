@@ -4,7 +4,7 @@ import { TRAIL_ZOOM, type PathWindow } from '@/domain/map/windows';
 import { mapInSlices } from '@/domain/slices';
 import { labelFeatures } from '@/domain/trails/labels';
 import { LineDrawing, styleOf } from '@/domain/trails/lines';
-import { STANDINGS, type CachedWay } from '@/domain/trails/trails';
+import { WAY_CLASSES, type CachedWay } from '@/domain/trails/trails';
 import type { Sql, SqlValue } from '../sqlite/database';
 import { linesIn, selectBlobs } from './blobs';
 import { areaCache } from './database';
@@ -16,8 +16,8 @@ const VIEW_BYTES = 500_000;
 const WHOLE_NUMBER_BYTES = 5;
 
 /** Where not all fits, coarse tracks go first, and paths end nearer than trails and routes. */
-const PRIORITY = `detail = 'coarse' AND standing = ${STANDINGS.indexOf('track')},
-  (wanted.key + 1) * iif(standing < ${STANDINGS.indexOf('path')}, 1, 2)`;
+const PRIORITY = `detail = 'coarse' AND way_class = ${WAY_CLASSES.indexOf('track')},
+  (wanted.key + 1) * iif(way_class < ${WAY_CLASSES.indexOf('path')}, 1, 2)`;
 
 /** Adds the ways' parts in these cells, and gives their size as packed lines. */
 async function drawWhole(

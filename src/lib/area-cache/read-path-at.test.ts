@@ -43,7 +43,7 @@ test('a path runs from junction to junction, through ways that only continue it'
   ]);
   expect(stretch.key).toBe((await tap(46.425)).stretch.key);
   expect(stretchLines(stretch).features).toMatchObject([
-    { properties: { line: 'unknown', standing: 'path' } },
+    { properties: { line: 'unknown', wayClass: 'path' } },
   ]);
   expect(await readPathAt({ lat: 46.48, lon: 8.011 }, 20)).toBeNull();
 });

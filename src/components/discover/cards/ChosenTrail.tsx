@@ -27,7 +27,7 @@ export function ChosenTrail(selection: Extract<Selection, { kind: 'trail' }>): R
         )}
         {isPartial && (
           <StyledText as="small" tone="muted">
-            It runs out of the searched area, so it may go on.
+            Not every path along it is saved yet, so it may go on. Zoom in on its ends and search.
           </StyledText>
         )}
       </View>

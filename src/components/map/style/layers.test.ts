@@ -69,9 +69,9 @@ test.each([
 });
 
 test('a way that is not for walking never stands out, even on a marked route', () => {
-  expect(drawing('trails', { line: 'T1', standing: 'route' })).toContain('trail-casing');
+  expect(drawing('trails', { line: 'T1', wayClass: 'route' })).toContain('trail-casing');
   for (const line of ['closed', 'bikeRun']) {
-    expect(drawing('trails', { line, standing: 'route' })).toEqual([`trails-${line}`]);
+    expect(drawing('trails', { line, wayClass: 'route' })).toEqual([`trails-${line}`]);
   }
 });
 

@@ -7,7 +7,7 @@ import { layersOf } from './symbol-layers';
 import { symbolsFor } from './symbols';
 
 const IS_FOR_WALKING: Expression = ['!', isAmong('line', 'closed', 'bikeRun')];
-const IS_TRAIL: Expression = ['all', isAmong('standing', 'route', 'named'), IS_FOR_WALKING];
+const IS_TRAIL: Expression = ['all', isAmong('wayClass', 'route', 'named'), IS_FOR_WALKING];
 
 /** Routes and named trails are wider than other paths. */
 const pathWidth = (width: number): Expression => {
