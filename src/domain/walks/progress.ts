@@ -11,7 +11,7 @@ const BACK_WITHIN_M = 70;
 const MAPPING_ERROR_M = 60;
 const FIX_ERROR_M = 25;
 // Moving this far along the line is as unlikely as a fix that is off by its usual error.
-const USUAL_STRIDE_M = 15;
+const STRIDE_M = { onward: 25, back: 10 };
 // A pocketed phone sends no fixes, so enough of them in one place outweigh any leap.
 const LEAP_COST = 12;
 const TURNED_AFTER_M = 120;
@@ -62,7 +62,11 @@ export function advance(before: Progress, { line, lengthM }: Walk, fix: Fix): Pr
   const candidates = passings.map(({ atM, offM }) => {
     let cost = LEAP_COST;
     for (const earlier of before.candidates) {
-      cost = Math.min(cost, earlier.cost + Math.abs(atM - earlier.atM) / USUAL_STRIDE_M);
+      const onwardM = before.isReturning ? earlier.atM - atM : atM - earlier.atM;
+      cost = Math.min(
+        cost,
+        earlier.cost + Math.max(onwardM / STRIDE_M.onward, -onwardM / STRIDE_M.back),
+      );
     }
     return { atM, cost: cost + (offM / FIX_ERROR_M) ** 2 };
   });

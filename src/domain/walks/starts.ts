@@ -26,8 +26,10 @@ const OFF_PATH_EFFORT = 3;
 const ROADSIDE_COST = 1500;
 // Open roads are known only by their junctions. A car park this near to one is beside the road.
 const BY_THE_ROAD_M = 150;
-// How far a car is trusted to get where the map does not say that it may.
-const DOUBTFUL_DRIVE_M = 1500;
+// How far a car is trusted to get where the map does not say that it may: along a track,
+// and in a straight line.
+const DOUBTFUL_DRIVE_M = 2500;
+const DOUBTFUL_STRAIGHT_M = 1500;
 const OPEN_DRIVE_SHARE = 0.1;
 
 /** What a metre of a way takes from `DOUBTFUL_DRIVE_M`. Null where no vehicle fits. */
@@ -93,7 +95,7 @@ export async function findStarts(network: Network, paths: MappedPaths): Promise<
       around.length === 0 ||
       (driveways.length > 0
         ? hasRoadWithin(place, BY_THE_ROAD_M)
-        : place.kind === 'trailhead' || hasRoadWithin(place, DOUBTFUL_DRIVE_M));
+        : place.kind === 'trailhead' || hasRoadWithin(place, DOUBTFUL_STRAIGHT_M));
     return { place, around, driveways, isOnOpenRoad };
   });
 

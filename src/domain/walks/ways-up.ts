@@ -1,8 +1,8 @@
 import type { CellRange } from '../geo/grid';
-import { formatSpan } from '../quantities/format';
 import type { Units } from '../quantities/units';
 import { GOAL_REACH_M } from './approaches';
 import type { Walk } from './walk';
+import { formatRoughSpan } from './words';
 
 /** What the cache can tell of how a peak is climbed. */
 export interface WaysUp {
@@ -32,6 +32,6 @@ export function whatIsMissing(
   if (toSearch) return 'No road or car park in the searched area leads to this peak’s path.';
   if (nearestPathM === null) return 'No mapped path reaches this peak.';
   return nearestPathM > GOAL_REACH_M
-    ? `No mapped path reaches this peak. The nearest is ${formatSpan(nearestPathM, units)} away.`
+    ? `No mapped path reaches this peak. The nearest is ${formatRoughSpan(nearestPathM, units)} away.`
     : 'A path is mapped here, but no open one joins it to a road or car park.';
 }

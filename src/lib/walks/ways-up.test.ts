@@ -185,10 +185,10 @@ describe('starts', () => {
   );
 
   test.each([
-    [{ highway: 'service' }, 3000, [], 500],
+    [{ highway: 'service' }, 4000, [], 500],
     [{ highway: 'track' }, 1500, [], 500],
-    [{ highway: 'track' }, 3000, [], 3000],
-    [{ highway: 'track', motor_vehicle: 'yes' }, 3000, [], 500],
+    [{ highway: 'track' }, 4000, [], 4000],
+    [{ highway: 'track', motor_vehicle: 'yes' }, 4000, [], 500],
     [{ highway: 'service', motor_vehicle: 'private' }, 1500, [], 1500],
     [{ highway: 'service' }, 1500, [spot(1000, 0, { barrier: 'bollard' })], 1500],
   ])(
