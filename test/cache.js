@@ -9,6 +9,7 @@ import { readNames, readPaths } from '@/lib/area-cache/read-paths';
 import { readPeaks } from '@/lib/area-cache/read-peaks';
 import { selectTrails } from '@/lib/area-cache/trail-rows';
 import { selectWays, WAYS_IN_RANGE } from '@/lib/area-cache/way-rows';
+import { readWaysUp } from '@/lib/walks/read-ways-up';
 import { createStandIn } from '@tools/demo/stand-in';
 import { sqliteTwin } from '@tools/node-twins/expo-sqlite';
 import { node } from './osm';
@@ -20,7 +21,8 @@ export const VALLEY = range(46.4, 7.9, 46.6, 8.1);
 export const search = (elements, cells = VALLEY, kind = 'wide', options = {}) =>
   fetchArea(createStandIn(elements).answer, cells, kind, new AbortController().signal, options);
 
-export const searchClose = (elements, cells = VALLEY) => search(elements, cells, 'close');
+export const searchClose = (elements, cells = VALLEY, options = {}) =>
+  search(elements, cells, 'close', options);
 
 /** Stores the whole of a real region's reply. */
 export async function storeRegion(region, kind = 'wide') {
@@ -89,6 +91,19 @@ export async function wholeCache(cells = range(46.32, 7.84, 46.72, 8.16)) {
     junctions: await areaCache.read((sql) => sql.all('SELECT * FROM road_junctions')),
     obstacles: await areaCache.read((sql) => sql.all('SELECT * FROM obstacles')),
   };
+}
+
+/** The length of a peak's best way up, or null if the cache offers none. */
+export async function wayUpM({ lat, lon }) {
+  const { walks } = await readWaysUp({
+    kind: 'peak',
+    key: 'peak',
+    name: 'Peak',
+    lat,
+    lon,
+    elevationM: null,
+  });
+  return walks[0]?.lengthM ?? null;
 }
 
 export const cacheFile = () => join(sqliteTwin.folder, 'area-cache.db');

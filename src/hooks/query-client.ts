@@ -1,5 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
-import { onCacheRebuilt } from '@/lib/area-cache/database';
+import { onCacheLoss } from '@/lib/area-cache/database';
 
 // All data is local: it changes only when this app writes, and needs no network to read.
 export const queryClient = new QueryClient({
@@ -18,4 +18,4 @@ export async function reread(
   await queryClient.invalidateQueries({ queryKey });
 }
 
-onCacheRebuilt(() => void reread('cache'));
+onCacheLoss(() => void reread('cache'));

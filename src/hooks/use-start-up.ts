@@ -6,7 +6,7 @@ import { useFonts } from 'expo-font';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { formatCount } from '@/domain/quantities/format';
-import { areaCache } from '@/lib/area-cache/database';
+import { areaCache, onCacheLoss } from '@/lib/area-cache/database';
 import { deleteWorkingCopy, discardUnfinished } from '@/lib/backup/dialogs';
 import { ask } from '@/lib/device/ask';
 import { keepOutOfBackups } from '@/lib/device/backup';
@@ -22,6 +22,7 @@ import { loadWalkingDay } from '@/store/followed-walk';
 import { loadSettings } from '@/store/settings';
 import { watchSavedAreas } from './offline/upkeep';
 import { restoreFromFile } from './use-backup';
+import { tellOfCacheLoss } from './use-storage';
 import { finishWipe } from './wipe';
 
 const EDITOR = '/log-ascent';
@@ -85,6 +86,7 @@ export function useStartUp(): boolean {
   const first = useQuery({ queryKey: ['start-up'], queryFn: loadFirst });
   const isReady = (hasFonts || fontError !== null) && !first.isPending;
 
+  useEffect(() => onCacheLoss(tellOfCacheLoss), []);
   useEffect(() => watchDisconnected(reportDisconnected), []);
   useEffect(() => (isReady ? watchSavedAreas() : undefined), [isReady]);
 

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { areaCache } from '@/lib/area-cache/database';
+import { areaCache, type CacheLoss } from '@/lib/area-cache/database';
 import { eraseAreaCache } from '@/lib/area-cache/erase';
 import { ask } from '@/lib/device/ask';
 import { journal } from '@/lib/journal/database';
@@ -32,6 +32,13 @@ export const useStorageUsed = (): UseQueryResult<StorageUsed> =>
     }),
     staleTime: 0,
     enabled: useIsFocused(),
+  });
+
+export const tellOfCacheLoss = (loss: CacheLoss): void =>
+  void ask({
+    title: `${loss === 'all' ? 'All saved peaks and' : 'Some saved'} paths were lost`,
+    message:
+      'They could not be read on this phone, and need signal to load again. Check your offline areas in Settings before you set out. Your journal is not affected.',
   });
 
 export const useClearCache = (): Action<void> =>

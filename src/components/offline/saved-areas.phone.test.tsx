@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { within } from '@testing-library/react-native';
 import { format } from 'date-fns';
 import { NativeModules } from 'react-native';
+import { areaCache } from '@/lib/area-cache/database';
 import {
   act,
   answer,
@@ -324,4 +325,17 @@ test('an area is ready only while the device has it: not after damage, a loss or
   expect(await answer('Map expired', 'OK')).toMatch(`date was ${format(Date.now(), 'd MMM yyyy')}`);
   expect(packs.tiles.size).toBe(0);
   await find('tab', 'Peaks (4)');
+});
+
+test('a damaged path is reported at the next start, and its area is no longer ready', async () => {
+  await launch(AT_VALLEY);
+  await save();
+  await waitFor(() => expect(isCalledReady()).toBe(true));
+  await endApp();
+  await areaCache.write((sql) => sql.run(`UPDATE ways SET facts = '[' WHERE osm_id = 1`));
+  await launch('/settings');
+  await pass(3000);
+  expect(await answer('Some saved paths were lost', 'OK')).toMatch('need signal');
+  await area('Große Zinne');
+  await waitFor(() => expect(isCalledReady()).toBe(false));
 });

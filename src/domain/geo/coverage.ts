@@ -19,6 +19,8 @@ export interface SearchedArea extends CellRange {
   searchedAt: number;
   /** Its gates and fords are known, which only a close search since format 3 asks for. */
   hasObstacles: boolean;
+  /** A later reply disagreed with it, so it is due whatever its age. */
+  isOutdated?: boolean;
 }
 
 const LARGEST_CLOSE_KM2 = 450;
@@ -75,11 +77,30 @@ export function coverageOf(
   const cells = cellsIn(box);
   const hasOldFormat = kind === 'close' && inOrder.some((area) => !area.hasObstacles);
   const unchecked = new Set(hasOldFormat ? cellsWithoutObstacles(cells, inOrder) : []);
-  const wanted = cells.filter((cell, i) => isDue(times[i]!, now) || unchecked.has(cell));
+  const outdated = new Set(
+    inOrder.filter((it) => it.isOutdated && it.kind === kind).flatMap(cellsIn),
+  );
+  const wanted = cells.filter(
+    (cell, i) => isDue(times[i]!, now) || unchecked.has(cell) || outdated.has(cell),
+  );
   return {
     extent: times.includes(Infinity) ? 'part' : 'whole',
     oldest: times.reduce((oldest, time) => Math.min(oldest, time)),
     toFetch: wanted.length > 0 ? rangeOfCells(wanted) : null,
+  };
+}
+
+/** Gives a test of whether these areas hold all that a search of this kind would bring of a cell. */
+export function isSearchedBy(areas: SearchedArea[], kind: SearchKind): (cell: number) => boolean {
+  const ofKind = areas.filter((area) => kind === 'wide' || area.kind === 'close');
+  const byRow = new Map<number, SearchedArea[]>();
+  return (cell) => {
+    const row = Math.floor(cell / COLUMNS);
+    let crossing = byRow.get(row);
+    if (!crossing) {
+      byRow.set(row, (crossing = ofKind.filter(({ bottom, top }) => bottom <= row && row < top)));
+    }
+    return crossing.some((area) => holdsCell(area, cell));
   };
 }
 
@@ -88,16 +109,8 @@ export function unsearchedCells(
   areas: SearchedArea[],
   kind: SearchKind,
 ): number[] {
-  const near = answering(rangeOfCells(cells), areas, kind);
-  const byRow = new Map<number, SearchedArea[]>();
-  return cells.filter((cell) => {
-    const row = Math.floor(cell / COLUMNS);
-    let crossing = byRow.get(row);
-    if (!crossing) {
-      byRow.set(row, (crossing = near.filter(({ bottom, top }) => bottom <= row && row < top)));
-    }
-    return !crossing.some((area) => holdsCell(area, cell));
-  });
+  const isSearched = isSearchedBy(answering(rangeOfCells(cells), areas, kind), kind);
+  return cells.filter((cell) => !isSearched(cell));
 }
 
 /** Those whose gates and fords are not known, unsearched ones among them. */

@@ -82,5 +82,11 @@ export function boxAround({ lat, lon }: LatLon, reachM: number): Box {
   };
 }
 
+export function insetBox(box: Box, metres: number): Box {
+  const { north, east } = boxAround({ lat: box.south, lon: box.west }, metres);
+  const { south, west } = boxAround({ lat: box.north, lon: box.east }, metres);
+  return { south: north, west: east, north: south, east: west };
+}
+
 export const boxHolds = (box: Box, { lat, lon }: LatLon): boolean =>
   lat >= box.south && lat <= box.north && lon >= box.west && lon <= box.east;

@@ -75,6 +75,14 @@ export const rangeOfBoth = (a: CellRange, b: CellRange): CellRange => ({
   right: Math.max(a.right, b.right),
 });
 
+/** By one cell on each side. */
+export const widenRange = ({ bottom, left, top, right }: CellRange): CellRange => ({
+  bottom: bottom - 1,
+  left: left - 1,
+  top: top + 1,
+  right: right + 1,
+});
+
 export function rangeOfCells(cells: number[]): CellRange {
   const range = { bottom: ROWS, left: COLUMNS, top: 0, right: 0 };
   for (const cell of cells) {

@@ -9,7 +9,7 @@ import type { CachedWay } from './trails';
 const GAP_M = 50;
 
 /** Two points get one key only if they are equal, or 0.42° of longitude and 1 cm of latitude apart. */
-export const pointKey = (points: Points, at: number): number =>
+export const pointKey = (points: ArrayLike<number>, at: number): number =>
   points[at + 1]! * (1e7 * 2 ** 22) + points[at]! * 1e7;
 
 const endsOf = ({ points }: CachedWay): number[] => [0, points.length - 2];

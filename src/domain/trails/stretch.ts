@@ -62,7 +62,7 @@ function follow(
   }
 }
 
-function lengthOf(line: number[][]): number {
+export function lengthOfLine(line: number[][]): number {
   return line.reduce((sum, [lon, lat], i) => {
     const [lastLon, lastLat] = line[Math.max(0, i - 1)]!;
     const { east, north } = degreeSize(lat!);
@@ -90,7 +90,7 @@ export function stretchAt(
     key: `stretch-${[line[0], line[1], line.at(-2), line.at(-1)].map(String).sort().join()}`,
     name: way.name,
     traits: way.traits,
-    lengthM: lengthOf(line),
+    lengthM: lengthOfLine(line),
     points: Float64Array.from(line.flat()),
     style: styleOf(way),
   };

@@ -14,6 +14,13 @@ export interface CachedWay {
   lengthM: number;
 }
 
+export interface StoredWay extends CachedWay {
+  /** A close search brought it. */
+  isClose: boolean;
+  /** A wide search brings it too. */
+  isNamedPath: boolean;
+}
+
 /** A ford, ladder, gate or hazard that is mapped as one point of a way. */
 export interface Obstacle extends LatLon, Pick<WayTraits, 'flags' | 'notes'> {}
 
@@ -38,10 +45,14 @@ const NAMED_KEY = 'way-';
 /** A named trail goes by the lowest id among its ways. */
 export const namedTrailKey = (osmId: number): string => NAMED_KEY + osmId;
 export const wayInKey = (key: string): number | null =>
-  key.startsWith(NAMED_KEY) ? Number(key.slice(NAMED_KEY.length)) : null;
+  key.startsWith(NAMED_KEY) ? parseInt(key.slice(NAMED_KEY.length), 10) : null;
 
 const isStreet = (kind: WayKind): boolean =>
   kind === 'road' || kind === 'lane' || kind === 'service';
+
+/** Unnamed steps may link two parts of a named trail. */
+export const canBeInTrail = ({ name, routeIds, traits }: CachedWay): boolean =>
+  name !== null || routeIds.length > 0 || traits.kind === 'steps';
 
 /** A street's name does not make it a trail. */
 export const hasTrailName = (way: CachedWay): boolean =>

@@ -1,5 +1,5 @@
 import type { SearchedArea } from '@/domain/geo/coverage';
-import type { CellRange } from '@/domain/geo/grid';
+import { COLUMNS, type CellRange } from '@/domain/geo/grid';
 import type { Sql } from '../sqlite/database';
 
 const edgesOf = ({ bottom, left, top, right }: CellRange): number[] => [bottom, left, top, right];
@@ -7,12 +7,16 @@ const OVERLAPS = 'top > ?1 AND "right" > ?2 AND bottom < ?3 AND "left" < ?4';
 
 async function selectWhere(sql: Sql, condition: string, params: number[]): Promise<SearchedArea[]> {
   const areas = await sql.all<SearchedArea>(
-    `SELECT bottom, "left", top, "right", kind, searched_at AS searchedAt, has_obstacles AS hasObstacles
+    `SELECT bottom, "left", top, "right", kind, searched_at AS searchedAt, has_obstacles AS hasObstacles,
+            is_outdated AS isOutdated
      FROM searched_areas WHERE ${condition}`,
     params,
   );
   // SQLite gives 0 or 1.
-  for (const area of areas) area.hasObstacles = Boolean(area.hasObstacles);
+  for (const area of areas) {
+    area.hasObstacles = Boolean(area.hasObstacles);
+    area.isOutdated = Boolean(area.isOutdated);
+  }
   return areas;
 }
 
@@ -50,13 +54,26 @@ export async function markSearched(
      AND kind IN ('wide', ?)`,
     [...edgesOf(area), area.kind],
   );
-  await sql.run('INSERT INTO searched_areas VALUES (?, ?, ?, ?, ?, ?, ?, ?)', [
+  await sql.run('INSERT INTO searched_areas VALUES (?, ?, ?, ?, ?, ?, ?, ?, FALSE)', [
     ...edgesOf(area),
     area.searchedAt,
     area.kind,
     dataAt,
     +area.hasObstacles,
   ]);
+}
+
+/** Gives each searched one of these cells a row of its own, which its next search removes. */
+export async function markOutdated(sql: Sql, cells: number[]): Promise<void> {
+  if (cells.length === 0) return;
+  await sql.run(
+    `INSERT INTO searched_areas
+     SELECT y, x, y + 1, x + 1, max(searched_at), kind, NULL, max(has_obstacles), TRUE
+     FROM (SELECT DISTINCT value / ${COLUMNS} AS y, value % ${COLUMNS} AS x FROM json_each(?))
+     JOIN searched_areas ON y >= bottom AND y < top AND x >= "left" AND x < "right"
+     GROUP BY y, x, kind HAVING NOT max(is_outdated)`,
+    [JSON.stringify(cells)],
+  );
 }
 
 /** Forgets all searched ground but what lies in these ranges. */
@@ -68,14 +85,15 @@ export async function keepSearched(sql: Sql, ranges: CellRange[]): Promise<void>
     await sql.run(
       `INSERT INTO searched_areas
        SELECT max(bottom, ?1), max("left", ?2), min(top, ?3), min("right", ?4), searched_at, kind, data_at,
-              has_obstacles
+              has_obstacles, is_outdated
        FROM searched_areas WHERE ${OVERLAPS} AND rowid <= ?5`,
       [...edgesOf(range), old!.last],
     );
   }
   await sql.run(
     `DELETE FROM searched_areas WHERE rowid <= ? OR rowid NOT IN (
-       SELECT max(rowid) FROM searched_areas GROUP BY bottom, "left", top, "right", searched_at, kind)`,
+       SELECT max(rowid) FROM searched_areas
+       GROUP BY bottom, "left", top, "right", searched_at, kind, is_outdated)`,
     [old!.last],
   );
 }

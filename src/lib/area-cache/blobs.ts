@@ -1,6 +1,6 @@
 import { mapInSlices } from '@/domain/slices';
 import { areSound, type PackedLines } from '@/domain/trails/lines';
-import { DamagedError, type Sql, type SqlValue } from '../sqlite/database';
+import { DamagedError, parseStored, type Sql, type SqlValue } from '../sqlite/database';
 
 const ROWS_PER_CALL = 2500;
 // The offset stops SQLite from merging the two queries, which would parse a row again for each column.
@@ -77,7 +77,7 @@ export async function selectBlobs<Facts extends unknown[], Item>(
   // A copy, since numbers must start on a multiple of their size.
   const { buffer } = new Uint8Array(row!.blobs ?? []);
   let offset = 0;
-  return (JSON.parse(row!.facts ?? '[]') as Facts[]).map((one) => {
+  return (parseStored(row!.facts ?? '[]') as Facts[]).map((one) => {
     const bytes = one[one.length - 1] as number;
     if (bytes % 8 !== 0 || offset + bytes > buffer.byteLength)
       throw new DamagedError('A blob is cut short');

@@ -1,10 +1,10 @@
 import type { SearchedArea, SearchKind } from '@/domain/geo/coverage';
-import { holdsRange, sharedRange, type CellRange } from '@/domain/geo/grid';
+import { holdsRange, overlaps, sharedRange, type CellRange } from '@/domain/geo/grid';
 import { formatCount } from '@/domain/quantities/format';
 import { SearchFailure } from '../overpass/failure';
 import type { Sql } from '../sqlite/database';
-import { selectAreasIn } from './area-rows';
 import { inRange, rangeParams } from './in-range';
+import { ROUTES_IN_RANGE } from './store-routes';
 import { WAYS_IN_RANGE } from './way-rows';
 
 /** A reply that was not stored for what it lacks. With `acceptsLoss` it would be. */
@@ -28,7 +28,7 @@ const REPLACED: Record<SearchKind, Record<string, string>> = {
   close: {
     peak: PEAKS,
     path: PATHS,
-    'marked route': `trails WHERE route_id NOT NULL AND id IN (SELECT trail FROM ${inRange('trail_lines')})`,
+    'marked route': ROUTES_IN_RANGE,
     place: inRange('places'),
     'roadside start': inRange('road_junctions'),
     obstacle: inRange('obstacles'),
@@ -67,11 +67,14 @@ function doubtfulLoss(before: Counts, after: Counts): string | null {
 export async function findLoss(
   sql: Sql,
   area: SearchedArea,
+  earlier: SearchedArea[],
   store: () => Promise<void>,
 ): Promise<string | null> {
-  const parts = (await selectAreasIn(sql, area)).filter((earlier) => !holdsRange(earlier, area));
+  const parts = earlier.filter(
+    (it) => overlaps(it, area) && !holdsRange(it, area) && !it.isOutdated,
+  );
   const held = new Map<CellRange, Counts>();
-  for (const range of [area, ...parts.map((earlier) => sharedRange(earlier, area))]) {
+  for (const range of [area, ...parts.map((part) => sharedRange(part, area))]) {
     const counts = await countIn(sql, range, area.kind);
     if (Object.values(counts).some((count) => count > 0)) held.set(range, counts);
   }

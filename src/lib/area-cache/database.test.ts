@@ -1,18 +1,34 @@
 import { cpSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { cellAt } from '@/domain/geo/grid';
+import { unsearchedCells } from '@/domain/geo/coverage';
+import { cellAt, cellsIn } from '@/domain/geo/grid';
 import { CAUTION } from '@/domain/trails/traits';
-import { cachedIn, cacheFile, crowd, range, search, searchClose, wholeCache } from '@test/cache';
+import {
+  cachedIn,
+  cacheFile,
+  crowd,
+  range,
+  search,
+  searchClose,
+  VALLEY,
+  wholeCache,
+} from '@test/cache';
 import { junction, place, route, valley, way } from '@test/osm';
 import { peak } from '@test/records';
 import { sqliteTwin } from '@tools/node-twins/expo-sqlite';
 import { setFavourite } from '../journal/summits';
-import { areaCache } from './database';
+import { areaCache, onCacheLoss } from './database';
+import { measureTrails } from './read-trails';
 import { readSearchedAreas } from './searched-areas';
 
 const NOTHING = [{ peaks: [], ways: [], trails: [] }, []];
 const everything = async () => [await cachedIn(), await readSearchedAreas()];
+const unsearchedOf = async (cells) => unsearchedCells(cells, await readSearchedAreas(), 'wide');
+
+const onLoss = jest.fn();
+onCacheLoss(onLoss);
+beforeEach(() => onLoss.mockClear());
 
 test.each([
   ['its header', 0],
@@ -24,7 +40,7 @@ test.each([
   const journalBytes = readFileSync(join(sqliteTwin.folder, 'journal.db'));
   writeFileSync(cacheFile(), readFileSync(cacheFile()).fill(7, from));
 
-  expect(await everything()).toEqual(NOTHING);
+  expect([await everything(), onLoss.mock.calls]).toEqual([NOTHING, [['all']]]);
   await search(valley());
   expect((await cachedIn()).peaks).toHaveLength(4);
   expect(readFileSync(join(sqliteTwin.folder, 'journal.db'))).toEqual(journalBytes);
@@ -42,7 +58,7 @@ test('a cache that is only locked is kept', async () => {
   expect(await readSearchedAreas()).toHaveLength(1);
 });
 
-test('whichever page is lost, the cache is whole or else calls no ground searched', async () => {
+test('whichever page is lost, the cache is whole or else calls what it lost unsearched', async () => {
   const PAGE = 4096;
   // Long enough for rows that run over several pages.
   const winding = (id, name) =>
@@ -70,21 +86,64 @@ test('whichever page is lost, the cache is whole or else calls no ground searche
       writeFileSync(cacheFile(), Buffer.from(sound).fill(filling, start, start + PAGE));
       await areaCache.check();
       const found = await wholeCache();
-      if ((await readSearchedAreas()).length === 0) rebuilt++;
+      if ((await unsearchedOf([cellAt(46.47, 8)])).length > 0) rebuilt++;
       else expect([start, found]).toEqual([start, whole]);
     }
   }
   expect(rebuilt).toBeGreaterThan(50);
 }, 60_000);
 
-test.each([
-  ['ways', 'DELETE FROM ways WHERE osm_id = 2'],
-  ['a trail’s lines', 'DELETE FROM trail_lines WHERE rowid = (SELECT max(rowid) FROM trail_lines)'],
-])('a cache that lacks %s is rebuilt when they are read', async (_, loss) => {
-  await search(valley());
-  await areaCache.write((sql) => sql.run(loss));
-  await wholeCache();
-  expect(await everything()).toEqual(NOTHING);
+describe('damage to one row', () => {
+  const ABROAD = range(42.5, 1.5, 42.6, 1.6);
+  const FLIPPED_QUOTE = `UPDATE ways SET facts = replace(facts, '"Talweg', '#Talweg')`;
+  const ITS_CELLS = [cellAt(46.47, 7.97), cellAt(46.47, 7.99)];
+  const spoil = (change) => areaCache.write((sql) => sql.run(change));
+
+  test.each([
+    [FLIPPED_QUOTE, 'a read', wholeCache],
+    [FLIPPED_QUOTE, 'the check', areaCache.check],
+    [`UPDATE ways SET facts = '["Talweg"]' WHERE osm_id = 3`, 'a read', wholeCache],
+    ['UPDATE ways SET points = substr(points, 2) WHERE osm_id = 3', 'a read', wholeCache],
+    ['DELETE FROM ways WHERE osm_id = 3', 'a read', wholeCache],
+  ])('by %s, met by %s, costs that way and its cells alone', async (change, _, meet) => {
+    await searchClose(
+      [
+        way(9, 'Camí', [
+          [42.55, 1.55],
+          [42.56, 1.55],
+        ]),
+      ],
+      ABROAD,
+    );
+    await searchClose(valley());
+    const [whole, abroad] = [await wholeCache(), await wholeCache(ABROAD)];
+    await spoil(change);
+    await meet();
+    expect(onLoss.mock.calls).toEqual([['some']]);
+    expect(await unsearchedOf([VALLEY, ABROAD].flatMap(cellsIn))).toEqual(ITS_CELLS);
+    expect(await wholeCache(ABROAD)).toEqual(abroad);
+    await searchClose(valley(), range(46.46, 7.96, 46.48, 8));
+    expect(await wholeCache()).toEqual(whole);
+  });
+
+  test.each([
+    'DELETE FROM trail_lines WHERE trail = (SELECT max(id) FROM trails)',
+    `UPDATE cell_ways SET ways = '[1'`,
+    `UPDATE trails SET traits = '{'`,
+  ])('by %s costs nothing, since it follows from the ways', async (change) => {
+    await search(valley());
+    const before = [await wholeCache(), await readSearchedAreas(), []];
+    await spoil(change);
+    await measureTrails(['way-3'], { lat: 46.47, lon: 7.99 });
+    expect([await wholeCache(), await readSearchedAreas(), onLoss.mock.calls]).toEqual(before);
+  });
+
+  test('does not stop an upgrade', async () => {
+    cpSync('test/fixtures/format-2/area-cache.db', cacheFile());
+    new Sqlite(cacheFile()).exec(FLIPPED_QUOTE).close();
+    expect((await cachedIn()).trails).toMatchObject([{ name: 'Höhenweg' }, { name: 'Hornweg' }]);
+    expect([await unsearchedOf(ITS_CELLS), onLoss.mock.calls]).toEqual([ITS_CELLS, [['some']]]);
+  });
 });
 
 describe('a cache written by a released version opens whole', () => {

@@ -4,7 +4,8 @@ import { keepSearched } from './area-rows';
 import { updateBlockTops } from './block-tops';
 import { areaCache } from './database';
 import { indexAllWays } from './index-ways';
-import { dropEmptyRoutes } from './store-ways';
+import { keepHeights } from './heights';
+import { dropEmptyRoutes } from './store-routes';
 import { WAYS_IN_CELLS } from './way-rows';
 
 /** Forgets all that was searched, but for the ranges to keep. Nothing of the rest stays in the file. */
@@ -18,9 +19,10 @@ export function eraseAreaCache({ keep }: { keep: CellRange[] } = { keep: [] }): 
       await sql.run(`DELETE FROM ${table} WHERE cell NOT IN ${LIST}`, kept);
     }
     await sql.run(`DELETE FROM ways WHERE id NOT IN (${WAYS_IN_CELLS})`, kept);
-    await sql.exec('DELETE FROM block_tops; DELETE FROM heights');
+    await sql.exec('DELETE FROM block_tops');
     await updateBlockTops(sql, cells);
     await indexAllWays(sql);
     await dropEmptyRoutes(sql);
+    await keepHeights(sql, [...cells]);
   });
 }

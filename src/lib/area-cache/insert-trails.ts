@@ -6,6 +6,7 @@ import type { CutWay } from '@/domain/trails/lines';
 import { TrailSums } from '@/domain/trails/sums';
 import { namedTrailKey, routeKey, type CachedWay } from '@/domain/trails/trails';
 import type { Sql } from '../sqlite/database';
+import { LIST } from '../sqlite/list';
 import { selectAreasIn } from './area-rows';
 import { insertBlobs, type BlobRow } from './blobs';
 import { nextId, splitNames } from './way-rows';
@@ -29,12 +30,29 @@ function namesOf({ route, ways }: JoinedTrail): [name: string, others: string[]]
   return [ways[0]!.name!, others.length > 1 ? [...new Set(others)] : others];
 }
 
+/** Two parts of one way may be in two trails, and the later one's key then names its part. */
+async function chooseKeys(sql: Sql, trails: JoinedTrail[]): Promise<string[]> {
+  const keys = trails.map(({ route, ways }) =>
+    route ? routeKey(route.osmId) : namedTrailKey(ways[0]!.osmId),
+  );
+  const held = await sql.all<{ key: string }>(`SELECT key FROM trails WHERE key IN ${LIST}`, [
+    JSON.stringify(keys),
+  ]);
+  const taken = new Set(held.map(({ key }) => key));
+  return keys.map((key, i) => {
+    if (taken.has(key)) return `${key}-${trails[i]!.ways[0]!.id}`;
+    taken.add(key);
+    return key;
+  });
+}
+
 export async function insertTrails(
   sql: Sql,
   trails: JoinedTrail[],
   cut: (way: CachedWay) => CutWay,
 ): Promise<void> {
   const firstId = await nextId(sql, 'trails');
+  const trailKeys = await chooseKeys(sql, trails);
   const sums = trails.map(() => new TrailSums());
   for (let i = 0; i < trails.length; i++) {
     await mapInSlices(trails[i]!.ways, (way) => sums[i]!.add(cut(way)));
@@ -61,7 +79,7 @@ export async function insertTrails(
     );
     const facts = [
       firstId + index,
-      route ? routeKey(route.osmId) : namedTrailKey(ways[0]!.osmId),
+      trailKeys[index],
       keys.letters,
       keys.words,
       (bounds.south + bounds.north) / 2,
@@ -71,7 +89,9 @@ export async function insertTrails(
       others.join('\n'),
       route?.osmId ?? null,
       lengthM,
-      +(route ? ways.length < route.wayCount : ownCells.some((cell) => unsearched.has(cell))),
+      +(route
+        ? new Set(ways.map(({ osmId }) => osmId)).size < route.wayCount
+        : ownCells.some((cell) => unsearched.has(cell))),
       bounds.south,
       bounds.west,
       bounds.north,

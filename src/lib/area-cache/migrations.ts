@@ -140,6 +140,28 @@ const FORMAT_2 = `
 const FORMAT_3 = `
   ALTER TABLE cell_lines RENAME COLUMN standing TO way_class;
   ALTER TABLE searched_areas ADD COLUMN has_obstacles INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE searched_areas ADD COLUMN is_outdated INTEGER NOT NULL DEFAULT 0;
+
+  -- A way may now be stored in parts, which share its osm_id.
+  ALTER TABLE ways RENAME TO format_2_ways;
+  CREATE TABLE ways (
+    id INTEGER PRIMARY KEY,
+    osm_id INTEGER NOT NULL,
+    is_close INTEGER NOT NULL,
+    is_named_path INTEGER NOT NULL,
+    can_be_in_trail INTEGER NOT NULL,
+    cells TEXT NOT NULL,
+    points BLOB NOT NULL,
+    facts TEXT NOT NULL
+  );
+  INSERT INTO ways
+  SELECT id, osm_id, is_close, is_named_path,
+         iif(json_valid(facts), facts ->> 0 NOT NULL OR facts ->> 2 IS 'steps' OR facts -> 6 IS NOT '[]', 0),
+         cells, points, facts
+  FROM format_2_ways;
+  DROP TABLE format_2_ways;
+  CREATE INDEX ways_by_osm_id ON ways (osm_id);
+
   CREATE TABLE obstacles (
     cell INTEGER NOT NULL, lon REAL NOT NULL, lat REAL NOT NULL, flags INTEGER NOT NULL, notes TEXT,
     PRIMARY KEY (cell, lon, lat)

@@ -40,7 +40,7 @@ export const readPathAt = (ground: LatLon, reachM: number): Promise<PathAt | nul
         cells.has(cell) ? [] : cell,
       );
       if (unread.length === 0) {
-        const rows = await selectTrailsOn(sql, tapped.osmId);
+        const rows = await selectTrailsOn(sql, 'id', tapped.id);
         return { stretch, trails: rows.map(({ trail }) => trail) };
       }
       unread.forEach((cell) => cells.add(cell));

@@ -35,12 +35,16 @@ export function nearestCells(origin: LatLon, driftM: number): (cells: number[]) 
 }
 
 /** The trails that a way is part of, routes first. */
-export async function selectTrailsOn(sql: Sql, osmId: number): Promise<TrailRow[]> {
+export async function selectTrailsOn(
+  sql: Sql,
+  column: 'id' | 'osm_id',
+  id: number,
+): Promise<TrailRow[]> {
   const rows = await selectTrails(
     sql,
     `ways AS way CROSS JOIN trail_lines ON cell = way.cells ->> 0 CROSS JOIN trails ON trails.id = trail
-     WHERE osm_id = ? AND way.id IN (SELECT value FROM json_each(trails.ways))`,
-    [osmId],
+     WHERE way.${column} = ? AND way.id IN (SELECT value FROM json_each(trails.ways))`,
+    [id],
   );
   return rows.sort((a, b) => +b.trail.isRoute - +a.trail.isRoute || a.id - b.id);
 }
@@ -54,7 +58,7 @@ export const readTrail = (key: string): Promise<Trail | null> =>
     const [row] = await selectByKey(sql, key);
     const osmId = wayInKey(key);
     if (row || osmId === null) return row?.trail ?? null;
-    return (await selectTrailsOn(sql, osmId)).at(-1)?.trail ?? null;
+    return (await selectTrailsOn(sql, 'osm_id', osmId)).at(-1)?.trail ?? null;
   });
 
 /** In the order of the keys. */

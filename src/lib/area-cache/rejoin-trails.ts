@@ -2,17 +2,11 @@ import { withNeighbours } from '@/domain/geo/grid';
 import { mapInSlices } from '@/domain/slices';
 import { joinWays } from '@/domain/trails/join';
 import { cutWay, type CutWay } from '@/domain/trails/lines';
-import { hasTrailName, routeKey, type CachedWay } from '@/domain/trails/trails';
+import { canBeInTrail, hasTrailName, routeKey, type CachedWay } from '@/domain/trails/trails';
 import type { Sql } from '../sqlite/database';
 import { LIST } from '../sqlite/list';
 import { insertTrails, type JoinedTrail, type Route } from './insert-trails';
-import {
-  CAN_BE_IN_TRAIL,
-  selectFor,
-  selectWaysAmong,
-  WAYS_IN_CELLS,
-  waysOfTrails,
-} from './way-rows';
+import { selectFor, selectWaysAmong, WAYS_IN_CELLS, waysOfTrails } from './way-rows';
 
 const isUnnamedSteps = ({ name, traits }: CachedWay): boolean =>
   name === null && traits.kind === 'steps';
@@ -26,7 +20,7 @@ class TrailCandidates {
   add(cut: CutWay): void {
     const { way } = cut;
     this.seen.add(way.id);
-    if (way.name === null && way.routeIds.length === 0 && !isUnnamedSteps(way)) return;
+    if (!canBeInTrail(way)) return;
     this.cuts.set(way, cut);
     this.ways.push(way);
   }
@@ -34,7 +28,7 @@ class TrailCandidates {
   async load(sql: Sql, query: string, list: unknown[]): Promise<void> {
     const unseen = (await selectFor(sql, query, list)).filter((id) => !this.seen.has(id));
     unseen.forEach((id) => this.seen.add(id));
-    for (const way of await selectWaysAmong(sql, unseen, CAN_BE_IN_TRAIL)) this.ways.push(way);
+    for (const way of await selectWaysAmong(sql, unseen, 'can_be_in_trail')) this.ways.push(way);
   }
 
   cut(way: CachedWay): CutWay {

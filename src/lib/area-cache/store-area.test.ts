@@ -27,7 +27,13 @@ const everything = async () => [await wholeCache(), await readSearchedAreas()];
 test('an empty area is searched all the same', async () => {
   await search([]);
   expect(await readSearchedAreas()).toEqual([
-    { ...VALLEY, kind: 'wide', searchedAt: expect.any(Number), hasObstacles: false },
+    {
+      ...VALLEY,
+      kind: 'wide',
+      searchedAt: expect.any(Number),
+      hasObstacles: false,
+      isOutdated: false,
+    },
   ]);
 });
 
@@ -119,15 +125,26 @@ test('a path that a wide refresh lacks loses its name, and a close refresh remov
   expect(refreshed).toEqual(await wholeCache());
 });
 
+test('a refresh leaves no road junction or obstacle that has gone', async () => {
+  const gone = [junction(22, 46.48, 8.01), place(23, 46.49, 8.005, { ford: 'yes' })];
+  const staying = [...NETWORK, place(24, 46.499, 8, { ford: 'yes' })];
+  await searchClose([...staying, ...gone]);
+  await searchClose(staying);
+  expect(await wholeCache()).toMatchObject({
+    junctions: [{ lat: 46.47 }],
+    obstacles: [{ lat: 46.499 }],
+  });
+});
+
 test.each([
   [{ sac_scale: 'alpine_hiking', foot: 'private' }, { grade: 4, flags: CAUTION.closed }, 'closed'],
   [{ via_ferrata_scale: '2' }, { flags: CAUTION.ferrata, notes: 'ferrata=grade 2' }, 'alpine'],
-  [{ trail_visibility: 'bad' }, { flags: CAUTION.faint }, 'faint'],
+  [{ trail_visibility: 'bad' }, { flags: CAUTION.faint }, 'unknown'],
   [{ oneway: 'yes', bicycle: 'designated' }, { flags: CAUTION.bikeRun }, 'bikeRun'],
   [
     { highway: 'track', 'access:conditional': 'no @ (Dec 15-Apr 15)' },
     { kind: 'track', flags: CAUTION.closedAtTimes, notes: expect.stringContaining('Dec 15') },
-    'caution',
+    'track',
   ],
 ])(
   'a way tagged %j keeps its traits, in its trail and its line too',
@@ -261,6 +278,38 @@ describe('a reply that must not replace what is stored', () => {
     await dated(crowd(15), '2025-01-01T12:00:00Z');
     await dated(crowd(10), '2025-01-01T11:55:00Z');
     expect((await cachedIn()).peaks).toHaveLength(10);
+  });
+
+  const sixOf = (make) => Array.from({ length: 6 }, (_, i) => make(200 + i, 46.51, 8 + i / 1000));
+  test.each([
+    ['5 of 6 peaks', sixOf(node)],
+    ['5 of 6 roadside starts', sixOf(junction)],
+    ['5 of 6 places', sixOf((...at) => place(...at, { amenity: 'parking' }))],
+    ['5 of 6 obstacles', sixOf((...at) => place(...at, { ford: 'yes' }))],
+    ['5 of 6 marked routes', sixOf((id) => route(id, [100], { name: `Route ${id}` }))],
+  ])('without %s, is stored only once that is accepted', async (loss, six) => {
+    const left = [...paths, six[0]];
+    await searchClose(left);
+    const accepted = await wholeCache();
+    await searchClose([...paths, ...six]);
+    const before = await everything();
+    await expect(searchClose(left)).rejects.toMatchObject({ loss });
+    expect(await everything()).toEqual(before);
+    await searchClose(left, VALLEY, { acceptsLoss: true });
+    expect(await wholeCache()).toEqual(accepted);
+  });
+
+  test('is one that ends after its ways', async () => {
+    await searchClose(NETWORK);
+    await expect(searchClose(NETWORK.slice(0, -3))).rejects.toMatchObject({
+      loss: '1 marked route, 1 place and 1 roadside start',
+    });
+  });
+
+  test('is a wide one that has its peaks elsewhere, and none of a smaller search', async () => {
+    const elsewhere = Array.from({ length: 11 }, (_, i) => node(i + 1, 46.55, 8 + i / 1000));
+    await searchClose(crowd(21), range(46.4, 7.98, 46.44, 8.02));
+    await expect(search(elsewhere)).rejects.toMatchObject({ loss: '21 peaks' });
   });
 
   test('empties no area, however little it holds', async () => {

@@ -1,6 +1,6 @@
 import type { NearTrail, TrailPart } from '@/domain/map/nearby';
 import type { Trail } from '@/domain/trails/trails';
-import { DamagedError, type Sql, type SqlValue } from '../sqlite/database';
+import { DamagedError, parseStored, type Sql, type SqlValue } from '../sqlite/database';
 import { linesIn, selectBlobs } from './blobs';
 
 export interface TrailRow {
@@ -24,7 +24,7 @@ export async function selectTrails(
      ))) AS json FROM ${from}`,
     params,
   );
-  return JSON.parse(found!.json) as TrailRow[];
+  return parseStored(found!.json) as TrailRow[];
 }
 
 /** The trails with their lines in the cells that `choose` picks of theirs, in that order. */

@@ -1,7 +1,7 @@
 import { giveWay } from '@/domain/slices';
 import type { WayKind } from '@/domain/trails/traits';
-import type { CachedWay } from '@/domain/trails/trails';
-import { DamagedError, type Sql, type SqlValue } from '../sqlite/database';
+import type { CachedWay, StoredWay } from '@/domain/trails/trails';
+import { DamagedError, parseStored, type Sql, type SqlValue } from '../sqlite/database';
 import { LIST } from '../sqlite/list';
 import { selectBlobs } from './blobs';
 import { inRange } from './in-range';
@@ -45,31 +45,37 @@ export const factsOf = ({ name, otherNames, traits, routeIds, lengthM }: CachedW
   lengthM,
 ];
 
-const ROUTES = 'facts -> 6';
-export const WITHOUT_NAMES = `json_replace(facts, '$[0]', NULL, '$[1]', '')`;
-export const CAN_BE_IN_TRAIL = `(facts ->> 0 NOT NULL OR facts ->> 2 = 'steps' OR ${ROUTES} != '[]')`;
+const FACT_COUNT: WayFacts['length'] = 8;
+const POINT_BYTES = 2 * Float64Array.BYTES_PER_ELEMENT;
+
+export const DAMAGED_WAYS = `SELECT id FROM ways
+  WHERE iif(json_valid(facts), json_array_length(facts) != ${FACT_COUNT}, TRUE)
+     OR length(points) % ${POINT_BYTES} != 0`;
 
 const WAY_ROWS = {
-  facts: ['id', 'osm_id', 'facts'],
+  facts: ['id', 'osm_id', 'is_close', 'is_named_path', 'facts'],
   blob: 'points',
   from: `ways WHERE id IN ${LIST}`,
 };
 
 function toWay(
-  row: [id: number, osmId: number, facts: WayFacts],
+  [id, osmId, isClose, isNamedPath, facts]: [number, number, number, number, WayFacts],
   buffer: ArrayBuffer,
   offset: number,
   bytes: number,
-): CachedWay {
-  const facts = row[2];
+): StoredWay {
+  if (facts.length !== FACT_COUNT) throw new DamagedError('A way lacks facts');
+  const [name, otherNames, kind, grade, flags, notes, routeIds, lengthM] = facts;
   return {
-    id: row[0],
-    osmId: row[1],
-    name: facts[0],
-    otherNames: splitNames(facts[1]),
-    traits: { kind: facts[2], grade: facts[3], flags: facts[4], notes: facts[5] },
-    routeIds: facts[6],
-    lengthM: facts[7],
+    id,
+    osmId,
+    isClose: isClose === 1,
+    isNamedPath: isNamedPath === 1,
+    name,
+    otherNames: splitNames(otherNames),
+    traits: { kind, grade, flags, notes },
+    routeIds,
+    lengthM,
     points: new Float64Array(buffer, offset, bytes / Float64Array.BYTES_PER_ELEMENT),
   };
 }
@@ -84,7 +90,7 @@ export async function selectNumbers(
     `WITH found(number) AS (${query}) SELECT json_group_array(DISTINCT number) AS numbers FROM found`,
     params,
   );
-  return JSON.parse(row!.numbers) as number[];
+  return parseStored(row!.numbers) as number[];
 }
 
 /** The same for a query whose one parameter is a list. */
@@ -96,8 +102,8 @@ export async function nextId(sql: Sql, table: string): Promise<number> {
   return (last!.id ?? 0) + 1;
 }
 
-async function selectByIds(sql: Sql, ids: number[]): Promise<CachedWay[]> {
-  let ways: CachedWay[] = [];
+async function selectByIds(sql: Sql, ids: number[]): Promise<StoredWay[]> {
+  let ways: StoredWay[] = [];
   for (let start = 0; start < ids.length; start += WAYS_PER_READ) {
     if (start > 0) await giveWay();
     const batch = JSON.stringify(ids.slice(start, start + WAYS_PER_READ));
@@ -112,9 +118,9 @@ export const selectWays = async (
   sql: Sql,
   query: string,
   params: SqlValue[],
-): Promise<CachedWay[]> => selectByIds(sql, await selectNumbers(sql, query, params));
+): Promise<StoredWay[]> => selectByIds(sql, await selectNumbers(sql, query, params));
 
-export const selectWaysIn = async (sql: Sql, cells: number[]): Promise<CachedWay[]> =>
+export const selectWaysIn = async (sql: Sql, cells: number[]): Promise<StoredWay[]> =>
   selectByIds(sql, await selectFor(sql, WAYS_IN_CELLS, cells));
 
 /** Those of the ways that are still stored and meet a condition. */
@@ -122,7 +128,7 @@ export const selectWaysAmong = async (
   sql: Sql,
   ids: number[],
   condition: string,
-): Promise<CachedWay[]> =>
+): Promise<StoredWay[]> =>
   selectByIds(
     sql,
     await selectFor(sql, `SELECT id FROM ways WHERE id IN ${LIST} AND ${condition}`, ids),

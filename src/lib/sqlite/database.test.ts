@@ -1,7 +1,7 @@
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { disk } from '@tools/node-twins/disk';
-import { createDatabase } from './database';
+import { createDatabase, parseStored } from './database';
 
 const file = () => join(disk.folder, 'test.db');
 const FILLED = `CREATE TABLE t (id INTEGER PRIMARY KEY, json TEXT);
@@ -57,10 +57,12 @@ test('with no byte free a write says so, and shrinking and erasing still give sp
 });
 
 describe('data that can be fetched again', () => {
-  const onRebuilt = jest.fn();
+  const onErased = jest.fn();
   beforeEach(() => {
-    onRebuilt.mockClear();
-    open([FILLED], { onRebuilt });
+    onErased.mockClear();
+    const damagedRows = 'SELECT id FROM t NOT INDEXED WHERE NOT json_valid(json)';
+    const repair = (sql) => sql.run(`DELETE FROM t WHERE id IN (${damagedRows})`);
+    open([FILLED], { recovery: { damagedRows, repair, onErased } });
   });
 
   test('is rebuilt by the check when rows have gone without an error, and not before', async () => {
@@ -69,7 +71,7 @@ describe('data that can be fetched again', () => {
       select(),
       database.write((sql) => sql.run('UPDATE t SET id = id')),
     ]);
-    expect([rows.length, onRebuilt.mock.calls]).toEqual([2000, []]);
+    expect([rows.length, onErased.mock.calls]).toEqual([2000, []]);
     await spoil((bytes) => {
       // The first page of rows forgets all but one of them.
       let page = 4096;
@@ -78,7 +80,7 @@ describe('data that can be fetched again', () => {
     });
     expect((await select()).length).toBeLessThan(2000);
     await database.check();
-    expect([(await select()).length, onRebuilt.mock.calls]).toEqual([2000, [[]]]);
+    expect([(await select()).length, onErased.mock.calls]).toEqual([2000, [[]]]);
   });
 
   test.each([
@@ -86,13 +88,22 @@ describe('data that can be fetched again', () => {
     [
       'the app',
       async (sql) =>
-        (await sql.all('SELECT * FROM t NOT INDEXED')).map(({ json }) => JSON.parse(json)),
+        (await sql.all('SELECT * FROM t NOT INDEXED')).map(({ json }) => parseStored(json)),
     ],
-  ])('is rebuilt when %s meets malformed JSON', async (_, task) => {
+  ])('is repaired when %s meets malformed JSON', async (_, task) => {
     await spoil((bytes) =>
       bytes.write(bytes.toString('latin1').replaceAll('weiss 7"]', 'weiss 7!!'), 'latin1'),
     );
-    expect(await database.read(task)).toHaveLength(2000);
-    expect(onRebuilt).toHaveBeenCalledTimes(1);
+    expect(await database.read(task)).toHaveLength(1999);
+    expect(onErased).not.toHaveBeenCalled();
   });
+
+  test.each([new SyntaxError('Invalid regular expression'), new URIError('URI malformed')])(
+    'is not touched for a %s',
+    async (error) => {
+      const task = jest.fn().mockRejectedValueOnce(error);
+      await expect(database.read(task)).rejects.toBe(error);
+      expect(onErased).not.toHaveBeenCalled();
+    },
+  );
 });

@@ -31,18 +31,39 @@ export interface Database {
 interface DatabaseOptions extends Schema {
   name: string;
   explainOpenFailure: (error: unknown) => Error;
-  /** Given for data that can be fetched again: an unreadable file is then started afresh. */
-  onRebuilt?: () => void;
+  /** Given for data that can be fetched again. Without it, a damaged file is left as it is. */
+  recovery?: {
+    /** A query for the rows whose values cannot be read. */
+    damagedRows: string;
+    /** Mends or drops such values. */
+    repair: (sql: Sql) => Promise<void>;
+    /** Called when a file that SQLite itself cannot read has been started afresh. */
+    onErased: () => void;
+  };
 }
 
 /** For a task to throw when what it read does not add up. */
 export class DamagedError extends Error {}
 
 /** SQLite does not look inside a value, so damage there first shows as JSON that does not parse. */
-export const isDamaged = (error: unknown): boolean =>
-  error instanceof DamagedError ||
-  error instanceof SyntaxError ||
-  /not a database|malformed/i.test(messageOf(error));
+export function parseStored(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch (error) {
+    throw new DamagedError(messageOf(error));
+  }
+}
+
+const isValueDamaged = (error: unknown): boolean =>
+  error instanceof DamagedError || /\bmalformed JSON\b/.test(messageOf(error));
+
+const CORRUPT = 'database disk image is malformed';
+const isFileDamaged = (error: unknown): boolean =>
+  [CORRUPT, 'file is not a database', 'malformed database schema'].some((words) =>
+    messageOf(error).includes(words),
+  );
+
+export const isDamaged = (error: unknown): boolean => isValueDamaged(error) || isFileDamaged(error);
 
 const shrink = (open: SQLiteDatabase, task: (sql: Sql) => Promise<void>): Promise<void> =>
   evenOnFullDisk(open, async () => {
@@ -50,17 +71,22 @@ const shrink = (open: SQLiteDatabase, task: (sql: Sql) => Promise<void>): Promis
     await open.execAsync('VACUUM');
   });
 
-async function checkIntegrity(name: string): Promise<void> {
+async function checkIntegrity({ name, recovery }: DatabaseOptions): Promise<void> {
   const second = await connect(name);
-  const [found] = await sqlOn(second)
-    .all<{ integrity_check: string }>('PRAGMA integrity_check(1)')
-    .finally(() => second.closeAsync());
-  if (found!.integrity_check !== 'ok') throw new DamagedError(found!.integrity_check);
+  try {
+    const sql = sqlOn(second);
+    const [found] = await sql.all<{ integrity_check: string }>('PRAGMA integrity_check(1)');
+    if (found!.integrity_check !== 'ok') throw new Error(CORRUPT);
+    const damaged = recovery ? await sql.all(recovery.damagedRows) : [];
+    if (damaged.length > 0) throw new DamagedError('Rows cannot be read');
+  } finally {
+    await second.closeAsync();
+  }
 }
 
 /** One connection behind a queue: a query that ran beside a transaction would become part of it. */
 export function createDatabase(options: DatabaseOptions): Database {
-  const { name, onRebuilt } = options;
+  const { name, recovery } = options;
   const queue = createQueue();
   // A check holds a read lock, which would make a change fail, so they take turns outside the queue.
   const changeOrCheck = createQueue();
@@ -79,18 +105,22 @@ export function createDatabase(options: DatabaseOptions): Database {
     });
   }
 
-  async function rebuildOrExplain(error: unknown): Promise<void> {
-    if (!onRebuilt || !(isDamaged(error) || error instanceof NewerFormatError)) {
-      throw connection && !isDamaged(error) ? error : options.explainOpenFailure(error);
-    }
-    await erase();
-    onRebuilt();
+  async function recover(error: unknown): Promise<void> {
+    if (recovery && (isFileDamaged(error) || error instanceof NewerFormatError)) {
+      await erase();
+      recovery.onErased();
+    } else if (recovery && connection && isValueDamaged(error)) {
+      await inTransaction(connection, recovery.repair).catch((failure: unknown) => {
+        if (!isFileDamaged(failure)) throw failure;
+        return recover(failure);
+      });
+    } else throw connection && !isDamaged(error) ? error : options.explainOpenFailure(error);
   }
 
   function connected<T>(task: (open: SQLiteDatabase) => Promise<T>): Promise<T> {
     const attempt = async (): Promise<T> =>
       task((connection ??= await openAndMigrate(name, options)));
-    return queue(() => attempt().catch((error: unknown) => rebuildOrExplain(error).then(attempt)));
+    return queue(() => attempt().catch((error: unknown) => recover(error).then(attempt)));
   }
 
   const read: Database['read'] = (task) => connected((open) => task(sqlOn(open)));
@@ -113,7 +143,7 @@ export function createDatabase(options: DatabaseOptions): Database {
     check: () =>
       changeOrCheck(async () => {
         await connected(async () => undefined);
-        await checkIntegrity(name).catch((error: unknown) => queue(() => rebuildOrExplain(error)));
+        await checkIntegrity(options).catch((error: unknown) => queue(() => recover(error)));
       }),
     close: () => changeOrCheck(() => queue(close)),
   };

@@ -141,6 +141,18 @@ test('wide ground asks for a closer look, and a close search that is too big off
   expect(world.overpass.requests.map(({ kind }) => kind)).toEqual(['wide', 'close', 'wide']);
 });
 
+test('a reply that lacks most of what is saved says so, and can be loaded all the same', async () => {
+  await searchValley();
+  Object.assign(world.overpass.standIn, { elements: [], closeElements: [] });
+  await press('Refresh');
+  await press(FAILED);
+  await screen.findByText(/no longer lists 4 peaks and 3 paths here/);
+  expect(drawn('peaks')).toHaveLength(4);
+  await press('Load it anyway');
+  await waitFor(() => expect(drawn('peaks')).toEqual([]));
+  expect(screen.queryByText(FAILED)).toBeNull();
+});
+
 test('after a 429 the button rests for 30 s, counting down', async () => {
   world.overpass.standIn.failure = 'rateLimited';
   await launch(AT_VALLEY);
