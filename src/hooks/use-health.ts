@@ -4,7 +4,7 @@ import { dayEitherSide, type Day } from '@/domain/quantities/day';
 import { formatDistance, formatHoursAndMinutes } from '@/domain/quantities/format';
 import type { WorkoutSummary } from '@/domain/journal/workout';
 import { ask } from '@/lib/device/ask';
-import { healthStore } from '@/lib/health/store';
+import { healthSource } from '@/lib/health/source';
 import type { HealthSource } from '@/lib/health/types';
 import { workoutsLinkedElsewhere } from '@/lib/journal/workouts';
 import { Problem } from '@/lib/problems';
@@ -13,7 +13,7 @@ import { useAction, type Action } from './use-action';
 
 async function fromHealthStore<T>(read: (source: HealthSource) => Promise<T>): Promise<T> {
   try {
-    return await read(healthStore!.source);
+    return await read(healthSource!);
   } catch {
     throw new Problem(
       'The health store could not be read. If access was taken away, turn the health connection off and on again in Settings.',
@@ -22,16 +22,15 @@ async function fromHealthStore<T>(read: (source: HealthSource) => Promise<T>): P
 }
 
 export const useIsHealthOn = (): boolean =>
-  useSettings((settings) => settings.healthEnabled) && healthStore !== null;
+  useSettings((settings) => settings.healthEnabled) && healthSource !== undefined;
 
 export const useSwitchHealth = (): Action<boolean> =>
   useAction('The health connection is off', async (on) => {
     if (on) {
-      if (!healthStore || !(await healthStore.source.isAvailable())) {
+      if (!healthSource || !(await healthSource.isAvailable())) {
         throw new Problem('This device has no health store, so workouts cannot be linked.');
       }
-      if (!(await healthStore.source.requestPermission()))
-        throw new Problem(healthStore.whenDenied);
+      if (!(await healthSource.requestPermission())) throw new Problem(healthSource.whenDenied);
     }
     changeSettings({ healthEnabled: on });
   });

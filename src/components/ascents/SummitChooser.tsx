@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-
 import type { Peak } from '@/domain/peaks/peaks';
 import { listSummits } from '@/domain/journal/summit-list';
 import { useSavedSummits } from '@/hooks/journal/use-summits';

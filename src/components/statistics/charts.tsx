@@ -1,16 +1,14 @@
+import { format } from 'date-fns';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Line, Polyline, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Line, Polyline, Rect, type StrokeProps } from 'react-native-svg';
 import { formatNumber } from '@/domain/quantities/format';
 import { usePalette } from '@/hooks/use-palette';
 import type { ColourRole } from '@/theme/tokens';
 import { Plot } from '../ui/Plot';
 import { StyledText } from '../ui/StyledText';
 
-const MONTHS =
-  'January February March April May June July August September October November December'.split(
-    ' ',
-  );
+const MONTHS = Array.from({ length: 12 }, (_, month) => format(new Date(2000, month), 'MMMM'));
 const middleOf = (month: number): number => (month + 0.5) / 12;
 const ACROSS = {
   title: 'Month',
@@ -70,9 +68,7 @@ export function YearLines({
 }): ReactNode {
   const colours = usePalette();
   const last = LOOKS.length - 1;
-  const strokeFor = (
-    index: number,
-  ): { stroke: string; strokeWidth: number; strokeDasharray?: number[] } => {
+  const strokeFor = (index: number): StrokeProps => {
     const { colour, dashes } = LOOKS[Math.min(index, last)]!;
     return {
       stroke: colours[colour],

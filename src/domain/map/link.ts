@@ -1,7 +1,7 @@
 import { MAX_ZOOM, type Destination } from './camera';
 import { readCoordinate, splitCoordinates } from '../quantities/fields';
 import { clamp } from '../geo/geo';
-import { readNumber, tidyTyping } from '../quantities/typed-number';
+import { readingsOf, tidyTyping } from '../quantities/typed-number';
 
 export type LinkParams = Partial<Record<'lat' | 'lon' | 'zoom', string | string[]>>;
 
@@ -12,12 +12,12 @@ export function readMapLink(params: LinkParams): { place: Destination } | { erro
   const lon = readCoordinate(String(params.lon ?? ''), 'lon');
   if ('error' in lat) return lat;
   if ('error' in lon) return lon;
-  const zoom = readNumber(tidyTyping(String(params.zoom ?? '')), 0);
+  const [zoom] = readingsOf(tidyTyping(String(params.zoom ?? '')), 0);
   return {
     place: {
       lat: lat.value,
       lon: lon.value,
-      zoom: zoom.kind === 'number' ? clamp(zoom.value, 0, MAX_ZOOM) : undefined,
+      zoom: zoom && clamp(zoom, 0, MAX_ZOOM),
     },
   };
 }

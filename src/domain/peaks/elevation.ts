@@ -1,4 +1,4 @@
-import { readNumber, tidyTyping } from '../quantities/typed-number';
+import { readingsOf, tidyTyping } from '../quantities/typed-number';
 import { isShortUnit, METRE, splitUnit } from '../quantities/units';
 
 export const ELEVATION_RANGE = { min: -500, max: 8900 };
@@ -12,8 +12,8 @@ const ABOVE_SEA =
 function readSpelling(tag: string): number | null {
   const first = tidyTyping(tag.split(/[;(]/, 1)[0]!).replace(ABOVE_SEA, '');
   const { number, unit = METRE } = splitUnit(first);
-  const reading = readNumber(number, HIGHEST_IN_FEET);
-  return reading.kind === 'number' && isShortUnit(unit) ? reading.value / unit.perMetre : null;
+  const readings = readingsOf(number, HIGHEST_IN_FEET);
+  return readings.length === 1 && isShortUnit(unit) ? readings[0]! / unit.perMetre : null;
 }
 
 /** Metres from an `ele` tag, or null where it is unreadable, ambiguous or out of range. */

@@ -12,15 +12,14 @@ export type CheckedForm<T> = { values: T } | { errors: FieldErrors<T> };
 export function checkForm<T extends object>(fields: {
   [Name in keyof T]: Checked<T[Name]>;
 }): CheckedForm<T> {
-  const entries = Object.entries<Checked<unknown>>(fields);
-  const errors = entries.flatMap(([name, field]) =>
-    'error' in field ? [[name, field.error]] : [],
-  );
-  if (errors.length > 0) return { errors: Object.fromEntries(errors) as FieldErrors<T> };
-  const values = entries.flatMap(([name, field]) =>
-    'value' in field ? [[name, field.value]] : [],
-  );
-  return { values: Object.fromEntries(values) as T };
+  const values: Partial<T> = {};
+  const errors: FieldErrors<T> = {};
+  for (const name in fields) {
+    const field: Checked<T[typeof name]> = fields[name];
+    if ('error' in field) errors[name] = field.error;
+    else values[name] = field.value;
+  }
+  return Object.keys(errors).length > 0 ? { errors } : { values: values as T };
 }
 
 /** Gives a field's stored value while its text is as it was first shown, which may be rounded. */

@@ -4,7 +4,7 @@ import { formatNumber } from './format';
 import { MAX_NAME_LENGTH, tidyName } from '../names/names';
 import { readAngle } from './typed-angle';
 import { readMinutes } from './typed-duration';
-import { readNumber, tidyTyping } from './typed-number';
+import { readingsOf, tidyTyping } from './typed-number';
 import { distanceUnit, isShortUnit, splitUnit, type LengthUnit } from './units';
 
 /** The longest text that a number or name field reads. */
@@ -41,8 +41,8 @@ export function readLength(
   const tidy = tidyTyping(text);
   if (tidy === '') return { value: null };
   const { number, unit = own } = splitUnit(tidy);
-  const reading = readNumber(number, isShortUnit(unit) ? 999_999 : 0);
-  if (reading.kind === 'unreadable') return unreadable;
+  const [value, asGrouped] = readingsOf(number, isShortUnit(unit) ? 999_999 : 0);
+  if (value === undefined) return unreadable;
   // The limits hold as the message prints them: 9,000 m is typed as 29,528 ft.
   const shown = (limit: number): number => Number(lengthAsTyped(limit, own));
   function fits(value: number, { perMetre }: LengthUnit): boolean {
@@ -53,16 +53,15 @@ export function readLength(
       (metres <= rule.max || typed <= shown(rule.max) + 1e-9)
     );
   }
-  const value = reading.kind === 'ambiguous' ? reading.readings[1] : reading.value;
   if (!fits(value, unit)) {
     const [min, max] = [rule.min, rule.max].map((limit) => formatNumber(shown(limit), 2));
     return { error: `${rule.label} must be between ${min} and ${max} ${own.symbol}.` };
   }
-  const isLoneM = !isShortUnit(own) && /\d ?m\.?$/.test(tidy) && reading.kind === 'number';
+  const isLoneM = !isShortUnit(own) && /\d ?m\.?$/.test(tidy) && !asGrouped;
   if (isLoneM && value > 0 && fits(value, distanceUnit.imperial))
     return unclear(tidy, [`${value} mi`, `${value} km`]);
   const thousands = isShortUnit(unit) && asThousands(number, value, rule.max * unit.perMetre);
-  const whole = reading.kind === 'ambiguous' ? reading.readings[0] : thousands;
+  const whole = asGrouped ?? thousands;
   if (whole) {
     // In the field's own unit and rounded, since the small reading as typed would be unclear again.
     const spell = (it: number): string => `${lengthAsTyped(it / unit.perMetre, own)} ${own.symbol}`;

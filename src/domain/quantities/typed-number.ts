@@ -1,10 +1,4 @@
-export type Reading =
-  | { kind: 'number'; value: number }
-  | { kind: 'ambiguous'; readings: [number, number] }
-  | { kind: 'unreadable' };
-
-const UNREADABLE: Reading = { kind: 'unreadable' };
-const ONE_MARK = /^([1-9]\d{0,2})([.,])(\d{3})$/;
+const ONE_MARK = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const DECIMAL = /^(?:\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED = /^([1-9]\d{0,2}([ ',.])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 
@@ -27,23 +21,17 @@ export const tidyTyping = (text: string): string =>
     .trim();
 
 /**
- * Reads a number from tidy text. In "1,100" the comma groups thousands if that gives at most
- * `thousandsUpTo`, and is a decimal mark otherwise. A dot in that place could be either.
+ * The numbers that tidy text could mean. In "1,100" the comma groups thousands if that gives at most
+ * `thousandsUpTo`, and is a decimal mark otherwise. A dot in that place gives both, the decimal first.
  */
-export function readNumber(text: string, thousandsUpTo: number): Reading {
-  const sign = text.startsWith('-') ? -1 : 1;
+export function readingsOf(text: string, thousandsUpTo: number): number[] {
+  const signed = (value: number): number => (text.startsWith('-') ? 0 - value : value);
   const digits = text.replace(/^[-+] ?/, '').replace(/ ?([.,]) ?/g, '$1');
-  const found = (value: number): Reading => ({ kind: 'number', value: sign * value + 0 });
   const decimal = Number(digits.replace(',', '.'));
-  const oneMark = ONE_MARK.exec(digits);
-  if (oneMark) {
-    const thousands = Number(oneMark[1]! + oneMark[3]!);
-    if (thousands > thousandsUpTo) return found(decimal);
-    if (oneMark[2] === ',') return found(thousands);
-    return { kind: 'ambiguous', readings: [sign * thousands, sign * decimal] };
-  }
-  if (DECIMAL.test(digits)) return found(decimal);
+  const thousands = Number(digits.replace(/[.,]/, ''));
+  if (ONE_MARK.test(digits) && thousands <= thousandsUpTo)
+    return (digits.includes(',') ? [thousands] : [decimal, thousands]).map(signed);
+  if (DECIMAL.test(digits)) return [signed(decimal)];
   const grouped = GROUPED.exec(digits);
-  if (!grouped) return UNREADABLE;
-  return found(Number(`${grouped[1]!.replace(/\D/g, '')}.${grouped[3] ?? 0}`));
+  return grouped ? [signed(Number(`${grouped[1]!.replace(/\D/g, '')}.${grouped[3] ?? 0}`))] : [];
 }

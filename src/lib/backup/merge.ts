@@ -22,6 +22,7 @@ interface Merge {
   files: PhotoFiles;
   result: Restored;
   step: () => void;
+  titleHere: (ascent: AscentRow) => string;
 }
 
 const SUMMIT_FIELDS = ['name', 'elevationM', 'lat', 'lon', 'isFavourite'] as const;
@@ -53,12 +54,10 @@ async function mergeSummits({ sql, here, backup, result }: Merge): Promise<Map<s
   return new Map(backup.summits.map(({ id }, i) => [id, matches[i]?.id ?? id]));
 }
 
-/** Gives the report on each ascent that both sides have, by its id. */
-async function mergeAscents(
-  { sql, here, backup, result }: Merge,
-  summitIds: Map<string, string>,
-  titleHere: (ascent: AscentRow) => string,
-): Promise<Map<string, SharedRecord>> {
+/** With their summits. Gives the report on each ascent that both sides have, by its id. */
+async function mergeAscents(merge: Merge): Promise<Map<string, SharedRecord>> {
+  const { sql, here, backup, result, titleHere } = merge;
+  const summitIds = await mergeSummits(merge);
   const ascents = new Map(here.ascents.map((it) => [it.id, it]));
   const theirNames = new Map(backup.summits.map(({ id, name }) => [id, name]));
   const shared = new Map<string, SharedRecord>();
@@ -80,11 +79,8 @@ async function mergeAscents(
   return shared;
 }
 
-async function mergeWorkouts(
-  { sql, here, backup, result, step }: Merge,
-  shared: Map<string, SharedRecord>,
-  titleHere: (ascent: AscentRow) => string,
-): Promise<void> {
+async function mergeWorkouts(merge: Merge, shared: Map<string, SharedRecord>): Promise<void> {
+  const { sql, here, backup, result, step, titleHere } = merge;
   const holders = new Map<string | null, AscentRow>(here.ascents.map((it) => [it.workoutId, it]));
   const linked = new Set(here.ascents.map((it) => it.workoutId !== null && it.id));
   const leaveOut = (ascent: BackedUpAscent, why?: string): unknown =>
@@ -137,10 +133,13 @@ async function mergePhotos({ sql, here, backup, files, result }: Merge): Promise
   result.added.photo = rows.length;
 }
 
-export async function mergeBackup(merge: Merge): Promise<void> {
-  const names = new Map(merge.here.summits.map(({ id, name }) => [id, name]));
+export async function mergeBackup(given: Omit<Merge, 'result' | 'titleHere'>): Promise<Restored> {
+  const names = new Map(given.here.summits.map(({ id, name }) => [id, name]));
   const titleHere = (it: AscentRow): string => ascentTitle(names.get(it.summitId), it.date);
-  const shared = await mergeAscents(merge, await mergeSummits(merge), titleHere);
-  await mergeWorkouts(merge, shared, titleHere);
+  const added = { summit: 0, ascent: 0, photo: 0 };
+  const result: Restored = { added, shared: [], photosRepaired: 0, leftOut: given.backup.leftOut };
+  const merge = { ...given, result, titleHere };
+  await mergeWorkouts(merge, await mergeAscents(merge));
   await mergePhotos(merge);
+  return result;
 }

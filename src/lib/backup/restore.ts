@@ -11,11 +11,7 @@ import { openBackup, type OpenBackup } from './open';
 import type { OnProgress, Source } from './types';
 import type { Restored } from './wording';
 
-async function restore(
-  backup: OpenBackup,
-  result: Restored,
-  onProgress: OnProgress,
-): Promise<void> {
+async function restore(backup: OpenBackup, onProgress: OnProgress): Promise<Restored> {
   const files: PhotoFiles = new Map((await listPhotoFiles()).map((name) => [name, 'was here']));
   const namesHere = new Map<string, string>();
   await mapInSlices(backup.ascents, ({ photos }) => {
@@ -41,8 +37,8 @@ async function restore(
       files.set(name, 'copied');
     });
     step();
-    await journal.write(async (sql) =>
-      mergeBackup({ sql, here: await selectAllRecords(sql), backup, files, result, step }),
+    return await journal.write(async (sql) =>
+      mergeBackup({ sql, here: await selectAllRecords(sql), backup, files, step }),
     );
   } catch (error) {
     await deletePhotoFiles(missing);
@@ -63,15 +59,7 @@ export async function restoreBackup(
     const backup = await openBackup(source);
     const isDamaged = (await journal.check().catch((it: unknown) => it)) instanceof DamagedJournal;
     if (isDamaged) await confirmSetAside().then(setJournalAside);
-    const result: Restored = {
-      added: { summit: 0, ascent: 0, photo: 0 },
-      shared: [],
-      photosRepaired: 0,
-      leftOut: backup.leftOut,
-      wasJournalSetAside: isDamaged,
-    };
-    await restore(backup, result, onProgress);
-    return result;
+    return { ...(await restore(backup, onProgress)), wasJournalSetAside: isDamaged };
   } finally {
     await source.close().catch(() => undefined);
   }

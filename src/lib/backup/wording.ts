@@ -36,7 +36,7 @@ export interface Restored {
   shared: SharedRecord[];
   photosRepaired: number;
   leftOut: string[];
-  wasJournalSetAside: boolean;
+  wasJournalSetAside?: boolean;
 }
 
 export const ascentTitle = (summitName: string | undefined, date: string): string =>

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { health, hike } from '@test/phone/health';
 import { localHealthSource } from './local';
-import { healthStore } from './store';
+import { healthSource } from './source';
 
 const HOUR = 3_600_000;
 const T0 = Date.UTC(2024, 6, 14);
@@ -12,7 +12,7 @@ const local = localHealthSource(
 );
 
 describe.each([
-  [Platform.OS, healthStore.source],
+  [Platform.OS, healthSource],
   ['local', local],
 ])('the %s health source', (_, source) => {
   async function holding(...workouts) {
@@ -97,7 +97,7 @@ describe.each([
 describe('the phone’s own source', () => {
   beforeEach(async () => {
     health.workouts = [hike(T0)];
-    await healthStore.source.requestPermission();
+    await healthSource.requestPermission();
   });
 
   test('asks only to read, and only what is shown', () => {
@@ -120,7 +120,7 @@ describe('the phone’s own source', () => {
     );
   });
 
-  const detailOf = (start) => healthStore.source.getWorkoutDetail(`hike-${start}`);
+  const detailOf = (start) => healthSource.getWorkoutDetail(`hike-${start}`);
 
   test.each([{ isCondensed: true }, { hasStatistics: false }])(
     'gives the true average and maximum heart rate of a workout with %j',
@@ -132,7 +132,7 @@ describe('the phone’s own source', () => {
 
   test('leaves pauses out of the duration, though another app recorded through them', async () => {
     health.workouts = [hike(T0, { pausedMin: 45 }), hike(T0 + 1000, { app: 'phone' })];
-    const listed = await healthStore.source.listWorkouts(...DAY);
+    const listed = await healthSource.listWorkouts(...DAY);
     expect(listed.map(({ durationMin }) => durationMin)).toEqual([135, 180]);
     expect((await detailOf(T0)).durationMin).toBe(135);
   });
@@ -140,7 +140,7 @@ describe('the phone’s own source', () => {
   test('lists and links a workout with unreadable parts, and the others whole', async () => {
     const unreadable = ['route', 'totals', 'heartRate'];
     health.workouts = [hike(T0, { unreadable }), hike(T0 + 4 * HOUR)];
-    expect(await healthStore.source.listWorkouts(...DAY)).toMatchObject([
+    expect(await healthSource.listWorkouts(...DAY)).toMatchObject([
       { durationMin: 180 },
       { distanceM: 9500, hasRoute: true },
     ]);
@@ -149,7 +149,7 @@ describe('the phone’s own source', () => {
 
   test('links a workout whose route was declined', async () => {
     health.sharesRoutes = false;
-    expect(await healthStore.source.getWorkoutDetail(`hike-${T0}`)).toMatchObject({
+    expect(await healthSource.getWorkoutDetail(`hike-${T0}`)).toMatchObject({
       route: [],
       distanceM: 9500,
     });

@@ -47,6 +47,7 @@ export function localHealthSource(
   const timed = (): (RawWorkout & { durationMin: number })[] =>
     workouts().map((it) => ({ ...it, durationMin: wholeMinutes(it.end - it.start) }));
   return {
+    whenDenied: 'Permission to read workouts was denied. Turn the switch on to be asked again.',
     isAvailable: async () => true,
     requestPermission: askUser,
     listWorkouts: async (from, to) =>

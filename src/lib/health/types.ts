@@ -8,10 +8,6 @@ export interface HealthSource {
   listWorkouts(from: Date, to: Date): Promise<WorkoutSummary[]>;
   /** Rejects when the workout is gone or may no longer be read. */
   getWorkoutDetail(id: string): Promise<WorkoutSnapshot>;
-}
-
-export interface HealthStore {
-  source: HealthSource;
   /** What to tell someone whose permission request came back false. */
   whenDenied: string;
 }

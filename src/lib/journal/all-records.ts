@@ -1,4 +1,4 @@
-import type { Ascent, Photo, Summit } from '@/domain/journal/records';
+import type { Ascent, Summit } from '@/domain/journal/records';
 import type { Sql } from '../sqlite/database';
 import { ASCENT_COLUMNS } from './ascents';
 import { PHOTO_COLUMNS, type PhotoRow } from './photos';

@@ -35,9 +35,6 @@ export const spareLoose = (): Promise<void> =>
 
 export const listLoose = (): Promise<string[]> => selectNames('loose_photos WHERE NOT is_spared');
 
-export const looseAmong = (names: string[]): Promise<string[]> =>
-  selectNames(`loose_photos WHERE NOT is_spared AND file_uri IN ${LIST}`, [JSON.stringify(names)]);
-
 /** Those of the files that are neither loose nor named by a photo record. */
 export const unknownAmong = (names: string[]): Promise<string[]> =>
   selectNames(

@@ -17,17 +17,12 @@ async function selectSummits(where: string, params: SqlValue[]): Promise<Peak[]>
       params,
     ),
   );
-  return rows.map((row) => ({
-    key: keyOfSummit(row.summitId, row.osmId),
-    summitId: row.summitId,
-    osmId: row.osmId,
-    name: row.name,
-    elevationM: row.elevationM,
-    lat: row.lat,
-    lon: row.lon,
-    isFavourite: row.isFavourite === 1,
-    ascentCount: row.ascentCount,
-  }));
+  return rows.map((row) =>
+    Object.assign(row, {
+      key: keyOfSummit(row.summitId, row.osmId),
+      isFavourite: row.isFavourite === 1,
+    }),
+  );
 }
 
 export const listSavedSummits = (): Promise<Peak[]> => selectSummits('TRUE', []);

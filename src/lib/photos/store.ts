@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import type { ImagePickerAsset } from 'expo-image-picker';
 import { photoFileName, type Photo } from '@/domain/journal/records';
-import { forgetLoose, looseAmong, markLoose } from '../journal/loose-photos';
+import { forgetLoose, listLoose, markLoose } from '../journal/loose-photos';
 import { deletePhotoFile, discardTemporaryFile, keepPhotoFile } from './files';
 
 const LONG_EDGE = 2560;
@@ -42,18 +42,16 @@ export async function importPhoto(asset: ImagePickerAsset): Promise<Photo> {
   return { id, fileUri, width, height, takenAt: takenAt(asset.exif) };
 }
 
-async function deleteLoose(names: string[]): Promise<void> {
-  const loose = await looseAmong(names);
-  for (const name of loose) await deletePhotoFile(name);
-  if (loose.length > 0) await forgetLoose(loose);
-}
-
-/**
- * Deletes those of the files that the journal lists as loose. Tidying up never fails the work
- * before it: what stays is still listed, and the next start sweeps it.
- */
+/** Deletes those of the files that the journal lists as loose. */
 export async function deletePhotoFiles(names: string[]): Promise<void> {
-  await deleteLoose(names).catch(() => undefined);
+  const given = new Set(names);
+  try {
+    const loose = (await listLoose()).filter((name) => given.has(name));
+    for (const name of loose) await deletePhotoFile(name);
+    if (loose.length > 0) await forgetLoose(loose);
+  } catch {
+    // Tidying up never fails the work before it: what stays is listed, and the next start sweeps it.
+  }
 }
 
 export async function discardPicked(assets: ImagePickerAsset[]): Promise<void> {

@@ -22,10 +22,7 @@ import { ifReadable } from './if-readable';
 import type { HealthSource } from './types';
 
 type Session = RecordResult<'ExerciseSession'>;
-interface Span {
-  startTime: string;
-  endTime: string;
-}
+type Span = Pick<Session, 'startTime' | 'endTime'>;
 
 // Routes are asked for one at a time. Naming them here would crash the app.
 const READ = ['ExerciseSession', 'Distance', 'ActiveCaloriesBurned', 'HeartRate'] as const;
@@ -87,7 +84,9 @@ async function routeOf(session: Session): Promise<RoutePoint[]> {
   return (locations ?? []).map((at) => [at.latitude, at.longitude, Date.parse(at.time)]);
 }
 
-export const healthConnect: HealthSource = {
+export const healthSource: HealthSource = {
+  whenDenied:
+    'Permission to read workouts was denied. You can allow it in Health Connect, under App permissions.',
   isAvailable: async () => (await getSdkStatus()) === SdkAvailabilityStatus.SDK_AVAILABLE,
 
   async requestPermission() {

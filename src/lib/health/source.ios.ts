@@ -44,7 +44,9 @@ const factsOf = (workout: WorkoutProxyTyped): Omit<WorkoutSummary, 'hasRoute'> =
 const locationsOf = async (workout: WorkoutProxyTyped): Promise<WorkoutRouteLocation[]> =>
   (await ifReadable(workout.getWorkoutRoutes()))?.flatMap(({ locations }) => locations) ?? [];
 
-export const healthKit: HealthSource = {
+export const healthSource: HealthSource = {
+  whenDenied:
+    'No workouts could be read. Either permission was denied, or Health has no workouts yet. You can allow access in the Health app, under Sharing, Apps.',
   isAvailable: isHealthDataAvailableAsync,
 
   async requestPermission() {
