@@ -29,7 +29,7 @@ export function ToastHost(): ReactNode {
   return (
     <View
       role="status"
-      className="pointer-events-none absolute inset-x-4 items-center"
+      className="pointer-events-none absolute inset-x-4 items-end"
       style={{ top }}
     >
       {toast && (
