@@ -102,7 +102,7 @@ test('a tap opens what is under the finger: a label, a trail, a shared way, a ba
 
   await tapMap(46.5, 7.98);
   await find('heading', 'Path');
-  for (const words of ['768 m', 'between junctions', 'Demanding mountain hike (T3)'])
+  for (const words of ['768 m', 'between junctions', /T3/])
     expect(screen.getByText(words)).toBeOnTheScreen();
 
   await tapMap(46.51, 7.98);
@@ -111,7 +111,9 @@ test('a tap opens what is under the finger: a label, a trail, a shared way, a ba
   await screen.findByText('Marked route · GR 1');
   expect(screen.getByText('only the part known')).toBeOnTheScreen();
 
+  await press('Close');
   await drag(46.5, 8);
+  await waitFor(() => expect(drawn('places')).toHaveLength(1));
   await tapMap(46.53, 8);
   await screen.findByText('Hut · 2,100 m');
   await tapMap(46.48, 8.01);

@@ -107,9 +107,9 @@ const flatSpanM = (view: MapView): number =>
 /** Judged on an untilted view, so that tilting alone never blocks a search. */
 export const isTooWideToSearch = (view: MapView): boolean => flatSpanM(view) > MAX_SEARCH_M;
 
-/** The ground that "Search this area" asks for and the sheet lists. */
+/** The cells in view, up to the most that one search may ask for. */
 export function searchBox(view: MapView, covered = NOT_COVERED): CellRange {
-  // Tilting up to see the skyline must not turn a close search into a wide one.
+  // Tilting up to see the skyline must not widen the search.
   const ground = groundInView({ ...view, pitch: Math.min(view.pitch, OPENING_PITCH) }, 0, covered);
   const halfLat = SEARCH_SQUARE_M / 2 / EQUATOR_DEGREE_M;
   // The box is widest along the edge nearest the equator.

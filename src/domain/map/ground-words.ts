@@ -1,13 +1,15 @@
 import { isDue, type Coverage, type SearchKind } from '../geo/coverage';
-import type { CellRange } from '../geo/grid';
+import { sharedRange, type CellRange } from '../geo/grid';
 import { formatAge } from '../quantities/format';
 import { searchBox, type MapView } from './camera';
+import { planSearch } from './search-plan';
 
 // The least that the search pill and the lowered sheet cover, in points.
 const COVERED = { top: 56, bottom: 68 };
 
 /** The search box without the strips that are hidden, of which the far one is kilometres deep. */
-export const rangeInSight = (view: MapView): CellRange => searchBox(view, COVERED);
+export const rangeInSight = (view: MapView): CellRange =>
+  sharedRange(planSearch(view).box, searchBox(view, COVERED));
 
 /** What is known of the range in sight. */
 export interface Ground {

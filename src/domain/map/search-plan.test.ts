@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { areaKm2 } from '../geo/coverage';
 import { boxAround } from '../geo/geo';
 import { holdsRange, rangeAround } from '../geo/grid';
+import { rangeInSight } from './ground-words';
 import { planSearch } from './search-plan';
 import { startSession } from './session';
 
@@ -29,6 +30,8 @@ test('any press brings a day’s walk, and its kind does not depend on turn or t
       const { box, kind } = planSearch({ ...opening, ...any });
       expect(kind).toBe(planSearch({ ...opening, ...any, bearing: 0, pitch: 0 }).kind);
       expect(holdsRange(box, rangeAround(boxAround(any, 6000)))).toBe(true);
+      // Otherwise the sheet would go on asking for a search that fetches nothing.
+      expect(holdsRange(box, rangeInSight({ ...opening, ...any }))).toBe(true);
       expect(areaKm2(box)).toBeLessThanOrEqual(kind === 'close' ? 450 : 2500);
     }),
     { numRuns: 1000 },

@@ -88,6 +88,7 @@ test.each([
   ['typed ones wait, since more digits may come', [...'42.5, 1.4'].map((_, i) => typed('42.5, 1.4'.slice(0, i + 1))), null, { nameText: '42.5, 1.4', view: HOME }],
   ['the lists can be from the map’s centre', [fix(46.6, 8), GESTURE, rested(46.5, 8), { type: 'originChosen', listsFromCentre: true }], null, { frame: { origin: { lat: 46.5, fix: null } } }],
   ['until the user is located', [fix(46.6, 8), { type: 'originChosen', listsFromCentre: true }, LOCATE], { lat: 46.6 }, { frame: { origin: { fix: { lat: 46.6 } } } }],
+  ['an area that is shown lowers the list, whose head speaks of it', [typed('a'), FRAMED], { lift: 140 }, { nameText: '', listSlide: { to: 'peek' } }],
   ['typing raises the list', [typed('far')], null, { listSlide: { to: 'full' } }],
   ['closing a found peak’s card leaves it above the list', [fix(47, 9), LOCATE, typed('far'), picked(FAR, 'list'), CLOSED], null, { view: { lat: 42.6, lift: 140 }, listSlide: { to: 'half' } }],
   ['a fix under the card leaves a wide list its whole ground', [went({ ...HOME, zoom: 3 }), picked(HORN, 'list'), fix(46.5, 8), CLOSED], { zoom: 3 }, { frame: { peaks: { window: { step: 128 } } } }],

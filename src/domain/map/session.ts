@@ -217,7 +217,7 @@ function frameBox(session: State, box: Box): Step {
   const view = aimAtBox(session.view, session.screen, box);
   const next = { ...session, framed: { ...box } };
   if (session.cards.length > 0) return move(lentToCard(next), view);
-  return move({ ...inHand(next), listSlide: { to: 'half' } }, view);
+  return move({ ...inHand(next), nameText: '', listSlide: { to: 'peek' } }, view);
 }
 
 function measure(session: State, screen: Screen, lastPlace: Destination): Step {

@@ -8,7 +8,6 @@ import { keyOf, placeOf } from '@/domain/map/selection';
 import { formatSpan } from '@/domain/quantities/format';
 import { useSearchedEdgeM } from '@/hooks/discover/use-searched-edge';
 import { useUnits } from '@/hooks/use-units';
-import { useMapSession } from '@/store/map-session';
 import { Button } from '../../ui/Button';
 import { StyledText } from '../../ui/StyledText';
 import { ListNote, NoRows, type ListProps } from './NoRows';
@@ -26,9 +25,7 @@ interface NearbyRowsProps extends ListProps {
 export function NearbyRows({ subject, header, outOfSight, ...listed }: NearbyRowsProps): ReactNode {
   const units = useUnits();
   const list = useRef<BottomSheetFlatListMethods>(null);
-  // What is framed on the map is spoken of in the header.
-  const framed = useMapSession((session) => session.framed);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject, framed]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
   const { content, tab, listing, onList } = listed;
   const { frame, byName, isByHeight, tabs, bestWalks } = content;
   const { rows, hasMore } = tabs[tab];
