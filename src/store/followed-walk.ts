@@ -42,4 +42,4 @@ export const followWalk = (walk: Walk): Promise<void> =>
   changeDay((day) => following(day, walk, Date.now()));
 
 export const closeWalk = (): Promise<void> =>
-  changeDay(() => ({ followed: null, resume: null, closedAt: Date.now() }));
+  changeDay(() => ({ followed: null, resume: null, activeAt: Date.now() }));

@@ -23,7 +23,9 @@ function takeFix(): void {
   if (atM === null) return;
   if (off && !before.off) tick();
   if (isReturning !== resume?.isReturning || Math.abs(atM - resume.atM) > STORE_EVERY_M) {
-    changeDay(() => ({ resume: { atM, isReturning } })).catch(() => undefined);
+    changeDay(() => ({ resume: { atM, isReturning }, activeAt: Date.now() })).catch(
+      () => undefined,
+    );
   }
 }
 

@@ -1,4 +1,5 @@
 import { distanceM } from '../geo/geo';
+import { passingsNear } from '../geo/line';
 import { figuresOf } from './profile';
 import type { Subject, Walk } from './walk';
 
@@ -10,8 +11,8 @@ export interface WalkingDay {
   resume: { atM: number; isReturning: boolean } | null;
   /** Where the day's first walk began, which is most often the car. */
   start: Subject | null;
-  /** When the last walk was closed. The start outlives it for the rest of the day. */
-  closedAt: number | null;
+  /** When a walk was last followed, walked on or closed. */
+  activeAt: number;
   /** The last few walks to peaks, there and back, for the ascent form to offer. */
   outings: { peakKey: string; distanceM: number; gainM: number | null; isFromHere: boolean }[];
 }
@@ -20,12 +21,13 @@ export const NO_DAY: WalkingDay = {
   followed: null,
   resume: null,
   start: null,
-  closedAt: null,
+  activeAt: 0,
   outings: [],
 };
 export const DAY_START_KEY = 'day-start';
 
 const SAME_DAY = { metres: 30_000, ms: 12 * 3600 * 1000 };
+const BY_THE_WALK_M = 500;
 const MOST_OUTINGS = 8;
 
 function startOf({ line, startKind }: Walk): Subject {
@@ -55,21 +57,20 @@ export function withWalk(day: WalkingDay, walk: Walk): WalkingDay {
 
 /** The start that a walk would keep. One from here goes on with the day; any other begins a new one. */
 export function startOfDayFor(
-  { start, closedAt }: WalkingDay,
+  { start, followed, activeAt }: WalkingDay,
   walk: Walk,
   now: number,
 ): Subject | null {
-  const goesOn =
-    walk.startKind === 'here' &&
-    start !== null &&
-    distanceM(start, walk.line[0]!) < SAME_DAY.metres &&
-    now - (closedAt ?? now) < SAME_DAY.ms;
-  return goesOn ? start : null;
+  const here = walk.line[0]!;
+  if (walk.startKind !== 'here' || !start || distanceM(start, here) > SAME_DAY.metres) return null;
+  // After a night one goes on from a hut by the last walk, or has come by car to somewhere else.
+  const isByLastWalk = followed && passingsNear(followed.line, here, BY_THE_WALK_M).length > 0;
+  return isByLastWalk || now - activeAt < SAME_DAY.ms ? start : null;
 }
 
 export const following = (day: WalkingDay, walk: Walk, now: number): WalkingDay => ({
   ...withWalk(day, walk),
   resume: null,
   start: startOfDayFor(day, walk, now) ?? startOf(walk),
-  closedAt: null,
+  activeAt: now,
 });

@@ -100,8 +100,9 @@ test('a walk from here keeps the day’s start, but not that of another day or v
   const HOUR = 3_600_000;
   const startAfter = (...change) => following(...change).start.name;
   expect(startAfter(day, fromHere(4000), 30 * HOUR)).toBe('The car');
-  expect(startAfter({ ...day, closedAt: 0 }, fromHere(4000), HOUR)).toBe('The car');
-  expect(startAfter({ ...day, closedAt: 0 }, fromHere(4000), 20 * HOUR)).toBe('The start');
+  expect(startAfter({ ...day, followed: null }, fromHere(4000), HOUR)).toBe('The car');
+  expect(startAfter({ ...day, followed: null }, fromHere(4000), 20 * HOUR)).toBe('The start');
+  expect(startAfter(day, fromHere(9000), 20 * HOUR)).toBe('The start');
   expect(startAfter(day, fromHere(50_000), HOUR)).toBe('The start');
   expect(following(day, fromHere(3500), 0).outings).toMatchObject([
     { distanceM: 8000, gainM: 1200 },

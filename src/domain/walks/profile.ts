@@ -4,8 +4,9 @@ import { USE } from '../trails/traits';
 import { AT_THE_TOP_M } from './verdict';
 import type { Profile, Walk } from './walk';
 
-// Closer samples add the terrain's noise to the climb.
-const SAMPLE_EVERY_M = 100;
+// A walk crosses these lines about every 100 m. Closer samples add the terrain's noise to the climb.
+const GRID_DEGREES = { lat: 0.0012, lon: 0.0016 };
+const FORMAT_2_STEP_M = 100;
 // From here the climb is within 5 % of what the finest terrain gives.
 export const LEAST_TERRAIN_ZOOM = 10;
 // Terrain rounds a summit off by some 40 m. A peak's height that is much farther off is a mistake.
@@ -14,11 +15,32 @@ const ROUNDED_TOP = { heightM: 100, lengthM: 300 };
 // DIN 33466, in metres an hour.
 const [UP_SPEED, DOWN_SPEED, LEVEL_SPEED] = [300, 500, 4000];
 
-/**
- * Where a walk needs the terrain's height. They are counted from its end, so that walks to one peak
- * share them. A tunnel or a bridge has them at its two ends alone.
- */
-function samplesOf({ line, legs, lengthM }: Walk): Milestone[] {
+/** Where a walk crosses a fixed grid, so that all walks on one path share their heights. */
+function gridCrossings({ line }: Walk): number[] {
+  const crossings: number[] = [];
+  for (const axis of ['lat', 'lon'] as const) {
+    for (let i = 1; i < line.length; i++) {
+      const from = line[i - 1]![axis] / GRID_DEGREES[axis];
+      const to = line[i]![axis] / GRID_DEGREES[axis];
+      for (let at = Math.ceil(Math.min(from, to)); at < from || at < to; at++) {
+        const fromM = line[i - 1]!.atM;
+        crossings.push(fromM + ((line[i]!.atM - fromM) * (at - from)) / (to - from));
+      }
+    }
+  }
+  return crossings;
+}
+
+/** Where format 2 kept heights. They serve on paths that have not been searched since. */
+const stepsFromTheTop = ({ lengthM }: Walk): number[] =>
+  Array.from(
+    { length: Math.ceil(lengthM / FORMAT_2_STEP_M) },
+    (_, i) => lengthM - i * FORMAT_2_STEP_M,
+  );
+
+/** Where a walk needs the terrain's height. A tunnel or a bridge needs it at its two ends alone. */
+function samplesOf(walk: Walk, spacing = gridCrossings): Milestone[] {
+  const { line, legs, lengthM } = walk;
   const offTerrain: [fromM: number, toM: number][] = [];
   legs.forEach(({ traits, to }, i) => {
     if (!(traits.flags & USE.offTerrain)) return;
@@ -27,8 +49,8 @@ function samplesOf({ line, legs, lengthM }: Walk): Milestone[] {
     if (last?.[1] === fromM) last[1] = line[to]!.atM;
     else offTerrain.push([fromM, line[to]!.atM]);
   });
-  const distances = new Set([0]);
-  for (let atM = lengthM; atM > 0; atM -= SAMPLE_EVERY_M) {
+  const distances = new Set([0, lengthM]);
+  for (const atM of spacing(walk)) {
     const ends = offTerrain.find(([fromM, toM]) => fromM < atM && atM < toM);
     for (const each of ends ?? [atM]) distances.add(each);
   }
@@ -40,12 +62,17 @@ export function placesToMeasure(walk: Walk): LatLon[] {
   return [...samplesOf(walk), ...(village ? [village] : [])];
 }
 
+/** Every place whose kept height may serve a walk. */
+export const placesToLookUp = (walk: Walk): LatLon[] => [
+  ...placesToMeasure(walk),
+  ...(walk.isUnchecked ? samplesOf(walk, stepsFromTheTop) : []),
+];
+
 export type HeightOf = (place: LatLon) => number | undefined;
 
 /** Null while any height is missing, since a climb from some of them would be too low. */
-function profileOf(walk: Walk, heightOf: HeightOf): Profile | null {
+function profileOf(walk: Walk, samples: Milestone[], heightOf: HeightOf): Profile | null {
   const { subject, startKind, shortM, lengthM } = walk;
-  const samples = samplesOf(walk);
   const heights = samples.map(heightOf);
   // Someone on a known walk stands between two of its samples, and may have no terrain to ask.
   if (startKind === 'here') heights[0] ??= heights[1];
@@ -61,7 +88,9 @@ function profileOf(walk: Walk, heightOf: HeightOf): Profile | null {
 
 /** A walk with what some heights tell of it. A profile that it has stays until there is another. */
 export function withHeights(walk: Walk, heightOf: HeightOf): Walk {
-  const profile = profileOf(walk, heightOf);
+  const profile =
+    profileOf(walk, samplesOf(walk), heightOf) ??
+    (walk.isUnchecked && profileOf(walk, samplesOf(walk, stepsFromTheTop), heightOf));
   if (!profile) return walk;
   const start = walk.startLandmark;
   const villageM = start?.village && heightOf(start.village);

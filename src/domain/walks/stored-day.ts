@@ -51,7 +51,7 @@ export const storedDay: z.ZodType<WalkingDay> = z.object({
   followed: walk.nullable(),
   resume: z.object({ atM: z.number(), isReturning: z.boolean() }).nullable(),
   start: subject.nullable(),
-  closedAt: z.number().nullable(),
+  activeAt: z.number(),
   outings: z.array(
     z.object({
       peakKey: z.string(),

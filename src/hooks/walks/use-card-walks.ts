@@ -40,7 +40,8 @@ export function useCardWalks(subjectKey: string, offered: Walk[], isSettled: boo
   const lacksHeights = isSettled && measured.isRead && walks.some(({ profile }) => !profile);
   const [wait, setWait] = useState<'notBegun' | 'running' | 'over'>('notBegun');
   if (lacksHeights && wait === 'notBegun') setWait('running');
-  const bringIntoView = useEffectEvent(() => !followed && showWalks(walks));
+  const wanted = walks[0]?.startKind === 'here' ? walks.slice(0, 1) : walks;
+  const bringIntoView = useEffectEvent(() => !followed && showWalks(wanted));
   useEffect(() => {
     if (wait !== 'running') return;
     if (hasMap) bringIntoView();

@@ -1,6 +1,11 @@
 import { positionKey, type LatLon } from '@/domain/geo/geo';
 import { mapInSlices } from '@/domain/slices';
-import { placesToMeasure, withHeights, type HeightOf } from '@/domain/walks/profile';
+import {
+  placesToLookUp,
+  placesToMeasure,
+  withHeights,
+  type HeightOf,
+} from '@/domain/walks/profile';
 import type { Walk } from '@/domain/walks/walk';
 import { readHeights, storeHeights } from '../area-cache/heights';
 
@@ -25,7 +30,7 @@ async function heightsOf(places: LatLon[]): Promise<HeightOf> {
 
 /** Some walks with the profiles that the kept heights give them. */
 export async function readWithHeights(walks: Walk[]): Promise<Walk[]> {
-  const heightOf = await heightsOf((await mapInSlices(walks, placesToMeasure)).flat());
+  const heightOf = await heightsOf((await mapInSlices(walks, placesToLookUp)).flat());
   return mapInSlices(walks, (walk) => withHeights(walk, heightOf));
 }
 

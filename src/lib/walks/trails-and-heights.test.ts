@@ -1,3 +1,5 @@
+import { positionKey } from '@/domain/geo/geo';
+import { pointAt } from '@/domain/geo/line';
 import { figuresOf, heightAt } from '@/domain/walks/profile';
 import { reversed } from '@/domain/walks/trail-route';
 import { verdictOf } from '@/domain/walks/verdict';
@@ -11,6 +13,7 @@ import {
 import { route } from '@test/osm';
 import { at, path, PEAK, roadside, spot, storeMountain, T } from '@test/walks';
 import { areaCache } from '../area-cache/database';
+import { storeHeights } from '../area-cache/heights';
 import { gatherHeights, readWithHeights } from './heights';
 import { readWalkFrom } from './read-from-here';
 import { readTrailWalk } from './read-trail-walk';
@@ -50,6 +53,24 @@ describe('heights', () => {
       'about 5:30 h',
       '9:10 h there and back',
     ]);
+  });
+
+  test('of the way up serve the way down from anywhere on it', async () => {
+    const walks = await wayUp();
+    await look(walks, slope);
+    const down = await readWalkFrom(at(1234), { ...PEAK, kind: 'parking', ...at(6900) });
+    const { climb } = figuresOf((await readWithHeights([down]))[0]);
+    expect(climb.downM).toBeCloseTo(1130, -1.8);
+  });
+
+  test('that format 2 kept still give a profile', async () => {
+    const [walk] = await wayUp();
+    const places = [
+      walk.line[0],
+      ...Array.from({ length: 70 }, (_, i) => pointAt(walk.line, walk.lengthM - 100 * i)),
+    ];
+    await storeHeights(places.map((place) => [positionKey(place), slope(eastOf(place))]));
+    expect(await climbOf([{ ...walk, isUnchecked: true }])).toBeCloseTo(1380, 0);
   });
 
   test('stay as they are, unless a map with all its tiles tells quite others', async () => {
