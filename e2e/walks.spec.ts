@@ -31,7 +31,6 @@ test('from a fresh start to two peaks’ ways up, and a trail that is reversed a
   await app.search('/?lat=42.56&lon=1.53&zoom=10');
   await openCard(app, 'comapedrosa', /^Pic de Comapedrosa/);
   await app.press('Find ways up');
-  //SHOT await expect(app.button(/^From Arinsal.* m up/)).toBeVisible(); await shot(page, app, 'card');
   await app.press(
     /^From Arinsal, 6\.9 km, 1,[34]\d0 m up, about 5:[2-4]0 h, 9:\d0 h there and back, T3 or harder/,
   );
@@ -40,7 +39,6 @@ test('from a fresh start to two peaks’ ways up, and a trail that is reversed a
   ).toBeVisible();
   await expect(app.reading(/^Follows: .*GR 11 for /)).toBeVisible();
   await expect(app.reading(/^Along the way: .*Refugi de Comapedrosa \(hut\) after/)).toBeVisible();
-  //SHOT await shot(page, app, 'chosen');
   await expectAccessible(page, 'ways-up');
   const [download] = await Promise.all([page.waitForEvent('download'), app.press('Share GPX')]);
   expect(download.suggestedFilename()).toBe('Pic-de-Comapedrosa.gpx');
@@ -51,15 +49,12 @@ test('from a fresh start to two peaks’ ways up, and a trail that is reversed a
   await app.press(/^From Arinsal/);
   await closeCard(app);
   await expect(bar.getByText('T5', { exact: true })).toBeVisible();
-  //SHOT await shot(page, app, 'bar');
 
   await app.search('/?lat=42.56&lon=1.55&zoom=12');
-  //SHOT await app.press('Filter'); await app.named('checkbox','T2').click(); await app.named('checkbox','5 h').click(); await page.waitForTimeout(8000); await shot(page, app, 'filter');
   await openCard(app, 'senda pirenaica e14', /^GR 11 Senda Pirenaica - E14/);
   await expect(
     app.button(/^From Arans to Encamp, 14\.9 km, 1,[01]\d0 m up, 1,[12]\d0 m down/),
   ).toBeVisible();
-  //SHOT await shot(page, app, 'trail');
   await loseSignal(context);
   await app.press('Reverse');
   await expect(
@@ -100,27 +95,23 @@ test.describe('on a small phone in the dark', () => {
     const wayUp =
       /^From Coll d'Ordino, 2\.2 mi, 2,[45]\d0 ft up.* there and back, Difficulty unknown/;
     await expect(app.button(wayUp)).toBeVisible();
-    //SHOT await shot(page, app, 'd-card');
     await loseSignal(context);
     await app.press(wayUp);
     await closeCard(app);
     await expect(bar).toContainText(/2\.2\smi to the top.*Back \d\d:\d\d.* · sunset \d\d:\d\d/);
 
     await standAt(42.562, 1.565, /off your way · it lies to the [NS]?E/);
-    //SHOT await shot(page, app, 'd-off');
     await expectAccessible(page, 'walk-bar');
     await standAt(...CAR, /to the top/);
     await standAt(42.58459, 1.56548, 'You are at the top');
 
     await openCard(app, 'casamanya nord', /^Casamanya Nord/);
     await expect(page.getByTestId('ways-up').getByRole('button').first()).toHaveText(/^From here/);
-    //SHOT await shot(page, app, 'd-here');
     await app.press(/^From here/);
     await closeCard(app);
     await standAt(42.58737, 1.5703, 'You are at the top');
 
     await page.reload();
-    //SHOT await expect(app.button('Back to the car')).toBeVisible(); await shot(page, app, 'd-top');
     await app.press('Back to the car');
     await expect(bar).toContainText(/The car.*2\.6\smi to the end/);
     await standAt(...CAR, 'You have arrived');
