@@ -35,6 +35,17 @@ test.describe('Andorra', () => {
 
     await app.tapMap(COMAPEDROSA.lat, COMAPEDROSA.lon);
     await expect(app.button(/^From Arinsal, .* 1,\d\d\d m up/).first()).toBeVisible();
+
+    await page.clock.setSystemTime(Date.now() + 31 * 86_400_000);
+    await page.goto(`/?lat=${COMAPEDROSA.lat}&lon=${COMAPEDROSA.lon}&zoom=13`);
+    await app.answer('OK');
+    await expect(app.text(/^Map expired: Pic/)).toBeVisible();
+    expect(await storedMaps(page)).toEqual([]);
+    await app.settle();
+    expect(await app.shown('trail-casing')).not.toEqual([]);
+    expect(await app.held('places')).not.toEqual([]);
+    await app.tapMap(COMAPEDROSA.lat, COMAPEDROSA.lon);
+    await expect(app.button(/^From Arinsal/).first()).toBeVisible();
   });
 });
 

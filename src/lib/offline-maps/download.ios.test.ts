@@ -220,6 +220,14 @@ describe('a download', () => {
     expect((await download())[0]).toBe(CAUSES.tooHeavy);
   });
 
+  test('names the area before its map comes, in case the app is ended', async () => {
+    let record;
+    await download({
+      onProgress: ({ part }) => part === 'map' && (record ??= AsyncStorage.getItem('saved-area/a')),
+    });
+    expect(await record).toMatch('Große Zinne');
+  });
+
   test('of which nothing came leaves no area', async () => {
     [failureOf, packs.roomFor] = [() => 'unreachable', 0];
     await download();

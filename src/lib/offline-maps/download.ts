@@ -62,6 +62,8 @@ async function fetchPaths(area: SavedArea, job: Job, whileResting: () => unknown
     job.onProgress({ part: 'paths', done, total: pieces.length });
     try {
       await fetchArea(job.overpass, piece, 'close', job.signal, { acceptsLoss });
+      const name = await readNameFor(area.range);
+      await changeSavedArea(area, (stored) => ({ name: name ?? stored.name }));
       await job.onPaths();
       mayHaveQueued = true;
     } catch (error) {
@@ -85,15 +87,13 @@ async function fetchPaths(area: SavedArea, job: Job, whileResting: () => unknown
 }
 
 /** An area of which nothing came is dropped, and one that is ready replaces those that it covers. */
-async function wrapUp(asked: SavedArea): Promise<void> {
+async function removeNeedlessAreas(asked: SavedArea): Promise<void> {
   const { area, paths, bytes, isReady } = await readState(asked);
   if (!area.map && bytes === 0 && paths === 'none') return deleteSavedArea(area.id);
   for (const { area: other } of isReady ? await readAreaStates() : []) {
     const isOlder = other.id !== area.id && (other.map?.startedAt ?? 0) <= area.map!.startedAt;
     if (isOlder && holdsRange(area.range, other.range)) await deleteSavedArea(other.id);
   }
-  const name = (await readNameFor(area.range)) ?? area.name;
-  await changeSavedArea(area, () => ({ name }));
 }
 
 /**
@@ -117,7 +117,7 @@ export async function downloadArea(asked: SavedArea, job: Job): Promise<void> {
     await fetchPaths(area, job, fetchMapOnce);
     await fetchMapOnce();
   } finally {
-    await wrapUp(area);
+    await removeNeedlessAreas(area);
     await job.onNoted();
   }
 }
