@@ -1,3 +1,4 @@
+import type { TrailLine } from '@/domain/trails/trail-line';
 import { difficultyColours } from './difficulty';
 import { palettes, type Scheme } from './tokens';
 
@@ -11,7 +12,7 @@ export interface Stroke {
   gap?: number;
 }
 
-const linesIn = (scheme: Scheme) => {
+const linesIn = (scheme: Scheme): Record<TrailLine, Stroke> => {
   const { T1, T2, T3, T4, unknown } = difficultyColours[scheme];
   const { peak } = palettes[scheme];
   return {
@@ -23,11 +24,8 @@ const linesIn = (scheme: Scheme) => {
     track: { colour: T1, width: 0.9, gap: 1.6, opacity: 0.75 },
     bikeRun: { colour: peak, width: 1.2, dashes: [5, 2, 1, 2, 1, 2] },
     closed: { colour: peak, width: 1.2, dashes: [1, 2.5] },
-  } as const satisfies Record<string, Stroke>;
+  };
 };
 
 /** The harder a path, the more broken its line. The map, its key and the rows draw these. */
-export const trailLines: Record<Scheme, Record<keyof ReturnType<typeof linesIn>, Stroke>> = {
-  light: linesIn('light'),
-  dark: linesIn('dark'),
-};
+export const trailLines = { light: linesIn('light'), dark: linesIn('dark') };

@@ -8,12 +8,13 @@ import { StyledText } from '../ui/StyledText';
 import type { MapSymbol } from './style/symbols';
 
 const SIZE = { width: 48, height: 28 };
-const PATCH = 'M24 4a10 10 0 1 0 0.01 0Z';
+const PATCH = 'M5 5H43V23H5Z';
 const lineAt = (offset: number): string => `M4 ${14 + offset}H44`;
 
 /** A symbol on a scrap of the map. */
 export function Swatch(symbol: MapSymbol): ReactNode {
-  const { fills, strokes = {}, discs = {}, sign, scale = 1, text } = symbol;
+  const { fills, example, discs = {}, sign, scale = 1, text } = symbol;
+  const strokes = { ...symbol.strokes, ...(example && { example }) };
   const scheme = useScheme();
   const picture = sign && signsFor(scheme)[sign];
   return (

@@ -7,7 +7,7 @@ import { MAPBOX_TOKEN } from '@/lib/build-settings';
 import { prepareMapbox } from '@/lib/device/mapbox';
 import { explain } from '@/lib/problems';
 import { Credits, CREDITS_MARGIN } from './Credits';
-import { lookAround } from './look-around';
+import { hitTest } from './hit-test';
 import { MapLayers, STYLE_JSON } from './style/mapbox-layers';
 import { NoMap } from './NoMap';
 import { ScaleBar, type ShowScale } from './ScaleBar';
@@ -54,7 +54,7 @@ function MapboxMap(props: TerrainMapProps): ReactNode {
         )
       )?.features ?? [];
     const onScreen = view.getPointInView.bind(view);
-    onTap(await lookAround({ within, onScreen }, [x, y], { lat: lat!, lon: lon! }));
+    onTap(await hitTest({ within, onScreen }, [x, y], { lat: lat!, lon: lon! }));
   };
 
   const bottom = covered + CREDITS_MARGIN;

@@ -4,7 +4,7 @@ import { STALL_MS, type TileNews } from '@/domain/map/tile-health';
 import { transformRequest } from '@/lib/offline-maps/maplibre-requests';
 import { useSettings } from '@/store/settings';
 import type { Scheme } from '@/theme/tokens';
-import { lookAround, type Drawn } from './look-around';
+import { hitTest, type MapQueries } from './hit-test';
 import { addImagesAndFonts, styleFor, TILE_SOURCES } from './style/maplibre-style';
 import { heightsOn } from './terrain-heights.web';
 import { MOVE_MS, type TerrainMapProps } from './types';
@@ -96,7 +96,7 @@ export function createMap(
   map.on('idle', offerTerrain);
   map.on('remove', () => props().onTerrain?.(null));
   map.on('click', async ({ point: { x, y }, lngLat }) => {
-    const drawn: Drawn = {
+    const drawn: MapQueries = {
       within: async (reach, layers) =>
         map.queryRenderedFeatures(
           [
@@ -110,7 +110,7 @@ export function createMap(
         return [at.x, at.y];
       },
     };
-    props().onTap?.(await lookAround(drawn, [x, y], { lat: lngLat.lat, lon: lngLat.wrap().lng }));
+    props().onTap?.(await hitTest(drawn, [x, y], { lat: lngLat.lat, lon: lngLat.wrap().lng }));
   });
   reportTiles(map, (news) => props().onTile?.(news));
 

@@ -1,4 +1,4 @@
-import type { Feature, Position } from 'geojson';
+import type { Feature, Geometry, Position } from 'geojson';
 import { groupBy } from '../group-by';
 import { unpack, type PackedLines } from './lines';
 
@@ -12,32 +12,40 @@ export interface NamedLines {
   lines: PackedLines;
 }
 
+const keyOf = (point: Position): number => point[1]! * 2 ** 27 + point[0]!;
+
 /** Lays lines end to end where they meet, since most ways are shorter than their name. */
 function chain(lines: Position[][]): Position[][] {
-  const ends = lines.flatMap((line) => [line[0]!, line.at(-1)!].map((end) => ({ line, end })));
-  const keyOf = (end: Position): number => end[1]! * 2 ** 27 + end[0]!;
-  const endsAt = groupBy(ends, ({ end }) => keyOf(end));
-  const unused = new Set(lines);
-  const extend = (line: Position[]): Position[] => {
-    for (;;) {
-      const next = endsAt.get(keyOf(line.at(-1)!))!.find((it) => unused.delete(it.line));
-      if (!next) return line;
-      line.push(...(next.end === next.line[0] ? next.line : next.line.reverse()).slice(1));
+  const chains = new Set<Position[]>();
+  const endingAt = new Map<number, Position[]>();
+  for (let line of lines) {
+    for (const joint of [keyOf(line[0]!), keyOf(line.at(-1)!)]) {
+      const other = endingAt.get(joint);
+      if (!other || !chains.delete(other)) continue;
+      endingAt.delete(joint);
+      if (keyOf(other[0]!) === joint) other.reverse();
+      if (keyOf(line[0]!) !== joint) line.reverse();
+      line = other.concat(line.slice(1));
     }
-  };
-  return lines.flatMap((line) => (unused.delete(line) ? [extend(extend(line).reverse())] : []));
+    chains.add(line);
+    endingAt.set(keyOf(line[0]!), line).set(keyOf(line.at(-1)!), line);
+  }
+  return [...chains];
 }
 
-/** One feature for each text to be lettered: a route's ref, or else the trail's name. */
+/** The lines of each text: a route's ref, or else the trail's name. A name also gets a point midway. */
 export function labelFeatures(parts: NamedLines[]): Feature[] {
-  return [...groupBy(parts, ({ name, ref }) => ref ?? name).values()].map((same) => {
-    const lines: Position[][] = [];
-    for (const part of same) unpack(part.lines, (_, line) => lines.push(line));
+  return [...groupBy(parts, ({ name, ref }) => ref ?? name).values()].flatMap((same) => {
+    const pieces: Position[][] = [];
+    for (const part of same) unpack(part.lines, (_, line) => pieces.push(line));
+    const lines = chain(pieces);
+    const longest = lines.reduce((most, line) => (line.length > most.length ? line : most), []);
     const { name, ref } = same[0]!;
-    return {
-      type: 'Feature',
-      geometry: { type: 'MultiLineString', coordinates: chain(lines) },
-      properties: ref !== null && ref.length <= LONGEST_REF ? { ref } : { name: ref ?? name },
-    };
+    const properties = ref !== null && ref.length <= LONGEST_REF ? { ref } : { name: ref ?? name };
+    const shapes: Geometry[] = [{ type: 'MultiLineString', coordinates: lines }];
+    if (properties.name && longest.length > 2) {
+      shapes.push({ type: 'Point', coordinates: longest[longest.length >> 1]! });
+    }
+    return shapes.map((geometry): Feature => ({ type: 'Feature', geometry, properties }));
   });
 }

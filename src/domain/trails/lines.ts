@@ -67,7 +67,7 @@ export function cutWay(way: CachedWay): CutWay {
 const CELL_SIDE = CELL_DEGREES * SIMPLE_PER_DEGREE + 1;
 
 /** Whether each line has a known style, ends within a cell's side of its start, and leads to the next. */
-export function areSound(lines: PackedLines): boolean {
+export function areWellFormed(lines: PackedLines): boolean {
   const styles = STYLES.length;
   for (let at = 0, end = lines.length; at < end;) {
     const from = at + 2;

@@ -1,5 +1,5 @@
 import { mapInSlices } from '@/domain/slices';
-import { areSound, type PackedLines } from '@/domain/trails/lines';
+import { areWellFormed, type PackedLines } from '@/domain/trails/lines';
 import { DamagedError, parseStored, type Sql, type SqlValue } from '../sqlite/database';
 
 const ROWS_PER_CALL = 2500;
@@ -88,6 +88,6 @@ export async function selectBlobs<Facts extends unknown[], Item>(
 
 export function linesIn(buffer: ArrayBuffer, offset: number, bytes: number): PackedLines {
   const lines = new Int32Array(buffer, offset, bytes / Int32Array.BYTES_PER_ELEMENT);
-  if (!areSound(lines)) throw new DamagedError('Lines do not add up');
+  if (!areWellFormed(lines)) throw new DamagedError('Lines do not add up');
   return lines;
 }

@@ -111,10 +111,12 @@ test('a label runs along the whole trail, across ways and cells, and from afar o
   ]);
   const spansAt = async (zoom) =>
     Object.fromEntries(
-      (await readTrailLabels(windowAt(zoom))).features.map(({ properties, geometry }) => [
-        Object.entries(properties).join(),
-        geometry.coordinates.map((line) => [line[0][0], line.at(-1)[0]].sort()),
-      ]),
+      (await readTrailLabels(windowAt(zoom))).features
+        .filter(({ geometry }) => geometry.type !== 'Point')
+        .map(({ properties, geometry }) => [
+          Object.entries(properties).join(),
+          geometry.coordinates.map((line) => [line[0][0], line.at(-1)[0]].sort()),
+        ]),
     );
   const refs = { 'ref,GR 11': [[7.999, 8.003]] };
   expect(await spansAt(11)).toEqual(refs);

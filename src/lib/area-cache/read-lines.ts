@@ -10,8 +10,8 @@ import { linesIn, selectBlobs } from './blobs';
 import { areaCache } from './database';
 import { selectWays, selectWaysIn, WAYS_IN_CELLS, waysOfTrails } from './way-rows';
 
-/** What a view may hold, in bytes of packed lines. As GeoJSON it is under twice that. */
-const VIEW_BYTES = 500_000;
+/** What a view's paths may take, in bytes of packed lines. As GeoJSON it is under twice that. */
+const VIEW_BYTES = 460_000;
 /** A packed number takes four bytes, and one at full detail has a quarter more digits. */
 const WHOLE_NUMBER_BYTES = 5;
 
@@ -76,8 +76,8 @@ export const readPathLines = ({
   });
 
 /** What a view's labels may take, in bytes of packed lines. The nearest get it. */
-const LABEL_BYTES = 30_000;
-const LABELLED_CELLS = 100;
+const LABEL_BYTES = 20_000;
+const LABELLED_CELLS = 60;
 
 /** Lines to letter: every trail's where paths are drawn finely, and farther off only those with a ref. */
 export const readTrailLabels = ({ full, medium, coarse }: PathWindow): Promise<FeatureCollection> =>

@@ -78,7 +78,7 @@ export function TopBar({ safeTop, hasCard, onPillHeight, onHeight }: TopBarProps
             />
           </View>
           <RoundButton name="Map key" onPress={() => setIsKeyOpen(true)}>
-            <Icon name="layers" />
+            <Icon name="info" />
           </RoundButton>
         </View>
         {!hasCard && text === '' && <WalkBar />}

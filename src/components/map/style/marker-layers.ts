@@ -174,13 +174,13 @@ function peaks(look: Look): Layer[] {
 
 function chosen(look: Look): Layer[] {
   const { ink, card } = palettes[look.scheme];
-  const any: Expression = ['has', 'key'];
+  const hasKey: Expression = ['has', 'key'];
   const onTop: Layout = {
     'icon-padding': 8,
     'icon-allow-overlap': true,
     'text-allow-overlap': true,
   };
-  const ring = (id: string, source: string, radius: number, filter: Expression = any): Layer[] =>
+  const ring = (id: string, source: string, radius: number, filter: Expression = hasKey): Layer[] =>
     layersOf(
       { discs: { [id]: { radius, colour: card, edge: ink, edgeWidth: 2.5 } } },
       { source, filter },
@@ -191,15 +191,19 @@ function chosen(look: Look): Layer[] {
     ...ring('chosen-place-ring', 'chosen-place', 15, HAS_SIGN),
     ...ring('chosen-place-dot', 'chosen-place', 5, ['!', HAS_SIGN]),
     symbol('chosen-place-marker', 'chosen-place', HAS_SIGN, { ...placeSign(look), ...ALWAYS }),
-    placeLabel(look, 'chosen-place-label', 'chosen-place-label', any, {
+    placeLabel(look, 'chosen-place-label', 'chosen-place-label', hasKey, {
       ...onTop,
       'text-font': look.fonts.strong,
       'text-size': 13,
       'text-offset': [0, 1.6],
     }),
     ...ring('chosen-ring', 'chosen-peak', 16),
-    symbol('chosen-marker', 'chosen-peak', any, { ...peakSign(look), ...ALWAYS, 'icon-size': 1 }),
-    peakLabel(look, 'chosen-label', 'chosen-label', any, {
+    symbol('chosen-marker', 'chosen-peak', hasKey, {
+      ...peakSign(look),
+      ...ALWAYS,
+      'icon-size': 1,
+    }),
+    peakLabel(look, 'chosen-label', 'chosen-label', hasKey, {
       ...onTop,
       'icon-size': 1,
       'text-font': look.fonts.strong,

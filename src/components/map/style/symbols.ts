@@ -23,6 +23,8 @@ export interface MapSymbol {
   scale?: number;
   /** An example of the words on its sign. */
   text?: string;
+  /** A path for the key to show it on. */
+  example?: Stroke;
 }
 
 export const SIGNED_PLACES = Object.keys(placeShapes) as (keyof typeof placeShapes)[];
@@ -33,6 +35,11 @@ export function symbolsFor(scheme: Scheme) {
   const { ink, card, muted, edge, peak, action, position } = palettes[scheme];
   const ground = groundColours[scheme];
   const line = (words: string, strokes: MapSymbol['strokes']): MapSymbol => ({ words, strokes });
+  const onPath = (words: string, strokes: MapSymbol['strokes']): MapSymbol => ({
+    words,
+    strokes,
+    example: trailLines[scheme].T1,
+  });
   const path = (name: TrailLine, words: string): MapSymbol =>
     line(words, { [`trails-${name}`]: trailLines[scheme][name] });
   const area = (words: string, id: string, colour: string, opacity: number): MapSymbol => ({
@@ -50,23 +57,27 @@ export function symbolsFor(scheme: Scheme) {
       track: path('track', 'Track or lane'),
       bikeRun: path('bikeRun', 'One-way bike run'),
       closed: path('closed', 'Closed to walkers'),
-      faint: line('Hard to follow, unofficial or abandoned', {
+      faint: onPath('Hard to follow, unofficial or abandoned', {
         'trails-faint': { colour: ink, width: 6, dashes: [0.18, 2.8] },
       }),
-      warning: line('Ropes, a hazard, a permit or closing times: tap the path to read which', {
+      warning: onPath('Ropes, a hazard, a permit or closing times: tap the path to read which', {
         'trails-warning': { colour: ink, width: 8, dashes: [0.18, 0.25, 0.18, 1.6] },
       }),
-      route: { words: 'Marked route', sign: 'plate', text: 'GR 5' },
-      unsearched: line('Path that no search has brought: nothing is known about it', {
+      route: {
+        words: 'Marked route. Routes and named trails have wider lines',
+        sign: 'plate',
+        text: 'GR 5',
+      },
+      unsearched: line('Background path: search the area to learn about it', {
         'base-paths': { colour: edge, width: 0.8, dashes: [3, 3] },
       }),
     },
     Walks: {
-      chosen: line('The walk that you chose, coloured and dashed like its paths', {
+      chosen: onPath('The walk that you chose, coloured and dashed like its paths', {
         'way-up-edge': { colour: ink, width: 11 },
         'way-up-casing': { colour: card, width: 7.5 },
       }),
-      offered: line('Another walk on offer', {
+      offered: onPath('Another walk on offer', {
         'other-ways-edge': { colour: ink, width: 6.5, opacity: 0.7 },
         'other-ways-casing': { colour: card, width: 5 },
       }),
@@ -98,7 +109,7 @@ export function symbolsFor(scheme: Scheme) {
       },
       heading: { words: 'The way that you face', sign: 'heading', scale: 0.45 },
       accuracy: {
-        ...area('You are somewhere in this circle', 'accuracy', position, 0.14),
+        ...area('You are somewhere in the pale blue', 'accuracy', position, 0.14),
         strokes: { 'accuracy-edge': { colour: position, width: 1, opacity: 0.6 } },
       },
     },

@@ -4,15 +4,15 @@ import { FINGER_REACH, type Hit, type MapTap } from '@/domain/map/tap';
 import { TAPPABLE } from './style/overlays';
 
 /** The two things that a renderer must be able to tell, in points. */
-export interface Drawn {
+export interface MapQueries {
   within(reach: number, layers: string[]): Promise<Feature[]>;
   onScreen(position: Position): Promise<Position>;
 }
 
 const keyOf = ({ properties }: Feature): string => String(properties?.key);
 
-export async function lookAround(
-  drawn: Drawn,
+export async function hitTest(
+  drawn: MapQueries,
   [x, y]: [number, number],
   ground: LatLon,
 ): Promise<MapTap> {
