@@ -65,7 +65,7 @@ findsByName('andorra', { lat: 42.58, lon: 1.48 }, [
   ['d’estats', /^Pica d'Estats, 3,143 m/],
   ['кома', /^Alt de Comapedrosa.*Also called/],
   ['pic comapedrosa', /^Alt de Comapedrosa/],
-  ['commencal inf', /^Commençal Inferior, 3.99 km known, Difficulty not mapped, One-way bike run/],
+  ['commencal inf', /^Commençal Inferior, 3.99 km known, Difficulty unknown, One-way bike run/],
 ]);
 findsByName('adirondacks', { lat: 44.12, lon: -73.92 }, [
   ['tabletop', /^Table Top Mountain/],

@@ -1,6 +1,13 @@
 import { searchKindFor } from '../geo/coverage';
 import type { Box } from '../geo/geo';
-import { placeToFit, searchBox, type Destination, type MapView, type Size } from './camera';
+import {
+  pannedDown,
+  placeToFit,
+  searchBox,
+  type Destination,
+  type MapView,
+  type Size,
+} from './camera';
 import { searchKindAt } from './search-plan';
 import { placeOf, type Selection } from './selection';
 import { TRAIL_ZOOM } from './windows';
@@ -19,6 +26,8 @@ const CLOSEST_FIT = 14.5;
 // A pan over terrain shifts the zoom, and one on the ground shifts the box by a cell.
 const ZOOM_TO_SPARE = 0.2;
 const CARD_MARGIN = 24;
+// What is free between a walk's bar and the lowered list lies this far below the middle.
+const BAR_OFFSET = 40;
 
 /** The widest zoom, from the one at which paths draw, at which all in view gets the close search. */
 function closeZoom(view: MapView): number {
@@ -39,6 +48,8 @@ export const aimAtBox = (view: MapView, screen: Screen, box: Box): MapView => ({
   ...placeToFit(box, { width: screen.width, height: screen.freeHeight }, CLOSEST_FIT),
   lift: screen.lift,
 });
+
+export const aimUnderBar = (view: MapView): MapView => pannedDown({ ...view, lift: 0 }, BAR_OFFSET);
 
 export function aimAtSelection(view: MapView, screen: Screen, selection: Selection): MapView {
   const lifted = { ...view, lift: screen.lift };

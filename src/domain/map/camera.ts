@@ -87,6 +87,12 @@ const shifted = (from: LatLon, east: number, north: number): LatLon => ({
   lon: wrapLon(from.lon) + east * 360,
 });
 
+/** The view with all that is at its centre drawn some points lower. */
+export const pannedDown = (view: MapView, points: number): MapView => ({
+  ...view,
+  ...shifted(view, ...groundOffset(view, 0, points, 0)),
+});
+
 /**
  * Bounds of the flat ground under the view's corners. Longitudes may pass ±180°. Toward the
  * horizon it ends three view heights ahead, or at `reachM` if that is farther.

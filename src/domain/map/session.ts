@@ -1,5 +1,5 @@
 import { wrapLon, type Box, type LatLon } from '../geo/geo';
-import { aimAt, aimAtBox, aimAtSelection, isCovered, type Screen } from './aim';
+import { aimAt, aimAtBox, aimAtSelection, aimUnderBar, isCovered, type Screen } from './aim';
 import { OPENING_PITCH, type Camera, type Destination, type MapView } from './camera';
 import { isNewHeading, isNews, isOld, type Fix } from './fix';
 import { frameOf, type Frame } from './frame';
@@ -185,7 +185,7 @@ function close(session: State): Step {
   const closed: State = { ...withNoReturn(session), cards: [], steering: paused ?? steering };
   if (hasWalk) closed.listSlide = { to: 'peek' };
   // A walk's bar comes back where the card had lifted the walk to.
-  const next = listView ?? (hasWalk && view.lift ? { ...view, lift: 0 } : null);
+  const next = listView ?? (hasWalk && view.lift ? aimUnderBar(view) : null);
   if (paused && session.fix) return follow({ ...closed, view: next ?? view });
   return next ? move(closed, next) : stay(closed);
 }

@@ -54,7 +54,6 @@ export function NearbySheet(props: OverMapProps & { isHidden: boolean }): ReactN
       {!byName && <SavedAreaStatus />}
       {!isHidden && <Notices box={frame.box} />}
       <View className="px-3 pb-1">
-        {!byName && <StatusLine content={content} />}
         {(isKnown('peaks') || content.hasPeaks || TABS.some(hasRows)) && (
           <View className="flex-row items-center gap-1">
             <View className="flex-1">
@@ -104,6 +103,7 @@ export function NearbySheet(props: OverMapProps & { isHidden: boolean }): ReactN
         name="list"
         layout={layout}
         opensAt={STOPS.peek}
+        status={!byName && <StatusLine content={content} />}
         head={head}
         above={!isHidden && controls}
         onCover={isHidden ? undefined : onCover}

@@ -24,7 +24,7 @@ export function StatusLine({ content }: { content: SheetContent }): ReactNode {
   // An area that cannot be read is not called saved.
   if (content.error && !isSearching) return null;
   return (
-    <View className="flex-row items-center gap-1 pl-1" aria-live="polite">
+    <View className="flex-row items-center gap-1 pl-4 pr-3" aria-live="polite">
       <Touchable
         name={[headline || 'Loading', ...details].join(', ')}
         aria-expanded={isOpen}

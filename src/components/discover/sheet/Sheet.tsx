@@ -25,6 +25,8 @@ import { SheetFrame } from './SheetFrame';
 
 export const STOPS: Record<SheetStop, number> = { peek: 0, half: 1, full: 2 };
 const GRIP_HEIGHT = 16;
+const STATUS_HEIGHT = 44;
+const SHORT_SCREEN = 700;
 const USUAL_PEEK = 104;
 // By the clock. The library's spring goes by frames, and crawls while the map is busy drawing.
 const SLIDE = { duration: 250 };
@@ -53,6 +55,8 @@ interface SheetProps {
   opensAt: number;
   /** What the sheet peeks with, and is dragged by beside its grip. */
   head: ReactNode;
+  /** A line above the head. On a short screen it gives its room to the rows once the sheet is raised. */
+  status?: ReactNode;
   /** Floats over the map, and rides on the sheet's top edge. */
   above: ReactNode;
   /** Told how much of the map the sheet covers, at each stop. */
@@ -64,7 +68,7 @@ interface SheetProps {
 
 /** A sheet with three stops. */
 export function Sheet(props: SheetProps): ReactNode {
-  const { name, layout, opensAt, head, above, onCover, ref, children } = props;
+  const { name, layout, opensAt, head, status, above, onCover, ref, children } = props;
   const { ground } = usePalette();
   const sheet = useRef<BottomSheet>(null);
   const [stop, setStop] = useState(opensAt);
@@ -98,8 +102,11 @@ export function Sheet(props: SheetProps): ReactNode {
     transform: [{ translateY: top.get() - CONTROLS_STRIP }],
   }));
 
+  const hidesStatus = !!status && stop !== STOPS.peek && layout.height < SHORT_SCREEN;
+  // The stops must not move while the sheet slides between them.
+  const hidden = hidesStatus ? STATUS_HEIGHT : 0;
   const handle = (
-    <View onLayout={whenMeasured(({ height }) => setPeek(height))}>
+    <View onLayout={whenMeasured(({ height }) => setPeek(height + hidden))}>
       {/* A button too, since a screen reader cannot drag. */}
       <Pressable
         role="button"
@@ -111,6 +118,7 @@ export function Sheet(props: SheetProps): ReactNode {
       >
         <View className="h-1 w-10 rounded-full bg-edge" />
       </Pressable>
+      {!hidesStatus && status}
       {head}
     </View>
   );

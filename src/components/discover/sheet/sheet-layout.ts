@@ -1,17 +1,17 @@
 import type { Screen } from '@/domain/map/aim';
 import type { Size } from '@/domain/map/camera';
-import { CREDITS_HEIGHT } from '../../map/Credits';
+import { CREDITS_HEIGHT, CREDITS_MARGIN } from '../../map/Credits';
 
 export const PILL_MARGIN = 8;
 export const CONTROL_HEIGHT = 44;
 /** Above the sheet: the credits, which must stay visible, and above them the controls. */
-export const CONTROLS_STRIP = CREDITS_HEIGHT + CONTROL_HEIGHT;
+export const CONTROLS_STRIP = CREDITS_HEIGHT + CREDITS_MARGIN + CONTROL_HEIGHT;
 // A label stands above its peak.
 const LABEL_ROOM = 48;
 const LEAST_FREE_HEIGHT = 120;
 
 /** What a half-open sheet shows under its head: three rows, or a peak's actions and first way up. */
-export const HALF_OPEN_BODY = 244;
+export const HALF_OPEN_BODY = 248;
 const CARD_HEAD = 60;
 
 export interface SheetLayout extends Size {
