@@ -3,7 +3,7 @@ import { NativeModules, Platform } from 'react-native';
 import { getAscent, listAscents } from '@/lib/journal/ascents';
 import { getSummit, setFavourite } from '@/lib/journal/summits';
 import { peak } from '../records';
-import { find, fireEvent, launch, pass, press, screen } from './app';
+import { find, fireEvent, launch, pass, press, screen, waitFor } from './app';
 
 export async function openEditor() {
   await setFavourite(peak(), true);
@@ -15,9 +15,12 @@ export async function openEditor() {
 
 export async function saved() {
   await find('heading', 'Ascents');
-  const ascents = await listAscents((await getSummit('peak-1')).summitId);
-  expect(ascents).toHaveLength(1);
-  return getAscent(ascents[0].id);
+  // The list's timers fire while the journal is read, which React allows inside `waitFor`.
+  return waitFor(async () => {
+    const ascents = await listAscents((await getSummit('peak-1')).summitId);
+    expect(ascents).toHaveLength(1);
+    return getAscent(ascents[0].id);
+  });
 }
 
 export async function pickDate(date) {
