@@ -56,8 +56,11 @@ function walks({ scheme }: Look, role: 'offered' | 'chosen', width: number): Lay
     ...layersOf(symbolsFor(scheme).Walks[role], { source, filter: hasRole }),
     ...[...new Set(Object.values(LINE_OF_DIFFICULTY))].flatMap((line) => {
       const difficulties = lines.flatMap(([difficulty, its]) => (its === line ? difficulty : []));
+      const path = trailLines[scheme][line];
+      // As long as the path's own dashes, or a short hard part would look solid.
+      const dashes = path.dashes?.map((length) => (length * path.width) / width);
       return layersOf(
-        { strokes: { [`${role}-walk-${line}`]: { ...trailLines[scheme][line], width } } },
+        { strokes: { [`${role}-walk-${line}`]: { ...path, width, dashes } } },
         { source, filter: ['all', hasRole, isAmong('difficulty', ...difficulties)] },
       );
     }),

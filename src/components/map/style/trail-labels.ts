@@ -38,7 +38,7 @@ export const trailLabels = (look: Look): Layer[] => [
     'symbol-placement': 'line',
     'symbol-spacing': 80,
     'text-offset': [0, -1],
-    'text-max-angle': 55,
+    'text-max-angle': 40,
     'text-padding': 14,
     'text-pitch-alignment': 'viewport',
   }),
