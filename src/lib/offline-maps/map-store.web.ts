@@ -3,6 +3,7 @@ import { TOP_ZOOM } from '@/domain/offline/mapbox-sources';
 import type { HeldPack } from '@/domain/offline/saved-area';
 import { tilesOver } from '@/domain/offline/tiles';
 import { Problem } from '../problems';
+import { createQueue } from '../sqlite/connection';
 import { webTiles } from '../web-tiles';
 import { CAUSES } from './failure';
 import type { MapStore } from './types';
@@ -45,6 +46,14 @@ async function inspect(cache: Cache, range: CellRange): Promise<HeldPack> {
   };
 }
 
+async function listPacks(): Promise<Map<string, HeldPack>> {
+  const packs = new Map<string, HeldPack>();
+  for (const { id, range, name } of await storedPacks()) {
+    packs.set(id, await inspect(await caches.open(name), range));
+  }
+  return packs;
+}
+
 async function fetchTile(url: string, stop: AbortSignal): Promise<Response> {
   const signal = AbortSignal.any([stop, AbortSignal.timeout(TILE_TIMEOUT_MS)]);
   const stalled = (): never => {
@@ -65,6 +74,9 @@ async function removeWhere(isDoomed: (pack: Pack) => boolean): Promise<void> {
   for (const { name } of (await storedPacks()).filter(isDoomed)) await caches.delete(name);
 }
 
+// Opening a cache creates it, so a listing beside a removal would bring the pack back, empty.
+const enqueue = createQueue();
+
 export const mapStore: MapStore = {
   isAvailable: () => webTiles !== null,
 
@@ -75,13 +87,7 @@ export const mapStore: MapStore = {
     return quota - usage;
   },
 
-  async list() {
-    const packs = new Map<string, HeldPack>();
-    for (const { id, range, name } of await storedPacks()) {
-      packs.set(id, await inspect(await caches.open(name), range));
-    }
-    return packs;
-  },
+  list: () => enqueue(listPacks),
 
   async download(id, range, { signal, onProgress }) {
     // Asks the browser not to drop its storage when space runs low. It may refuse.
@@ -102,9 +108,9 @@ export const mapStore: MapStore = {
     if (failed.signal.aborted) throw failed.signal.reason;
   },
 
-  remove: (id) => removeWhere((pack) => pack.id === id),
+  remove: (id) => enqueue(() => removeWhere((pack) => pack.id === id)),
 
-  removeAll: () => removeWhere(() => true),
+  removeAll: () => enqueue(() => removeWhere(() => true)),
 
   // A browser drops its storage without a word.
   onLoss: () => undefined,
