@@ -19,7 +19,7 @@ export async function findBestRoutes(
   limit: GradeLimit | null,
 ): Promise<Map<Goal, Walk | 'needsMorePaths'>> {
   const paths = new ShortestPaths(network).from(starts.values());
-  const pathsBack = new ShortestPaths(network);
+  let pathsBack: ShortestPaths | undefined;
   const totalOf = ({ point, cost }: Approach): number => paths.cost[point]! + cost;
 
   async function answerFor(
@@ -36,13 +36,14 @@ export async function findBestRoutes(
       if (!limit || passesLimit(verdictOf(walk), limit)) return walk;
     }
     // What is a stroll, and what is the last kilometre, depend on the goal.
+    pathsBack ??= new ShortestPaths(network);
     const own = await findRoutes({ network, starts, goal, limit, most: 1 }, pathsBack);
     return own.needsMorePaths ? 'needsMorePaths' : own.routes[0]?.walk;
   }
 
   const answers = new Map<Goal, Walk | 'needsMorePaths'>();
   const waiting = new Set(goals);
-  for (const level of levelsFor(limit)) {
+  for (const level of levelsFor(network, limit)) {
     if (waiting.size === 0) break;
     const walking = walkingCost(network, level, 'forward');
     const blocked: number[] = [];

@@ -9,8 +9,12 @@ import { LAST_STRETCH_M, LEVEL, passesLimit, verdictOf, type GradeLimit } from '
 import type { Subject } from './walk';
 
 /** No saving in length makes up for a higher level: each is tried only if the one before fails. */
-export const levelsFor = (limit: GradeLimit | null): number[] =>
-  limit ? [limit] : [LEVEL.noLimit, LEVEL.T5, LEVEL.technical];
+export function levelsFor(network: Network, limit: GradeLimit | null): number[] {
+  const occurs = (level: number): boolean =>
+    network.level.includes(level) ||
+    [...network.obstacles.keys()].some((point) => network.obstacleLevel[point] === level);
+  return limit ? [limit] : [LEVEL.noLimit, ...[LEVEL.T5, LEVEL.technical].filter(occurs)];
+}
 
 // A start this near to a peak gives a stroll, which must not hide the trail from the valley.
 const STROLL_M = 300;
@@ -132,10 +136,10 @@ export async function findRoutes(
   question: Question,
   paths = new ShortestPaths(question.network),
 ): Promise<RoutesFound> {
-  const { limit } = question;
+  const { network, limit } = question;
   const passes = (route?: Route): route is Route =>
     route !== undefined && (!limit || passesLimit(verdictOf(route.walk), limit));
-  const attempts = levelsFor(limit).map((level) => ({ level, prefersGraded: false }));
+  const attempts = levelsFor(network, limit).map((level) => ({ level, prefersGraded: false }));
   if (limit) attempts.push({ level: limit, prefersGraded: true });
   let found: RoutesFound | undefined;
   let stroll: Route | undefined;

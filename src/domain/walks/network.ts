@@ -26,7 +26,7 @@ export interface Network {
   wayOf: Int32Array;
   /** The points at one spot form a ring. A lone point leads to itself. */
   nextAtSpot: Int32Array;
-  /** 1 where a search must pause: at junctions, obstacles and the points that it looks for. */
+  /** 1 where a search must pause: at ways' ends, junctions, obstacles and what it looks for. */
   isStop: Uint8Array;
   obstacleLevel: Uint8Array;
   obstacles: Map<number, Obstacle>;
@@ -39,7 +39,8 @@ export interface Network {
 
 // About 30 m: few points share a square, and a look around a peak opens few squares.
 const SQUARES_PER_DEGREE = 4000;
-const ROW_STRIDE = 40_503;
+// Small enough for a bucket's number to be worked out in 32 bits.
+const ROW_STRIDE = 2531;
 const POINTS_PER_SLICE = 4000;
 const SPARSE_STEP_M = 150;
 // Data of two dates may have moved a node a little.
@@ -101,6 +102,7 @@ export async function buildNetwork(ways: MappedWay[], obstacles: Obstacle[]): Pr
     if (way.lengthM > (own - 1) * SPARSE_STEP_M) {
       for (let point = laid; point < laid + own; point++) network.sparsePoints.push(point);
     }
+    network.isStop[laid] = network.isStop[laid + own - 1] = 1;
     network.wayOf.fill(index, laid, (laid += own));
     if (laid - joined < POINTS_PER_SLICE) continue;
     joinPoints(network, joined, (joined = laid));

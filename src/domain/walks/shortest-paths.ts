@@ -75,8 +75,7 @@ export class ShortestPaths {
     const { cost, metres, queue } = this;
     const { points, ways, wayOf, nextAtSpot, isStop } = this.network;
     const step = (from: number, by: 1 | -1, way: number): void => {
-      let to = from + by;
-      while (!isStop[to] && wayOf[to + by] === way) to += by;
+      const to = by > 0 ? isStop.indexOf(1, from + 1) : isStop.lastIndexOf(1, from - 1);
       if (cost[to]! <= cost[from]!) return;
       const isWholeWay = wayOf[from - by] !== way && wayOf[to + by] !== way;
       const stepM = isWholeWay ? ways[way]!.lengthM : metresAlong(points, from, to);

@@ -40,25 +40,24 @@ function doubtOf({ kind, flags }: WayTraits): number | null {
   return isRoad || flags & USE.carsAllowed ? OPEN_DRIVE_SHARE : 1;
 }
 
-/** The stops that a car gets to from some points. */
-async function driveFrom(
+/** Those of some car parks that a car gets to from some points. */
+async function reachedByCar<CarPark extends { driveways: number[] }>(
   network: Network,
-  drive: ShortestPaths,
   points: number[],
-): Promise<Set<number>> {
-  const reached = new Set<number>();
+  carParks: CarPark[],
+): Promise<CarPark[]> {
+  if (points.length === 0 || carParks.length === 0) return [];
+  const drive = new ShortestPaths(network);
   await drive.from(points.map((point) => ({ point, cost: 0 }))).search(
     (way, from, _, metres) =>
       (network.obstacles.get(from)?.flags ?? 0) & USE.carsBarred
         ? Infinity
         : (metres + 1) * (doubtOf(network.ways[way]!.traits) ?? Infinity),
-    (point) => {
-      if (drive.cost[point]! > DOUBTFUL_DRIVE_M) return false;
-      reached.add(point);
-      return true;
-    },
+    (point) => drive.cost[point]! <= DOUBTFUL_DRIVE_M,
   );
-  return reached;
+  return carParks.filter(({ driveways }) =>
+    driveways.some((point) => drive.cost[point]! <= DOUBTFUL_DRIVE_M),
+  );
 }
 
 export function addStart(starts: Starts, start: Start): void {
@@ -99,17 +98,19 @@ export async function findStarts(network: Network, paths: MappedPaths): Promise<
     return { place, around, driveways, isOnOpenRoad };
   });
 
-  const drive = new ShortestPaths(network);
-  const drivable = await driveFrom(network, drive, roadsides);
-  const perhapsDrivable = await driveFrom(network, drive, unread);
+  const doubtful = carParks.filter((each) => !each.isOnOpenRoad && each.driveways.length > 0);
+  const drivable = new Set(await reachedByCar(network, roadsides, doubtful));
+  const cutOff = doubtful.filter((each) => !drivable.has(each));
+  const perhapsDrivable = new Set(await reachedByCar(network, unread, cutOff));
   const starts: Starts = new Map();
   for (const point of unread) addStart(starts, { point, cost: 0, gapM: 0, kind: 'unread' });
   for (const point of roadsides) {
     addStart(starts, { point, cost: ROADSIDE_COST, gapM: 0, kind: 'road' });
   }
-  for (const { place, around, driveways, isOnOpenRoad } of carParks) {
-    const isSure = isOnOpenRoad || driveways.some((point) => drivable.has(point));
-    if (!isSure && !driveways.some((point) => perhapsDrivable.has(point))) continue;
+  for (const carPark of carParks) {
+    const { place, around, isOnOpenRoad } = carPark;
+    const isSure = isOnOpenRoad || drivable.has(carPark);
+    if (!isSure && !perhapsDrivable.has(carPark)) continue;
     const kind = isSure ? (place.kind as StartKind) : 'unread';
     for (const approach of around) addStart(starts, { ...approach, kind });
   }

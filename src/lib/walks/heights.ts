@@ -1,4 +1,5 @@
 import { positionKey, type LatLon } from '@/domain/geo/geo';
+import { pointAt } from '@/domain/geo/line';
 import { mapInSlices } from '@/domain/slices';
 import {
   placesToLookUp,
@@ -30,8 +31,12 @@ async function heightsOf(places: LatLon[]): Promise<HeightOf> {
 
 /** Some walks with the profiles that the kept heights give them. */
 export async function readWithHeights(walks: Walk[]): Promise<Walk[]> {
-  const heightOf = await heightsOf((await mapInSlices(walks, placesToLookUp)).flat());
-  return mapInSlices(walks, (walk) => withHeights(walk, heightOf));
+  // Most of a list's walks were never measured, which their ends alone tell.
+  const ends = walks.map(({ line, lengthM }) => pointAt(line, lengthM));
+  const heightOfEnd = await heightsOf(ends);
+  const measured = new Set(walks.filter((_, i) => heightOfEnd(ends[i]!) !== undefined));
+  const heightOf = await heightsOf((await mapInSlices([...measured], placesToLookUp)).flat());
+  return mapInSlices(walks, (walk) => (measured.has(walk) ? withHeights(walk, heightOf) : walk));
 }
 
 /**
