@@ -28,13 +28,12 @@ export function useListedWalks(peaks: Peak[], { grade, hours }: WalkFilter): Lis
     isPending,
   } = useQuery({
     queryKey: ['cache', 'best-walks', whichPeaks, grade],
-    queryFn: async ({ signal }) => {
-      const subjects = peaks.map((peak) => subjectOf('peak', peak));
-      const within = grade ? await readBestWalks(subjects, grade, signal) : [];
-      const passing = new Set(within.map(({ subject }) => subject));
-      const others = subjects.filter((subject) => !passing.has(subject));
-      return [...within, ...(await readBestWalks(others, null, signal))];
-    },
+    queryFn: ({ signal }) =>
+      readBestWalks(
+        peaks.map((peak) => subjectOf('peak', peak)),
+        grade,
+        signal,
+      ),
     placeholderData: keepPreviousData,
     structuralSharing: false,
   });

@@ -30,30 +30,42 @@ async function searchTogether(
   signal?: AbortSignal,
 ): Promise<Walk[]> {
   const walks: Walk[] = [];
-  let waiting = peaks;
+  // Each with the limit that it is still to be searched under.
+  const waiting = new Map(peaks.map((peak) => [peak, limit]));
   const near = await countWays(cellsAround(peaks, REACHES_M[1]!));
   const all = await countWays(cellsAround(peaks, FARTHEST_REACH_M));
   // Where the cache holds little more than what is near, one reading is cheaper than several.
   for (const reachM of all < 1.5 * near ? [FARTHEST_REACH_M] : REACHES_M) {
     if (signal?.aborted) throw new Error('No longer wanted');
-    const nearby = waiting.length > 0 && (await readNearbyNetwork(waiting, reachM, areas));
+    const subjects = [...waiting.keys()];
+    const nearby = waiting.size > 0 && (await readNearbyNetwork(subjects, reachM, areas));
     if (!nearby) continue;
     const { network, starts } = nearby;
-    const goals = await mapInSlices(waiting, (subject) => ({
+    const goals = await mapInSlices(subjects, (subject) => ({
       subject,
       approaches: findApproaches(network, subject),
     }));
-    waiting = [];
-    for (const [{ subject }, answer] of await findBestRoutes(network, starts, goals, limit)) {
-      if (answer === 'needsMorePaths') waiting.push(subject);
-      // A longer one may use paths that were read for another peak, which its card would not read.
-      else if (answer.lengthM <= FARTHEST_REACH_M) walks.push(answer);
+    for (const within of new Set([limit, null])) {
+      const asking = goals.filter(({ subject }) => waiting.get(subject) === within);
+      const answers = await findBestRoutes(network, starts, asking, within);
+      for (const goal of asking) {
+        const answer = answers.get(goal);
+        if (answer === 'needsMorePaths') continue;
+        waiting.delete(goal.subject);
+        // A longer one may use paths that were read for another peak, which its card would not read.
+        const isOffered = answer && answer.lengthM <= FARTHEST_REACH_M && isWorthWalking(answer);
+        if (isOffered) walks.push(answer);
+        else if (within) waiting.set(goal.subject, null);
+      }
     }
   }
   return walks;
 }
 
-/** The walk that each peak's card would lead with, without its names, for the peaks that have one. */
+/**
+ * The walk that each peak's card would lead with, without its names: its best within the limit, or
+ * else its best of all.
+ */
 export async function readBestWalks(
   peaks: Subject[],
   limit: GradeLimit | null = null,
@@ -67,5 +79,5 @@ export async function readBestWalks(
   for (const group of inGroups(searched)) {
     walks.push(...(await searchTogether(group, limit, areas, signal)));
   }
-  return markUnchecked(walks.filter(isWorthWalking), areas);
+  return markUnchecked(walks, areas);
 }

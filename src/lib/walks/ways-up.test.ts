@@ -26,8 +26,7 @@ async function card(elements, limit = null) {
   await areaCache.erase();
   await storeMountain(elements);
   const found = await readWaysUp(PEAK, limit);
-  const [first] = found.walks.filter((walk) => !limit || passesLimit(verdictOf(walk), limit));
-  expect((await readBestWalks([PEAK], limit))[0]?.line).toEqual(first?.line);
+  expect((await readBestWalks([PEAK], limit))[0]?.line).toEqual(found.walks[0]?.line);
   return found;
 }
 const lengths = async (...question) => (await card(...question)).walks.map(lengthOf);
@@ -332,9 +331,11 @@ test('on random networks no walk passes a limit that a part exceeds, and each ro
       for (const each of [null, limit]) {
         const rows = await readBestWalks(peaks, each);
         for (const peak of peaks) {
-          const row = rows.find(({ subject }) => subject === peak);
+          const listed = rows.find(({ subject }) => subject === peak);
           const [first] = (await readWaysUp(peak, each)).walks;
-          if (row) expect(first.line).toEqual(row.line);
+          expect(listed?.line).toEqual(first?.line);
+          const row =
+            listed && (!each || passesLimit(verdictOf(listed), each)) ? listed : undefined;
           if (row) answered[each ? 'limited' : 'any']++;
           if (first?.shortM > 0) continue;
           if (each) {
