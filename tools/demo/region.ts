@@ -24,7 +24,7 @@ export interface Region {
 
 const FLAT = terrainTile(0, 0, 0, () => 0);
 
-/** Level ground with no base map, for tests and the benchmark. */
+/** Level ground with no base map, for tests. */
 export const flatRegion = (opening: Destination, elements: OsmElement[]): Region => ({
   label: 'Demo · flat ground',
   opening,

@@ -43,7 +43,7 @@ function MapLibreMap(props: MapLibreMapProps): ReactNode {
       made = created;
       created.on('move', () => showScale.current?.(cameraOf(created)));
       await ready;
-      // A canvas has no elements to inspect, so browser tests and the benchmark ask the map itself.
+      // A canvas has no elements to inspect, so browser tests ask the map itself.
       if (isCurrent) Object.assign(container.current!, { map: created });
       return created;
     };
