@@ -1,5 +1,6 @@
 import type { Feature, Geometry, Position } from 'geojson';
 import { groupBy } from '../group-by';
+import { mapInSlices } from '../slices';
 import { unpack, type PackedLines } from './lines';
 
 export const TRAIL_NAME_ZOOM = 12.3;
@@ -34,8 +35,9 @@ function chain(lines: Position[][]): Position[][] {
 }
 
 /** The lines of each text: a route's ref, or else the trail's name. A name also gets a point midway. */
-export function labelFeatures(parts: NamedLines[]): Feature[] {
-  return [...groupBy(parts, ({ name, ref }) => ref ?? name).values()].flatMap((same) => {
+export async function labelFeatures(parts: NamedLines[]): Promise<Feature[]> {
+  const groups = [...groupBy(parts, ({ name, ref }) => ref ?? name).values()];
+  const features = await mapInSlices(groups, (same) => {
     const pieces: Position[][] = [];
     for (const part of same) unpack(part.lines, (_, line) => pieces.push(line));
     const lines = chain(pieces);
@@ -48,4 +50,5 @@ export function labelFeatures(parts: NamedLines[]): Feature[] {
     }
     return shapes.map((geometry): Feature => ({ type: 'Feature', geometry, properties }));
   });
+  return features.flat();
 }

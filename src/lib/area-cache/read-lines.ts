@@ -101,7 +101,7 @@ export const readTrailLabels = ({ full, medium, coarse }: PathWindow): Promise<F
       ],
       ([name, ref]: [string, string | null], ...where) => ({ name, ref, lines: linesIn(...where) }),
     );
-    return { type: 'FeatureCollection', features: labelFeatures(parts) };
+    return { type: 'FeatureCollection', features: await labelFeatures(parts) };
   });
 
 /** The whole of a trail: as fine as the paths under it in the window, and coarse beyond. */
