@@ -17,7 +17,7 @@ export interface Start extends Approach {
 /** By point. */
 export type Starts = Map<number, Start>;
 
-export const isCarPark = ({ kind }: Place): boolean => kind === 'parking' || kind === 'trailhead';
+const isCarPark = ({ kind }: Place): boolean => kind === 'parking' || kind === 'trailhead';
 
 // A car park is stored as its middle.
 const PARKING_REACH_M = 80;
@@ -60,7 +60,7 @@ async function reachedByCar<CarPark extends { driveways: number[] }>(
   );
 }
 
-export function addStart(starts: Starts, start: Start): void {
+function addStart(starts: Starts, start: Start): void {
   if (start.cost < (starts.get(start.point)?.cost ?? Infinity)) starts.set(start.point, start);
 }
 

@@ -106,7 +106,7 @@ function cautionsOf(parts: Part[], flags: number): string[] {
 }
 
 export const LAST_STRETCH_M = 1000;
-export const MOST_UNGRADED_M = 200;
+const MOST_UNGRADED_M = 200;
 
 /** `lastM` is how much of the end may hold no more than `MOST_UNGRADED_M` without a grade. */
 function judge(parts: Part[], lastM: number, reachesItsEnd = true): Verdict {
