@@ -1,4 +1,4 @@
-import { distanceM, type LatLon } from '../geo/geo';
+import { distanceM, placesOf, type LatLon } from '../geo/geo';
 import { mapInSlices } from '../slices';
 import type { StoredWay } from '../trails/trails';
 import { areAlike, indexSteps, keep, MOVED_M, pointKeysOf, pointsOf, wayOf } from './steps';
@@ -70,9 +70,10 @@ export async function joinDates(
   const oldEnds = deadEndsOf(await keptOf(oldRuns), fresh);
   const doubts: LatLon[] = [];
   await mapInSlices(oldRuns, (run) => {
-    const ends = pointsOf(run).filter(({ key }) => oldEnds.has(key));
-    if (ends.length > 0 && pointsOf(run).every(mayHaveMovedOut)) keep(run);
-    doubts.push(...ends);
+    const points = pointsOf(run);
+    if (!points.some(({ key }) => oldEnds.has(key))) return;
+    if (points.every(mayHaveMovedOut)) keep(run);
+    doubts.push(...points);
   });
   const old = await keptOf(oldRuns);
 
@@ -100,7 +101,10 @@ export async function joinDates(
     if (!next) return;
     const step = own.stepsAt.get(cut.key)![0]!;
     const goesOnAlike = other.stepsAt.get(next.key)!.some(({ way }) => areAlike(way, step.way));
-    if (!goesOnAlike || distanceM(cut, next) > SAME_PLACE_M) doubts.push(cut);
+    if (!goesOnAlike || distanceM(cut, next) > SAME_PLACE_M) {
+      // The whole way, or each search would only move the doubt on by one cell.
+      doubts.push(cut, ...placesOf(step.way.points));
+    }
     if (next === cut || joined.has(cut.key)) return;
     joined.add(next.key);
     // In its way's direction, which may be the only one allowed.

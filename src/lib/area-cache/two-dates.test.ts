@@ -146,7 +146,7 @@ describe('a search next door', () => {
         { name },
       ]);
     }
-    expect(await dueIn(BOTH, 'wide')).toEqual(range(46.48, 7.98, 46.52, 8));
+    expect(await dueIn(BOTH, 'wide')).toEqual(range(46.48, 7.94, 46.52, 8));
   });
 
   test.each([
@@ -186,7 +186,7 @@ describe('a search next door', () => {
           expect.closeTo(trueM, -2.3),
           expect.closeTo(trueM, -2.3),
         ]);
-        expect(await dueIn(BOTH)).toEqual(range(46.5, 7.98, 46.52, 8));
+        expect(await dueIn(BOTH)).toEqual(range(46.48, 7.94, 46.52, 8));
       }
       await searchClose(mapped(lat), await dueIn(BOTH));
       expect([await trails(), await dueIn(BOTH)]).toEqual([
