@@ -1,4 +1,5 @@
 import { verdictOfParts } from '@/domain/walks/verdict';
+import { cachedIn, range, search, searchClose } from '@test/cache';
 import { node, route, way } from '@test/osm';
 import { peak } from '@test/records';
 import { measureTrails, readPeaksAlong, readTrail, readTrailsPassing } from './read-trails';
