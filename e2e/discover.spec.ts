@@ -28,7 +28,7 @@ test.describe('on the made-up range', () => {
     await list.hover({ position: { x: 100, y: 120 } });
     await page.mouse.wheel(0, 420);
     await expect.poll(() => list.evaluate((it) => it.scrollTop)).toBe(420);
-    const row = app.rows.nth(5);
+    const row = app.rows.nth(7);
     await expect(row).toBeInViewport({ ratio: 1 });
     const [name] = (await row.getAttribute('aria-label')).split(',');
     await row.click();
