@@ -34,7 +34,10 @@ test.describe('on the made-up range', () => {
     await row.click();
 
     const { lat, lon } = demo.standIn.elements.find(({ tags }) => tags?.name === name);
-    await expect.poll(async () => Math.round((await app.onScreen(lat, lon)).y / 40)).toBe(6);
+    // Between the name field and the card, which may go on to frame its ways up.
+    const isFree = ({ x, y }) => x > 0 && x < 390 && y > 100 && y < 400;
+    await expect.poll(() => app.onMap((map) => map.getPadding().bottom)).toBeGreaterThan(200);
+    await expect.poll(async () => isFree(await app.onScreen(lat, lon))).toBe(true);
     await expect.poll(() => app.shown('chosen-label')).toMatchObject([{ name }]);
     await app.press('Close');
     await expect(row).toHaveAccessibleName(new RegExp(`^${name},`));
@@ -102,9 +105,12 @@ test('a peak and its trail lead to each other and back, and a card keeps its hei
   await expect
     .poll(async () => new Set((await app.shown('chosen-trail-glow')).map(({ line }) => line)))
     .toEqual(new Set(['T1', 'alpine']));
+  await app.press('Expand card');
+  // Waits until the sheet has stopped moving.
+  await app.button('Collapse card').hover();
   await app.press('Mittelhorn, 2,945 m, within 111 m');
   await app.press('Expand card');
-  await expect(app.button('Collapse card')).toBeVisible();
+  await app.button('Collapse card').hover();
   await app.press('Details');
   await app.press('Back');
   await expect(app.button('Hornweg, 2.25 km long, T4, within 111 m')).toBeAttached();
