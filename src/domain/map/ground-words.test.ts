@@ -27,6 +27,7 @@ test.each([
   [[area('close')], {}, /^Peaks and paths saved · Searched today · map needs signal$/, false],
   [[area('close')], { readyOffline: 'whole' }, /^Ready offline · Searched today$/, false],
   [[area('close')], { readyOffline: 'part' }, /map partly saved$/, false],
+  [[area('close')], { lacksFarEdges: true }, /saved · Not the far edges/, false],
   [[area('close')], { readyOffline: 'whole', isEmpty: true }, /^No peaks or paths found/, false],
   [[], { readyOffline: 'whole' }, /^Nothing saved/, true],
   [[area('close', { searchedAt: NOW - 31 * DAY })], {}, /31 days ago · may be out of date/, true],

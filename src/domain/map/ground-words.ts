@@ -8,8 +8,11 @@ import { planSearch } from './search-plan';
 const COVERED = { top: 56, bottom: 68 };
 
 /** The search box without the strips that are hidden, of which the far one is kilometres deep. */
+export const allInSight = (view: MapView): CellRange => searchBox(view, COVERED);
+
+/** The part of that which a press would search. A turned or tilted view has far edges beyond it. */
 export const rangeInSight = (view: MapView): CellRange =>
-  sharedRange(planSearch(view).box, searchBox(view, COVERED));
+  sharedRange(planSearch(view).box, allInSight(view));
 
 /** What is known of the range in sight. */
 export interface Ground {
@@ -18,8 +21,10 @@ export interface Ground {
   closelySearched: Coverage;
   /** The kind of search that a press would run. */
   kind: SearchKind;
-  /** How much of it has its terrain and base map confirmed on the device too. */
+  /** How much of all that is in sight has its terrain and base map confirmed on the device too. */
   readyOffline: Coverage['extent'];
+  /** The view reaches past the range, to where not every path is known. */
+  lacksFarEdges: boolean;
   /** It lies in a saved area in which nothing was found. */
   isEmpty: boolean;
 }
@@ -52,6 +57,7 @@ export function describeGround(ground: Ground, now: number): GroundWords {
       details: [...age, `${how} for every path`],
     };
   }
+  if (ground.lacksFarEdges) age.unshift('Not the far edges');
   if (ground.isEmpty) return { headline: 'No peaks or paths found here', details: age };
   if (ground.readyOffline === 'whole') return { headline: 'Ready offline', details: age };
   const map = ground.readyOffline === 'part' ? 'map partly saved' : 'map needs signal';

@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 import { coverageOf } from '@/domain/geo/coverage';
 import { holdsRange } from '@/domain/geo/grid';
 import type { Frame } from '@/domain/map/frame';
-import type { Ground } from '@/domain/map/ground-words';
+import { allInSight, type Ground } from '@/domain/map/ground-words';
 import { offlineCoverOf } from '@/domain/offline/saved-area';
 import { useIsEmpty, useRangeInSight, useSavedAreas } from '../offline/use-saved-areas';
 import { useSearchedAreas } from '../use-searched-areas';
 
 /** What is known of the part of the map that is in sight. Null until the cache has been read. */
-export function useGround({ kind }: Frame, now: number): Ground | null {
+export function useGround({ kind, view }: Frame, now: number): Ground | null {
   const { data: areas, isError } = useSearchedAreas();
   const { states } = useSavedAreas();
   const range = useRangeInSight();
@@ -20,10 +20,11 @@ export function useGround({ kind }: Frame, now: number): Ground | null {
             searched: coverageOf(range, areas, now, 'wide'),
             closelySearched: coverageOf(range, areas, now, 'close'),
             kind,
-            readyOffline: offlineCoverOf(range, states ?? []),
+            readyOffline: offlineCoverOf(allInSight(view), states ?? []),
+            lacksFarEdges: coverageOf(allInSight(view), areas, now, 'close').extent !== 'whole',
             isEmpty,
           }
         : null,
-    [range, kind, areas, isError, now, states, isEmpty],
+    [range, view, kind, areas, isError, now, states, isEmpty],
   );
 }
