@@ -7,7 +7,7 @@ let itemsDone = 0;
 const isTimeUp = (sliceMs = SLICE_MS): boolean => performance.now() - busySince >= sliceMs;
 
 /** Lets the screen draw, if long work has kept the thread for a slice of time. */
-export async function giveWay(sliceMs = SLICE_MS): Promise<void> {
+export async function yieldToScreen(sliceMs = SLICE_MS): Promise<void> {
   if (!isTimeUp(sliceMs)) return;
   await new Promise((resume) => setTimeout(resume, 0));
   busySince = performance.now();
@@ -21,7 +21,7 @@ export async function mapInSlices<T, Result>(
   const results = new Array<Result>(items.length);
   for (let i = 0; i < items.length; i++) {
     results[i] = each(items[i]!, i);
-    if (++itemsDone % ITEMS_PER_CLOCK_READ === 0 && isTimeUp()) await giveWay();
+    if (++itemsDone % ITEMS_PER_CLOCK_READ === 0 && isTimeUp()) await yieldToScreen();
   }
   return results;
 }

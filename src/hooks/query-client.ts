@@ -9,6 +9,14 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** For work that can wait until the map and the list have what they show first. */
+export async function afterTheViewIsRead(): Promise<void> {
+  const reading = queryClient
+    .getQueryCache()
+    .findAll({ fetchStatus: 'fetching', predicate: ({ meta }) => meta?.isForTheView === true });
+  await Promise.allSettled(reading.flatMap(({ promise }) => promise ?? []));
+}
+
 /** Every query key starts with what it reads. */
 export async function reread(
   ...queryKey: [source: 'journal' | 'cache' | 'photo' | 'storage', part?: string]

@@ -1,5 +1,10 @@
 import { create } from 'zustand';
-import { afterTile, TILES_FINE, type TileHealth, type TileNews } from '@/domain/map/tile-health';
+import {
+  nextTileHealth,
+  TILES_FINE,
+  type TileHealth,
+  type TileNews,
+} from '@/domain/map/tile-health';
 
 interface Connectivity {
   disconnected: boolean;
@@ -22,4 +27,4 @@ export const reportDisconnected = (disconnected: boolean): void =>
   }));
 
 export const reportTile = (news: TileNews): void =>
-  useConnectivity.setState(({ tiles }) => ({ tiles: afterTile(tiles, news, Date.now()) }));
+  useConnectivity.setState(({ tiles }) => ({ tiles: nextTileHealth(tiles, news, Date.now()) }));

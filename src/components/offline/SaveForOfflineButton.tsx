@@ -3,14 +3,18 @@ import { holdsRange, type CellRange } from '@/domain/geo/grid';
 import { offlineCoverOf } from '@/domain/offline/saved-area';
 import { useDownloads } from '@/hooks/offline/download';
 import { canSaveAreas, useProposeArea } from '@/hooks/offline/use-area-actions';
-import { useAreaToMind, useRangeInSight, useSavedAreas } from '@/hooks/offline/use-saved-areas';
+import {
+  useAreaNeedingAttention,
+  useRangeInSight,
+  useSavedAreas,
+} from '@/hooks/offline/use-saved-areas';
 import { Button } from '../ui/Button';
 
 /** Offers the search box, which is null when the view is too wide for one. */
 export function SaveForOfflineButton({ box }: { box: CellRange | null }): ReactNode {
   const inSight = useRangeInSight();
   const { states } = useSavedAreas();
-  const toMind = useAreaToMind();
+  const toMind = useAreaNeedingAttention();
   const proposal = useDownloads((state) => state.proposal);
   const isRunning = useDownloads(({ running }) => running !== null);
   const offer = useProposeArea();

@@ -5,7 +5,7 @@ import type { AreaState } from '@/domain/offline/saved-area';
 import { describeNeed, nextStepOf, titleOfArea } from '@/domain/offline/words';
 import { stopDownload, useDownloads } from '@/hooks/offline/download';
 import { dismissArea, openArea, useDownloadAgain } from '@/hooks/offline/use-area-actions';
-import { useAreaToMind, useSavedAreas } from '@/hooks/offline/use-saved-areas';
+import { useAreaNeedingAttention, useSavedAreas } from '@/hooks/offline/use-saved-areas';
 import { Button, IconButton, Touchable } from '../ui/Button';
 import { CancelButton } from '../ui/CancelButton';
 import { Icon } from '../ui/Icon';
@@ -47,7 +47,7 @@ function Reminder({ state, now }: { state: AreaState; now: number }): ReactNode 
 export function SavedAreaStatus(): ReactNode {
   const { states, damagedIds, error, now } = useSavedAreas();
   const { proposal, shownId, running } = useDownloads();
-  const toMind = useAreaToMind();
+  const toMind = useAreaNeedingAttention();
   const shown = states?.find(({ area }) => area.id === shownId);
   const close = shown && (
     <IconButton name="Dismiss" icon="x" onPress={() => dismissArea(shown.area)} />

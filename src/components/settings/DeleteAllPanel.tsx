@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useDeleteAllData } from '@/hooks/use-storage';
+import { useDeleteAllData } from '@/hooks/app/use-storage';
 import { Button } from '../ui/Button';
 import { CancelButton } from '../ui/CancelButton';
 import { Field } from '../ui/Field';

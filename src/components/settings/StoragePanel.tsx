@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { formatBytes } from '@/domain/quantities/format';
-import { useClearCache, useStorageUsed } from '@/hooks/use-storage';
+import { useClearCache, useStorageUsed } from '@/hooks/app/use-storage';
 import { Button } from '../ui/Button';
 import { Loaded } from '../ui/Loaded';
 import { Panel } from '../ui/Panel';

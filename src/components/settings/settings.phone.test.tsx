@@ -2,7 +2,7 @@ import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NativeModules } from 'react-native';
-import { finishWipe, wipe } from '@/hooks/wipe';
+import { finishWipe, wipe } from '@/hooks/app/wipe';
 import { areaCache } from '@/lib/area-cache/database';
 import { journal } from '@/lib/journal/database';
 import {

@@ -6,7 +6,7 @@ import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { queryClient } from '@/hooks/query-client';
 import { usePalette } from '@/hooks/use-palette';
-import { useStartUp } from '@/hooks/use-start-up';
+import { useStartUp } from '@/hooks/app/use-start-up';
 import { keepDragsFromPressing } from '@/lib/device/drags';
 import { ToastHost } from '../ui/ToastHost';
 import { Themed } from './Themed';

@@ -18,7 +18,7 @@ export const knownAmount = (amount: number | null | undefined): number | null =>
 export const wholeMinutes = (milliseconds: number): number => Math.round(milliseconds / 60_000);
 
 /** Whether any of it lies in the days that the picker offers for an ascent. */
-export function isAround({ start, end }: WorkoutSnapshot, day: Day): boolean {
+export function isAroundDay({ start, end }: WorkoutSnapshot, day: Day): boolean {
   const [from, to] = dayEitherSide(day);
   return end >= from.getTime() && start < to.getTime();
 }

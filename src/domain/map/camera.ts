@@ -62,21 +62,21 @@ export function pointsAhead({ pitch, height }: MapView, up: number, farthest: nu
 }
 
 /** How much wider a point is on the ground there than at the centre. */
-export const widening = ({ pitch, height }: MapView, ahead: number): number =>
+export const perspectiveScale = ({ pitch, height }: MapView, ahead: number): number =>
   1 + (ahead * Math.sin(pitch * RADIANS)) / (CAMERA_DISTANCE * height);
 
 /** The width on flat ground of one point, `y` points from the view's top. */
 export function metresPerPoint(view: MapView, y: number): number {
   const up = view.height / 2 - (view.lift ?? 0) - y;
   const ahead = pointsAhead(view, up, FARTHEST_AHEAD * view.height);
-  return centreMetresPerPoint(view) * widening(view, ahead);
+  return centreMetresPerPoint(view) * perspectiveScale(view, ahead);
 }
 
 /** East and north, in widths of the world, from the centre to the ground under a screen offset. */
 function groundOffset(view: MapView, right: number, up: number, reachM: number): [number, number] {
   const farthest = Math.max(FARTHEST_AHEAD * view.height, reachM / centreMetresPerPoint(view));
   const points = pointsAhead(view, up, farthest);
-  const across = (right * widening(view, points)) / worldPx(view.zoom);
+  const across = (right * perspectiveScale(view, points)) / worldPx(view.zoom);
   const ahead = points / worldPx(view.zoom);
   const [sin, cos] = [Math.sin(view.bearing * RADIANS), Math.cos(view.bearing * RADIANS)];
   return [across * cos + ahead * sin, ahead * cos - across * sin];

@@ -23,7 +23,7 @@ export const isGood = (fix: Fix | null, now: number): fix is Fix =>
   fix !== null && !isOld(fix, now) && !isRough(fix);
 
 /** Fixes count in the order that they arrive, whatever the clock did between them. */
-export const isNews = (fix: Fix, last: Fix | null): boolean =>
+export const isWorthKeeping = (fix: Fix, last: Fix | null): boolean =>
   !last ||
   Math.abs(fix.at - last.at) > WORTH_KEEPING.ms ||
   isRough(fix) !== isRough(last) ||

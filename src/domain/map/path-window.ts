@@ -1,7 +1,7 @@
 import { clamp, degreeSize, RADIANS, wrapLon } from '../geo/geo';
 import { CELL_DEGREES, cellsNear, middleOfCell } from '../geo/grid';
 import type { Detail } from '../trails/lines';
-import { centreMetresPerPoint, pointsAhead, widening, type MapView } from './camera';
+import { centreMetresPerPoint, pointsAhead, perspectiveScale, type MapView } from './camera';
 
 export const TRAIL_ZOOM = 11;
 // A pan onto lower ground lowers the zoom, which must not take the paths away.
@@ -35,13 +35,13 @@ function windowOf(view: MapView, hasMargin: boolean): PathWindow {
   const cellAcross = (CELL_DEGREES / 2) * (Math.abs(east * cos) + Math.abs(north * sin));
   const margin = RELIEF_M / metres + (hasMargin ? MARGIN * Math.min(view.width, view.height) : 0);
 
-  const smallest = (2 ** (zoom - FARTHEST_ZOOM) - 1) / (widening(view, 1) - 1);
+  const smallest = (2 ** (zoom - FARTHEST_ZOOM) - 1) / (perspectiveScale(view, 1) - 1);
   const farthest = Math.min(FARTHEST_M / metres, smallest);
   const lift = view.lift ?? 0;
   const back = pointsAhead(view, -view.height / 2 - lift, farthest);
   const front = pointsAhead(view, view.height / 2 - lift, farthest);
   const halfWidth = (ahead: number): number =>
-    (view.width / 2) * widening(view, clamp(ahead, back, front));
+    (view.width / 2) * perspectiveScale(view, clamp(ahead, back, front));
   const reach = Math.hypot(Math.max(front, -back) + margin, halfWidth(front) + margin);
 
   const lon = wrapLon(view.lon);
@@ -54,7 +54,7 @@ function windowOf(view: MapView, hasMargin: boolean): PathWindow {
     const aside = Math.abs(x * cos - y * sin) - cellAcross - halfWidth(ahead + cellAhead);
     const offScreen = Math.max(0, aside, ahead - cellAhead - front, back - ahead - cellAhead);
     if (offScreen > margin) continue;
-    const shrinking = Math.log2(widening(view, clamp(ahead - cellAhead, back, front)));
+    const shrinking = Math.log2(perspectiveScale(view, clamp(ahead - cellAhead, back, front)));
     const seenAt = zoom - shrinking + (hasMargin ? ZOOM_MARGIN : 0);
     const detail = seenAt >= FULL_ZOOM ? 'full' : seenAt >= MEDIUM_ZOOM ? 'medium' : 'coarse';
     found.push({ cell, detail, away: Math.hypot(x, y) + OFF_SCREEN_WEIGHT * offScreen });

@@ -1,7 +1,7 @@
 import { wrapLon, type Box, type LatLon } from '../geo/geo';
 import { aimAt, aimAtBox, aimAtSelection, aimUnderBar, isCovered, type Screen } from './aim';
 import { OPENING_PITCH, type Camera, type Destination, type MapView } from './camera';
-import { isNewHeading, isNews, isOld, type Fix } from './fix';
+import { isNewHeading, isWorthKeeping, isOld, type Fix } from './fix';
 import { frameOf, type Frame } from './frame';
 import { readPlace } from './link';
 import { keyOf, type Selection } from './selection';
@@ -131,7 +131,7 @@ function follow(session: State): Step {
 }
 
 function takeFix(session: State, fix: Fix | null, now: number): Step {
-  if (fix && !isNews(fix, session.fix)) return stay(session);
+  if (fix && !isWorthKeeping(fix, session.fix)) return stay(session);
   if (!fix) return stay({ ...(isFollowing(session) ? inHand(session) : session), fix });
   if (session.steering !== 'nobody') return follow({ ...session, fix });
   // An old fix may be from home, so a fresh one may still move the map.

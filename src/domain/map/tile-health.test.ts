@@ -1,7 +1,7 @@
-import { afterTile, TILES_FINE } from './tile-health';
+import { nextTileHealth, TILES_FINE } from './tile-health';
 
 const afterFailuresAt = (moments) =>
-  moments.reduce((health, now) => afterTile(health, 'failed', now), TILES_FINE);
+  moments.reduce((health, now) => nextTileHealth(health, 'failed', now), TILES_FINE);
 
 test('a screenful of failed tiles is no signal; one tile that is retried is not', () => {
   expect(afterFailuresAt([0, 10, 20, 30]).failing).toBe(true);
@@ -9,6 +9,6 @@ test('a screenful of failed tiles is no signal; one tile that is retried is not'
 });
 
 test('a stall is no signal, until a tile loads', () => {
-  const stalled = afterTile(TILES_FINE, 'stalled', 0);
-  expect([stalled.failing, afterTile(stalled, 'loaded', 1).failing]).toEqual([true, false]);
+  const stalled = nextTileHealth(TILES_FINE, 'stalled', 0);
+  expect([stalled.failing, nextTileHealth(stalled, 'loaded', 1).failing]).toEqual([true, false]);
 });

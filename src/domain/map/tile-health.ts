@@ -14,7 +14,7 @@ export interface TileHealth {
 
 export const TILES_FINE: TileHealth = { recentFailures: [], failing: false };
 
-export function afterTile(health: TileHealth, news: TileNews, now: number): TileHealth {
+export function nextTileHealth(health: TileHealth, news: TileNews, now: number): TileHealth {
   if (news === 'loaded') return TILES_FINE;
   if (news === 'stalled') return { ...health, failing: true };
   const recentFailures = [...health.recentFailures, now]

@@ -18,5 +18,5 @@ const PATTERNS = KIND_WORDS.map(
 );
 
 /** The kinds of place that a folded phrase asks for, named or not. */
-export const kindsCalled = (phrase: string): PlaceKind[] =>
+export const placeKindsNamedBy = (phrase: string): PlaceKind[] =>
   PATTERNS.find(([pattern]) => pattern.test(phrase))?.[1] ?? [];

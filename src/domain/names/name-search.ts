@@ -1,6 +1,6 @@
 import type { PlaceKind } from '../places/places';
 import { isGeneric } from './generic-words';
-import { kindsCalled } from './kind-words';
+import { placeKindsNamedBy } from './kind-words';
 import { cutName, foldName } from './names';
 
 /** Every spelling of a thing's names between bars: with spaces around each word, and with none. */
@@ -60,7 +60,7 @@ export interface NameQuery {
 }
 
 /** The words that tell a name from others. In "Pic de la" there are none, so all count. */
-export function tellingWords(words: string[]): string[] {
+export function distinctiveWords(words: string[]): string[] {
   const telling = words.filter((word) => !isGeneric(word));
   return telling.length > 0 ? telling : words;
 }
@@ -70,7 +70,7 @@ export function nameQuery(text: string): NameQuery | null {
   const phrase = foldName(cutName(text.trim()));
   if (phrase === '') return null;
   const typed = phrase.split(' ');
-  const needed = tellingWords(typed);
+  const needed = distinctiveWords(typed);
   const wholeName = (words: string[]): Tier => ['letters', [`|${words.join('')}|`]];
   const wholeWords = (words: string[]): Tier => ['words', words.map((word) => ` ${word} `)];
   const wordStarts = (words: string[]): Tier => ['words', words.map((word) => ` ${word}`)];
@@ -80,7 +80,7 @@ export function nameQuery(text: string): NameQuery | null {
   if (needed.length < typed.length)
     tiers.push(wholeName(needed), wholeWords(needed), wordStarts(needed));
   const typoTiers = [wholeName(typed), wholeWords([phrase]), wholeWords(needed)];
-  return { needed, tiers, typoTiers, kinds: kindsCalled(phrase) };
+  return { needed, tiers, typoTiers, kinds: placeKindsNamedBy(phrase) };
 }
 
 export const isMatch = ({ letters }: NameKeys, { needed }: NameQuery): boolean =>

@@ -1,5 +1,11 @@
 import { rangeAround } from '../geo/grid';
-import { areaStateOf, areaToMind, DAY_MS, nameOfHighest, offlineCoverOf } from './saved-area';
+import {
+  areaStateOf,
+  areaNeedingAttention,
+  DAY_MS,
+  nameOfHighest,
+  offlineCoverOf,
+} from './saved-area';
 import { countTilesOver, tilesOver } from './tiles';
 import {
   describeDates,
@@ -66,15 +72,15 @@ test.each([
   ['a lost map', { held: null }, 'Not ready', undefined],
 ])('the reminder for an area with %s, in sight and elsewhere', (_, change, ...words) => {
   const told = [RANGE, between(2, 2.1)]
-    .map((inSight) => areaToMind(inSight, [stateOf(change)], NOW, []))
+    .map((inSight) => areaNeedingAttention(inSight, [stateOf(change)], NOW, []))
     .map((state) => state && describeNeed(state, NOW));
   expect(told).toEqual(words);
 });
 
 test('the map that expires next is told first, and nothing of an area that another covers', () => {
   const states = [{ held: null }, { map: pack(22) }, { id: 'b', map: pack(28) }].map(stateOf);
-  expect(areaToMind(RANGE, states, NOW, [])).toBe(states[2]);
-  expect(areaToMind(RANGE, states, NOW, ['b'])).toBe(states[1]);
+  expect(areaNeedingAttention(RANGE, states, NOW, [])).toBe(states[2]);
+  expect(areaNeedingAttention(RANGE, states, NOW, ['b'])).toBe(states[1]);
 });
 
 test('the date shown is the last whole day', () => {

@@ -121,7 +121,7 @@ export const isShortOfSpace = (neededBytes: number, freeBytes: number): boolean 
  * The one area to remind the hiker of: one in sight that would fail them, or else, wherever it
  * lies, the map that expires next, or one that expired in the last ten days.
  */
-export function areaToMind(
+export function areaNeedingAttention(
   inSight: CellRange,
   states: AreaState[],
   now: number,

@@ -2,7 +2,7 @@ import { peak } from '@test/records';
 import { describeWithShared, sharedText } from '@test/shared-data';
 import { decodeReply } from '@/lib/overpass/decode';
 import { nameKeys } from '../names/name-search';
-import { peaksInBox, showCached } from './pairing';
+import { peaksInBox, peaksWithSavedState } from './pairing';
 
 const BOX = { south: 46, west: 7, north: 47, east: 9 };
 const METRE = 1 / 111_195;
@@ -59,7 +59,10 @@ test('twin towers pair off one to one, the nearest first', () => {
   expect(keys([tower(9, 5), tower(1, 20)], [saved])).toEqual(['peak-1', 'peak-9']);
   expect(keys([tower(8, 20), tower(9, 5)], [manual])).toEqual(['m', 'peak-8']);
   const second = { ...manual, key: 'n', lat: 46.5 + 6 * METRE };
-  expect(showCached([tower(8, 20), tower(9, 5)], [manual, second])).toEqual([manual, second]);
+  expect(peaksWithSavedState([tower(8, 20), tower(9, 5)], [manual, second])).toEqual([
+    manual,
+    second,
+  ]);
 });
 
 describeWithShared('on real ground', () => {
@@ -68,11 +71,12 @@ describeWithShared('on real ground', () => {
     const keyed = ({ name, otherNames }) => nameKeys([name ?? '', ...otherNames]).letters;
     return peaks.map((it) => ({ ...it, letters: keyed(it) }));
   }
-  const climbed = (peaks) => showCached(peaks, []).map((it) => ({ ...it, summitId: it.key }));
+  const climbed = (peaks) =>
+    peaksWithSavedState(peaks, []).map((it) => ({ ...it, summitId: it.key }));
 
   test('summits climbed in 2013 are still one each in 2021', async () => {
     const now = await peaksOf('andorra');
-    const shown = showCached(now, climbed(await peaksOf('andorra-2013')));
+    const shown = peaksWithSavedState(now, climbed(await peaksOf('andorra-2013')));
     const madeAnew = shown.flatMap(({ osmId, name }, i) =>
       Number(osmId) === now[i].osmId ? [] : `${name} → ${now[i].name}`,
     );
@@ -93,7 +97,7 @@ describeWithShared('on real ground', () => {
     const towers = await peaksOf('saxon-switzerland');
     const taken = climbed(towers).flatMap((summit, i) => {
       const others = towers.filter((it, at) => at !== i && Math.abs(it.lat - summit.lat) < 0.01);
-      const twin = others[showCached(others, [summit]).indexOf(summit)];
+      const twin = others[peaksWithSavedState(others, [summit]).indexOf(summit)];
       return twin ? `${summit.name} → ${twin.name}` : [];
     });
     // Two towers are mapped twice, each node with the other's name among its own.

@@ -1,7 +1,7 @@
 import { boundsOf, boxAround, boxHolds, distanceM, type Box } from '../geo/geo';
 import { cellAt, cellsNear } from '../geo/grid';
 import { groupBy } from '../group-by';
-import { keysOf, sharesName, tellingWords } from '../names/name-search';
+import { keysOf, sharesName, distinctiveWords } from '../names/name-search';
 import { foldName } from '../names/names';
 import { peakOfCached, UNNAMED_PEAK, type CachedPeak, type Peak } from './peaks';
 
@@ -15,7 +15,7 @@ const SAME_HEIGHT_M = 1;
 const SHORTEST_TELLING_WORD = 5;
 
 const sharesWord = (summit: Peak, peak: CachedPeak): boolean =>
-  tellingWords(foldName(summit.name).split(' ')).some(
+  distinctiveWords(foldName(summit.name).split(' ')).some(
     (word) => word.length >= SHORTEST_TELLING_WORD && peak.letters.includes(word),
   );
 
@@ -78,7 +78,7 @@ export function pairWithSaved(cached: CachedPeak[], saved: Peak[]): Map<CachedPe
  * Each cached peak as it is shown, in order. A pair shows the journal's name, height and place.
  * A saved id that `cached` lacks is taken to have left the cache, so pass the peaks around too.
  */
-export function showCached(cached: CachedPeak[], saved: Peak[]): Peak[] {
+export function peaksWithSavedState(cached: CachedPeak[], saved: Peak[]): Peak[] {
   const pairs = pairWithSaved(cached, saved);
   return cached.map((peak) => pairs.get(peak) ?? peakOfCached(peak));
 }
@@ -86,7 +86,7 @@ export function showCached(cached: CachedPeak[], saved: Peak[]): Peak[] {
 /** Everything to draw in a box, given its cached peaks: each saved summit once, and the rest. */
 export function peaksInBox(box: Box, cached: CachedPeak[], saved: Peak[]): Peak[] {
   // A peak that moved in OpenStreetMap may lie in the box while its saved copy does not.
-  const shown = showCached(cached, saved);
+  const shown = peaksWithSavedState(cached, saved);
   const inBox = saved.filter((summit) => boxHolds(box, summit));
   return [...inBox, ...shown.filter((peak) => peak.summitId === null)];
 }

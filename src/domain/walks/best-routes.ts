@@ -1,4 +1,4 @@
-import { giveWay } from '../slices';
+import { yieldToScreen } from '../slices';
 import { approachesUpTo, type Approach } from './approaches';
 import { findRoutes, isStroll, levelsFor, type Goal } from './find-routes';
 import type { Network } from './network';
@@ -60,7 +60,7 @@ export async function findBestRoutes(
       waiting.delete(goal);
       const answer = await answerFor(goal, end);
       if (answer) answers.set(goal, answer);
-      await giveWay();
+      await yieldToScreen();
     }
     for (const point of blocked) paths.reopen(point);
   }

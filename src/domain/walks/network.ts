@@ -1,6 +1,6 @@
 import { degreeSize, type LatLon, type Points } from '../geo/geo';
 import type { Place } from '../places/places';
-import { giveWay } from '../slices';
+import { yieldToScreen } from '../slices';
 import type { Obstacle } from '../trails/trails';
 import { effortOf, type MappedWay } from './effort';
 import { levelOf } from './verdict';
@@ -106,7 +106,7 @@ export async function buildNetwork(ways: MappedWay[], obstacles: Obstacle[]): Pr
     network.wayOf.fill(index, laid, (laid += own));
     if (laid - joined < POINTS_PER_SLICE) continue;
     joinPoints(network, joined, (joined = laid));
-    await giveWay();
+    await yieldToScreen();
   }
   joinPoints(network, joined, laid);
   for (const obstacle of obstacles) {

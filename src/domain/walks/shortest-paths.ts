@@ -1,6 +1,6 @@
 import FlatQueue from 'flatqueue';
 import { metresAlong } from '../geo/line';
-import { giveWay } from '../slices';
+import { yieldToScreen } from '../slices';
 import { USE } from '../trails/traits';
 import { NONE, type Network } from './network';
 
@@ -85,7 +85,7 @@ export class ShortestPaths {
     for (let popped = 1; queue.length > 0; popped++) {
       const queuedCost = queue.peekValue()!;
       const first = queue.pop()!;
-      if (popped % STOPS_PER_SLICE === 0) await giveWay();
+      if (popped % STOPS_PER_SLICE === 0) await yieldToScreen();
       if (queuedCost > cost[first]!) continue;
       let point = first;
       do {

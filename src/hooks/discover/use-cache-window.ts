@@ -30,6 +30,7 @@ export function useWindow<Window, T>(
     structuralSharing: false,
     // A window can hold megabytes, and one that was panned away from is seldom asked for again.
     gcTime: 0,
+    meta: { isForTheView: true },
   });
   if (!window) return { data: undefined, isRead: true };
   return { data, isRead: isSuccess && !isPlaceholderData && !isFetching };

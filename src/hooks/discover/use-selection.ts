@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { LatLon } from '@/domain/geo/geo';
 import type { Measured, MeasuredTrail } from '@/domain/map/nearby';
 import type { Selection } from '@/domain/map/selection';
-import { showCached } from '@/domain/peaks/pairing';
+import { peaksWithSavedState } from '@/domain/peaks/pairing';
 import { unsaved, type Peak } from '@/domain/peaks/peaks';
 import type { Trail } from '@/domain/trails/trails';
 import { readPeakById } from '@/lib/area-cache/read-peaks';
@@ -31,7 +31,7 @@ export function useSelection(): Selection | null {
     if (chosen?.kind !== 'peak') return chosen;
     const peak =
       saved.find(({ key }) => key === chosen.peak.key) ??
-      showCached(cached, saved)[0] ??
+      peaksWithSavedState(cached, saved)[0] ??
       // A manual summit that is no longer saved is gone.
       (chosen.peak.osmId === null ? null : unsaved(chosen.peak));
     return peak && { kind: 'peak', peak };

@@ -9,7 +9,7 @@ import {
 } from '@/domain/journal/ascent-form';
 import { dayOf, type Day } from '@/domain/quantities/day';
 import type { WorkoutSnapshot } from '@/domain/journal/records';
-import { isAround } from '@/domain/journal/workout';
+import { isAroundDay } from '@/domain/journal/workout';
 import { formatDay } from '@/domain/quantities/format';
 import { ask } from '@/lib/device/ask';
 import { upsertAscent } from '@/lib/journal/ascents';
@@ -59,7 +59,7 @@ async function workoutToKeep(
   workout: WorkoutSnapshot | null,
   date: Day,
 ): Promise<WorkoutSnapshot | null> {
-  if (!workout || isAround(workout, date)) return workout;
+  if (!workout || isAroundDay(workout, date)) return workout;
   const wantsUnlinking = await ask({
     title: 'Unlink the workout?',
     message: `It was recorded on ${formatDay(dayOf(workout.start))}, and this ascent is dated ${formatDay(date)}.`,

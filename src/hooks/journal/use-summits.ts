@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { formatCount } from '@/domain/quantities/format';
-import { showCached } from '@/domain/peaks/pairing';
+import { peaksWithSavedState } from '@/domain/peaks/pairing';
 import { osmIdInKey, unsaved, type Peak } from '@/domain/peaks/peaks';
 import type { SummitValues } from '@/domain/journal/summit-form';
 import { readPeakById } from '@/lib/area-cache/read-peaks';
@@ -33,7 +33,7 @@ export async function findPeak(key: string): Promise<Peak | null> {
   const osmId = osmIdInKey(key);
   if (saved || osmId === null) return saved;
   const cached = await readPeakById(Number(osmId));
-  if (cached.length > 0) return showCached(cached, await listSavedSummits())[0]!;
+  if (cached.length > 0) return peaksWithSavedState(cached, await listSavedSummits())[0]!;
   // Just unfavourited, with its area no longer cached: the screen's copy is the last one.
   const onScreen = [
     queryClient.getQueryData<Peak | null>(peakKey(key)),

@@ -6,7 +6,12 @@ import type { CellRange } from '@/domain/geo/grid';
 import { NO_FEATURES, outlineFeatures } from '@/domain/map/features';
 import { rangeInSight } from '@/domain/map/ground-words';
 import { correctedTime } from '@/domain/offline/clock';
-import { areaStateOf, areaToMind, DAY_MS, type AreaState } from '@/domain/offline/saved-area';
+import {
+  areaStateOf,
+  areaNeedingAttention,
+  DAY_MS,
+  type AreaState,
+} from '@/domain/offline/saved-area';
 import { readIsEmpty } from '@/lib/area-cache/is-empty';
 import { clock } from '@/lib/device/clock';
 import { inspectSavedAreas } from '@/lib/offline-maps/saved-areas';
@@ -51,10 +56,10 @@ export function useRangeInSight(): CellRange {
   return useMemo(() => rangeInSight(view), [view]);
 }
 
-export function useAreaToMind(): AreaState | undefined {
+export function useAreaNeedingAttention(): AreaState | undefined {
   const { states = [], now } = useSavedAreas();
   const dismissedIds = useDownloads((state) => state.dismissedIds);
-  return areaToMind(useRangeInSight(), states, now, dismissedIds);
+  return areaNeedingAttention(useRangeInSight(), states, now, dismissedIds);
 }
 
 /** Whether the area cache is known to hold no peak and no path in a range. */

@@ -16,7 +16,7 @@ const PLACE_MOVED_M = 100;
  * A point near the edge that the reply lacks may have been moved over it. The searched cell there
  * takes it over, until its own next search. Gives those cells.
  */
-export async function handOverAtEdge(
+export async function keepPointsAcrossEdge(
   sql: Sql,
   area: SearchedArea,
   earlier: SearchedArea[],

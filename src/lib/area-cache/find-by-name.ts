@@ -10,7 +10,7 @@ import {
   type Tier,
 } from '@/domain/names/name-search';
 import { correctionsOf, halvesOf, mayHaveTypo } from '@/domain/names/typos';
-import { showCached } from '@/domain/peaks/pairing';
+import { peaksWithSavedState } from '@/domain/peaks/pairing';
 import { isNamed, type CachedPeak, type Peak } from '@/domain/peaks/peaks';
 import type { Place, PlaceKind } from '@/domain/places/places';
 import type { Trail } from '@/domain/trails/trails';
@@ -148,13 +148,13 @@ async function rankSaved(search: Search, saved: Peak[]): Promise<[Peak, number][
 }
 
 async function showMatched(rows: CachedPeak[], saved: Peak[]): Promise<Peak[]> {
-  const shown = showCached(rows, saved);
+  const shown = peaksWithSavedState(rows, saved);
   const doubtful = shown.filter((peak, i) => peak.osmId !== String(rows[i]!.osmId));
   if (doubtful.length === 0) return shown;
   // A summit's own node may be in the cache and just not among the matches.
   const ids = new Set(rows.map(({ osmId }) => osmId));
   const around = (await readPeaksAround(doubtful)).filter(({ osmId }) => !ids.has(osmId));
-  return showCached([...rows, ...around], saved);
+  return peaksWithSavedState([...rows, ...around], saved);
 }
 
 /** Cached peaks and saved summits together. A pair is found once, by either one's names. */

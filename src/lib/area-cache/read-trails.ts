@@ -9,7 +9,7 @@ import {
   type Measured,
   type MeasuredTrail,
 } from '@/domain/map/nearby';
-import { showCached } from '@/domain/peaks/pairing';
+import { peaksWithSavedState } from '@/domain/peaks/pairing';
 import type { Peak } from '@/domain/peaks/peaks';
 import { mapInSlices } from '@/domain/slices';
 import { wayInKey, type Trail } from '@/domain/trails/trails';
@@ -98,7 +98,7 @@ export async function readPeaksAlong({ key }: Trail, saved: Peak[]): Promise<Mea
   if (!row) return [];
   const own = new Set(row.cells);
   const around = new Set(withNeighbours(row.cells));
-  const cached = showCached(await readPeaksInCells([...around]), saved);
+  const cached = peaksWithSavedState(await readPeaksInCells([...around]), saved);
   const candidates = [...new Set([...saved, ...cached])]
     .filter(({ lat, lon }) => around.has(cellAt(lat, lon)))
     .map((peak) => ({

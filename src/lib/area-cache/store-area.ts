@@ -7,7 +7,7 @@ import type { Sql } from '../sqlite/database';
 import { holdsNewerData, markOutdated, markSearched, selectAreas } from './area-rows';
 import { DoubtedReply, findLoss } from './check-reply';
 import { areaCache } from './database';
-import { handOverAtEdge, snapToNewWays } from './edge-points';
+import { keepPointsAcrossEdge, snapToNewWays } from './edge-points';
 import { replacePeaks, replacePlaces } from './store-points';
 import { dropEmptyRoutes } from './store-routes';
 import { planWays, replaceWays } from './store-ways';
@@ -20,7 +20,10 @@ async function replaceArea(
 ): Promise<void> {
   const changes = await planWays(sql, area, earlier, found);
   const doubted = await mapInSlices(changes.doubts, (place) => cellsNear(place, 1));
-  await markOutdated(sql, doubted.flat().concat(await handOverAtEdge(sql, area, earlier, found)));
+  await markOutdated(
+    sql,
+    doubted.flat().concat(await keepPointsAcrossEdge(sql, area, earlier, found)),
+  );
   await markSearched(sql, area, found.dataAt);
   await replacePeaks(sql, area, found.peaks);
   if (area.kind === 'close') await replacePlaces(sql, area, found);

@@ -1,4 +1,4 @@
-import { giveWay } from '@/domain/slices';
+import { yieldToScreen } from '@/domain/slices';
 import type { WayKind } from '@/domain/trails/traits';
 import type { CachedWay, StoredWay } from '@/domain/trails/trails';
 import { DamagedError, parseStored, type Sql, type SqlValue } from '../sqlite/database';
@@ -105,7 +105,7 @@ export async function nextId(sql: Sql, table: string): Promise<number> {
 async function selectByIds(sql: Sql, ids: number[]): Promise<StoredWay[]> {
   let ways: StoredWay[] = [];
   for (let start = 0; start < ids.length; start += WAYS_PER_READ) {
-    if (start > 0) await giveWay();
+    if (start > 0) await yieldToScreen();
     const batch = JSON.stringify(ids.slice(start, start + WAYS_PER_READ));
     ways = ways.concat(await selectBlobs(sql, WAY_ROWS, [batch], toWay));
   }

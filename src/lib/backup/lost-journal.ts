@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { listPhotoFiles } from '../photos/files';
 import { journal } from '../journal/database';
 import { loadDraft } from '../journal/draft';
-import { unknownAmong } from '../journal/loose-photos';
+import { unknownPhotoFiles } from '../journal/loose-photos';
 
 const KEY = 'journal-has-records';
 
@@ -19,7 +19,7 @@ export const rememberHasRecords = (has: boolean): Promise<void> =>
 export async function findLoss(): Promise<{ photosLeft: number } | null> {
   if (await hasRecords()) return null;
   const drafted = new Set((await loadDraft())?.photos.map(({ fileUri }) => fileUri));
-  const unknown = await unknownAmong(await listPhotoFiles());
+  const unknown = await unknownPhotoFiles(await listPhotoFiles());
   const photosLeft = unknown.filter((name) => !drafted.has(name)).length;
   return photosLeft > 0 || (await AsyncStorage.getItem(KEY)) ? { photosLeft } : null;
 }

@@ -1,7 +1,7 @@
 // Writes a backup's records into the journal. Each step reports the very values that it writes.
 import { hasAny, matchSummits, mergeFields, mergeNotes } from '@/domain/journal/merge';
 import { photoFileName, workoutShape } from '@/domain/journal/records';
-import { giveWay, mapInSlices } from '@/domain/slices';
+import { yieldToScreen, mapInSlices } from '@/domain/slices';
 import type { AllRecords } from '../journal/all-records';
 import { writeAscents, type AscentRow } from '../journal/ascents';
 import { insertPhotos, type PhotoRow } from '../journal/photos';
@@ -97,7 +97,7 @@ async function mergeWorkouts(merge: Merge, shared: Map<string, SharedRecord>): P
       leaveOut(ascent, `is linked to ${titleHere(holder)}`);
     else {
       const ours = holder && (await getSnapshot(sql, ascent.id));
-      await giveWay();
+      await yieldToScreen();
       const fields = ours && mergeFields(ours, theirs, workoutShape.keyof().options);
       if (fields && hasAny(fields.differing)) report!.differing.otherWorkout = theirs;
       if (fields && !hasAny(fields.taken)) continue;

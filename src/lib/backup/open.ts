@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { workoutShape, type WorkoutSnapshot } from '@/domain/journal/records';
 import { formatBytes } from '@/domain/quantities/format';
-import { giveWay } from '@/domain/slices';
+import { yieldToScreen } from '@/domain/slices';
 import { messageOf, Problem } from '../problems';
 import {
   APP,
@@ -74,7 +74,7 @@ async function readJson(file: ZippedFile, maxBytes: number): Promise<unknown> {
     // On a phone the decoder is JavaScript, and too slow to take a large file in one go.
     for (let start = 0; start < bytes.length; start += DECODE_BYTES) {
       text += decoder.decode(bytes.subarray(start, start + DECODE_BYTES), { stream: true });
-      await giveWay();
+      await yieldToScreen();
     }
   } catch {
     throw damaged(`${file.name} is not UTF-8 text`);

@@ -1,6 +1,6 @@
 // All that the app asks of zip.js.
 import type * as ZipJs from '@zip.js/zip.js';
-import { giveWay } from '@/domain/slices';
+import { yieldToScreen } from '@/domain/slices';
 import type { Destination, Source } from './types';
 
 // Each write to a folder outside the app reopens the file, so small pieces are gathered.
@@ -34,7 +34,7 @@ export function createZip(destination: Destination): NewZip {
       length += part.length;
       if (length === WRITE_BYTES) flush();
     }
-    await giveWay();
+    await yieldToScreen();
   }
   const writer = new ZipWriter(new WritableStream({ write }), {
     ...ON_THIS_THREAD,
@@ -64,7 +64,7 @@ async function unpack(entry: ZipJs.FileEntry): Promise<Uint8Array<ArrayBuffer>> 
   function write(piece: Uint8Array): Promise<void> {
     bytes.set(piece, length);
     length += piece.length;
-    return giveWay();
+    return yieldToScreen();
   }
   await entry.getData(new WritableStream({ write }));
   return bytes;
@@ -79,7 +79,7 @@ export async function walkZip(source: Source, visit: (file: ZippedFile) => unkno
   });
   const options = { ...ON_THIS_THREAD, checkCrc32: true, filenameValidation: 'tolerant' } as const;
   for await (const entry of new ZipReader(reader, options).getEntriesGenerator()) {
-    await giveWay();
+    await yieldToScreen();
     if (entry.directory) continue;
     await visit({
       // Some Windows tools write backslashes.

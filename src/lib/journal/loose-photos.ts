@@ -1,7 +1,7 @@
 // A file is loose from just before it is written until an ascent names it, and again once none does.
 // Only loose files are ever deleted. That the journal does not know a file proves nothing, since
 // it may be the journal that was lost.
-import { giveWay } from '@/domain/slices';
+import { yieldToScreen } from '@/domain/slices';
 import type { SqlValue } from '../sqlite/database';
 import { LIST } from '../sqlite/list';
 import { journal } from './database';
@@ -11,7 +11,7 @@ async function selectNames(from: string, params: SqlValue[] = []): Promise<strin
   const [row] = await journal.read((sql) =>
     sql.all<{ names: string }>(`SELECT json_group_array(file_uri) AS names FROM ${from}`, params),
   );
-  await giveWay();
+  await yieldToScreen();
   return JSON.parse(row!.names) as string[];
 }
 
@@ -30,13 +30,13 @@ export const forgetLoose = (names: string[]): Promise<void> =>
   change(`DELETE FROM loose_photos WHERE file_uri IN ${LIST}`, names);
 
 /** Keeps every file that is loose now from being deleted. */
-export const spareLoose = (): Promise<void> =>
+export const keepLoosePhotos = (): Promise<void> =>
   journal.write((sql) => sql.run('UPDATE loose_photos SET is_spared = 1'));
 
 export const listLoose = (): Promise<string[]> => selectNames('loose_photos WHERE NOT is_spared');
 
 /** Those of the files that are neither loose nor named by a photo record. */
-export const unknownAmong = (names: string[]): Promise<string[]> =>
+export const unknownPhotoFiles = (names: string[]): Promise<string[]> =>
   selectNames(
     `(SELECT value AS file_uri FROM json_each(?)
       EXCEPT SELECT file_uri FROM photos EXCEPT SELECT file_uri FROM loose_photos)`,

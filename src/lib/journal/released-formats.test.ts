@@ -9,7 +9,7 @@ import { peak, photo, snapshot } from '@test/records';
 import { disk } from '@tools/node-twins/disk';
 import { getAscent } from './ascents';
 import { loadDraft } from './draft';
-import { listLoose, unknownAmong } from './loose-photos';
+import { listLoose, unknownPhotoFiles } from './loose-photos';
 import { listSavedSummits } from './summits';
 
 const fixture = (format, name) => resolve(`test/fixtures/format-${format}/${name}`);
@@ -68,7 +68,7 @@ test('a journal in format 1 opens whole', async () => {
 test('a journal in format 2 opens whole', async () => {
   installJournal(2);
   await expectWholeJournal();
-  expect([await listLoose(), await unknownAmong(['spared.jpg'])]).toEqual([['loose.jpg'], []]);
+  expect([await listLoose(), await unknownPhotoFiles(['spared.jpg'])]).toEqual([['loose.jpg'], []]);
 });
 
 test('a backup in format 2 restores whole', async () => {

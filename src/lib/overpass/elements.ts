@@ -5,7 +5,7 @@ import type { Obstacle } from '@/domain/trails/trails';
 import type { WayTraits } from '@/domain/trails/traits';
 import { cleanName, readNames, tagText, type Names, type Tags } from './tag-names';
 import { readNodeTraits, readWayTraits } from './tag-traits';
-import { isNo, isSet, isShut, oneOf } from './tag-values';
+import { isNo, isSet, deniesAccess, oneOf } from './tag-values';
 
 export interface FoundPeak extends LatLon, Names {
   osmId: number;
@@ -78,7 +78,7 @@ const SETTLEMENTS = new Set<unknown>(['city', 'town', 'village', 'hamlet']);
 function placeKindOf(tags: Tags): PlaceKind | null {
   if (tags.tourism === 'alpine_hut' || tags.tourism === 'wilderness_hut') return 'hut';
   if (tags.highway === 'trailhead') return 'trailhead';
-  const amenity = isShut(tags.access) ? null : tags.amenity;
+  const amenity = deniesAccess(tags.access) ? null : tags.amenity;
   if (amenity === 'parking') return 'parking';
   if (tags.mountain_pass === 'yes') return 'pass';
   if (SETTLEMENTS.has(tags.place)) return 'village';

@@ -1,7 +1,7 @@
 import { filesIn, Paths } from 'expo-file-system';
 import { startOverpass } from '@test/http';
 import { disk } from '@tools/node-twins/disk';
-import { wipe } from '@/hooks/wipe';
+import { wipe } from '@/hooks/app/wipe';
 import { overpassAt } from './request';
 
 const BOX = { south: 46.4, west: 7.9, north: 46.6, east: 8.1 };

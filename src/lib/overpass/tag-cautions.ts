@@ -1,7 +1,7 @@
 import { cutName, tidyName } from '@/domain/names/names';
 import { CAUTION, type CautionName, type WayTraits } from '@/domain/trails/traits';
 import { tagText, type Tags } from './tag-names';
-import { isNo, isOpen, isPermit, isPublic, isSet, isShut, oneOf } from './tag-values';
+import { isNo, isOpen, isPermit, isPublic, isSet, deniesAccess, oneOf } from './tag-values';
 
 const isMilitary = oneOf('military');
 const isFaint = oneOf('bad', 'very_bad', 'horrible', 'no', 'none');
@@ -21,7 +21,7 @@ const marks =
 
 const readAccess: Rule = (raise, value) => {
   if (isMilitary(value)) raise('military');
-  if (isShut(value)) raise('closed');
+  if (deniesAccess(value)) raise('closed');
   else if (isPermit(value)) raise('permit');
   else if (value === 'discouraged') raise('hazard', 'walking is discouraged');
 };
@@ -37,10 +37,10 @@ const readConditions: Rule = (raise, value, tags) => {
   for (const [, access, bracketed, bare] of clauses) {
     const when = (bracketed ?? bare!).trim();
     if (FOR_VEHICLES.test(when)) continue;
-    if (isShut(access)) raise('closedAtTimes', when);
+    if (deniesAccess(access)) raise('closedAtTimes', when);
     else if (isPermit(access)) raise('permit', when);
     else if (access!.trim() === 'discouraged') raise('closedAtTimes', `discouraged ${when}`);
-    else if (isPublic(access) && isShut(tags.foot ?? tags.access))
+    else if (isPublic(access) && deniesAccess(tags.foot ?? tags.access))
       raise('closed', `except ${when}`);
     else if (isPublic(access)) raise('closedAtTimes', `open ${when}`);
   }

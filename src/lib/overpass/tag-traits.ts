@@ -1,7 +1,7 @@
 import { CAUTION, GRADES, USE, type WayKind, type WayTraits } from '@/domain/trails/traits';
 import { BARRIER_RULES, NODE_RULES, readCautions, WAY_RULES } from './tag-cautions';
 import { tagText, type Tags } from './tag-names';
-import { isOpen, isPublic, isSet, isShut, oneOf, valuesOf } from './tag-values';
+import { isOpen, isPublic, isSet, deniesAccess, oneOf, valuesOf } from './tag-values';
 
 const KIND_BY_HIGHWAY = new Map<unknown, WayKind>([
   ...(['path', 'footway', 'steps', 'bridleway', 'cycleway', 'track', 'service'] as const).map(
@@ -79,8 +79,8 @@ function isForWalkersOnly(tags: Tags, { kind, grade, flags }: WayTraits): boolea
 }
 
 function oneWayFlagsOf(tags: Tags, traits: WayTraits): number {
-  const noBackward = isShut(tags['foot:backward']);
-  if (isShut(tags['foot:forward'])) return noBackward ? CAUTION.closed : USE.backwardOnly;
+  const noBackward = deniesAccess(tags['foot:backward']);
+  if (deniesAccess(tags['foot:forward'])) return noBackward ? CAUTION.closed : USE.backwardOnly;
   if (noBackward) return USE.forwardOnly;
   const forWalkers = tags['oneway:foot'] ?? tags['foot:oneway'];
   if (forWalkers) return directionOf(forWalkers);

@@ -17,7 +17,7 @@ export const isNo = oneOf('no', 'none', 'false');
 export const isSet = (tag: unknown): boolean => tag !== undefined && !isNo(tag);
 
 // Values of `access`, and of the keys that narrow it to one kind of traffic.
-export const isShut = oneOf('no', 'private', 'military', 'closed');
+export const deniesAccess = oneOf('no', 'private', 'military', 'closed');
 export const isOpen = oneOf('yes', 'designated', 'permissive', 'destination', 'official');
 export const isPublic = oneOf('yes', 'designated', 'permissive', 'public');
 export const isPermit = oneOf('permit', 'license', 'licence');

@@ -1,5 +1,5 @@
 import { forgetDraft, type StoredDraft } from '../journal/draft';
-import { listLoose, spareLoose } from '../journal/loose-photos';
+import { listLoose, keepLoosePhotos } from '../journal/loose-photos';
 import { deleteTemporaryFiles } from './files';
 import { deletePhotoFiles } from './store';
 
@@ -9,7 +9,7 @@ import { deletePhotoFiles } from './store';
  */
 export async function sweepStrayPhotos(draft: StoredDraft): Promise<void> {
   // Any loose photo may be an unreadable draft's, and the only copy of what the camera took.
-  if (draft === 'unreadable') return spareLoose().then(forgetDraft);
+  if (draft === 'unreadable') return keepLoosePhotos().then(forgetDraft);
   const drafted = new Set(draft?.photos.map(({ fileUri }) => fileUri));
   const loose = await listLoose();
   // A draft is stored before any picker opens, so without one no temporary copy is in use.

@@ -8,10 +8,10 @@ import { readOfflineMapBytes, readRangesToKeep } from '@/lib/offline-maps/saved-
 import { photoBytes } from '@/lib/photos/files';
 import { closeCards, resetMap } from '@/store/map-session';
 import { showToast } from '@/store/toast';
-import { dropSearch } from './discover/area-search';
-import { queryClient, reread } from './query-client';
-import { useAction, type Action } from './use-action';
-import { cancelBackupWork, forgetBackupOutcome } from './use-backup';
+import { dropSearch } from '../discover/area-search';
+import { queryClient, reread } from '../query-client';
+import { useAction, type Action } from '../use-action';
+import { cancelBackupWork, forgetBackupOutcome } from '../use-backup';
 import { wipe } from './wipe';
 
 export interface StorageUsed {

@@ -20,8 +20,8 @@ import { explain } from '@/lib/problems';
 import { reportDisconnected } from '@/store/connectivity';
 import { loadWalkingDay } from '@/store/followed-walk';
 import { loadSettings } from '@/store/settings';
-import { watchSavedAreas } from './offline/upkeep';
-import { restoreFromFile } from './use-backup';
+import { watchSavedAreas } from '../offline/upkeep';
+import { restoreFromFile } from '../use-backup';
 import { tellOfCacheLoss } from './use-storage';
 import { finishWipe } from './wipe';
 

@@ -12,8 +12,8 @@ import { deleteAllPhotoFiles, deleteTemporaryFiles } from '@/lib/photos/files';
 import { withPhotoFolderLock } from '@/lib/photos/lock';
 import { changeDay } from '@/store/followed-walk';
 import { resetSettings } from '@/store/settings';
-import { dropSearch } from './discover/area-search';
-import { eraseSavedAreas } from './offline/download';
+import { dropSearch } from '../discover/area-search';
+import { eraseSavedAreas } from '../offline/download';
 
 // Holds the name of the step under way, so that no step is done again on what was recorded since.
 const KEY = 'wipe';
