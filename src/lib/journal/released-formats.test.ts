@@ -60,8 +60,8 @@ async function expectWholeJournal() {
   });
 }
 
-test('a journal in format 1 opens whole', async () => {
-  installJournal(1);
+test.each([1, 3])('a journal in format %i opens whole', async (format) => {
+  installJournal(format);
   await expectWholeJournal();
 });
 
@@ -71,8 +71,8 @@ test('a journal in format 2 opens whole', async () => {
   expect([await listLoose(), await unknownPhotoFiles(['spared.jpg'])]).toEqual([['loose.jpg'], []]);
 });
 
-test('a backup in format 2 restores whole', async () => {
-  await restore({ path: fixture(2, 'backup.zip') });
+test.each([2, 3])('a backup in format %i restores whole', async (format) => {
+  await restore({ path: fixture(format, 'backup.zip') });
   await expectWholeJournal();
   expect((await everything()).files).toEqual({
     'first.jpg': 'picture first.jpg',
@@ -83,6 +83,7 @@ test('a backup in format 2 restores whole', async () => {
 test.each([
   [1, null, { photos: [], workout: null }],
   [2, 1_721_030_400_000, { photos: [photo('loose')], workout: snapshot('w2') }],
+  [3, 1_721_030_400_000, { photos: [photo('loose')], workout: snapshot('w2') }],
 ])('settings and a draft in format %i open whole', async (format, lastBackupAt, attached) => {
   for (const [key, value] of Object.entries(require(fixture(format, 'async-storage.json')))) {
     await AsyncStorage.setItem(key, JSON.stringify(value));
