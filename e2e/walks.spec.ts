@@ -45,6 +45,7 @@ test('from a fresh start to two peaks’ ways up, and a trail that is reversed a
   expect(readFileSync(await download.path(), 'utf8')).toContain('<ele>2943.0</ele>');
 
   await closeCard(app);
+  await expect(app.rows.filter({ hasText: 'there and back' }).first()).toBeAttached();
   await openCard(app, 'medecourbe', /^Pic de Médécourbe/);
   await app.press(/^From Arinsal/);
   await closeCard(app);

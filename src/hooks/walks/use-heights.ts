@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { keyOfWalk, type Walk } from '@/domain/walks/walk';
 import { gatherHeights, onNewHeights, readWithHeights } from '@/lib/walks/heights';
@@ -8,27 +8,28 @@ import { reread } from '../query-client';
 
 onNewHeights(() => void reread('cache', 'heights'));
 
+// A list's walk has no names, and so no village to measure.
+const idOf = (walk: Walk): string => `${keyOfWalk(walk)} ${walk.startLandmark?.name}`;
+
 /** Some walks with the profiles that are known. `isRead` is false until those have been looked for. */
 export function useWithHeights(walks: Walk[]): { walks: Walk[]; isRead: boolean } {
-  // A list's walk has no names, and so no village to measure.
-  const keys = useMemo(
-    () => walks.map((walk) => [keyOfWalk(walk), walk.startLandmark?.name]).join(),
-    [walks],
-  );
-  const { data } = useQuery({
-    queryKey: ['cache', 'heights', keys],
-    queryFn: () => readWithHeights(walks),
+  const { data, isSuccess, isPlaceholderData } = useQuery({
+    queryKey: ['cache', 'heights', useMemo(() => walks.map(idOf).join(), [walks])],
+    queryFn: async () => new Map((await readWithHeights(walks)).map((walk) => [idOf(walk), walk])),
     enabled: walks.length > 0,
+    // Rows that stay in a list keep their times while new ones are read.
+    placeholderData: keepPreviousData,
     structuralSharing: false,
   });
   const measured = useMemo(
     () =>
-      data?.map(({ profile, startLandmark }, i) =>
-        profile ? { ...walks[i]!, profile, startLandmark } : walks[i]!,
-      ),
+      walks.map((walk) => {
+        const { profile, startLandmark } = data?.get(idOf(walk)) ?? walk;
+        return profile ? { ...walk, profile, startLandmark } : walk;
+      }),
     [data, walks],
   );
-  return { walks: measured ?? walks, isRead: data !== undefined || walks.length === 0 };
+  return { walks: measured, isRead: walks.length === 0 || (isSuccess && !isPlaceholderData) };
 }
 
 /**
