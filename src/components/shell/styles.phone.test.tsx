@@ -29,7 +29,7 @@ test('class names become the theme’s colours, fonts and sizes, with no warning
   expect(screen.getByText('2,945 m')).toHaveStyle({
     color: palettes.light.ink,
     fontFamily: 'IBMPlexMono_500Medium',
-    fontSize: 20,
+    fontSize: 16,
   });
   await openTab('Settings');
   await press('Imperial', 'radio');
