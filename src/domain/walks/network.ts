@@ -1,6 +1,6 @@
 import { degreeSize, type LatLon, type Points } from '../geo/geo';
 import type { Place } from '../places/places';
-import { yieldToScreen } from '../slices';
+import { mapInSlices, yieldToScreen } from '../slices';
 import type { Obstacle } from '../trails/trails';
 import { effortOf, type MappedWay } from './effort';
 import { levelOf } from './verdict';
@@ -77,7 +77,8 @@ function joinPoints(network: Network, from: number, to: number): void {
 }
 
 export async function buildNetwork(ways: MappedWay[], obstacles: Obstacle[]): Promise<Network> {
-  const count = ways.reduce((sum, way) => sum + way.points.length / 2, 0);
+  let count = 0;
+  await mapInSlices(ways, (way) => (count += way.points.length / 2));
   const network: Network = {
     ways,
     effort: new Float64Array(ways.length),
