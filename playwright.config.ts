@@ -14,6 +14,7 @@ export default defineConfig({
   use: {
     launchOptions,
     viewport: PHONE,
+    contextOptions: { reducedMotion: 'reduce' },
     // A quarter of the pixels to draw, with the same layout.
     deviceScaleFactor: 0.5,
     actionTimeout: 40_000,

@@ -1,8 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, STILL, test } from './app';
+import { expect, test } from './app';
 import { tour } from './tour';
-
-test.use(STILL);
 
 for (const colorScheme of ['light', 'dark']) {
   test(`every control has a role and a name, and text has contrast, in ${colorScheme}`, async ({

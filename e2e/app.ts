@@ -7,8 +7,16 @@ import { startDemo } from '../tools/demo/server';
 
 export { expect };
 export const BANNER = 'Offline – showing saved summits';
-/** For tests that are not about movement, whose every frame is drawn in software. */
-export const STILL = { contextOptions: { reducedMotion: 'reduce' } };
+// Each frame is painted in software, so tests ask for movement and for paint only where they matter.
+export const MOVING = { contextOptions: { reducedMotion: 'no-preference' } };
+export const PAINTED = { paints: true };
+
+/** The map still loads, lays out and places all that it would show. */
+function skipPainting() {
+  for (const call of ['clear', 'drawArrays', 'drawElements', 'generateMipmap']) {
+    WebGL2RenderingContext.prototype[call] = () => {};
+  }
+}
 
 function regionNamed(name) {
   if (name === 'made-up') return madeUpRegion();
@@ -123,6 +131,7 @@ function driver(page) {
 
 export const test = base.extend({
   region: ['valley', { option: true }],
+  paints: [false, { option: true }],
   demo: async ({ region }, provide) => {
     base.skip(!hasShared && !['valley', 'made-up'].includes(region), NO_SHARED);
     const demo = await startDemo(regionNamed(region));
@@ -130,7 +139,8 @@ export const test = base.extend({
     demo.close();
   },
   baseURL: ({ demo }, provide) => provide(demo.url),
-  app: async ({ page, context }, provide) => {
+  app: async ({ page, context, paints }, provide) => {
+    if (!paints) await context.addInitScript(skipPainting);
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.message));
     // No test reaches beyond this machine, and trying to is a failure.

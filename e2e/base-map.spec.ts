@@ -1,6 +1,6 @@
-import { expect, STILL, test } from './app';
+import { expect, PAINTED, test } from './app';
 
-test.use({ region: 'made-up' });
+test.use({ region: 'made-up', ...PAINTED });
 
 test('the base map has water, contours, woods and a village, and no piste or tunnel', async ({
   page,
@@ -50,7 +50,7 @@ test('the base map has water, contours, woods and a village, and no piste or tun
 });
 
 test.describe('Andorra', () => {
-  test.use({ region: 'andorra-full', ...STILL });
+  test.use({ region: 'andorra-full' });
 
   test('a hut keeps its sign among peaks’ labels, and trails are lettered', async ({
     page,

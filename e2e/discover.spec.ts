@@ -1,9 +1,11 @@
 import { groundColours } from '../src/theme/ground';
 import { node } from '../test/osm';
-import { BANNER, expect, test } from './app';
+import { BANNER, expect, MOVING, test } from './app';
 
 const FAILED = "Couldn't load summits, try again";
 const PILL = 'Search peaks and trails';
+
+test.use(MOVING);
 
 test.describe('on the made-up range', () => {
   test.use({ region: 'made-up' });

@@ -1,6 +1,4 @@
-import { expect, picture, STILL, test } from './app';
-
-test.use(STILL);
+import { expect, picture, test } from './app';
 
 test.beforeEach(async ({ page, app }) => {
   await page.goto('/summits');

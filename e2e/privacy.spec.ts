@@ -5,10 +5,8 @@ import { join } from 'node:path';
 import sirv from 'sirv';
 import { queryFor } from '../src/lib/overpass/queries';
 import { WEB_BUILD } from '../tools/demo/build';
-import { expect, STILL, test } from './app';
+import { expect, test } from './app';
 import { tour } from './tour';
-
-test.use(STILL);
 
 const MARKER = 'Xylophon';
 const withoutBox = (query) => query.replaceAll(/(-?[\d.]+,){3}-?[\d.]+/g, '');

@@ -1,6 +1,6 @@
 import { decodeReply } from '../src/lib/overpass/decode';
 import { REGIONS, sharedJson } from '../test/shared-data';
-import { expect, STILL, test } from './app';
+import { expect, PAINTED, test } from './app';
 
 const PILL = 'Search peaks and trails';
 
@@ -131,7 +131,7 @@ test.describe('andorra-full', () => {
 });
 
 test.describe('andorra', () => {
-  test.use({ region: 'andorra', ...STILL });
+  test.use({ region: 'andorra', ...PAINTED });
 
   for (const view of [{ zoom: 11 }, { zoom: 12.3, bearing: 120 }]) {
     test(`at zoom ${view.zoom} a tap on the middle of any label opens its peak`, async ({

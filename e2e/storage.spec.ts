@@ -1,7 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { expect, picture, STILL, test } from './app';
-
-test.use(STILL);
+import { expect, picture, test } from './app';
 
 async function deleteAllData(app) {
   await app.press('Delete all data');

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { AxeBuilder } from '@axe-core/playwright';
-import { BANNER, expect, STILL, test } from './app';
+import { BANNER, expect, test } from './app';
 
-test.use({ region: 'andorra-full', ...STILL });
+test.use({ region: 'andorra-full' });
 
 async function openCard(app, typed, row) {
   await app.fill('Search peaks and trails', typed);
