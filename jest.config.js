@@ -2,6 +2,8 @@
 const ESM_ONLY = 'flatqueue|geojson-vt|d3-|internmap|pbf|@mapbox|@maplibre';
 
 const shared = {
+  // Looking a global up through Jest's sandbox is slow, and the geometry does it in every loop.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object', 'Symbol'],
   roots: ['<rootDir>/src', '<rootDir>/tools', '<rootDir>/test'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/phone/nothing.js',

@@ -5,6 +5,7 @@ import { journal } from '@/lib/journal/database';
 import { sqliteTwin } from '@tools/node-twins/expo-sqlite';
 
 fc.configureGlobal({ seed: 8848, numRuns: 200 });
+sqliteTwin.waitsForDisk = false;
 
 beforeEach(() => {
   sqliteTwin.useNewFolder();

@@ -1,10 +1,24 @@
 // Stands in for the native side of each library. The app's own code, and the libraries' JavaScript where it can, run for real.
+
+// The library's own cleanup lets timers fire outside act(), so `endApp` does that job.
+import '@testing-library/react-native/dont-cleanup-after-each';
 import '../setup';
 import './storage';
 import { device } from './device';
 import { EndingAbortController } from './memory';
 
 Object.assign(global, global.nodeNetworking, { AbortController: EndingAbortController });
+
+// expo-router reads this, and runs here without Babel, which would write it in.
+Object.assign(process.env, { EXPO_OS: require('react-native').Platform.OS });
+// React records a stack for every element, and Jest's default depth is 100.
+Error.stackTraceLimit = 15;
+// The preset makes this a mock, which keeps each of React's countless calls.
+performance.now = Date.now;
+// Each use of these getters would go through Jest's module resolver again.
+for (const name of ['Platform', 'StyleSheet']) {
+  Object.defineProperty(require('react-native'), name, { value: require('react-native')[name] });
+}
 
 jest.mock('zustand/vanilla', () => require('./memory').zustand);
 jest.mock('@/lib/build-settings', () => require('./device').buildSettings);

@@ -15,6 +15,8 @@ export const sqliteTwin = {
   set folder(folder: string) {
     defaultDatabaseDirectory = disk.folder = folder;
   },
+  /** Whether a commit waits for the disk, as on a phone. Only a power cut could tell. */
+  waitsForDisk: true,
   /** Every call passes through this, so that it can be counted, timed or made to fail. */
   around: <T>(_source: string, call: () => T): T => call(),
   useNewFolder(): void {
@@ -50,6 +52,7 @@ export async function openDatabaseAsync(name: string): Promise<object> {
   // As on a phone.
   database.pragma('foreign_keys = OFF');
   database.pragma('cache_size = -2000');
+  if (!sqliteTwin.waitsForDisk) database.pragma('synchronous = OFF');
 
   async function call<T>(source: string, run: () => T): Promise<T> {
     try {

@@ -9,6 +9,7 @@ import {
   layOutMaps,
   press,
   screen,
+  untilGone,
   waitFor,
 } from '@test/phone/app';
 import { pickDate, saved } from '@test/phone/editor';
@@ -81,7 +82,7 @@ test('10. Workout link: the card shows route, distance, heart-rate chart and act
 
   await press('Unlink workout');
   await answer('Unlink this workout?', 'Unlink');
-  await waitFor(() => expect(screen.queryByText('Linked workout')).toBeNull());
+  await untilGone('Linked workout');
   expect((await getAscent('a1')).workout).toBeNull();
 });
 

@@ -26,6 +26,7 @@ import {
   shapesOf,
   tapMap,
   type,
+  untilGone,
   waitFor,
   world,
 } from '@test/phone/app';
@@ -217,7 +218,7 @@ describe('a read that fails', () => {
   async function recover() {
     sqliteTwin.around = (_, call) => call();
     await press('Try again');
-    await waitFor(() => expect(screen.queryByText(UNREAD)).toBeNull());
+    await untilGone(UNREAD);
   }
 
   test.each([
@@ -250,7 +251,7 @@ describe('a read that fails', () => {
     await screen.findByText(UNREAD);
     await press('Close');
     await find('tab', 'Peaks (4)');
-    await waitFor(() => expect(screen.queryByText(UNREAD)).toBeNull());
+    await untilGone(UNREAD);
   });
 });
 

@@ -299,7 +299,7 @@ test('an area is ready only while the device has it: not after damage, a loss or
   async function mend() {
     await press(/^(Resume|Repair)$/);
     await untilStopped();
-    await waitFor(() => expect(screen.getAllByText('Ready offline')).toHaveLength(2));
+    await waitFor(() => expect(screen.getAllByText('Ready offline').length).toBe(2));
   }
 
   await endApp();

@@ -28,7 +28,7 @@ const leftInCache = () => [
   ...filesIn(Paths.cache, 'ImageManipulator'),
 ];
 
-if (Platform.OS === 'android') jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
 
 async function add(button, ...pictures) {
   camera.next = pictures;
