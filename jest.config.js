@@ -1,5 +1,7 @@
 // Packages that ship only ES modules.
 const ESM_ONLY = 'flatqueue|geojson-vt|d3-|internmap|pbf|@mapbox|@maplibre';
+// Packages that run as shipped. Babel is the phone tests' largest cost in a fresh clone.
+const COMPILED = 'expo-router/build(?!/testing-library)|react-native-screens/lib/commonjs';
 
 const shared = {
   // Looking a global up through Jest's sandbox is slow, and the geometry does it in every loop.
@@ -33,6 +35,7 @@ const phone = (platform) => ({
   transformIgnorePatterns: [
     `/node_modules/(?!(.*react-native|@?expo|@rnmapbox|@gorhom|nativewind|standard-navigation|${ESM_ONLY}))`,
     '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+    `/node_modules/(${COMPILED})/`,
   ],
 });
 

@@ -68,7 +68,8 @@ export async function launch(initialUrl = '/') {
 
 export const find = (role, name) => screen.findByRole(role, { name });
 /** Counts, since a failed `toBeNull` would print React's whole tree at every poll. */
-export const untilGone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+export const untilGone = (text) =>
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 export async function press(name, role = 'button') {
   const control = await find(role, name);
   await act(async () => fireEvent.press(control));
