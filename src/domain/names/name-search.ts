@@ -49,6 +49,7 @@ export function nameKeys(names: string[]): NameKeys {
 export type Tier = [key: keyof NameKeys, texts: string[]];
 
 export interface NameQuery {
+  isOneWord: boolean;
   /** A match holds all of these, anywhere and in any order. */
   needed: string[];
   /** The closest kinds of match first. The rest come after them all. */
@@ -80,7 +81,13 @@ export function nameQuery(text: string): NameQuery | null {
   if (needed.length < typed.length)
     tiers.push(wholeName(needed), wholeWords(needed), wordStarts(needed));
   const typoTiers = [wholeName(typed), wholeWords([phrase]), wholeWords(needed)];
-  return { needed, tiers, typoTiers, kinds: placeKindsNamedBy(phrase) };
+  return {
+    needed,
+    tiers,
+    typoTiers,
+    isOneWord: typed.length === 1,
+    kinds: placeKindsNamedBy(phrase),
+  };
 }
 
 export const isMatch = ({ letters }: NameKeys, { needed }: NameQuery): boolean =>

@@ -227,8 +227,13 @@ async function findAll(search: Search, saved: Peak[]): Promise<NameMatches> {
     places: await findPlaces(search),
   };
   if (search.signal?.aborted) throw new Error('The name search was overtaken');
+  // Trails are named after where they lead, so one word that is not a whole name means that.
+  function rankOf(kind: (typeof BY_PRIORITY)[number]): number {
+    const { rank } = found[kind].items[0]!;
+    return kind === 'trails' && rank > 0 && search.query.isOneWord ? Infinity : rank;
+  }
   const [best = null] = BY_PRIORITY.filter((kind) => found[kind].items.length > 0).sort(
-    (a, b) => found[a].items[0]!.rank - found[b].items[0]!.rank,
+    (a, b) => rankOf(a) - rankOf(b),
   );
   return { ...found, best, allowsTypo: search.allowsTypo };
 }
