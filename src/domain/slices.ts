@@ -4,11 +4,11 @@ const ITEMS_PER_CLOCK_READ = 16;
 let busySince = 0;
 let itemsDone = 0;
 
-const isTimeUp = (sliceMs = SLICE_MS): boolean => performance.now() - busySince >= sliceMs;
+const isTimeUp = (): boolean => performance.now() - busySince >= SLICE_MS;
 
 /** Lets the screen draw, if long work has kept the thread for a slice of time. */
-export async function yieldToScreen(sliceMs = SLICE_MS): Promise<void> {
-  if (!isTimeUp(sliceMs)) return;
+export async function yieldToScreen(): Promise<void> {
+  if (!isTimeUp()) return;
   await new Promise((resume) => setTimeout(resume, 0));
   busySince = performance.now();
 }
