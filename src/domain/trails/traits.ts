@@ -62,12 +62,13 @@ export interface WayTraits {
   notes: string | null;
 }
 
+/** The values of `sac_scale`. */
 export const GRADES = [
-  ['strolling', 'Easy stroll'],
-  ['hiking', 'Easy hike (T1)'],
-  ['mountain_hiking', 'Mountain hike (T2)'],
-  ['demanding_mountain_hiking', 'Demanding mountain hike (T3)'],
-  ['alpine_hiking', 'Alpine route (T4)'],
-  ['demanding_alpine_hiking', 'Demanding alpine route (T5)'],
-  ['difficult_alpine_hiking', 'Difficult alpine route (T6)'],
+  'strolling',
+  'hiking',
+  'mountain_hiking',
+  'demanding_mountain_hiking',
+  'alpine_hiking',
+  'demanding_alpine_hiking',
+  'difficult_alpine_hiking',
 ] as const;

@@ -20,7 +20,7 @@ export async function findBestRoutes(
 ): Promise<Map<Goal, Walk | 'needsMorePaths'>> {
   const paths = new ShortestPaths(network).from(starts.values());
   let pathsBack: ShortestPaths | undefined;
-  const totalOf = ({ point, cost }: Approach): number => paths.cost[point]! + cost;
+  const { totalOf } = paths;
 
   async function answerFor(
     goal: Goal,

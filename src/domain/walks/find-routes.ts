@@ -79,8 +79,7 @@ async function searchBack(
   const ends = approachesUpTo(network, goal.approaches.open, level);
   paths.from(ends);
   const walking = walkingCost(network, level, 'backward');
-  const totalOf = ({ point, cost }: { point: number; cost: number }): number =>
-    paths.cost[point]! + cost;
+  const { totalOf } = paths;
   const reached: Course['start'][] = [];
   const strolls: Course['start'][] = [];
   let [best, unread, exit] = [Infinity, Infinity, -1];

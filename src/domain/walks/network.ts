@@ -10,7 +10,8 @@ export interface MappedPaths {
   ways: MappedWay[];
   obstacles: Obstacle[];
   roadJunctions: LatLon[];
-  places: Place[];
+  /** Trailheads among them. */
+  carParks: Place[];
   /** The first points of ways past those cells, where the cache holds more and where it does not. */
   exits: { unread: LatLon[]; unsearched: LatLon[] };
 }

@@ -100,6 +100,10 @@ export class ShortestPaths {
     return this;
   }
 
+  /** The cost of a whole path that ends at a point, where ending has a cost of its own. */
+  readonly totalOf = ({ point, cost }: { point: number; cost: number }): number =>
+    this.cost[point]! + cost;
+
   /** The stops from a point back to its seed. */
   stopsBack(point: number): number[] {
     const stops: number[] = [];

@@ -1,7 +1,6 @@
 import { distanceM, type LatLon } from '../geo/geo';
 import { cellAt, cellsNear } from '../geo/grid';
 import { groupBy } from '../group-by';
-import type { Place } from '../places/places';
 import { mapInSlices } from '../slices';
 import { USE, type WayTraits } from '../trails/traits';
 import { findApproaches, type Approach } from './approaches';
@@ -16,8 +15,6 @@ export interface Start extends Approach {
 
 /** By point. */
 export type Starts = Map<number, Start>;
-
-const isCarPark = ({ kind }: Place): boolean => kind === 'parking' || kind === 'trailhead';
 
 // A car park is stored as its middle.
 const PARKING_REACH_M = 80;
@@ -76,7 +73,7 @@ export async function findStarts(network: Network, paths: MappedPaths): Promise<
       junctions.get(cell)?.some((junction) => distanceM(junction, place) <= reachM),
     );
 
-  const carParks = await mapInSlices(paths.places.filter(isCarPark), (place) => {
+  const carParks = await mapInSlices(paths.carParks, (place) => {
     const nearestByWay = new Map<number, Approach>();
     eachPointNear(network, place, PARKING_REACH_M, (point, gapM) => {
       const way = network.wayOf[point]!;

@@ -71,7 +71,7 @@ export async function readPaths(cells: number[], areas: SearchedArea[]): Promise
       inRing: new Set(await selectFor(sql, WAYS_IN_CELLS, ring)),
       roadJunctions: await selectIn(sql, JUNCTIONS, around),
       obstacles: await selectIn(sql, OBSTACLES, around),
-      places: await selectIn(sql, CAR_PARKS, around),
+      carParks: await selectIn(sql, CAR_PARKS, around),
     }),
   );
   const leaving = (paths.ways as CachedWay[]).filter(({ id }) => inRing.has(id));

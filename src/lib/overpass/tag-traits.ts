@@ -40,7 +40,7 @@ function carFlagsOf(tags: Tags, kind: WayKind): number {
 }
 
 const GRADE_BY_TAG = new Map<string, number>(
-  GRADES.flatMap(([tag], grade) => [[tag, grade] as const, [`t${grade}`, grade] as const]),
+  GRADES.flatMap((tag, grade) => [[tag, grade] as const, [`t${grade}`, grade] as const]),
 );
 
 // The Italian Alpine Club's scale. Its next step, EEA, is a via ferrata.
